@@ -1,0 +1,6 @@
+/** Encrypted storage that operating system backups do not copy to another device. */
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}
