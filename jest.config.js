@@ -1,3 +1,50 @@
+// Jest loads CommonJS only, so Babel also transforms these dependencies.
+const ES_MODULE_PACKAGES = [
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'marked',
+  'react-error-boundary',
+  'react-native[^/]*',
+  'react-redux',
+  'uuid',
+  'yaml',
+];
+
+const sharedOptions = {
+  modulePathIgnorePatterns: ['<rootDir>/(android|ios|server)/'],
+  transform: {
+    '^.+\\.(js|ts|tsx)$': '<rootDir>/__tests__/support/babelTransformer.js',
+    '\\.mjs$': '<rootDir>/__tests__/support/babelTransformer.js',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+};
+
+// `id` names the cache directory. Its default is a hash of the checkout's path.
 module.exports = {
-  preset: '@react-native/jest-preset',
+  // With a cold cache, the first screen test transforms most of React Native.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      id: 'asterism-node',
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+    },
+    {
+      ...sharedOptions,
+      id: 'asterism-react-native',
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpReactNative.js'],
+      testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+    },
+  ],
 };

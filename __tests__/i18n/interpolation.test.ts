@@ -1,0 +1,17 @@
+import { i18n } from '../../src/i18n';
+
+i18n.addResourceBundle('en', 'translation', {
+  moved: 'Moved {{title}} to {{universe}}',
+});
+
+test.each([
+  'Fish & <b>chips</b>',
+  '$t(shell.tabs.search)',
+  '{{universe}}',
+  '{{title}}',
+  "$& $' $$",
+])('interpolates %s as literal text', title => {
+  const message = i18n.t('moved', { title, universe: 'Home' });
+
+  expect(message).toBe(`Moved ${title} to Home`);
+});

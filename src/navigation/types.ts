@@ -1,0 +1,80 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FreeLimitViolation } from '../models/errors';
+import type { FieldValues } from '../models/fields';
+
+export interface NewObjectParams {
+  universeId: string;
+  typeId: string;
+  /** The list, board or other container that receives the new object. */
+  containerId?: string;
+  fields?: FieldValues;
+}
+
+/** The screens that show the tab bar. */
+export type TabStackParamList = {
+  Universes: undefined;
+  UniverseHome: { universeId: string };
+  ObjectList: { universeId: string; typeId: string };
+  Search: { universeId?: string; typeId?: string } | undefined;
+  Automations: undefined;
+  Settings: undefined;
+  Trash: undefined;
+  Import: undefined;
+};
+
+/** The screens that cover the tab bar. */
+export type FullScreenParamList = {
+  ObjectEditor: { objectId: string } | { newObject: NewObjectParams };
+  TypeEditor: { universeId: string; typeId?: string };
+  Upgrade: { violation?: FreeLimitViolation } | undefined;
+};
+
+export type TabName =
+  | 'UniversesTab'
+  | 'SearchTab'
+  | 'AutomationsTab'
+  | 'SettingsTab';
+
+/** The tab whose stack holds each screen. */
+export const TAB_BY_SCREEN: Record<TabScreenName, TabName> = {
+  Universes: 'UniversesTab',
+  UniverseHome: 'UniversesTab',
+  ObjectList: 'UniversesTab',
+  Search: 'SearchTab',
+  Automations: 'AutomationsTab',
+  Settings: 'SettingsTab',
+  Trash: 'SettingsTab',
+  Import: 'SettingsTab',
+};
+
+export const ROOT_STACK_ID = 'RootStack';
+
+export type TabParamList = Record<
+  TabName,
+  NavigatorScreenParams<TabStackParamList> | undefined
+>;
+
+export type RootStackParamList = FullScreenParamList & {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+export type ScreenParamList = TabStackParamList & FullScreenParamList;
+export type ScreenName = keyof ScreenParamList;
+export type TabScreenName = keyof TabStackParamList;
+
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<
+  ScreenParamList,
+  Name
+>;
+
+/** A screen name and its params, which may be omitted if the screen requires none. */
+export type ScreenArguments = {
+  [Name in ScreenName]: undefined extends ScreenParamList[Name]
+    ? [name: Name, params?: ScreenParamList[Name]]
+    : [name: Name, params: ScreenParamList[Name]];
+}[ScreenName];
+
+export function isTabScreen(name: string): name is TabScreenName {
+  return name in TAB_BY_SCREEN;
+}
