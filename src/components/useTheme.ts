@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+import { themes, type Theme } from '../theme';
+
+export const ThemeContext = createContext<Theme>(themes.light);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
