@@ -1,3 +1,6 @@
+// Expected dates are literal, so they must not depend on the machine's time zone.
+process.env.TZ = 'UTC';
+
 // Jest loads CommonJS only, so Babel also transforms these dependencies.
 const ES_MODULE_PACKAGES = [
   '@react-native[^/]*',
@@ -34,7 +37,7 @@ module.exports = {
       ...sharedOptions,
       id: 'asterism-node',
       displayName: 'node',
-      testEnvironment: 'node',
+      testEnvironment: '<rootDir>/__tests__/support/NodeEnvironment.js',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
     },
     {

@@ -9,7 +9,7 @@ require('react-native-gesture-handler/jestSetup.js');
 require('@shopify/flash-list/jestSetup.js');
 require('react-native-reanimated').setUpTests();
 
-// Screens load lazily, so a `findBy` query can include the time to transform one.
+// React Native loads components on first use, which can be during a `findBy` query.
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 15_000,
 });

@@ -1,1 +1,2 @@
 export { shell } from './shell';
+export { time } from './time';
