@@ -1,0 +1,7 @@
+from typing import Literal
+
+from asterism.schemas import ApiSchema
+
+
+class HealthResponse(ApiSchema):
+    status: Literal["ok"]
