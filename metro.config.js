@@ -1,11 +1,16 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+  resolver: {
+    // Metro watches the whole repository, and these directories hold thousands of unrelated files.
+    blockList: [
+      defaultConfig.resolver.blockList,
+      /[/\\]server[/\\]\.(venv|mypy_cache)([/\\]|$)/,
+    ].flat(),
+  },
+};
+
+module.exports = mergeConfig(defaultConfig, config);
