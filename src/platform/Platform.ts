@@ -1,4 +1,8 @@
 import type { Clock } from './Clock';
+import type { DatePicker } from './DatePicker';
+import type { DeviceLocale } from './DeviceLocale';
+import type { DocumentPicker } from './DocumentPicker';
+import type { FileStorage } from './FileStorage';
 import type { IdGenerator } from './IdGenerator';
 import type { SecureStorage } from './SecureStorage';
 import type { SqlDriver } from './SqlDriver';
@@ -6,6 +10,10 @@ import type { SqlDriver } from './SqlDriver';
 /** The device capabilities that the app uses. The entry point passes them in. */
 export interface Platform {
   clock: Clock;
+  DatePicker: DatePicker;
+  deviceLocale: DeviceLocale;
+  documentPicker: DocumentPicker;
+  fileStorage: FileStorage;
   idGenerator: IdGenerator;
   secureStorage: SecureStorage;
   sqlDriver: SqlDriver;

@@ -1,0 +1,32 @@
+import { v7 as createUuidV7 } from 'uuid';
+import type { Platform } from '../../src/platform/Platform';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserDocumentPicker } from './browserDocumentPicker';
+import type { BrowserStorage } from './browserStorage';
+import { createBrowserFileStorage } from './createBrowserFileStorage';
+import { createBrowserSqlDriver } from './createBrowserSqlDriver';
+
+export function createBrowserPlatform(storage: BrowserStorage): Platform {
+  return {
+    clock: { getTime: () => Date.now() },
+    DatePicker: BrowserDatePicker,
+    deviceLocale: {
+      getLanguageTag: () => navigator.language,
+      uses24HourClock: () =>
+        !new Intl.DateTimeFormat(navigator.language, {
+          hour: 'numeric',
+        }).resolvedOptions().hour12,
+    },
+    documentPicker: browserDocumentPicker,
+    fileStorage: createBrowserFileStorage(storage),
+    idGenerator: { createId: () => createUuidV7() },
+    secureStorage: {
+      getItem: async key => (await storage.get('secrets', key)) ?? null,
+      async setItem(key, value) {
+        await storage.put('secrets', value, key);
+      },
+      deleteItem: key => storage.delete('secrets', key),
+    },
+    sqlDriver: createBrowserSqlDriver(storage),
+  };
+}
