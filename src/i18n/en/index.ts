@@ -1,2 +1,4 @@
+export { objectTypes } from './objectTypes';
 export { shell } from './shell';
+export { storage } from './storage';
 export { time } from './time';

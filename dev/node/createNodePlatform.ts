@@ -1,0 +1,27 @@
+import { v7 as createUuidV7 } from 'uuid';
+import type { Platform } from '../../src/platform/Platform';
+import type { SecureStorage } from '../../src/platform/SecureStorage';
+import type { SqlDriver } from '../../src/platform/SqlDriver';
+
+function createMemorySecureStorage(): SecureStorage {
+  const items = new Map<string, string>();
+  return {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => {
+      items.set(key, value);
+    },
+    deleteItem: async key => {
+      items.delete(key);
+    },
+  };
+}
+
+/** A platform of in-memory stand-ins, for tests, benchmarks and command-line tools. */
+export function createNodePlatform(sqlDriver: SqlDriver): Platform {
+  return {
+    clock: { getTime: () => Date.now() },
+    idGenerator: { createId: () => createUuidV7() },
+    secureStorage: createMemorySecureStorage(),
+    sqlDriver,
+  };
+}

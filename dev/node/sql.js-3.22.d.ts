@@ -1,0 +1,18 @@
+declare module 'sql.js-3.22' {
+  type Value = string | number | null;
+
+  export interface Statement {
+    bind(values: readonly Value[]): boolean;
+    step(): boolean;
+    getAsObject(): Record<string, Value>;
+    free(): boolean;
+  }
+
+  export interface Database {
+    prepare(sql: string): Statement;
+    close(): void;
+  }
+
+  const sqlite: { Database: new (data?: Uint8Array) => Database };
+  export default sqlite;
+}

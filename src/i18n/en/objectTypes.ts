@@ -1,0 +1,72 @@
+import type { BuiltInTypeId } from '../../models/objectTypes';
+
+interface TypeStrings {
+  name: string;
+  pluralName: string;
+  count_one: string;
+  count_other: string;
+  create: string;
+  emptyTitle: string;
+  description: string;
+}
+
+export const objectTypes = {
+  note: {
+    name: 'Note',
+    pluralName: 'Notes',
+    count_one: '{{count, number}} note',
+    count_other: '{{count, number}} notes',
+    create: 'New note',
+    emptyTitle: 'No notes in {{universeName}} yet',
+    description:
+      'A note holds your writing, with headings, lists and links to other objects.',
+  },
+  markdown: {
+    name: 'Markdown',
+    pluralName: 'Markdown',
+    count_one: '{{count, number}} Markdown page',
+    count_other: '{{count, number}} Markdown pages',
+    create: 'New Markdown page',
+    emptyTitle: 'No Markdown pages in {{universeName}} yet',
+    description:
+      'A Markdown page keeps its source exactly as you write or import it.',
+  },
+  text: {
+    name: 'Text',
+    pluralName: 'Texts',
+    count_one: '{{count, number}} text',
+    count_other: '{{count, number}} texts',
+    create: 'New text',
+    emptyTitle: 'No texts in {{universeName}} yet',
+    description:
+      'A text holds plain words with no formatting, such as an address or a snippet.',
+  },
+  task: {
+    name: 'Task',
+    pluralName: 'Tasks',
+    count_one: '{{count, number}} task',
+    count_other: '{{count, number}} tasks',
+    create: 'New task',
+    emptyTitle: 'No tasks in {{universeName}} yet',
+    description: 'A task is something to do, with a status and a due date.',
+  },
+  checklist: {
+    name: 'Checklist',
+    pluralName: 'Checklists',
+    count_one: '{{count, number}} checklist',
+    count_other: '{{count, number}} checklists',
+    create: 'New checklist',
+    emptyTitle: 'No checklists in {{universeName}} yet',
+    description: 'A checklist holds steps to tick off, such as a packing list.',
+  },
+  record: {
+    name: 'Record',
+    pluralName: 'Records',
+    count_one: '{{count, number}} record',
+    count_other: '{{count, number}} records',
+    create: 'New record',
+    emptyTitle: 'No records in {{universeName}} yet',
+    description:
+      'A record keeps facts in fields that you name, such as a price or a date.',
+  },
+} as const satisfies Record<BuiltInTypeId, TypeStrings>;

@@ -1,0 +1,15 @@
+export const storage = {
+  freeLimit: {
+    universes:
+      'That would make {{requiredCount, number}} universes. The free plan holds {{limit}}.',
+    objects:
+      'That would make {{requiredCount, number}} objects. The free plan holds {{limit}} in each universe.',
+  },
+  newerDatabase:
+    'Your data was saved by a newer version of Asterism. Update the app to open it.',
+  notFound: 'This item has been deleted.',
+  objectTooLarge:
+    'An object can hold up to 1 MB. Move some of its content to another object.',
+  titleTooLong: 'A title can have up to {{limit}} characters.',
+  universeNameLength: 'Enter a name of 1 to {{limit}} characters.',
+} as const;

@@ -1,0 +1,41 @@
+import type { z } from 'zod';
+import type { FieldDefinition, FieldValues } from '../fields';
+import type { BodySummary, TypeColor } from '../records';
+
+export const TYPE_GROUP_COLORS = {
+  write: 'amber',
+  plan: 'emerald',
+  data: 'blue',
+  time: 'orange',
+  arrange: 'violet',
+  create: 'pink',
+  places: 'cyan',
+} as const satisfies Record<string, TypeColor>;
+
+export type TypeGroup = keyof typeof TYPE_GROUP_COLORS;
+
+/** Returns the id that replaces `id` in a copy, or `id` itself when it was not copied. */
+export type IdMapper = (id: string) => string;
+
+/** Everything that storage, search, copying and export know about one kind of body. */
+export interface BodyDefinition<Body = unknown> {
+  bodySchema: z.ZodType<Body>;
+  createBody(): Body;
+  getSearchText(body: Body): string;
+  getSummary(body: Body): BodySummary;
+  convertToMarkdown(body: Body): string;
+  /** Define this and `remapIds` when the body mentions other objects. */
+  getReferencedIds?(body: Body): string[];
+  remapIds?(body: Body, mapId: IdMapper): Body;
+  /** Define this when the body uses images. */
+  getAssetKeys?(body: Body): string[];
+}
+
+export interface ObjectTypeDefinition<Body = unknown>
+  extends BodyDefinition<Body> {
+  group: TypeGroup;
+  /** A Material Design Icons name. */
+  icon: string;
+  fields: FieldDefinition[];
+  defaultFieldValues?: FieldValues;
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import type { ObjectTypeDefinition } from './ObjectTypeDefinition';
+
+const checklistItemSchema = z.object({
+  id: z.string(),
+  text: z.string(),
+  done: z.boolean(),
+  order: z.number(),
+});
+
+const checklistBodySchema = z.object({ items: z.array(checklistItemSchema) });
+
+export type ChecklistItem = z.infer<typeof checklistItemSchema>;
+export type ChecklistBody = z.infer<typeof checklistBodySchema>;
+
+export function listOrderedItems(body: ChecklistBody): ChecklistItem[] {
+  return [...body.items].sort((left, right) => left.order - right.order);
+}
+
+export const checklistType: ObjectTypeDefinition<ChecklistBody> = {
+  group: 'plan',
+  icon: 'format-list-checks',
+  fields: [],
+  bodySchema: checklistBodySchema,
+  createBody: () => ({ items: [] }),
+  getSearchText: body => body.items.map(item => item.text).join('\n'),
+  getSummary: body => ({
+    itemCount: body.items.length,
+    doneCount: body.items.filter(item => item.done).length,
+  }),
+  convertToMarkdown: body =>
+    listOrderedItems(body)
+      .map(item => `- [${item.done ? 'x' : ' '}] ${item.text}`)
+      .join('\n'),
+};

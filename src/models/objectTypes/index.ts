@@ -1,0 +1,34 @@
+import { checklistType } from './checklist';
+import { markdownType } from './markdown';
+import { noteType } from './note';
+import type {
+  BodyDefinition,
+  ObjectTypeDefinition,
+} from './ObjectTypeDefinition';
+import { recordType } from './record';
+import { taskType } from './task';
+import { textType } from './text';
+import { textBodyDefinition } from './textBody';
+
+/** The built-in types by id, in the order that screens list them. */
+export const BUILT_IN_TYPES = {
+  note: noteType,
+  markdown: markdownType,
+  text: textType,
+  task: taskType,
+  checklist: checklistType,
+  record: recordType,
+} satisfies Record<string, ObjectTypeDefinition>;
+
+export type BuiltInTypeId = keyof typeof BUILT_IN_TYPES;
+
+export const BUILT_IN_TYPE_IDS = Object.keys(BUILT_IN_TYPES) as BuiltInTypeId[];
+
+export function isBuiltInTypeId(typeId: string): typeId is BuiltInTypeId {
+  return Object.hasOwn(BUILT_IN_TYPES, typeId);
+}
+
+/** An object of a custom type has plain-text notes as its body. */
+export function getBodyDefinition(typeId: string): BodyDefinition {
+  return isBuiltInTypeId(typeId) ? BUILT_IN_TYPES[typeId] : textBodyDefinition;
+}

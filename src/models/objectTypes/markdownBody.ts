@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { listInlineLinkTargets } from '../inlineLinks';
+import { createExcerpt } from '../text';
+import type { BodyDefinition } from './ObjectTypeDefinition';
+
+/**
+ * `text` holds no ids. It names a target, as in `[[Sci-fi]]`, and `links` or
+ * `images` binds that name. So a link survives a rename, and the source stays
+ * as its author wrote it.
+ */
+const markdownBodySchema = z.object({
+  text: z.string(),
+  links: z.array(z.object({ target: z.string(), objectId: z.string() })),
+  images: z.array(z.object({ target: z.string(), assetKey: z.string() })),
+});
+
+export type MarkdownBody = z.infer<typeof markdownBodySchema>;
+
+function getReferencedIds(body: MarkdownBody): string[] {
+  if (body.links.length === 0) {
+    return [];
+  }
+  const usedTargets = listInlineLinkTargets(body.text);
+  return body.links
+    .filter(link => usedTargets.has(link.target))
+    .map(link => link.objectId);
+}
+
+export const markdownBodyDefinition: BodyDefinition<MarkdownBody> = {
+  bodySchema: markdownBodySchema,
+  createBody: () => ({ text: '', links: [], images: [] }),
+  getSearchText: body => body.text,
+  getSummary: body => ({ excerpt: createExcerpt(body.text) }),
+  convertToMarkdown: body => body.text,
+  getReferencedIds,
+  remapIds: (body, mapId) => ({
+    ...body,
+    links: body.links.map(link => ({
+      ...link,
+      objectId: mapId(link.objectId),
+    })),
+  }),
+  getAssetKeys: body => body.images.map(image => image.assetKey),
+};

@@ -1,0 +1,22 @@
+import type { ObjectTypeDefinition } from './ObjectTypeDefinition';
+import { textBodyDefinition, type TextBody } from './textBody';
+
+export const TASK_STATUSES = ['open', 'doing', 'done'] as const;
+
+export type TaskStatus = (typeof TASK_STATUSES)[number];
+
+export const taskType: ObjectTypeDefinition<TextBody> = {
+  ...textBodyDefinition,
+  group: 'plan',
+  icon: 'check-circle-outline',
+  fields: [
+    {
+      key: 'status',
+      label: 'Status',
+      kind: 'select',
+      options: [...TASK_STATUSES],
+    },
+    { key: 'due', label: 'Due', kind: 'date', options: [] },
+  ],
+  defaultFieldValues: { status: 'open' },
+};

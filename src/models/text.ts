@@ -1,0 +1,56 @@
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
+// Latin, Greek and Cyrillic accents, then Hebrew points and Arabic vowel marks.
+// Other scripts' marks, such as Devanagari vowels, are part of the word.
+const ACCENT_PATTERN = /[\u0300-\u036f\u0591-\u05bd\u064b-\u0652]/g;
+
+// Letters that Unicode does not decompose into a base letter and an accent.
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
+const REPLACED_LETTER_PATTERN = new RegExp(
+  `[${Object.keys(LETTER_REPLACEMENTS).join('')}]`,
+  'g',
+);
+
+const EXCERPT_LENGTH = 140;
+
+/** iOS truncates a bound string at its first NUL. */
+export function removeNulCharacters(text: string): string {
+  return text.replaceAll('\0', '');
+}
+
+/** Removes case and accents, so that text compares, sorts and matches without them. */
+export function foldText(text: string): string {
+  const storableText = removeNulCharacters(text);
+  if (!NON_ASCII_PATTERN.test(storableText)) {
+    return storableText.toLowerCase();
+  }
+  return storableText
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENT_PATTERN, '')
+    .replace(REPLACED_LETTER_PATTERN, letter => LETTER_REPLACEMENTS[letter])
+    .normalize('NFC');
+}
+
+/** Returns the start of `text` on one line. */
+export function createExcerpt(text: string): string {
+  const line = text
+    .trimStart()
+    .slice(0, EXCERPT_LENGTH * 4)
+    .replace(/\s+/g, ' ');
+  return Array.from(line).slice(0, EXCERPT_LENGTH).join('').trimEnd();
+}
+
+/** Counts code points, so that an emoji outside the Basic Multilingual Plane counts once. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}

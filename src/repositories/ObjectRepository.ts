@@ -1,0 +1,113 @@
+import { getBodyDefinition } from '../models/objectTypes';
+import type { DataObject, ObjectHeader } from '../models/records';
+import { foldText } from '../models/text';
+import {
+  OBJECT_HEADER_COLUMNS,
+  parseObjectHeaderRow,
+  parseObjectRow,
+  SELECT_OBJECTS,
+  type ObjectHeaderRow,
+  type ObjectRow,
+} from './objectRows';
+import { Repository } from './Repository';
+
+/** An object with the integer key that the derived tables use for it. */
+export interface StoredObject {
+  rowId: number;
+  object: DataObject;
+}
+
+export interface StoredHeader {
+  rowId: number;
+  header: ObjectHeader;
+}
+
+/** The `find` methods include deleted objects, in no particular order. */
+export class ObjectRepository extends Repository {
+  async findById(objectId: string): Promise<DataObject | null> {
+    const objects = await this.findByIds([objectId]);
+    return objects[0] ?? null;
+  }
+
+  async findByIds(objectIds: readonly string[]): Promise<DataObject[]> {
+    const rows = await this.sql.executeForKeys<ObjectRow>(
+      objectIds,
+      keys => `${SELECT_OBJECTS} WHERE objects.id IN (${keys})`,
+    );
+    return rows.map(parseObjectRow);
+  }
+
+  async findHeadersByIds(
+    objectIds: readonly string[],
+  ): Promise<ObjectHeader[]> {
+    const storedHeaders = await this.findStoredHeadersByIds(objectIds);
+    return storedHeaders.map(({ header }) => header);
+  }
+
+  async findStoredHeadersByIds(
+    objectIds: readonly string[],
+  ): Promise<StoredHeader[]> {
+    const rows = await this.sql.executeForKeys<ObjectHeaderRow>(
+      objectIds,
+      keys =>
+        `SELECT ${OBJECT_HEADER_COLUMNS} FROM objects WHERE id IN (${keys})`,
+    );
+    return rows.map(row => ({
+      rowId: row.row_id,
+      header: parseObjectHeaderRow(row),
+    }));
+  }
+
+  async listObjectsAfter(
+    rowId: number,
+    pageSize: number,
+  ): Promise<StoredObject[]> {
+    const rows = await this.sql.selectRows<ObjectRow>(
+      `${SELECT_OBJECTS} WHERE objects.row_id > ? ORDER BY objects.row_id LIMIT ?`,
+      [rowId, pageSize],
+    );
+    return rows.map(row => ({
+      rowId: row.row_id,
+      object: parseObjectRow(row),
+    }));
+  }
+
+  async getMaxRowId(): Promise<number> {
+    const [row] = await this.sql.selectRows<{ max_row_id: number | null }>(
+      'SELECT max(row_id) AS max_row_id FROM objects',
+    );
+    return row.max_row_id ?? 0;
+  }
+
+  /** Only the write path calls this. */
+  async storeObjects(storedObjects: readonly StoredObject[]): Promise<void> {
+    await this.sql.insertRows(
+      `INSERT OR REPLACE INTO objects (row_id, id, created_at, updated_at, deleted_at, universe_id,
+        type_id, container_id, is_pinned, title, title_sort_key, summary, fields)`,
+      storedObjects.map(({ rowId, object }) => [
+        rowId,
+        object.id,
+        object.createdAt,
+        object.updatedAt,
+        object.deletedAt,
+        object.universeId,
+        object.typeId,
+        object.containerId,
+        Number(object.isPinned),
+        object.title,
+        foldText(object.title),
+        JSON.stringify(
+          getBodyDefinition(object.typeId).getSummary(object.body),
+        ),
+        JSON.stringify(object.fields),
+      ]),
+    );
+    await this.sql.insertRows(
+      'INSERT OR REPLACE INTO object_bodies (object_row_id, body)',
+      storedObjects.map(({ rowId, object }) => [
+        rowId,
+        JSON.stringify(object.body),
+      ]),
+    );
+  }
+}

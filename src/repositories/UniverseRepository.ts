@@ -1,0 +1,41 @@
+import type { Universe } from '../models/records';
+import {
+  buildBaseRow,
+  parseBaseRow,
+  RecordRepository,
+  type BaseRow,
+} from './RecordRepository';
+
+type UniverseRow = BaseRow & { name: string; hide_unused_types: number };
+
+export class UniverseRepository extends RecordRepository<
+  Universe,
+  UniverseRow
+> {
+  protected readonly tableName = 'universes';
+
+  /** A deleted universe stays visible while another device's edit leaves a live object in it. */
+  listVisibleUniverses(): Promise<Universe[]> {
+    return this.selectRecords(
+      `WHERE deleted_at IS NULL
+         OR EXISTS (SELECT 1 FROM type_counts WHERE universe_id = universes.id)
+       ORDER BY created_at, id`,
+    );
+  }
+
+  protected parseRow(row: UniverseRow): Universe {
+    return {
+      ...parseBaseRow(row),
+      name: row.name,
+      hideUnusedTypes: row.hide_unused_types === 1,
+    };
+  }
+
+  protected buildRow(universe: Universe): UniverseRow {
+    return {
+      ...buildBaseRow(universe),
+      name: universe.name,
+      hide_unused_types: Number(universe.hideUnusedTypes),
+    };
+  }
+}

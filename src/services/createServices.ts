@@ -1,0 +1,27 @@
+import { openDatabase } from '../database/Database';
+import type { Platform } from '../platform/Platform';
+import { loadDeviceId } from './deviceId';
+import { DataStore } from './objects/DataStore';
+import { ObjectService } from './objects/ObjectService';
+import { PreferenceService } from './preferences/PreferenceService';
+
+export interface Services {
+  dataStore: DataStore;
+  objectService: ObjectService;
+  preferenceService: PreferenceService;
+}
+
+/** Opens and migrates the database, and passes each service its dependencies. */
+export async function createServices(platform: Platform): Promise<Services> {
+  const { clock, idGenerator } = platform;
+  const [database, deviceId] = await Promise.all([
+    openDatabase(platform.sqlDriver),
+    loadDeviceId(platform.secureStorage, idGenerator),
+  ]);
+  const dataStore = new DataStore({ database, clock, idGenerator, deviceId });
+  return {
+    dataStore,
+    objectService: new ObjectService(dataStore),
+    preferenceService: new PreferenceService(dataStore),
+  };
+}

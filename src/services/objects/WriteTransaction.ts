@@ -1,0 +1,204 @@
+import type { SqlExecutor } from '../../database/SqlExecutor';
+import { indexById } from '../../models/arrays';
+import { createChangeSet, type ChangeSet } from '../../models/ChangeSet';
+import { RecordNotFoundError } from '../../models/errors';
+import type { Preference } from '../../models/preferences';
+import type {
+  BaseRecord,
+  CustomType,
+  DataObject,
+  Link,
+  RecordKind,
+  SavedQuery,
+  Universe,
+} from '../../models/records';
+import type { RecordRevision } from '../../models/revisions';
+import type { IdGenerator } from '../../platform/IdGenerator';
+import { ObjectRepository } from '../../repositories/ObjectRepository';
+import { PreferenceRepository } from '../../repositories/PreferenceRepository';
+import { RevisionRepository } from '../../repositories/RevisionRepository';
+import { UniverseRepository } from '../../repositories/UniverseRepository';
+import { assertObjectCapacity, assertUniverseCapacity } from './freeLimits';
+import { createBaseRecord } from './recordFactory';
+import { RecordWriter } from './RecordWriter';
+import {
+  validateCustomType,
+  validateLink,
+  validateObject,
+  validateSavedQuery,
+  validateUniverse,
+} from './validation';
+
+export interface WriteContext {
+  sql: SqlExecutor;
+  idGenerator: IdGenerator;
+  deviceId: string;
+  currentTime: number;
+}
+
+/**
+ * The one write path for local changes. Each `save` method creates or replaces
+ * whole records: it validates them, gives each a new dirty revision and returns
+ * them as stored. To delete or restore a record, save it with another `deletedAt`.
+ */
+export class WriteTransaction {
+  /** For repositories that read, or that write tables which do not sync. */
+  readonly sql: SqlExecutor;
+  readonly currentTime: number;
+  readonly changes: ChangeSet = createChangeSet();
+
+  private readonly context: WriteContext;
+  private readonly recordWriter: RecordWriter;
+  private readonly objectCountDeltas = new Map<string, number>();
+  private initialUniverseCount: number | null = null;
+
+  constructor(context: WriteContext) {
+    this.context = context;
+    this.sql = context.sql;
+    this.currentTime = context.currentTime;
+    this.recordWriter = new RecordWriter(context.sql, this.changes);
+  }
+
+  createId(): string {
+    return this.context.idGenerator.createId();
+  }
+
+  createBaseRecord(): BaseRecord {
+    return createBaseRecord(this.createId(), this.currentTime);
+  }
+
+  /** Throws `RecordNotFoundError` when the object is missing or deleted. */
+  async getLiveObject<Body = unknown>(
+    objectId: string,
+  ): Promise<DataObject<Body>> {
+    const object = await new ObjectRepository(this.sql).findById(objectId);
+    if (object === null || object.deletedAt !== null) {
+      throw new RecordNotFoundError('object', objectId);
+    }
+    return object as DataObject<Body>;
+  }
+
+  async saveUniverses(universes: readonly Universe[]): Promise<Universe[]> {
+    this.initialUniverseCount ??= await this.countUniverses();
+    const records = await this.storeRevisions(
+      'universe',
+      universes.map(validateUniverse),
+    );
+    await this.recordWriter.storeUniverses(records);
+    return records;
+  }
+
+  async saveCustomTypes(
+    customTypes: readonly CustomType[],
+  ): Promise<CustomType[]> {
+    const records = await this.storeRevisions(
+      'objectType',
+      customTypes.map(validateCustomType),
+    );
+    await this.recordWriter.storeCustomTypes(records);
+    return records;
+  }
+
+  async saveObjects(objects: readonly DataObject[]): Promise<DataObject[]> {
+    const records = await this.storeRevisions(
+      'object',
+      objects.map(validateObject),
+    );
+    const countDeltas = await this.recordWriter.storeObjects(records);
+    for (const { universeId, objectCount } of countDeltas) {
+      const previousDelta = this.objectCountDeltas.get(universeId) ?? 0;
+      this.objectCountDeltas.set(universeId, previousDelta + objectCount);
+    }
+    return records;
+  }
+
+  async saveLinks(links: readonly Link[]): Promise<Link[]> {
+    const records = await this.storeRevisions('link', links.map(validateLink));
+    await this.recordWriter.storeLinks(records);
+    return records;
+  }
+
+  async saveSavedQueries(
+    savedQueries: readonly SavedQuery[],
+  ): Promise<SavedQuery[]> {
+    const records = await this.storeRevisions(
+      'savedQuery',
+      savedQueries.map(validateSavedQuery),
+    );
+    await this.recordWriter.storeSavedQueries(records);
+    return records;
+  }
+
+  async savePreference<Value>(
+    preference: Preference<Value>,
+    value: Value,
+  ): Promise<void> {
+    await new PreferenceRepository(this.sql).storeValue(preference, value);
+    this.changes.preferenceKeys.add(preference.key);
+  }
+
+  /** Checks only the counts that this transaction raised, so data over a limit stays editable. */
+  async assertFreeLimits(): Promise<void> {
+    if (
+      this.initialUniverseCount !== null &&
+      (await this.countUniverses()) > this.initialUniverseCount
+    ) {
+      await assertUniverseCapacity(this.sql, 0);
+    }
+    for (const [universeId, delta] of this.objectCountDeltas) {
+      if (delta > 0) {
+        await assertObjectCapacity(this.sql, universeId, 0);
+      }
+    }
+  }
+
+  private async countUniverses(): Promise<number> {
+    const universes = await new UniverseRepository(
+      this.sql,
+    ).listVisibleUniverses();
+    return universes.length;
+  }
+
+  /** Returns the records with the `updatedAt` of their new revisions. */
+  private async storeRevisions<Model extends BaseRecord>(
+    kind: RecordKind,
+    records: readonly Model[],
+  ): Promise<Model[]> {
+    const repository = new RevisionRepository(this.sql);
+    const previousRevisions = indexById(
+      await repository.findByIds(records.map(record => record.id)),
+    );
+    const revisions = records.map(record =>
+      this.createRevision(kind, record, previousRevisions.get(record.id)),
+    );
+    await repository.storeRevisions(revisions);
+    return records.map((record, index) => ({
+      ...record,
+      updatedAt: revisions[index].updatedAt,
+    }));
+  }
+
+  private createRevision(
+    kind: RecordKind,
+    record: BaseRecord,
+    previous: RecordRevision | undefined,
+  ): RecordRevision {
+    const { deviceId } = this.context;
+    // A write must outrank the version that it replaces, even when this device's clock is behind.
+    const updatedAt = Math.max(
+      this.currentTime,
+      (previous?.updatedAt ?? 0) + 1,
+    );
+    return {
+      id: record.id,
+      kind,
+      revisionId: this.createId(),
+      deviceId,
+      versionVector: { ...previous?.versionVector, [deviceId]: updatedAt },
+      updatedAt,
+      deletedAt: record.deletedAt,
+      deletionStoredAt: record.deletedAt === null ? null : this.currentTime,
+      isDirty: true,
+    };
+  }
+}

@@ -1,0 +1,97 @@
+import type { SqlExecutor } from '../../database/SqlExecutor';
+import type { DataObject, ObjectHeader } from '../../models/records';
+import { ObjectIndexRepository } from '../../repositories/ObjectIndexRepository';
+import {
+  ObjectRepository,
+  type StoredObject,
+} from '../../repositories/ObjectRepository';
+import {
+  TypeCountRepository,
+  type TypeCount,
+} from '../../repositories/TypeCountRepository';
+import { buildIndexEntry } from './indexEntries';
+
+const REBUILD_PAGE_SIZE = 500;
+
+export interface ObjectWrite extends StoredObject {
+  /** The version that the write replaces, or null for a new object. */
+  previous: ObjectHeader | null;
+}
+
+export interface DerivedTableUpdate {
+  countDeltas: TypeCount[];
+  /** The objects that the previous or the new versions mention. */
+  referencedIds: string[];
+}
+
+function computeCountDeltas(writes: readonly ObjectWrite[]): TypeCount[] {
+  const deltas = new Map<string, TypeCount>();
+
+  function addDelta(
+    version: ObjectHeader | DataObject | null,
+    amount: number,
+  ): void {
+    if (version === null || version.deletedAt !== null) {
+      return;
+    }
+    const { universeId, typeId } = version;
+    const key = `${universeId}/${typeId}`;
+    const objectCount = (deltas.get(key)?.objectCount ?? 0) + amount;
+    deltas.set(key, { universeId, typeId, objectCount });
+  }
+
+  for (const { previous, object } of writes) {
+    addDelta(previous, -1);
+    addDelta(object, 1);
+  }
+  return Array.from(deltas.values()).filter(delta => delta.objectCount !== 0);
+}
+
+export async function updateDerivedTables(
+  sql: SqlExecutor,
+  writes: readonly ObjectWrite[],
+): Promise<DerivedTableUpdate> {
+  const indexRepository = new ObjectIndexRepository(sql);
+  const indexedRowIds = writes
+    .filter(write => write.previous?.deletedAt === null)
+    .map(write => write.rowId);
+  const entries = writes
+    .filter(write => write.object.deletedAt === null)
+    .map(buildIndexEntry);
+
+  const previousTargetIds = await indexRepository.listReferencedIds(
+    indexedRowIds,
+  );
+  await indexRepository.deleteEntries(indexedRowIds);
+  await indexRepository.insertEntries(entries);
+
+  const countDeltas = computeCountDeltas(writes);
+  for (const delta of countDeltas) {
+    await new TypeCountRepository(sql).adjustCount(delta);
+  }
+
+  const targetIds = entries.flatMap(entry =>
+    entry.references.map(reference => reference.targetId),
+  );
+  return { countDeltas, referencedIds: previousTargetIds.concat(targetIds) };
+}
+
+/** Discards the derived tables and computes them again from the stored objects. */
+export async function rebuildDerivedTables(sql: SqlExecutor): Promise<void> {
+  await new ObjectIndexRepository(sql).deleteAllEntries();
+  await new TypeCountRepository(sql).deleteAllEntries();
+
+  const objectRepository = new ObjectRepository(sql);
+  let page = await objectRepository.listObjectsAfter(0, REBUILD_PAGE_SIZE);
+  while (page.length > 0) {
+    await updateDerivedTables(
+      sql,
+      page.map(stored => ({ ...stored, previous: null })),
+    );
+    const lastRowId = page[page.length - 1].rowId;
+    page = await objectRepository.listObjectsAfter(
+      lastRowId,
+      REBUILD_PAGE_SIZE,
+    );
+  }
+}

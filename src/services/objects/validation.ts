@@ -1,0 +1,104 @@
+import { strToU8 } from 'fflate';
+import { validate as isUuid } from 'uuid';
+import { UserFacingError } from '../../models/errors';
+import {
+  MAX_OBJECT_BYTES,
+  MAX_TITLE_LENGTH,
+  MAX_UNIVERSE_NAME_LENGTH,
+} from '../../models/limits';
+import { getBodyDefinition, isBuiltInTypeId } from '../../models/objectTypes';
+import {
+  customTypeSchema,
+  dataObjectSchema,
+  linkSchema,
+  savedQuerySchema,
+  universeSchema,
+  type CustomType,
+  type DataObject,
+  type Link,
+  type SavedQuery,
+  type Universe,
+} from '../../models/records';
+import { countCharacters, removeNulCharacters } from '../../models/text';
+
+// Each function returns the record in the form that is stored, or throws.
+
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+export function validateUniverseName(input: string): string {
+  const name = removeNulCharacters(input).trim();
+  const length = countCharacters(name);
+  if (length === 0 || length > MAX_UNIVERSE_NAME_LENGTH) {
+    throw new UserFacingError(
+      `Universe name has an invalid length: length=${length}`,
+      'storage.universeNameLength',
+      { limit: MAX_UNIVERSE_NAME_LENGTH },
+    );
+  }
+  return name;
+}
+
+export function validateUniverse(input: Universe): Universe {
+  const universe = universeSchema.parse(input);
+  return { ...universe, name: validateUniverseName(universe.name) };
+}
+
+function validateTitle(input: string): string {
+  const title = removeNulCharacters(input);
+  const length = countCharacters(title);
+  if (length > MAX_TITLE_LENGTH) {
+    throw new UserFacingError(
+      `Title is too long: length=${length}, limit=${MAX_TITLE_LENGTH}`,
+      'storage.titleTooLong',
+      { limit: MAX_TITLE_LENGTH },
+    );
+  }
+  return title;
+}
+
+function assertObjectSize(object: DataObject): void {
+  const json = JSON.stringify(object);
+  if (json.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_OBJECT_BYTES) {
+    return;
+  }
+  const byteCount = strToU8(json).length;
+  if (byteCount > MAX_OBJECT_BYTES) {
+    throw new UserFacingError(
+      `Object is too large: objectId=${object.id}, byteCount=${byteCount}, limit=${MAX_OBJECT_BYTES}`,
+      'storage.objectTooLarge',
+    );
+  }
+}
+
+export function validateObject(input: DataObject): DataObject {
+  const object = dataObjectSchema.parse(input);
+  if (!isBuiltInTypeId(object.typeId) && !isUuid(object.typeId)) {
+    throw new Error(`Unknown object type: typeId=${object.typeId}`);
+  }
+  object.title = validateTitle(object.title);
+  object.body = getBodyDefinition(object.typeId).bodySchema.parse(object.body);
+  // A deletion adds a timestamp, which must not push the object past the limit.
+  if (object.deletedAt === null) {
+    assertObjectSize(object);
+  }
+  return object;
+}
+
+export function validateCustomType(input: CustomType): CustomType {
+  const customType = customTypeSchema.parse(input);
+  return { ...customType, name: validateTitle(customType.name) };
+}
+
+export function validateLink(input: Link): Link {
+  const link = linkSchema.parse(input);
+  return { ...link, kind: validateTitle(link.kind) };
+}
+
+export function validateSavedQuery(input: SavedQuery): SavedQuery {
+  const savedQuery = savedQuerySchema.parse(input);
+  return {
+    ...savedQuery,
+    name: validateTitle(savedQuery.name),
+    text: removeNulCharacters(savedQuery.text),
+  };
+}
