@@ -4,8 +4,15 @@ import { setTimeZone } from '../support/setTimeZone';
 // A Friday.
 const NOW = '2027-01-08T12:00:00.000Z';
 
-function createTestFormatters({ locale = 'en-GB', now = NOW } = {}) {
-  return createFormatters(locale, { getTime: () => Date.parse(now) });
+function createTestFormatters({
+  locale = 'en-GB',
+  uses24HourClock = true,
+  now = NOW,
+} = {}) {
+  return createFormatters(
+    { getLanguageTag: () => locale, uses24HourClock: () => uses24HourClock },
+    { getTime: () => Date.parse(now) },
+  );
 }
 
 test.each([
@@ -27,13 +34,19 @@ test.each([
 });
 
 test.each([
-  ['en-GB', /^14:00$/],
-  ['en-US', /^2:00\sPM$/],
-])('uses the hour cycle of %s', (locale, expected) => {
-  const { formatTime } = createTestFormatters({ locale });
+  [true, /^14:00$/],
+  [false, /^2:00\sPM$/],
+])(
+  'follows the device when its 24-hour setting is %s',
+  (uses24HourClock, expected) => {
+    const { formatTime } = createTestFormatters({
+      locale: 'en-US',
+      uses24HourClock,
+    });
 
-  expect(formatTime('2027-01-08T14:00:00.000Z')).toMatch(expected);
-});
+    expect(formatTime('2027-01-08T14:00:00.000Z')).toMatch(expected);
+  },
+);
 
 test.each(['America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Kiritimati'])(
   'does not shift a calendar day in %s',

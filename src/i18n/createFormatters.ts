@@ -1,6 +1,7 @@
 import moment, { type Moment } from 'moment';
 import { isCalendarDay } from '../models/dates';
 import type { Clock } from '../platform/Clock';
+import type { DeviceLocale } from '../platform/DeviceLocale';
 import { i18n } from '.';
 
 /** Milliseconds since the epoch, an ISO instant or a calendar day. */
@@ -63,7 +64,14 @@ function getDefaultNumberOptions(value: number): Intl.NumberFormatOptions {
   return Number.isInteger(value) ? {} : { maximumSignificantDigits: 15 };
 }
 
-export function createFormatters(locale: string, clock: Clock): Formatters {
+export function createFormatters(
+  deviceLocale: DeviceLocale,
+  clock: Clock,
+): Formatters {
+  const locale = deviceLocale.getLanguageTag();
+  const timeOptions: Intl.DateTimeFormatOptions = deviceLocale.uses24HourClock()
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
   const getNumberFormat = cacheByOptions(
     (options: Intl.NumberFormatOptions) =>
       new Intl.NumberFormat(locale, options),
@@ -105,7 +113,7 @@ export function createFormatters(locale: string, clock: Clock): Formatters {
   }
 
   function formatTime(date: DateInput): string {
-    return formatDate(date, { timeStyle: 'short' });
+    return formatDate(date, timeOptions);
   }
 
   function appendTime(day: string, date: DateInput): string {

@@ -25,3 +25,8 @@ i18n.use(initReactI18next).init({
     },
   },
 });
+
+/** Replaces the format of `{{value, number}}`, which would follow the language and not the device's region. */
+export function setNumberFormat(formatNumber: (value: number) => string): void {
+  i18n.services.formatter?.add('number', value => formatNumber(value));
+}

@@ -1,8 +1,20 @@
 export const shell = {
+  appName: 'Asterism',
   tabs: {
     universes: 'Universes',
     search: 'Search',
     automations: 'Automations',
     settings: 'Settings',
+  },
+  unexpectedError: 'Something went wrong. Please try again.',
+  screenError: {
+    title: 'This screen stopped working',
+    message: 'What you saved is still on this device. Try loading it again.',
+  },
+  starting: 'Opening Asterism',
+  startupError: {
+    title: 'Your data could not be opened',
+    message:
+      'Nothing has been deleted. Check that this device has free storage and that Asterism is up to date, then try again.',
   },
 } as const;

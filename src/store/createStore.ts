@@ -1,0 +1,34 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Services } from '../services/createServices';
+import { api } from './api';
+import { listChangedTags } from './tags';
+
+const rootReducer = combineSlices(api);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** The store stays subscribed to `services` for as long as they exist. */
+export function createStore(services: Services): AppStore {
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both development checks traverse every cached row on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+  });
+  services.dataStore.subscribeToChanges(changes => {
+    store.dispatch(api.util.invalidateTags(listChangedTags(changes)));
+  });
+  return store;
+}
