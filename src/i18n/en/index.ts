@@ -1,3 +1,4 @@
+export { drag } from './drag';
 export { objectTypes } from './objectTypes';
 export { shell } from './shell';
 export { storage } from './storage';

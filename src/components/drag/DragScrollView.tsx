@@ -1,0 +1,59 @@
+import {
+  useContext,
+  useId,
+  useImperativeHandle,
+  useMemo,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+import Animated, {
+  useAnimatedRef,
+  useScrollOffset,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { ScrollViewsContext } from './contexts';
+import type { Axis } from './types';
+
+interface DragScrollViewProps extends ScrollViewProps {
+  ref?: Ref<ScrollView | null>;
+}
+
+/** A `ScrollView` that scrolls while an item inside it is dragged to an edge. */
+export function DragScrollView({
+  ref: forwardedRef,
+  children,
+  onContentSizeChange,
+  ...scrollViewProps
+}: DragScrollViewProps): ReactElement {
+  const id = useId();
+  const axis: Axis = scrollViewProps.horizontal ? 'x' : 'y';
+  const ref = useAnimatedRef<Animated.ScrollView>();
+  const offset = useScrollOffset(ref);
+  const contentLength = useSharedValue(0);
+  const ancestors = useContext(ScrollViewsContext);
+  const scrollViews = useMemo(
+    () => [...ancestors, { id, axis, ref, offset, contentLength }],
+    [ancestors, id, axis, ref, offset, contentLength],
+  );
+  useImperativeHandle<ScrollView | null, ScrollView | null>(
+    forwardedRef,
+    () => ref.current,
+    [ref],
+  );
+
+  const handleContentSizeChange = (width: number, height: number): void => {
+    contentLength.set(axis === 'x' ? width : height);
+    onContentSizeChange?.(width, height);
+  };
+
+  return (
+    <Animated.ScrollView
+      {...scrollViewProps}
+      ref={ref}
+      onContentSizeChange={handleContentSizeChange}
+    >
+      <ScrollViewsContext value={scrollViews}>{children}</ScrollViewsContext>
+    </Animated.ScrollView>
+  );
+}
