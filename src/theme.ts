@@ -122,7 +122,16 @@ export const TONE_COLORS = {
 
 export type Tone = keyof typeof TONE_COLORS;
 
-const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 16 };
+const spacing = {
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+  gutter: 16,
+};
 
 const radius = { sm: 4, md: 8, lg: 12, sheet: 20, full: 999 };
 
@@ -132,6 +141,8 @@ const sizes = {
   control: 48,
   compactControl: 36,
   row: 52,
+  rowIcon: 24,
+  rowTile: 32,
   addButton: 56,
   /** Bottom padding that keeps a list's last row above the add button. */
   addButtonClearance: 88,

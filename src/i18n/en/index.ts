@@ -1,3 +1,4 @@
+export { common } from './common';
 export { drag } from './drag';
 export { objectTypes } from './objectTypes';
 export { shell } from './shell';

@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalLayer, type ModalProps } from './ModalLayer';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { createStyles } from './styles/BottomSheet.styles';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useStyles } from './useStyles';
+import { useSwipeToClose } from './useSwipeToClose';
+
+interface SheetPanelProps extends SheetHeaderProps {
+  /** Fills the window's height instead of fitting the content. */
+  isTall?: boolean;
+  /** False for content that scrolls and pads itself. A FlashList also needs `isTall`. */
+  isScrollable?: boolean;
+  /** Stays below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function SheetPanel({
+  isTall,
+  isScrollable = true,
+  footer,
+  children,
+  ...headerProps
+}: SheetPanelProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useIsKeyboardVisible() ? 0 : insets.bottom;
+  const { gesture, animatedStyle } = useSwipeToClose(headerProps.onClose);
+  const heightStyle = isTall ? styles.tall : styles.fitted;
+
+  return (
+    <Animated.View
+      style={[styles.panel, heightStyle, { paddingBottom }, animatedStyle]}
+    >
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false}>
+          <SheetHeader {...headerProps} />
+        </View>
+      </GestureDetector>
+      {isScrollable ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={heightStyle}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={heightStyle}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Animated.View>
+  );
+}
+
+export function BottomSheet({
+  isVisible,
+  onHidden,
+  ...panelProps
+}: ModalProps & SheetPanelProps): ReactElement {
+  return (
+    <ModalLayer
+      presentation="sheet"
+      isVisible={isVisible}
+      onClose={panelProps.onClose}
+      onHidden={onHidden}
+    >
+      <SheetPanel {...panelProps} />
+    </ModalLayer>
+  );
+}

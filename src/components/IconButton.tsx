@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Icon, type IconName, type IconColor } from './Icon';
+import { createStyles } from './styles/IconButton.styles';
+import { Touchable } from './Touchable';
+import { useStyles } from './useStyles';
+
+export interface IconAction {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+interface IconButtonProps extends IconAction {
+  color?: IconColor;
+  size?: number;
+  isSelected?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  disabled,
+  color = 'text',
+  size = 24,
+  isSelected,
+}: IconButtonProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      disabled={disabled}
+      onPress={onPress}
+      style={[
+        styles.button,
+        isSelected && styles.selected,
+        disabled && styles.disabled,
+      ]}
+    >
+      <Icon
+        name={icon}
+        size={size}
+        color={isSelected ? 'primaryStrong' : color}
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,76 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomBar } from './BottomBar';
+import { createStyles } from './styles/Screen.styles';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useSnackbarOffset } from './useSnackbarOffset';
+import { useStyles } from './useStyles';
+import { useTheme } from './useTheme';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** A padded bar that stays above the keyboard, for the screen's main button. */
+  footer?: ReactNode;
+  background?: 'background' | 'surface';
+  /** Puts the children in a ScrollView with the page gutter. */
+  isScrollable?: boolean;
+  /** Lifts the width limit, for canvases and tables. */
+  isFullWidth?: boolean;
+  children: ReactNode;
+}
+
+/** The root of every screen. Keyboard avoidance requires it to start at the top of the window. */
+export function Screen({
+  header,
+  footer,
+  background = 'background',
+  isScrollable,
+  isFullWidth,
+  children,
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // The tab bar and the keyboard each cover the bottom inset.
+  const bottomInset = tabBarHeight > 0 || isKeyboardVisible ? 0 : insets.bottom;
+  useSnackbarOffset(isKeyboardVisible ? 0 : tabBarHeight + bottomInset);
+  const columnStyle = [
+    !isFullWidth && styles.limitedWidth,
+    { paddingLeft: insets.left, paddingRight: insets.right },
+  ];
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors[background] }]}
+    >
+      {header}
+      <View style={[styles.fill, columnStyle]}>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.scrollContent}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+      </View>
+      {footer ? (
+        <BottomBar>
+          <View style={columnStyle}>
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        </BottomBar>
+      ) : null}
+      <View
+        style={[Boolean(footer) && styles.footerInset, { height: bottomInset }]}
+      />
+    </KeyboardAvoidingView>
+  );
+}

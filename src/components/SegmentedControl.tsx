@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { createStyles } from './styles/SegmentedControl.styles';
+import { Touchable } from './Touchable';
+import { useStyles } from './useStyles';
+
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+interface SegmentedControlProps<Value> {
+  /** Read by screen readers only. */
+  label: string;
+  options: readonly ChoiceOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.control, style]}>
+      <View style={styles.track} />
+      {options.map(option => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'text' : 'textSecondary';
+        return (
+          <Touchable
+            key={option.value}
+            feedback="fade"
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              {option.icon && (
+                <Icon name={option.icon} size={18} color={color} />
+              )}
+              <AppText
+                variant={isSelected ? 'secondaryStrong' : 'secondaryMedium'}
+                color={color}
+                style={styles.label}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { IconTile, type IconTileProps } from './IconTile';
+import { createStyles } from './styles/SheetHeader.styles';
+import { useStyles } from './useStyles';
+
+export interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  tile?: Omit<IconTileProps, 'size'>;
+  onClose: () => void;
+}
+
+export function SheetHeader({
+  title,
+  subtitle,
+  tile,
+  onClose,
+}: SheetHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <>
+      <View style={styles.handle} />
+      <View style={styles.row}>
+        {tile && <IconTile {...tile} size="large" />}
+        <View style={styles.labels}>
+          <AppText role="heading" variant="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={2}
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        <IconButton
+          icon="close"
+          color="textSecondary"
+          label={t('common.close')}
+          onPress={onClose}
+        />
+      </View>
+    </>
+  );
+}

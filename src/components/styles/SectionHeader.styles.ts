@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../theme';
+
+export const createStyles = ({ sizes, spacing }: Theme) =>
+  StyleSheet.create({
+    // The margins bring the label nearer to its own section and keep a full touch target.
+    header: {
+      minHeight: sizes.touchTarget,
+      marginTop: spacing.xs,
+      marginBottom: -spacing.xs,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+    },
+    label: { flex: 1 },
+    detail: { maxWidth: '60%', textAlign: 'right' },
+    action: { marginRight: -spacing.md },
+  });

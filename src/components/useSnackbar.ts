@@ -1,0 +1,25 @@
+import { createContext, useContext } from 'react';
+import type { ButtonAction } from './Button';
+
+export interface SnackbarOptions {
+  message: string;
+  /** Adds an Undo button. */
+  onUndo?: () => void;
+  /** Adds another button, such as Retry, when there is no `onUndo`. */
+  action?: Omit<ButtonAction, 'icon'>;
+}
+
+export interface SnackbarController {
+  /** Replaces the current snackbar. */
+  showSnackbar: (options: SnackbarOptions) => void;
+}
+
+export const SnackbarContext = createContext<SnackbarController | null>(null);
+
+export function useSnackbar(): SnackbarController {
+  const controller = useContext(SnackbarContext);
+  if (!controller) {
+    throw new Error('useSnackbar requires a SnackbarProvider ancestor');
+  }
+  return controller;
+}
