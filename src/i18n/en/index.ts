@@ -1,6 +1,10 @@
+export { automations } from './automations';
 export { common } from './common';
 export { drag } from './drag';
 export { objectTypes } from './objectTypes';
+export { search } from './search';
+export { settings } from './settings';
 export { shell } from './shell';
 export { storage } from './storage';
 export { time } from './time';
+export { universes } from './universes';

@@ -13,7 +13,7 @@ export const shell = {
   },
   starting: 'Opening Asterism',
   startupError: {
-    title: 'Your data could not be opened',
+    title: 'Your data couldn’t be opened',
     message:
       'Nothing has been deleted. Check that this device has free storage and that Asterism is up to date, then try again.',
   },

@@ -1,0 +1,6 @@
+export const search = {
+  empty: {
+    title: 'Search everything',
+    message: 'Find any object by its title, text or fields.',
+  },
+} as const;

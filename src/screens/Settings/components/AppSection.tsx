@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup, SectionHeader } from '../../../components';
+import { AppearanceRow } from './AppearanceRow';
+
+export function AppSection(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <SectionHeader label={t('settings.appSection')} />
+      <RowGroup inset="icon">
+        <AppearanceRow />
+      </RowGroup>
+    </>
+  );
+}
