@@ -40,7 +40,9 @@ export function DropList<Item extends { id: string }>({
     itemOrderKey: items.map(item => item.id).join(),
     getItemHeights: () =>
       items.map(item => (heightsById.get(item.id) ?? 0) + itemSpacing),
+    // `items` can shrink between activation on the UI thread and this call.
     renderLiftedItem: index =>
+      index < items.length &&
       renderItem({ item: items[index], index, isLifted: true }),
   });
 

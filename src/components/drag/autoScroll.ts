@@ -5,13 +5,14 @@ import type {
   Point,
   Rect,
   ScrollOffsets,
+  ScrollState,
   ScrollViewLayout,
 } from './types';
 
 /** Points from a viewport's edge within which the pointer causes scrolling. */
 const EDGE_SIZE = 64;
 /** Points per millisecond, reached at the edge itself. */
-const MAX_SPEED = 0.75;
+const MAX_SPEEDS = { x: 0.5, y: 0.75 };
 /** Points towards an edge, so that lifting an item near it does not scroll. */
 const MIN_TRANSLATION = 8;
 
@@ -26,7 +27,8 @@ function getExtent(rect: Rect, axis: Axis): Range {
   return { start: rect[axis], end: rect[axis] + length };
 }
 
-function getScrollVelocity(
+/** Returns a signed fraction of the maximum speed. */
+function getScrollIntensity(
   viewport: Range,
   pointer: number,
   translation: number,
@@ -37,17 +39,19 @@ function getScrollVelocity(
   }
   const edgeDistance =
     translation < 0 ? pointer - viewport.start : viewport.end - pointer;
-  const speed = clampNumber(1 - edgeDistance / EDGE_SIZE, 0, 1) * MAX_SPEED;
-  return Math.sign(translation) * speed;
+  return (
+    Math.sign(translation) * clampNumber(1 - edgeDistance / EDGE_SIZE, 0, 1)
+  );
 }
 
 /** A scroll view around the area stops once the area's end is in view. */
 function getOffsetRange(
   layout: DragLayout,
   scrollView: ScrollViewLayout,
+  contentLength: number,
 ): Range {
   'worklet';
-  const { axis, contentLength, initialOffset } = scrollView;
+  const { axis, initialOffset } = scrollView;
   const viewport = getExtent(scrollView.rect, axis);
   const maxOffset = Math.max(contentLength - viewport.end + viewport.start, 0);
   if (!layout.area.scrollViews.some(({ id }) => id === scrollView.id)) {
@@ -63,7 +67,7 @@ function getOffsetRange(
 export function advanceScrollOffsets(
   layout: DragLayout,
   translation: Point,
-  offsets: ScrollOffsets,
+  { offsets, contentLengths }: ScrollState,
   elapsedMs: number,
 ): ScrollOffsets {
   'worklet';
@@ -74,15 +78,15 @@ export function advanceScrollOffsets(
   for (const scrollView of zone.scrollViews) {
     const { id, axis, rect } = scrollView;
     const viewport = getExtent(rect, axis);
-    const velocity = getScrollVelocity(
+    const intensity = getScrollIntensity(
       viewport,
       pointer[axis],
       translation[axis],
     );
-    const range = getOffsetRange(layout, scrollView);
+    const range = getOffsetRange(layout, scrollView, contentLengths[id]);
     // An offset that starts outside the range must not jump into it.
     nextOffsets[id] = clampNumber(
-      offsets[id] + Math.round(velocity * elapsedMs),
+      offsets[id] + Math.round(intensity * MAX_SPEEDS[axis] * elapsedMs),
       Math.min(range.start, offsets[id]),
       Math.max(range.end, offsets[id]),
     );

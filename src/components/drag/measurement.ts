@@ -30,7 +30,6 @@ export function measureView(
       axis: registration.axis,
       rect: convertToRect(viewport),
       initialOffset: registration.offset.get(),
-      contentLength: registration.contentLength.get(),
     });
   }
   const dimensions = measure(ref);

@@ -37,11 +37,16 @@ export interface ScrollViewLayout {
   axis: Axis;
   rect: Rect;
   initialOffset: number;
-  contentLength: number;
 }
 
 /** Current content offsets, by scroll view id. */
 export type ScrollOffsets = Record<string, number>;
+
+export interface ScrollState {
+  offsets: ScrollOffsets;
+  /** By scroll view id. A list's content grows when a gap opens in it. */
+  contentLengths: Record<string, number>;
+}
 
 export interface ViewLayout {
   rect: Rect;

@@ -23,6 +23,7 @@ import type {
   DragVariant,
   DropEvent,
   ScrollOffsets,
+  ScrollState,
   ZoneLayout,
 } from './types';
 
@@ -35,13 +36,14 @@ export interface DragFrameOptions {
   onFinish: (dragId: number, event: DropEvent) => void;
 }
 
-function readScrollOffsets(
-  scrollViews: ScrollViewRegistration[],
-): ScrollOffsets {
+function readScrollState(scrollViews: ScrollViewRegistration[]): ScrollState {
   'worklet';
-  return Object.fromEntries(
-    scrollViews.map(({ id, offset }) => [id, offset.get()]),
-  );
+  const state: ScrollState = { offsets: {}, contentLengths: {} };
+  for (const { id, offset, contentLength } of scrollViews) {
+    state.offsets[id] = offset.get();
+    state.contentLengths[id] = contentLength.get();
+  }
+  return state;
 }
 
 function applyScrollOffsets(
@@ -125,12 +127,12 @@ export function useDragFrame({
   const handleFrame = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo): void => {
       'worklet';
-      const state = gesture.get();
-      if (!state || frame.get().isFinished) {
+      if (frame.get().isFinished) {
         return;
       }
-      const layout = getLayout();
-      if (!layout) {
+      const state = gesture.get();
+      const layout = state && getLayout();
+      if (!state || !layout) {
         frame.set({ ...frame.get(), isFinished: true });
         scheduleOnRN(onFinish, dragId, { source, target: source });
         return;
@@ -140,16 +142,17 @@ export function useDragFrame({
         timeSincePreviousFrame ?? 0,
         MAX_FRAME_DURATION_MS,
       );
-      let offsets = readScrollOffsets(scrollViews);
-      if (state.phase === 'dragging') {
-        offsets = advanceScrollOffsets(
-          layout,
-          state.translation,
-          offsets,
-          elapsedMs,
-        );
-        applyScrollOffsets(scrollViews, offsets);
-      }
+      const scrollState = readScrollState(scrollViews);
+      const offsets =
+        state.phase === 'dragging'
+          ? advanceScrollOffsets(
+              layout,
+              state.translation,
+              scrollState,
+              elapsedMs,
+            )
+          : scrollState.offsets;
+      applyScrollOffsets(scrollViews, offsets);
 
       const easingFactor = getEasingFactor(elapsedMs, isMotionReduced);
       const nextFrame = advanceFrame(

@@ -64,6 +64,7 @@ export function useDragGesture({
       ...ACTIVATION_CONFIGS[activation],
       enabled: isEnabled,
       maxPointers: 1,
+      testID: `${activation}-${position.zoneId}-${position.index}`,
       onBegin: ({ x, y, absoluteX, absoluteY }) => {
         'worklet';
         touchStart.set({ x, y, absoluteX, absoluteY });

@@ -32,10 +32,6 @@ export function useDragLifecycle(): DragLifecycle {
 
   const controller = useMemo((): DragController => {
     const startDrag = (start: DragStart): void => {
-      // A zone can change between activation on the UI thread and this call.
-      if (!gesture.get()) {
-        return;
-      }
       const { zoneId, index } = start.source;
       setActiveDrag({
         id: currentDragId.current,
