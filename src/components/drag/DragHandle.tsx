@@ -1,9 +1,10 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 import { useStyles } from '../useStyles';
 import { DragSourceContext, type DragSource } from './contexts';
 import { createStyles } from './styles/DragHandle.styles';
@@ -41,7 +42,7 @@ function HandleDetector({
 interface DragHandleProps {
   itemLabel: string;
   moveActions: MoveAction[];
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 /** Drags the enclosing item without a long press. */
@@ -65,15 +66,15 @@ export function DragHandle({
 
   return (
     <HandleDetector source={source}>
-      <Pressable
-        role="button"
+      <Touchable
         aria-label={t('drag.handle', { label: itemLabel })}
         {...createMoveAccessibilityProps(moveActions)}
-        style={({ pressed }) => [styles.handle, pressed && styles.pressed]}
+        style={styles.handle}
+        disabled={moveActions.length === 0}
         onPress={onPress}
       >
         <Icon name="drag-horizontal-variant" color="iconMuted" />
-      </Pressable>
+      </Touchable>
     </HandleDetector>
   );
 }

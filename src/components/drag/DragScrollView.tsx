@@ -3,6 +3,7 @@ import {
   useId,
   useImperativeHandle,
   useMemo,
+  type PropsWithChildren,
   type ReactElement,
   type Ref,
 } from 'react';
@@ -12,7 +13,7 @@ import Animated, {
   useScrollOffset,
   useSharedValue,
 } from 'react-native-reanimated';
-import { ScrollViewsContext } from './contexts';
+import { ScrollViewsContext, type ScrollViewRegistration } from './contexts';
 import type { Axis } from './types';
 
 interface DragScrollViewProps extends ScrollViewProps {
@@ -55,5 +56,16 @@ export function DragScrollView({
     >
       <ScrollViewsContext value={scrollViews}>{children}</ScrollViewsContext>
     </Animated.ScrollView>
+  );
+}
+
+const NO_SCROLL_VIEWS: ScrollViewRegistration[] = [];
+
+/** Keeps a drag in a modal from scrolling the page that renders the modal. */
+export function DragScrollBoundary({
+  children,
+}: PropsWithChildren): ReactElement {
+  return (
+    <ScrollViewsContext value={NO_SCROLL_VIEWS}>{children}</ScrollViewsContext>
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ActionSheet } from '../ActionSheet';
 import { DragArea } from './DragArea';
 import { DragHandle } from './DragHandle';
 import {
@@ -9,7 +10,7 @@ import {
 import { useMoveActions, type MoveAction } from './useMoveActions';
 
 export interface SortableItemInfo<Item> extends DropListItemInfo<Item> {
-  /** The row's drag handle, which also carries its accessibility actions. */
+  /** Drags the row, opens its move menu, and carries its accessibility actions. */
   handle: ReactElement;
   /** For a row that has a menu of its own. */
   moveActions: MoveAction[];
@@ -25,12 +26,16 @@ interface SortableListProps<Item>
 
 /** A list that is reordered by drag. An enclosing `DragScrollView` scrolls it. */
 export function SortableList<Item extends { id: string }>({
+  items,
   getItemLabel,
   renderItem,
   onMove,
   ...listProps
 }: SortableListProps<Item>): ReactElement {
-  const listMoveActions = useMoveActions(listProps.items.length, onMove);
+  const listMoveActions = useMoveActions(items.length, onMove);
+  // `itemId` outlives `isVisible`, so the menu keeps its content while it closes.
+  const [menu, setMenu] = useState({ itemId: '', isVisible: false });
+  const menuIndex = items.findIndex(item => item.id === menu.itemId);
 
   const renderRow = (info: DropListItemInfo<Item>): ReactNode => {
     const moveActions = listMoveActions(info.index);
@@ -38,6 +43,7 @@ export function SortableList<Item extends { id: string }>({
       <DragHandle
         itemLabel={getItemLabel(info.item)}
         moveActions={moveActions}
+        onPress={() => setMenu({ itemId: info.item.id, isVisible: true })}
       />
     );
     return renderItem({ ...info, handle, moveActions });
@@ -48,7 +54,15 @@ export function SortableList<Item extends { id: string }>({
       variant="row"
       onDrop={({ source, target }) => onMove(source.index, target.index)}
     >
-      <DropList {...listProps} id="rows" renderItem={renderRow} />
+      <DropList {...listProps} id="rows" items={items} renderItem={renderRow} />
+      {menuIndex >= 0 && (
+        <ActionSheet
+          isVisible={menu.isVisible}
+          title={getItemLabel(items[menuIndex])}
+          actions={listMoveActions(menuIndex)}
+          onClose={() => setMenu({ ...menu, isVisible: false })}
+        />
+      )}
     </DragArea>
   );
 }

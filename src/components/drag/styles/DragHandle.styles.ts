@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../../theme';
 
-export const createStyles = ({ colors, radius, sizes }: Theme) =>
+export const createStyles = ({ radius, sizes }: Theme) =>
   StyleSheet.create({
     handle: {
       width: sizes.touchTarget,
@@ -10,5 +10,4 @@ export const createStyles = ({ colors, radius, sizes }: Theme) =>
       justifyContent: 'center',
       borderRadius: radius.full,
     },
-    pressed: { backgroundColor: colors.pressedOverlay },
   });
