@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DragScrollBoundary, DragScrollView } from './drag/DragScrollView';
 import { ModalLayer, type ModalProps } from './ModalLayer';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { createStyles } from './styles/BottomSheet.styles';
@@ -43,14 +44,14 @@ function SheetPanel({
         </View>
       </GestureDetector>
       {isScrollable ? (
-        <ScrollView
+        <DragScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           style={heightStyle}
           contentContainerStyle={styles.content}
         >
           {children}
-        </ScrollView>
+        </DragScrollView>
       ) : (
         <View style={heightStyle}>{children}</View>
       )}
@@ -71,7 +72,9 @@ export function BottomSheet({
       onClose={panelProps.onClose}
       onHidden={onHidden}
     >
-      <SheetPanel {...panelProps} />
+      <DragScrollBoundary>
+        <SheetPanel {...panelProps} />
+      </DragScrollBoundary>
     </ModalLayer>
   );
 }

@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from './BottomBar';
+import { DragScrollView } from './drag/DragScrollView';
 import { createStyles } from './styles/Screen.styles';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useSnackbarOffset } from './useSnackbarOffset';
@@ -51,12 +52,12 @@ export function Screen({
       {header}
       <View style={[styles.fill, columnStyle]}>
         {isScrollable ? (
-          <ScrollView
+          <DragScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
           >
             {children}
-          </ScrollView>
+          </DragScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
