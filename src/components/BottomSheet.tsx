@@ -62,6 +62,7 @@ function SheetPanel({
 
 export function BottomSheet({
   isVisible,
+  onShown,
   onHidden,
   ...panelProps
 }: ModalProps & SheetPanelProps): ReactElement {
@@ -70,6 +71,7 @@ export function BottomSheet({
       presentation="sheet"
       isVisible={isVisible}
       onClose={panelProps.onClose}
+      onShown={onShown}
       onHidden={onHidden}
     >
       <DragScrollBoundary>

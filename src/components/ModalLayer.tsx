@@ -19,6 +19,8 @@ export interface ModalProps {
   isVisible: boolean;
   /** The user asked to close it. The owner responds by clearing `isVisible`. */
   onClose: () => void;
+  /** Called after the entry animation. Android opens no keyboard for an input focused earlier. */
+  onShown?: () => void;
   /** Called after the exit animation. iOS cannot present another modal or a picker earlier. */
   onHidden?: () => void;
 }
@@ -31,6 +33,7 @@ interface ModalLayerProps extends ModalProps {
 export function ModalLayer({
   isVisible,
   onClose,
+  onShown,
   onHidden,
   presentation,
   children,
@@ -61,11 +64,13 @@ export function ModalLayer({
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      onModalShow={() => onShown?.()}
+      // This fires in the commit that removes the native modal, before that takes effect.
+      onModalHide={() => requestAnimationFrame(() => onHidden?.())}
       style={styles.modal}
     >
       {/* A native modal is outside the app's gesture root. */}
-      <GestureHandlerRootView style={[styles.fill, !isVisible && styles.inert]}>
+      <GestureHandlerRootView style={styles.fill}>
         {presentation === 'sheet' && (
           <Pressable
             aria-hidden
@@ -81,6 +86,7 @@ export function ModalLayer({
             style={[
               styles.overlay,
               styles[presentation],
+              !isVisible && styles.inert,
               { marginTop: top, marginLeft: left, marginRight: right },
             ]}
           >

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import type { TextInputProps } from 'react-native';
+import { useRef, useState, type ReactElement, type Ref } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
 import { Dialog, type DialogProps } from './Dialog';
 import { DialogButtons } from './DialogButtons';
 import { TextField } from './TextField';
@@ -33,7 +33,7 @@ function PromptForm({
   onSubmit,
   onClose,
   ...fieldProps
-}: PromptFormProps): ReactElement {
+}: PromptFormProps & { ref: Ref<TextInput> }): ReactElement {
   const [text, setText] = useState(initialValue);
   const { isSubmitting, errorMessage, setErrorMessage, submitAction } =
     useSubmission();
@@ -61,7 +61,6 @@ function PromptForm({
     <>
       <TextField
         {...fieldProps}
-        autoFocus
         selectTextOnFocus={text === initialValue}
         enterKeyHint="done"
         value={text}
@@ -89,7 +88,9 @@ export function PromptDialog({
   message,
   icon,
   ...formProps
-}: DialogProps & PromptFormProps): ReactElement {
+}: Omit<DialogProps, 'onShown'> & PromptFormProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+
   return (
     <Dialog
       isVisible={isVisible}
@@ -98,9 +99,10 @@ export function PromptDialog({
       icon={icon}
       isDestructive={formProps.isDestructive}
       onClose={formProps.onClose}
+      onShown={() => inputRef.current?.focus()}
       onHidden={onHidden}
     >
-      <PromptForm {...formProps} />
+      <PromptForm ref={inputRef} {...formProps} />
     </Dialog>
   );
 }

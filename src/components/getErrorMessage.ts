@@ -1,7 +1,5 @@
 import { i18n } from '../i18n';
-import type { UserFacingError } from '../models/errors';
-
-type ErrorDescription = Pick<UserFacingError, 'messageKey' | 'messageValues'>;
+import type { ErrorDescription } from '../store/describeError';
 
 function isErrorDescription(error: unknown): error is ErrorDescription {
   return typeof error === 'object' && error !== null && 'messageKey' in error;
@@ -11,5 +9,5 @@ function isErrorDescription(error: unknown): error is ErrorDescription {
 export function getErrorMessage(error: unknown): string {
   return isErrorDescription(error)
     ? i18n.t(error.messageKey, error.messageValues)
-    : i18n.t('common.loadError.message');
+    : i18n.t('shell.unexpectedError');
 }

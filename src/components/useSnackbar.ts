@@ -1,4 +1,5 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { ButtonAction } from './Button';
 
 export interface SnackbarOptions {
@@ -15,11 +16,8 @@ export interface SnackbarController {
 }
 
 export const SnackbarContext = createContext<SnackbarController | null>(null);
+SnackbarContext.displayName = 'SnackbarContext';
 
 export function useSnackbar(): SnackbarController {
-  const controller = useContext(SnackbarContext);
-  if (!controller) {
-    throw new Error('useSnackbar requires a SnackbarProvider ancestor');
-  }
-  return controller;
+  return useRequiredContext(SnackbarContext);
 }

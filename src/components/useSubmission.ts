@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { describeError } from '../store/describeError';
 import { getErrorMessage } from './getErrorMessage';
 
 interface Submission {
@@ -22,7 +23,7 @@ export function useSubmission(): Submission {
     try {
       await action();
     } catch (error) {
-      setErrorMessage(getErrorMessage(error));
+      setErrorMessage(getErrorMessage(describeError(error)));
     } finally {
       setIsSubmitting(false);
     }

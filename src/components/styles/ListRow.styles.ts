@@ -3,10 +3,17 @@ import type { Theme } from '../../theme';
 
 export const createStyles = ({ colors, sizes, spacing }: Theme) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center' },
+    // A trailing control that would squeeze the title moves to a second line.
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
+      alignItems: 'center',
+    },
     selected: { backgroundColor: colors.primaryTint },
     body: {
       flex: 1,
+      minWidth: '40%',
       minHeight: sizes.row,
       flexDirection: 'row',
       alignItems: 'center',
@@ -24,7 +31,8 @@ export const createStyles = ({ colors, sizes, spacing }: Theme) =>
     trailingControl: {
       flexDirection: 'row',
       alignItems: 'center',
-      maxWidth: '70%',
+      maxWidth: '100%',
+      paddingVertical: spacing.xs,
       paddingRight: spacing.md,
     },
   });
