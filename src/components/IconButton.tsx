@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AppText } from './AppText';
 import { Icon, type IconName, type IconColor } from './Icon';
 import { createStyles } from './styles/IconButton.styles';
 import { Touchable } from './Touchable';
@@ -15,6 +16,8 @@ interface IconButtonProps extends IconAction {
   color?: IconColor;
   size?: number;
   isSelected?: boolean;
+  /** Shows `label` under the icon, and lets the button share the width of its row. */
+  isLabelVisible?: boolean;
 }
 
 export function IconButton({
@@ -25,6 +28,7 @@ export function IconButton({
   color = 'text',
   size = 24,
   isSelected,
+  isLabelVisible,
 }: IconButtonProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
@@ -35,6 +39,7 @@ export function IconButton({
       onPress={onPress}
       style={[
         styles.button,
+        isLabelVisible ? styles.labelled : styles.square,
         isSelected && styles.selected,
         disabled && styles.disabled,
       ]}
@@ -44,6 +49,14 @@ export function IconButton({
         size={size}
         color={isSelected ? 'primaryStrong' : color}
       />
+      {isLabelVisible && (
+        <AppText
+          variant="captionMedium"
+          color={isSelected ? 'primaryStrong' : 'textSecondary'}
+        >
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

@@ -1,14 +1,20 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../theme';
 
-export const createStyles = ({ colors, radius, sizes }: Theme) =>
+export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
   StyleSheet.create({
     button: {
-      width: sizes.touchTarget,
-      height: sizes.touchTarget,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radius.md,
+    },
+    square: { width: sizes.touchTarget, height: sizes.touchTarget },
+    labelled: {
+      flexGrow: 1,
+      minWidth: sizes.row,
+      minHeight: sizes.row,
+      gap: spacing.xxs,
+      padding: spacing.xs,
     },
     selected: { backgroundColor: colors.primaryTint },
     disabled: { opacity: 0.35 },
