@@ -4,8 +4,10 @@ import { loadDeviceId } from './deviceId';
 import { DataStore } from './objects/DataStore';
 import { ObjectService } from './objects/ObjectService';
 import { PreferenceService } from './preferences/PreferenceService';
+import { CustomTypeService } from './types/CustomTypeService';
 
 export interface Services {
+  customTypeService: CustomTypeService;
   dataStore: DataStore;
   objectService: ObjectService;
   preferenceService: PreferenceService;
@@ -20,6 +22,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   ]);
   const dataStore = new DataStore({ database, clock, idGenerator, deviceId });
   return {
+    customTypeService: new CustomTypeService(dataStore),
     dataStore,
     objectService: new ObjectService(dataStore),
     preferenceService: new PreferenceService(dataStore),

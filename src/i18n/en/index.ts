@@ -1,6 +1,7 @@
 export { automations } from './automations';
 export { common } from './common';
 export { drag } from './drag';
+export { objects } from './objects';
 export { objectTypes } from './objectTypes';
 export { search } from './search';
 export { settings } from './settings';
