@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { createStyles } from './styles/ListRowContent.styles';
 import { useStyles } from './useStyles';
+
+/** From this system font scale, the value and the trailing content go under the title. */
+const STACKED_FONT_SCALE = 1.5;
 
 export interface ListRowContentProps {
   /** A string, or nested `AppText` for partial styling. */
@@ -31,6 +34,8 @@ export function ListRowContent({
   hasChevron,
 }: ListRowContentProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+
   return (
     <>
       {icon && (
@@ -39,27 +44,33 @@ export function ListRowContent({
         </View>
       )}
       {leading}
-      <View style={styles.labels}>
-        <AppText color={titleColor} numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {subtitle}
+      <View style={isStacked ? styles.stacked : styles.inline}>
+        <View style={[styles.labels, !isStacked && styles.inlineLabels]}>
+          <AppText color={titleColor} numberOfLines={2}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={2}
+            style={!isStacked && styles.inlineValue}
+          >
+            {value}
           </AppText>
         ) : null}
+        {trailing ? (
+          <View style={[styles.trailing, !isStacked && styles.inlineTrailing]}>
+            {trailing}
+          </View>
+        ) : null}
       </View>
-      {value ? (
-        <AppText
-          variant="secondary"
-          color="textSecondary"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      ) : null}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" size={20} color="iconMuted" />

@@ -4,13 +4,17 @@ import type { Theme } from '../../theme';
 export const createStyles = ({ sizes, spacing }: Theme) =>
   StyleSheet.create({
     icon: { width: sizes.rowIcon, alignItems: 'center' },
-    labels: { flex: 1, gap: spacing.xxs },
-    value: { maxWidth: '50%', textAlign: 'right' },
-    trailing: {
-      maxWidth: '50%',
+    inline: {
+      flex: 1,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.sm,
+      gap: spacing.md,
     },
+    stacked: { flex: 1, gap: spacing.xs },
+    labels: { gap: spacing.xxs },
+    inlineLabels: { flex: 1 },
+    inlineValue: { maxWidth: '60%', textAlign: 'right' },
+    trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    inlineTrailing: { maxWidth: '55%' },
     chevron: { marginLeft: -spacing.sm },
   });

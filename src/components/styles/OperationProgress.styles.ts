@@ -4,8 +4,13 @@ import type { Theme } from '../../theme';
 export const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     container: { gap: spacing.md },
-    labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    label: { flex: 1 },
+    labels: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.md,
+    },
+    label: { flexGrow: 1, flexShrink: 1 },
     counts: { fontVariant: ['tabular-nums'] },
     cancel: { marginTop: spacing.xs },
   });
