@@ -10,13 +10,13 @@ import {
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import Animated, {
   useAnimatedRef,
-  useScrollOffset,
+  useAnimatedScrollHandler,
   useSharedValue,
 } from 'react-native-reanimated';
 import { ScrollViewsContext, type ScrollViewRegistration } from './contexts';
 import type { Axis } from './types';
 
-interface DragScrollViewProps extends ScrollViewProps {
+interface DragScrollViewProps extends Omit<ScrollViewProps, 'onScroll'> {
   ref?: Ref<ScrollView | null>;
 }
 
@@ -30,7 +30,7 @@ export function DragScrollView({
   const id = useId();
   const axis: Axis = scrollViewProps.horizontal ? 'x' : 'y';
   const ref = useAnimatedRef<Animated.ScrollView>();
-  const offset = useScrollOffset(ref);
+  const offset = useSharedValue(0);
   const contentLength = useSharedValue(0);
   const ancestors = useContext(ScrollViewsContext);
   const scrollViews = useMemo(
@@ -43,6 +43,9 @@ export function DragScrollView({
     [ref],
   );
 
+  const handleScroll = useAnimatedScrollHandler(event => {
+    offset.set(event.contentOffset[axis]);
+  });
   const handleContentSizeChange = (width: number, height: number): void => {
     contentLength.set(axis === 'x' ? width : height);
     onContentSizeChange?.(width, height);
@@ -52,6 +55,7 @@ export function DragScrollView({
     <Animated.ScrollView
       {...scrollViewProps}
       ref={ref}
+      onScroll={handleScroll}
       onContentSizeChange={handleContentSizeChange}
     >
       <ScrollViewsContext value={scrollViews}>{children}</ScrollViewsContext>
