@@ -20,6 +20,7 @@ async function waitUntilReady(command: Command, url: string): Promise<void> {
     }
     await sleep(POLL_INTERVAL_MS);
   }
+  command.kill();
   throw new Error(`${url} was not ready within ${STARTUP_TIMEOUT_MS} ms.`);
 }
 
