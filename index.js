@@ -1,9 +1,17 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { createNativePlatform } from './src/platform/native/createNativePlatform';
+import { createServices } from './src/services/createServices';
 
-AppRegistry.registerComponent(appName, () => App);
+const platform = createNativePlatform();
+
+function loadServices() {
+  return createServices(platform);
+}
+
+function Root() {
+  return <App platform={platform} loadServices={loadServices} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -60,7 +60,7 @@ export default defineConfig(({ mode }) => ({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: { moduleTypes, checks: { bundlerTimings: false } },
   },
   server: serverOptions,
   preview: serverOptions,

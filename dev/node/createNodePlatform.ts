@@ -2,6 +2,9 @@ import { v7 as createUuidV7 } from 'uuid';
 import type { Platform } from '../../src/platform/Platform';
 import type { SecureStorage } from '../../src/platform/SecureStorage';
 import type { SqlDriver } from '../../src/platform/SqlDriver';
+import { createMemoryFileStorage } from './createMemoryFileStorage';
+import { MemoryDocumentPicker } from './MemoryDocumentPicker';
+import { NodeDatePicker } from './NodeDatePicker';
 
 function createMemorySecureStorage(): SecureStorage {
   const items = new Map<string, string>();
@@ -20,6 +23,13 @@ function createMemorySecureStorage(): SecureStorage {
 export function createNodePlatform(sqlDriver: SqlDriver): Platform {
   return {
     clock: { getTime: () => Date.now() },
+    DatePicker: NodeDatePicker,
+    deviceLocale: {
+      getLanguageTag: () => 'en-GB',
+      uses24HourClock: () => true,
+    },
+    documentPicker: new MemoryDocumentPicker(),
+    fileStorage: createMemoryFileStorage(),
     idGenerator: { createId: () => createUuidV7() },
     secureStorage: createMemorySecureStorage(),
     sqlDriver,

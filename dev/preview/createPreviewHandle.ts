@@ -1,0 +1,19 @@
+import { entitlementPreference } from '../../src/models/preferences';
+import type { Platform } from '../../src/platform/Platform';
+import type { Services } from '../../src/services/createServices';
+import type { PreviewHandle } from './PreviewHandle';
+
+export function createPreviewHandle(
+  platform: Platform,
+  services: Services,
+): PreviewHandle {
+  const { preferenceService } = services;
+  return {
+    platform,
+    services,
+    getEntitlement: async () =>
+      preferenceService.getPreference(entitlementPreference),
+    setEntitlement: entitlement =>
+      preferenceService.setPreference(entitlementPreference, entitlement),
+  };
+}

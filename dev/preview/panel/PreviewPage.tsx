@@ -1,0 +1,45 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import iconUrl from '../icon.svg?url';
+import type { PreviewHandle } from '../PreviewHandle';
+import { EntitlementSection } from './sections/EntitlementSection';
+import { StorageSection } from './sections/StorageSection';
+
+/** The app at phone size, beside the controls for its stand-ins. */
+export function PreviewPage(): ReactElement {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [handle, setHandle] = useState<PreviewHandle | null>(null);
+
+  useEffect(() => {
+    const storeHandle = (event: CustomEvent<PreviewHandle>): void =>
+      setHandle(event.detail);
+    window.addEventListener('previewready', storeHandle);
+    return () => window.removeEventListener('previewready', storeHandle);
+  }, []);
+
+  function reloadApp(): void {
+    setHandle(null);
+    frameRef.current?.contentWindow?.location.reload();
+  }
+
+  return (
+    <main className="preview-page">
+      <iframe
+        ref={frameRef}
+        className="phone-frame"
+        title="Asterism"
+        src={window.location.href}
+      />
+      <aside className="panel" aria-label="Preview controls">
+        <header>
+          <img src={iconUrl} alt="" />
+          <div>
+            <h1>Asterism</h1>
+            <p>The phone app, with browser stand-ins</p>
+          </div>
+        </header>
+        {handle && <EntitlementSection handle={handle} />}
+        <StorageSection onErased={reloadApp} />
+      </aside>
+    </main>
+  );
+}

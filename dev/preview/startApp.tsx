@@ -1,0 +1,38 @@
+import { App } from '../../App';
+import {
+  createServices,
+  type Services,
+} from '../../src/services/createServices';
+import {
+  acquireStorageLock,
+  openBrowserStorage,
+} from '../browser/browserStorage';
+import { createBrowserPlatform } from '../browser/createBrowserPlatform';
+import { emulateNativeDragGestures } from '../browser/emulateNativeDragGestures';
+import { createPageRoot } from './createPageRoot';
+import { createPreviewHandle } from './createPreviewHandle';
+
+/** The browser's counterpart of `index.js`. */
+export async function startApp(): Promise<void> {
+  const root = createPageRoot();
+  root.render(
+    <p className="lock-notice">
+      The preview is open in another tab. Close that tab to continue here.
+    </p>,
+  );
+  await acquireStorageLock();
+
+  const platform = createBrowserPlatform(await openBrowserStorage());
+
+  async function loadServices(): Promise<Services> {
+    const services = await createServices(platform);
+    window.previewHandle = createPreviewHandle(platform, services);
+    window.parent.dispatchEvent(
+      new CustomEvent('previewready', { detail: window.previewHandle }),
+    );
+    return services;
+  }
+
+  emulateNativeDragGestures();
+  root.render(<App platform={platform} loadServices={loadServices} />);
+}

@@ -1,0 +1,11 @@
+import { defineScene } from './defineScene';
+
+defineScene('first launch', async ({ app, captureScreen }) => {
+  await app.openTab('Universes');
+  await captureScreen('first-launch');
+});
+
+defineScene('settings', async ({ app, captureScreen }) => {
+  await app.openTab('Settings');
+  await captureScreen('settings');
+});

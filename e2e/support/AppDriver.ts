@@ -1,0 +1,50 @@
+import type { JSHandle, Page } from '@playwright/test';
+import type { PreviewHandle } from '../../dev/preview/PreviewHandle';
+import type { Entitlement } from '../../src/models/limits';
+
+const STARTUP_TIMEOUT_MS = 60_000;
+
+/** Controls the app in one page through the handle that the preview's entry point exposes. */
+export class AppDriver {
+  private constructor(
+    readonly page: Page,
+    private handle: JSHandle<PreviewHandle>,
+  ) {}
+
+  static async openApp(page: Page): Promise<AppDriver> {
+    await page.goto('/');
+    return new AppDriver(page, await waitForHandle(page));
+  }
+
+  /**
+   * Runs a function in the page, with the `PreviewHandle` as its first parameter.
+   * The function cannot close over variables; pass them as the second argument.
+   */
+  get evaluate(): JSHandle<PreviewHandle>['evaluate'] {
+    return this.handle.evaluate.bind(this.handle);
+  }
+
+  /** Restarts the app and keeps its stored data. */
+  async reload(): Promise<void> {
+    await this.page.reload();
+    this.handle = await waitForHandle(this.page);
+  }
+
+  async setEntitlement(entitlement: Entitlement): Promise<void> {
+    await this.evaluate(
+      (handle, value) => handle.setEntitlement(value),
+      entitlement,
+    );
+  }
+
+  async openTab(name: string): Promise<void> {
+    await this.page.getByRole('tab', { name }).tap();
+  }
+}
+
+async function waitForHandle(page: Page): Promise<JSHandle<PreviewHandle>> {
+  const handle = await page.waitForFunction(() => window.previewHandle, null, {
+    timeout: STARTUP_TIMEOUT_MS,
+  });
+  return handle as JSHandle<PreviewHandle>;
+}

@@ -1,0 +1,29 @@
+// Hermes has no `crypto`, which `uuid` needs.
+import 'react-native-get-random-values';
+import { Platform as OperatingSystem } from 'react-native';
+import { getLocales, uses24HourClock } from 'react-native-localize';
+import { v7 as createUuidV7 } from 'uuid';
+import type { Platform } from '../Platform';
+import { AndroidDatePicker } from './AndroidDatePicker';
+import { IosDatePicker } from './IosDatePicker';
+import { KeychainStorage } from './KeychainStorage';
+import { nativeDocumentPicker } from './nativeDocumentPicker';
+import { nativeFileStorage } from './nativeFileStorage';
+import { nativeSqlDriver } from './nativeSqlDriver';
+
+export function createNativePlatform(): Platform {
+  return {
+    clock: { getTime: () => Date.now() },
+    DatePicker:
+      OperatingSystem.OS === 'android' ? AndroidDatePicker : IosDatePicker,
+    deviceLocale: {
+      getLanguageTag: () => getLocales()[0].languageTag,
+      uses24HourClock,
+    },
+    documentPicker: nativeDocumentPicker,
+    fileStorage: nativeFileStorage,
+    idGenerator: { createId: () => createUuidV7() },
+    secureStorage: new KeychainStorage(nativeFileStorage),
+    sqlDriver: nativeSqlDriver,
+  };
+}
