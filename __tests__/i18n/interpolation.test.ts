@@ -1,4 +1,4 @@
-import { i18n } from '../../src/i18n';
+import { i18n, setNumberFormat } from '../../src/i18n';
 
 i18n.addResourceBundle('en', 'translation', {
   moved: 'Moved {{title}} to {{universe}}',
@@ -14,4 +14,10 @@ test.each([
   const message = i18n.t('moved', { title, universe: 'Home' });
 
   expect(message).toBe(`Moved ${title} to Home`);
+});
+
+test('formats an interpolated number with the registered format', () => {
+  setNumberFormat(new Intl.NumberFormat('de-DE').format);
+
+  expect(i18n.t('common.number', { value: 12345 })).toBe('12.345');
 });

@@ -4,6 +4,20 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as en from './en';
 
+/** Trans parses tags and interpolates a second time, and the default escape omits braces. */
+function escapeValue(value: unknown): string {
+  return String(value).replace(
+    /[&<>{}]/g,
+    character => `&#${character.charCodeAt(0)};`,
+  );
+}
+
+function unescapeValue(text: string): string {
+  return text.replace(/&#(\d+);/g, (_match, code: string) =>
+    String.fromCharCode(Number(code)),
+  );
+}
+
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
@@ -16,14 +30,9 @@ i18n.use(initReactI18next).init({
     escapeValue: false,
     // `$t(key)` and `{{name}}` inside a value stay literal text.
     skipOnVariables: true,
+    escape: escapeValue,
   },
-  react: {
-    // Trans parses tags after interpolation, so its values are escaped first.
-    transDefaultProps: {
-      tOptions: { interpolation: { escapeValue: true } },
-      shouldUnescape: true,
-    },
-  },
+  react: { unescape: unescapeValue },
 });
 
 /** Replaces the format of `{{value, number}}`, which would follow the language and not the device's region. */

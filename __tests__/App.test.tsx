@@ -1,0 +1,62 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { App } from '../App';
+import { useTheme } from '../src/components';
+import { appearancePreference } from '../src/models/preferences';
+import { createTestContext } from './support/createTestContext';
+import { replaceScreen } from './support/replaceScreen';
+
+// The cache's eviction timers would otherwise keep Jest from exiting.
+jest.useFakeTimers();
+
+afterEach(() => jest.restoreAllMocks());
+
+async function renderAfterFailedStart() {
+  jest.spyOn(console, 'error').mockImplementation();
+  const { platform, services } = await createTestContext();
+  const loadServices = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('database or disk is full'))
+    .mockResolvedValue(services);
+  render(<App platform={platform} loadServices={loadServices} />);
+}
+
+test('opens on the Universes tab', async () => {
+  const { platform, services } = await createTestContext();
+
+  render(<App platform={platform} loadServices={async () => services} />);
+
+  expect(
+    await screen.findByRole('heading', { name: 'Universes' }),
+  ).toBeVisible();
+});
+
+test('uses the stored appearance from the first render of a screen', async () => {
+  const { platform, services } = await createTestContext();
+  await services.preferenceService.setPreference(appearancePreference, 'dark');
+  const renderedSchemes = new Set();
+  replaceScreen('Universes', function ThemeProbe() {
+    renderedSchemes.add(useTheme().colorScheme);
+    return null;
+  });
+
+  render(<App platform={platform} loadServices={async () => services} />);
+  await screen.findByText('Settings');
+
+  expect([...renderedSchemes]).toEqual(['dark']);
+});
+
+test('shows the recovery screen when the database fails to open', async () => {
+  await renderAfterFailedStart();
+
+  expect(await screen.findByText('Your data couldn’t be opened')).toBeVisible();
+});
+
+test('starts when Retry opens the database', async () => {
+  await renderAfterFailedStart();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  expect(
+    await screen.findByRole('heading', { name: 'Universes' }),
+  ).toBeVisible();
+});
