@@ -9,3 +9,9 @@ defineScene('settings', async ({ app, captureScreen }) => {
   await app.openTab('Settings');
   await captureScreen('settings');
 });
+
+defineScene('appearance', async ({ app, page, captureScreen }) => {
+  await app.openTab('Settings');
+  await page.getByRole('button', { name: 'Appearance' }).tap();
+  await captureScreen('appearance');
+});

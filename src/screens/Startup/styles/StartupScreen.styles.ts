@@ -7,6 +7,6 @@ export const createStyles = ({ colors }: Theme) =>
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      backgroundColor: colors.brand,
+      backgroundColor: colors.background,
     },
   });
