@@ -12,5 +12,6 @@ export const createStyles = ({ colors, sizes, typography }: Theme) =>
       borderTopWidth: sizes.hairline,
       elevation: 0,
     },
-    label: typography.captionMedium,
+    // At size 12, "Automations" is truncated in a window 320 wide.
+    label: { ...typography.captionMedium, fontFamily: 'System', fontSize: 11 },
   });
