@@ -14,6 +14,7 @@ import {
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SortableList } from '../../../src/components/drag';
 import { ThemeProvider } from '../../../src/components/ThemeProvider';
+import { finishAnimations } from '../renderComponent';
 
 // Jest has no layout. The list and its first row share this origin.
 jest.mock('react-native-reanimated', () => ({
@@ -68,17 +69,13 @@ function queryLiftedItem() {
   return screen.queryByTestId('lifted-item', { includeHiddenElements: true });
 }
 
-function advanceTimers(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 async function dragFirstRow(absoluteY: number, endState: State = State.END) {
   fireGestureHandler(getByGestureTestId('longPress-rows-0'), [
     { state: State.BEGAN, absoluteY: 0 },
     { state: State.ACTIVE, absoluteY },
     { state: endState, absoluteY },
   ]);
-  await advanceTimers(0);
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 describe('dragging', () => {
@@ -86,7 +83,7 @@ describe('dragging', () => {
     renderList();
 
     await dragFirstRow(100);
-    await advanceTimers(1000);
+    await finishAnimations();
 
     expect(onMove.mock.calls).toEqual([[0, 2]]);
   });
@@ -95,7 +92,7 @@ describe('dragging', () => {
     renderList();
 
     await dragFirstRow(10);
-    await advanceTimers(1000);
+    await finishAnimations();
 
     expect(onMove).not.toHaveBeenCalled();
   });
@@ -103,10 +100,10 @@ describe('dragging', () => {
   test('reports only the drag that follows a canceled one', async () => {
     renderList();
     await dragFirstRow(100, State.CANCELLED);
-    await advanceTimers(1000);
+    await finishAnimations();
 
     await dragFirstRow(50);
-    await advanceTimers(1000);
+    await finishAnimations();
 
     expect(onMove.mock.calls).toEqual([[0, 1]]);
   });
@@ -116,7 +113,7 @@ describe('dragging', () => {
     await dragFirstRow(100);
 
     screen.rerender(createList(['D', 'A', 'B', 'C']));
-    await advanceTimers(1000);
+    await finishAnimations();
 
     expect(onMove).not.toHaveBeenCalled();
   });
@@ -126,7 +123,7 @@ describe('dragging', () => {
     renderList();
 
     await dragFirstRow(100);
-    await advanceTimers(1000);
+    await finishAnimations();
 
     expect(queryLiftedItem()).not.toBeNull();
   });
@@ -135,7 +132,7 @@ describe('dragging', () => {
     renderList();
 
     await dragFirstRow(100);
-    await advanceTimers(1000);
+    await finishAnimations();
 
     expect(queryLiftedItem()).toBeNull();
   });
@@ -169,9 +166,9 @@ describe('moving without a drag', () => {
     renderList();
 
     await user.press(getHandle('A'));
-    await advanceTimers(1000);
+    await finishAnimations();
     await user.press(screen.getByRole('button', { name: 'Move to bottom' }));
-    await advanceTimers(1000);
+    await finishAnimations();
 
     expect(onMove).toHaveBeenCalledWith(0, 2);
   });
