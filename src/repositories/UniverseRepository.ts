@@ -23,6 +23,17 @@ export class UniverseRepository extends RecordRepository<
     );
   }
 
+  /** Returns, by universe id, the latest `updatedAt` of the universe and its live objects. */
+  async getLastUpdateTimes(): Promise<Record<string, number>> {
+    const rows = await this.sql.selectRows<{ id: string; time: number }>(
+      `SELECT id, max(updated_at, coalesce(
+         (SELECT max(objects.updated_at) FROM objects INDEXED BY objects_recent
+          WHERE objects.universe_id = universes.id AND objects.deleted_at IS NULL), 0)) AS time
+       FROM universes`,
+    );
+    return Object.fromEntries(rows.map(row => [row.id, row.time]));
+  }
+
   protected parseRow(row: UniverseRow): Universe {
     return {
       ...parseBaseRow(row),

@@ -5,12 +5,14 @@ import { DataStore } from './objects/DataStore';
 import { ObjectService } from './objects/ObjectService';
 import { PreferenceService } from './preferences/PreferenceService';
 import { CustomTypeService } from './types/CustomTypeService';
+import { UniverseService } from './universes/UniverseService';
 
 export interface Services {
   customTypeService: CustomTypeService;
   dataStore: DataStore;
   objectService: ObjectService;
   preferenceService: PreferenceService;
+  universeService: UniverseService;
 }
 
 /** Opens and migrates the database, and passes each service its dependencies. */
@@ -26,5 +28,6 @@ export async function createServices(platform: Platform): Promise<Services> {
     dataStore,
     objectService: new ObjectService(dataStore),
     preferenceService: new PreferenceService(dataStore),
+    universeService: new UniverseService(dataStore),
   };
 }

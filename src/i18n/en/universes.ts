@@ -1,4 +1,6 @@
 export const universes = {
+  objectCount_one: '{{count, number}} object',
+  objectCount_other: '{{count, number}} objects',
   empty: {
     title: 'Start your first universe',
     message:

@@ -1,0 +1,10 @@
+import type { Universe } from './records';
+
+/** A universe with the figures of its live objects. */
+export interface UniverseSummary extends Universe {
+  objectCount: number;
+  /** Object counts by type id. A type without objects has no entry. */
+  typeCounts: Record<string, number>;
+  /** The latest `updatedAt` of the universe and its objects. */
+  lastUpdatedAt: number;
+}
