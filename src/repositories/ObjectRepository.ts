@@ -1,3 +1,4 @@
+import { listAssetKeys } from '../models/objectAssets';
 import { getBodyDefinition } from '../models/objectTypes';
 import type { DataObject, ObjectHeader } from '../models/records';
 import { foldText } from '../models/text';
@@ -20,6 +21,12 @@ export interface StoredObject {
 export interface StoredHeader {
   rowId: number;
   header: ObjectHeader;
+}
+
+/** Null excludes an object without assets from the partial index. */
+function serializeAssetKeys(object: DataObject): string | null {
+  const assetKeys = listAssetKeys(object);
+  return assetKeys.length === 0 ? null : JSON.stringify(assetKeys);
 }
 
 /** The `find` methods include deleted objects, in no particular order. */
@@ -83,7 +90,7 @@ export class ObjectRepository extends Repository {
   async storeObjects(storedObjects: readonly StoredObject[]): Promise<void> {
     await this.sql.insertRows(
       `INSERT OR REPLACE INTO objects (row_id, id, created_at, updated_at, deleted_at, universe_id,
-        type_id, container_id, is_pinned, title, title_sort_key, summary, fields)`,
+        type_id, container_id, is_pinned, title, title_sort_key, summary, fields, asset_keys)`,
       storedObjects.map(({ rowId, object }) => [
         rowId,
         object.id,
@@ -100,6 +107,7 @@ export class ObjectRepository extends Repository {
           getBodyDefinition(object.typeId).getSummary(object.body),
         ),
         JSON.stringify(object.fields),
+        serializeAssetKeys(object),
       ]),
     );
     await this.sql.insertRows(

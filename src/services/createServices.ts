@@ -1,5 +1,6 @@
 import { openDatabase } from '../database/Database';
 import type { Platform } from '../platform/Platform';
+import { AssetService } from './assets/AssetService';
 import { loadDeviceId } from './deviceId';
 import { DataStore } from './objects/DataStore';
 import { ObjectService } from './objects/ObjectService';
@@ -8,6 +9,7 @@ import { CustomTypeService } from './types/CustomTypeService';
 import { UniverseService } from './universes/UniverseService';
 
 export interface Services {
+  assetService: AssetService;
   customTypeService: CustomTypeService;
   dataStore: DataStore;
   objectService: ObjectService;
@@ -17,13 +19,15 @@ export interface Services {
 
 /** Opens and migrates the database, and passes each service its dependencies. */
 export async function createServices(platform: Platform): Promise<Services> {
-  const { clock, idGenerator } = platform;
+  const { clock, fileStorage, idGenerator } = platform;
   const [database, deviceId] = await Promise.all([
     openDatabase(platform.sqlDriver),
     loadDeviceId(platform.secureStorage, idGenerator),
   ]);
   const dataStore = new DataStore({ database, clock, idGenerator, deviceId });
+  const assetService = new AssetService(dataStore, fileStorage, idGenerator);
   return {
+    assetService,
     customTypeService: new CustomTypeService(dataStore),
     dataStore,
     objectService: new ObjectService(dataStore),

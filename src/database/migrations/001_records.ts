@@ -58,11 +58,13 @@ export const recordsMigration: Migration = [
     title TEXT NOT NULL,
     title_sort_key TEXT NOT NULL,
     summary TEXT NOT NULL,
-    fields TEXT NOT NULL
+    fields TEXT NOT NULL,
+    asset_keys TEXT
   )`,
   'CREATE INDEX objects_by_title ON objects (universe_id, deleted_at, type_id, title_sort_key)',
   'CREATE INDEX objects_by_update ON objects (universe_id, deleted_at, type_id, updated_at)',
   'CREATE INDEX objects_recent ON objects (universe_id, deleted_at, updated_at)',
+  'CREATE INDEX objects_with_assets ON objects (row_id) WHERE asset_keys IS NOT NULL',
   'CREATE INDEX objects_pinned ON objects (universe_id) WHERE is_pinned = 1',
   'CREATE INDEX objects_by_container ON objects (container_id) WHERE container_id IS NOT NULL',
   'CREATE INDEX objects_deleted ON objects (deleted_at) WHERE deleted_at IS NOT NULL',

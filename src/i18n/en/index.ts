@@ -1,3 +1,4 @@
+export { assets } from './assets';
 export { automations } from './automations';
 export { common } from './common';
 export { drag } from './drag';

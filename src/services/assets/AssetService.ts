@@ -1,0 +1,90 @@
+import type { FilePath, FileStorage } from '../../platform/FileStorage';
+import type { IdGenerator } from '../../platform/IdGenerator';
+import { AssetUsageRepository } from '../../repositories/AssetUsageRepository';
+import type { DataStore } from '../objects/DataStore';
+import { assertValidImage } from './imageValidation';
+
+const ASSET_DIRECTORY = 'documents/assets';
+
+// On iOS, React Native appends ".png" to a file URI that has no extension.
+const ASSET_EXTENSION = '.image';
+
+/** Validates and stores an image, and resolves to its new asset key. */
+export type StoreImage = (bytes: Uint8Array) => Promise<string>;
+
+function getAssetPath(assetKey: string): FilePath {
+  return `${ASSET_DIRECTORY}/${assetKey}${ASSET_EXTENSION}`;
+}
+
+/** Stores images as files, by asset key. An asset never changes, so copies of an object share it. */
+export class AssetService {
+  private readonly dataStore: DataStore;
+  private readonly fileStorage: FileStorage;
+  private readonly idGenerator: IdGenerator;
+  /** The assets of running operations, whose objects are not committed yet. */
+  private readonly pendingKeys = new Set<string>();
+
+  constructor(
+    dataStore: DataStore,
+    fileStorage: FileStorage,
+    idGenerator: IdGenerator,
+  ) {
+    this.dataStore = dataStore;
+    this.fileStorage = fileStorage;
+    this.idGenerator = idGenerator;
+  }
+
+  readAsset(assetKey: string): Promise<Uint8Array> {
+    return this.fileStorage.readFile(getAssetPath(assetKey));
+  }
+
+  getAssetUri(assetKey: string): Promise<string> {
+    return this.fileStorage.getFileUri(getAssetPath(assetKey));
+  }
+
+  async listStoredKeys(): Promise<string[]> {
+    const fileNames = await this.fileStorage.listFileNames(ASSET_DIRECTORY);
+    return fileNames
+      .filter(fileName => fileName.endsWith(ASSET_EXTENSION))
+      .map(fileName => fileName.slice(0, -ASSET_EXTENSION.length));
+  }
+
+  /** `operation` stores images, then saves the objects that use them. If it throws, its images are deleted. */
+  async runWithNewAssets<Result>(
+    operation: (storeImage: StoreImage) => Promise<Result>,
+  ): Promise<Result> {
+    const assetKeys: string[] = [];
+    try {
+      return await operation(async bytes => {
+        assertValidImage(bytes);
+        const assetKey = this.idGenerator.createId();
+        assetKeys.push(assetKey);
+        this.pendingKeys.add(assetKey);
+        await this.fileStorage.writeFile(getAssetPath(assetKey), bytes);
+        return assetKey;
+      });
+    } catch (error) {
+      await this.deleteAssets(assetKeys);
+      throw error;
+    } finally {
+      assetKeys.forEach(assetKey => this.pendingKeys.delete(assetKey));
+    }
+  }
+
+  /** Reads the database, so it must be called outside a transaction. */
+  async deleteUnusedAssets(): Promise<void> {
+    const storedKeys = await this.listStoredKeys();
+    // Filtered before the read: an operation may commit between the read and the deletion.
+    const committedKeys = storedKeys.filter(key => !this.pendingKeys.has(key));
+    const usedKeys = await this.dataStore.runRead(sql =>
+      new AssetUsageRepository(sql).listUsedAssetKeys(),
+    );
+    await this.deleteAssets(committedKeys.filter(key => !usedKeys.has(key)));
+  }
+
+  private async deleteAssets(assetKeys: readonly string[]): Promise<void> {
+    for (const assetKey of assetKeys) {
+      await this.fileStorage.deleteFile(getAssetPath(assetKey));
+    }
+  }
+}

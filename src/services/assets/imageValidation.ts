@@ -1,0 +1,39 @@
+import { UserFacingError } from '../../models/errors';
+
+const MAX_IMAGE_BYTES = 20 * 1024 * 1024;
+const SIGNATURE_LENGTH = 12;
+
+/** Each pattern matches the hexadecimal form of a file's first bytes. */
+const RASTER_SIGNATURES = {
+  png: /^89504e47/,
+  jpeg: /^ffd8ff/,
+  gif: /^47494638/,
+  bmp: /^424d/,
+  webp: /^52494646.{8}57454250/,
+  // "ftyp", then the brand "hei*", "mif1" or "avi*".
+  heif: /^.{8}66747970(686569|6d696631|617669)/,
+};
+
+export function assertImageSize(byteCount: number): void {
+  if (byteCount > MAX_IMAGE_BYTES) {
+    throw new UserFacingError(
+      `Image is too large: byteCount=${byteCount}, limit=${MAX_IMAGE_BYTES}`,
+      'assets.imageTooLarge',
+    );
+  }
+}
+
+/** Only raster formats are valid, because an SVG file can hold scripts. */
+export function assertValidImage(bytes: Uint8Array): void {
+  assertImageSize(bytes.length);
+  const signature = Array.from(bytes.subarray(0, SIGNATURE_LENGTH), byte =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
+  const patterns = Object.values(RASTER_SIGNATURES);
+  if (!patterns.some(pattern => pattern.test(signature))) {
+    throw new UserFacingError(
+      `Image format is not supported: byteCount=${bytes.length}`,
+      'assets.unsupportedImage',
+    );
+  }
+}
