@@ -5,6 +5,7 @@ import { loadDeviceId } from './deviceId';
 import { DataStore } from './objects/DataStore';
 import { ObjectService } from './objects/ObjectService';
 import { PreferenceService } from './preferences/PreferenceService';
+import { TrashService } from './trash/TrashService';
 import { CustomTypeService } from './types/CustomTypeService';
 import { UniverseService } from './universes/UniverseService';
 
@@ -14,6 +15,7 @@ export interface Services {
   dataStore: DataStore;
   objectService: ObjectService;
   preferenceService: PreferenceService;
+  trashService: TrashService;
   universeService: UniverseService;
 }
 
@@ -32,6 +34,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     dataStore,
     objectService: new ObjectService(dataStore),
     preferenceService: new PreferenceService(dataStore),
+    trashService: new TrashService(dataStore),
     universeService: new UniverseService(dataStore),
   };
 }

@@ -1,7 +1,9 @@
 export { assets } from './assets';
 export { automations } from './automations';
+export { cards } from './cards';
 export { common } from './common';
 export { drag } from './drag';
+export { objectList } from './objectList';
 export { objects } from './objects';
 export { objectTypes } from './objectTypes';
 export { search } from './search';
@@ -9,4 +11,5 @@ export { settings } from './settings';
 export { shell } from './shell';
 export { storage } from './storage';
 export { time } from './time';
+export { trash } from './trash';
 export { universes } from './universes';

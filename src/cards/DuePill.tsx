@@ -1,0 +1,35 @@
+import moment from 'moment';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '../components';
+import { useFormatters } from '../hooks/useFormatters';
+
+interface DuePillProps {
+  /** A calendar day or an instant. */
+  due: string;
+}
+
+export function DuePill({ due }: DuePillProps): ReactElement {
+  const { t } = useTranslation();
+  const { now, formatRelativeDay } = useFormatters();
+  const overdueDayCount = moment(now)
+    .endOf('day')
+    .diff(moment(due).endOf('day'), 'days');
+
+  if (overdueDayCount > 0) {
+    return (
+      <Pill
+        tone="error"
+        icon="alert-circle-outline"
+        label={t('cards.daysLate', { count: overdueDayCount })}
+      />
+    );
+  }
+  return (
+    <Pill
+      tone={overdueDayCount === 0 ? 'warning' : 'neutral'}
+      icon="calendar-blank-outline"
+      label={formatRelativeDay(due)}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, ListRow, useStyles } from '../components';
+import type { ObjectHeader } from '../models/records';
+import { CompletionCheckbox } from './CompletionCheckbox';
+import { DuePill } from './DuePill';
+import { joinDetails } from './joinDetails';
+import { LinkCount } from './LinkCount';
+import { getRowDefinition } from './rows';
+import { createStyles } from './styles/ObjectRow.styles';
+import { TypeTile } from './TypeTile';
+import { useObjectSummary } from './useObjectSummary';
+
+interface ObjectRowProps {
+  object: ObjectHeader;
+  /** Replaces the tile with a checkbox, if the type can be ticked off. */
+  hasCheckbox?: boolean;
+  /** Shown beside the summary, such as the time of the last edit. */
+  detail?: string;
+  /** Pass it when the object is in another universe than the one on screen. */
+  universeName?: string;
+  linkCount?: number;
+  onPress: () => void;
+  onLongPress?: () => void;
+}
+
+export function ObjectRow({
+  object,
+  hasCheckbox = false,
+  detail,
+  universeName,
+  linkCount = 0,
+  onPress,
+  onLongPress,
+}: ObjectRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const summary = useObjectSummary(object);
+  const { completion, getDueDate, hasLongSummary } = getRowDefinition(
+    object.typeId,
+  );
+  const title = object.title || t('objects.untitled');
+  const isDone = completion?.isDone(object) ?? false;
+  const due = isDone ? null : getDueDate?.(object);
+  const checkbox = hasCheckbox && completion && (
+    <CompletionCheckbox object={object} completion={completion} label={title} />
+  );
+
+  return (
+    <ListRow
+      leadingControl={checkbox}
+      leading={!checkbox && <TypeTile typeId={object.typeId} />}
+      title={
+        isDone ? (
+          <AppText color="textSecondary" style={styles.doneTitle}>
+            {title}
+          </AppText>
+        ) : (
+          title
+        )
+      }
+      subtitle={joinDetails(
+        hasLongSummary
+          ? [universeName, detail, summary]
+          : [summary, universeName, detail],
+      )}
+      trailing={
+        (due || linkCount > 0) && (
+          <>
+            {due ? <DuePill due={due} /> : null}
+            {linkCount > 0 && <LinkCount count={linkCount} />}
+          </>
+        )
+      }
+      onPress={onPress}
+      onLongPress={onLongPress}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { TFunction } from 'i18next';
+import type { ObjectTypeInfo } from '../../hooks/useObjectTypes';
+import type { Formatters } from '../../i18n/createFormatters';
+import type { DataObject, ObjectHeader } from '../../models/records';
+
+export interface SummaryContext {
+  t: TFunction;
+  type: ObjectTypeInfo;
+  formatters: Formatters;
+}
+
+export interface Completion {
+  isDone(object: ObjectHeader): boolean;
+  setDone(object: DataObject, isDone: boolean): DataObject;
+}
+
+/** How the objects of one type appear in a list row. */
+export interface RowDefinition {
+  /** Returns an empty string when there is nothing to show. */
+  formatSummary(object: ObjectHeader, context: SummaryContext): string;
+  /** Puts the summary last, so that truncation does not hide the other details. */
+  hasLongSummary?: boolean;
+  /** Returns a calendar day or an instant. */
+  getDueDate?(object: ObjectHeader): string | null;
+  /** Define this when the user can tick the object off. */
+  completion?: Completion;
+}

@@ -1,0 +1,19 @@
+import { isBuiltInTypeId, type BuiltInTypeId } from '../../models/objectTypes';
+import { checklistRow } from './checklistRow';
+import { excerptRow } from './excerptRow';
+import { fieldValuesRow } from './fieldValuesRow';
+import type { RowDefinition } from './RowDefinition';
+import { taskRow } from './taskRow';
+
+const ROW_DEFINITIONS: Record<BuiltInTypeId, RowDefinition> = {
+  checklist: checklistRow,
+  markdown: excerptRow,
+  note: excerptRow,
+  record: fieldValuesRow,
+  task: taskRow,
+  text: excerptRow,
+};
+
+export function getRowDefinition(typeId: string): RowDefinition {
+  return isBuiltInTypeId(typeId) ? ROW_DEFINITIONS[typeId] : fieldValuesRow;
+}

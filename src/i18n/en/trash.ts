@@ -1,0 +1,39 @@
+export const trash = {
+  title: 'Trash',
+  itemCount_zero: 'Empty',
+  itemCount_one: '{{count, number}} item',
+  itemCount_other: '{{count, number}} items',
+  retention: 'Items are deleted for good after {{dayCount}} days.',
+  emptyTitle: 'Trash is empty',
+  emptyMessage:
+    'Objects and universes that you delete stay here for {{dayCount}} days, so you can bring them back.',
+  universe: 'Universe',
+  objectCount_one: '{{count, number}} object',
+  objectCount_other: '{{count, number}} objects',
+  daysLeft_one: '{{count}} day left',
+  daysLeft_other: '{{count}} days left',
+  moved: '“{{title}}” moved to Trash',
+  restore: 'Restore',
+  restoreItem: 'Restore {{title}}',
+  restored: '“{{title}}” restored',
+  restoredWithUniverse: '“{{title}}” restored, with “{{universeName}}”',
+  droppedDependencies_one:
+    'Restored without {{count, number}} dependency that would create a loop',
+  droppedDependencies_other:
+    'Restored without {{count, number}} dependencies that would create a loop',
+  deleteForever: {
+    action: 'Delete forever',
+    title: 'Delete “{{title}}” forever?',
+    object: 'Its links and history go with it. This can’t be undone.',
+    universe:
+      'Everything in Trash from this universe goes with it. This can’t be undone.',
+  },
+  emptyTrash: {
+    action: 'Empty Trash',
+    title: 'Empty Trash?',
+    message_one:
+      '{{count, number}} item will be deleted forever. This can’t be undone.',
+    message_other:
+      '{{count, number}} items will be deleted forever. This can’t be undone.',
+  },
+} as const;
