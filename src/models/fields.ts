@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isDateText } from './dates';
 
 export const FIELD_KINDS = [
   'text',
@@ -9,6 +10,8 @@ export const FIELD_KINDS = [
   'link',
   'select',
 ] as const;
+
+const GENERATED_KEY_PATTERN = /^field:[0-9a-f-]{36}/;
 
 export const fieldDefinitionSchema = z.object({
   /** Identifies the field's values. It does not change when the label does. */
@@ -43,7 +46,7 @@ export type FieldValue = z.infer<typeof fieldValueSchema>;
 export type LinkValue = { objectId: string };
 export type ImageValue = { assetKey: string };
 
-/** Values by field key. A key without a definition is an extra field, and is also its label. */
+/** Values by field key. A key that is neither defined nor generated is an extra field, and is also its label. */
 export type FieldValues = Record<string, FieldValue>;
 
 export function isLinkValue(value: FieldValue): value is LinkValue {
@@ -66,4 +69,127 @@ export function listScalarValues(value: FieldValue): ScalarValue[] {
   }
   const elements = Array.isArray(value) ? value : [value];
   return elements.filter(element => element !== '');
+}
+
+export function isEmptyValue(value: FieldValue): boolean {
+  return listScalarValues(value).length === 0;
+}
+
+/** Applies `mapElement` to a single value, or to each element of a list. */
+export function mapScalarValues(
+  value: FieldValue,
+  mapElement: (element: ScalarValue) => ScalarValue,
+): FieldValue {
+  if (value === null) {
+    return null;
+  }
+  return Array.isArray(value) ? value.map(mapElement) : mapElement(value);
+}
+
+export function createFieldKey(uuid: string): string {
+  return `field:${uuid}`;
+}
+
+/** A generated key is never shown. Without a definition, its field was deleted or has not synced. */
+export function isGeneratedFieldKey(key: string): boolean {
+  return GENERATED_KEY_PATTERN.test(key);
+}
+
+/** The key of the text that a value had before its field changed kind, such as "12.50" for 12.5. */
+export function getSourceTextKey(generatedKey: string): string {
+  return `${generatedKey}:source`;
+}
+
+/** Assigning to `__proto__` replaces an object's prototype, so zod and the read cache drop that key. */
+export function isReservedFieldName(name: string): boolean {
+  return name === '__proto__' || isGeneratedFieldKey(name);
+}
+
+function omitKey(fields: FieldValues, omittedKey: string): FieldValues {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([key]) => key !== omittedKey),
+  );
+}
+
+function omitSourceText(fields: FieldValues, key: string): FieldValues {
+  return isGeneratedFieldKey(key)
+    ? omitKey(fields, getSourceTextKey(key))
+    : fields;
+}
+
+export function setFieldValue(
+  fields: FieldValues,
+  key: string,
+  value: FieldValue,
+): FieldValues {
+  return { ...omitSourceText(fields, key), [key]: value };
+}
+
+export function removeFieldValue(
+  fields: FieldValues,
+  key: string,
+): FieldValues {
+  return omitKey(omitSourceText(fields, key), key);
+}
+
+/** The field keeps its position among the others. */
+export function renameExtraField(
+  fields: FieldValues,
+  previousKey: string,
+  nextKey: string,
+): FieldValues {
+  return Object.fromEntries(
+    Object.entries(fields).map(([key, value]) => [
+      key === previousKey ? nextKey : key,
+      value,
+    ]),
+  );
+}
+
+/** A list has the kind of its first element. An empty value counts as text. */
+export function inferFieldKind(value: FieldValue): FieldKind {
+  const [element = ''] = listScalarValues(value);
+  switch (typeof element) {
+    case 'string':
+      return isDateText(element) ? 'date' : 'text';
+    case 'number':
+      return 'number';
+    case 'boolean':
+      return 'bool';
+    default:
+      return isLinkValue(element) ? 'link' : 'image';
+  }
+}
+
+/** Returns the fields that an object shows: `definitions`, then one for each extra field. */
+export function listVisibleFields(
+  definitions: readonly FieldDefinition[],
+  fields: FieldValues,
+): FieldDefinition[] {
+  const definedKeys = new Set(definitions.map(definition => definition.key));
+  const extraFields = Object.entries(fields)
+    .filter(([key]) => !definedKeys.has(key) && !isGeneratedFieldKey(key))
+    .map(([key, value]) => ({
+      key,
+      label: key,
+      kind: inferFieldKind(value),
+      options: [],
+    }));
+  return [...definitions, ...extraFields];
+}
+
+export function matchesFieldKind(
+  { kind, options }: Pick<FieldDefinition, 'kind' | 'options'>,
+  value: FieldValue,
+): boolean {
+  return listScalarValues(value).every(element => {
+    switch (kind) {
+      case 'text':
+        return typeof element === 'string';
+      case 'select':
+        return typeof element === 'string' && options.includes(element);
+      default:
+        return inferFieldKind(element) === kind;
+    }
+  });
 }

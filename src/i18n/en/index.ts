@@ -3,6 +3,7 @@ export { automations } from './automations';
 export { cards } from './cards';
 export { common } from './common';
 export { drag } from './drag';
+export { fields } from './fields';
 export { objectList } from './objectList';
 export { objects } from './objects';
 export { objectTypes } from './objectTypes';
