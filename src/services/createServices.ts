@@ -2,6 +2,7 @@ import { openDatabase } from '../database/Database';
 import type { Platform } from '../platform/Platform';
 import { AssetService } from './assets/AssetService';
 import { loadDeviceId } from './deviceId';
+import { LinkService } from './links/LinkService';
 import { DataStore } from './objects/DataStore';
 import { ObjectService } from './objects/ObjectService';
 import { PreferenceService } from './preferences/PreferenceService';
@@ -13,6 +14,7 @@ export interface Services {
   assetService: AssetService;
   customTypeService: CustomTypeService;
   dataStore: DataStore;
+  linkService: LinkService;
   objectService: ObjectService;
   preferenceService: PreferenceService;
   trashService: TrashService;
@@ -32,6 +34,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     assetService,
     customTypeService: new CustomTypeService(dataStore),
     dataStore,
+    linkService: new LinkService(dataStore),
     objectService: new ObjectService(dataStore),
     preferenceService: new PreferenceService(dataStore),
     trashService: new TrashService(dataStore),

@@ -1,0 +1,59 @@
+import { v5 as createUuidV5 } from 'uuid';
+import type { ObjectHeader } from './records';
+import { removeNulCharacters } from './text';
+
+/** `parent` and `child` say what the target is to the source. Any other string is a custom kind. */
+export const BUILT_IN_LINK_KINDS = [
+  'reference',
+  'parent',
+  'child',
+  'peer',
+  'depends-on',
+] as const;
+
+export type BuiltInLinkKind = (typeof BUILT_IN_LINK_KINDS)[number];
+
+export const DEPENDENCY_KIND: BuiltInLinkKind = 'depends-on';
+export const MAX_LINK_KIND_LENGTH = 40;
+
+// Stored link ids derive from this value, so it must never change.
+const LINK_ID_NAMESPACE = '6f1c2a54-8d3b-4e07-9a61-52c7be0d94f3';
+
+/** Seen from one object: its links are outgoing, and its backlinks are incoming. */
+export type RelationDirection = 'outgoing' | 'incoming';
+
+/** A link or a mention between one object and another live object. */
+export interface Relation {
+  direction: RelationDirection;
+  /** Only `link` is a record. The others derive from an object's fields, body or `containerId`. */
+  origin: 'link' | 'container' | 'field' | 'body';
+  /** The link's kind or the field's key. Empty for the other origins. */
+  name: string;
+  /** The object at the other end. */
+  object: ObjectHeader;
+  /** Null until the universe of `object` has synced. */
+  universeName: string | null;
+}
+
+export function isBuiltInLinkKind(kind: string): kind is BuiltInLinkKind {
+  return BUILT_IN_LINK_KINDS.some(builtInKind => builtInKind === kind);
+}
+
+/** A custom kind that spells a built-in one, such as "Depends on", becomes it and follows its rules. */
+export function normalizeLinkKind(input: string): string {
+  const kind = removeNulCharacters(input)
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim();
+  const slug = kind.toLowerCase().replaceAll(' ', '-');
+  return isBuiltInLinkKind(slug) ? slug : kind;
+}
+
+/** The id is deterministic, so the same link made on two devices is one record. */
+export function createLinkId(
+  fromId: string,
+  toId: string,
+  kind: string,
+): string {
+  return createUuidV5(JSON.stringify([fromId, toId, kind]), LINK_ID_NAMESPACE);
+}

@@ -1,0 +1,83 @@
+import type { Relation, RelationDirection } from '../models/links';
+import {
+  OBJECT_HEADER_COLUMNS,
+  parseObjectHeaderRow,
+  type ObjectHeaderRow,
+} from './objectRows';
+import { Repository } from './Repository';
+
+type RelationRow = ObjectHeaderRow & {
+  origin: Relation['origin'];
+  name: string;
+  universe_name: string | null;
+};
+
+// In both statements, parameter 1 is the id of the object whose relations are read.
+const SELECT_RELATIONS: Record<RelationDirection, string> = {
+  outgoing: `
+    SELECT target.row_id AS other_row_id, 'link' AS origin, links.kind AS name
+    FROM links CROSS JOIN objects AS target ON target.id = links.to_id
+    WHERE links.from_id = ?1 AND links.deleted_at IS NULL
+    UNION ALL
+    SELECT target.row_id, origin, field_key
+    FROM objects AS source
+    CROSS JOIN object_references ON object_row_id = source.row_id
+    CROSS JOIN objects AS target ON target.id = target_id
+    WHERE source.id = ?1`,
+  incoming: `
+    SELECT source.row_id AS other_row_id, 'link' AS origin, links.kind AS name
+    FROM links CROSS JOIN objects AS source ON source.id = links.from_id
+    WHERE links.to_id = ?1 AND links.deleted_at IS NULL
+    UNION ALL
+    SELECT object_row_id, origin, field_key FROM object_references WHERE target_id = ?1
+    UNION ALL
+    SELECT container.row_id, 'container', ''
+    FROM objects AS member CROSS JOIN objects AS container ON container.id = member.container_id
+    WHERE member.id = ?1 AND NOT EXISTS (
+      SELECT 1 FROM object_references
+      WHERE object_row_id = container.row_id AND target_id = ?1 AND origin = 'body')`,
+};
+
+function buildLiveRelationsSource(direction: RelationDirection): string {
+  return `(${SELECT_RELATIONS[direction]}) AS relations
+    CROSS JOIN objects ON objects.row_id = relations.other_row_id AND objects.deleted_at IS NULL`;
+}
+
+/** Reads links and mentions together. A relation to a deleted or missing object is omitted. */
+export class RelationRepository extends Repository {
+  /** Orders links before mentions, and each by the other object's title. */
+  async listRelations(
+    objectId: string,
+    direction: RelationDirection,
+    limit: number,
+    offset: number,
+  ): Promise<Relation[]> {
+    const rows = await this.sql.selectRows<RelationRow>(
+      `SELECT ${OBJECT_HEADER_COLUMNS}, relations.origin AS origin, relations.name AS name,
+         universes.name AS universe_name
+       FROM ${buildLiveRelationsSource(direction)}
+       LEFT JOIN universes ON universes.id = objects.universe_id
+       ORDER BY relations.origin != 'link', objects.title_sort_key, objects.row_id, relations.name
+       LIMIT ?2 OFFSET ?3`,
+      [objectId, limit, offset],
+    );
+    return rows.map(row => ({
+      direction,
+      origin: row.origin,
+      name: row.name,
+      object: parseObjectHeaderRow(row),
+      universeName: row.universe_name,
+    }));
+  }
+
+  async countRelations(
+    objectId: string,
+    direction: RelationDirection,
+  ): Promise<number> {
+    const [row] = await this.sql.selectRows<{ total: number }>(
+      `SELECT count(*) AS total FROM ${buildLiveRelationsSource(direction)}`,
+      [objectId],
+    );
+    return row.total;
+  }
+}
