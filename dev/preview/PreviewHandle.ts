@@ -1,11 +1,13 @@
 import type { Entitlement } from '../../src/models/limits';
 import type { Platform } from '../../src/platform/Platform';
 import type { Services } from '../../src/services/createServices';
+import type { SampleIds } from '../sampleData/SampleWriter';
 
 /** The panel's and the browser tests' access to the running app. */
 export interface PreviewHandle {
   platform: Platform;
   services: Services;
+  loadSampleData(): Promise<SampleIds>;
   getEntitlement(): Promise<Entitlement>;
   setEntitlement(entitlement: Entitlement): Promise<void>;
 }

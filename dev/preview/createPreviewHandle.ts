@@ -1,6 +1,7 @@
 import { entitlementPreference } from '../../src/models/preferences';
 import type { Platform } from '../../src/platform/Platform';
 import type { Services } from '../../src/services/createServices';
+import { loadSampleData } from '../sampleData/loadSampleData';
 import type { PreviewHandle } from './PreviewHandle';
 
 export function createPreviewHandle(
@@ -11,6 +12,7 @@ export function createPreviewHandle(
   return {
     platform,
     services,
+    loadSampleData: () => loadSampleData(services),
     getEntitlement: async () =>
       preferenceService.getPreference(entitlementPreference),
     setEntitlement: entitlement =>

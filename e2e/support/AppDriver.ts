@@ -1,5 +1,6 @@
 import type { JSHandle, Page } from '@playwright/test';
 import type { PreviewHandle } from '../../dev/preview/PreviewHandle';
+import type { SampleIds } from '../../dev/sampleData/SampleWriter';
 import type { Entitlement } from '../../src/models/limits';
 
 const STARTUP_TIMEOUT_MS = 60_000;
@@ -35,6 +36,10 @@ export class AppDriver {
       (handle, value) => handle.setEntitlement(value),
       entitlement,
     );
+  }
+
+  loadSampleData(): Promise<SampleIds> {
+    return this.evaluate(handle => handle.loadSampleData());
   }
 
   async openTab(name: string): Promise<void> {

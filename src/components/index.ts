@@ -21,6 +21,7 @@ export { EmptyPlaceholder } from './EmptyPlaceholder';
 export { ErrorPlaceholder } from './ErrorPlaceholder';
 export { FramedInput } from './FramedInput';
 export { getErrorMessage } from './getErrorMessage';
+export { HighlightedText } from './HighlightedText';
 export { Icon, type IconColor, type IconName } from './Icon';
 export { IconButton, type IconAction } from './IconButton';
 export { IconTile, type TileColor } from './IconTile';

@@ -7,6 +7,7 @@ import { DataStore } from './objects/DataStore';
 import { ObjectService } from './objects/ObjectService';
 import { PreferenceService } from './preferences/PreferenceService';
 import { TrashService } from './trash/TrashService';
+import { SearchService } from './search/SearchService';
 import { CustomTypeService } from './types/CustomTypeService';
 import { UniverseService } from './universes/UniverseService';
 
@@ -17,6 +18,7 @@ export interface Services {
   linkService: LinkService;
   objectService: ObjectService;
   preferenceService: PreferenceService;
+  searchService: SearchService;
   trashService: TrashService;
   universeService: UniverseService;
 }
@@ -37,6 +39,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     linkService: new LinkService(dataStore),
     objectService: new ObjectService(dataStore),
     preferenceService: new PreferenceService(dataStore),
+    searchService: new SearchService(dataStore),
     trashService: new TrashService(dataStore),
     universeService: new UniverseService(dataStore),
   };

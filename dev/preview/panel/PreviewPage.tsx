@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import iconUrl from '../icon.svg?url';
 import type { PreviewHandle } from '../PreviewHandle';
 import { EntitlementSection } from './sections/EntitlementSection';
+import { SampleDataSection } from './sections/SampleDataSection';
 import { StorageSection } from './sections/StorageSection';
 
 /** The app at phone size, beside the controls for its stand-ins. */
@@ -38,6 +39,7 @@ export function PreviewPage(): ReactElement {
           </div>
         </header>
         {handle && <EntitlementSection handle={handle} />}
+        {handle && <SampleDataSection handle={handle} />}
         <StorageSection onErased={reloadApp} />
       </aside>
     </main>

@@ -14,7 +14,7 @@ import type {
 } from '../../repositories/ObjectIndexRepository';
 import type { StoredObject } from '../../repositories/ObjectRepository';
 import { getSearchableText } from '../search/searchableText';
-import { tokenizeText } from '../search/tokenizer';
+import { createFilterTokens, tokenizeText } from '../search/tokenizer';
 
 function convertToIndexedValue(value: ScalarValue): IndexedValue {
   if (typeof value === 'number') {
@@ -51,7 +51,9 @@ export function buildIndexEntry({
   rowId,
   object,
 }: StoredObject): ObjectIndexEntry {
-  const titleTokens = tokenizeText(object.title);
+  const titleTokens = tokenizeText(object.title).concat(
+    createFilterTokens(object),
+  );
   // The title is repeated here, so that a search can match words from both.
   const bodyTokens = titleTokens.concat(
     tokenizeText(getSearchableText(object)),

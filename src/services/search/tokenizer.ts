@@ -1,3 +1,4 @@
+import type { SearchFilter } from '../../models/search';
 import { foldText } from '../../models/text';
 
 // Thai, Lao, Myanmar, Khmer, kana and Han: scripts written without spaces between words.
@@ -8,24 +9,67 @@ const SCRIPT_RUN_PATTERN = new RegExp(
   `[${UNSPACED_RANGES}]+|[^${UNSPACED_RANGES}]+`,
   'g',
 );
-const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
+// Each symbol of the category So, which includes emoji, is a word of its own.
+const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*|\p{So}/gu;
+
+// Punctuation, so no word starts with it. SQLite's tokenizer retains non-ASCII characters.
+const FILTER_TOKEN_PREFIX = '§';
+
+// SQLite rejects a MATCH expression with thousands of terms.
+const MAX_SEARCH_TOKEN_COUNT = 500;
+
+interface TokenOccurrence {
+  token: string;
+  offset: number;
+}
 
 /** Each character starts one token, so any substring of the run matches by prefix. */
-function splitIntoBigrams(run: string): string[] {
+function splitIndexedRun(run: string): string[] {
   return Array.from(run, (_character, index) => run.slice(index, index + 2));
 }
 
-/**
- * Splits both indexed text and search text. Tokens hold only lowercase letters
- * and digits, so none can be read as an FTS operator.
- */
-export function tokenizeText(text: string): string[] {
-  const foldedText = foldText(text);
+/** Omits the final single character, which the bigram before it already covers. */
+function splitSearchRun(run: string): string[] {
+  return run.length === 1 ? [run] : splitIndexedRun(run).slice(0, -1);
+}
+
+function splitFoldedText(
+  foldedText: string,
+  splitUnspacedRun: (run: string) => string[],
+): string[] {
   const words: string[] = foldedText.match(WORD_PATTERN) ?? [];
   if (!UNSPACED_PATTERN.test(foldedText)) {
     return words;
   }
   return words
     .flatMap(word => word.match(SCRIPT_RUN_PATTERN) ?? [])
-    .flatMap(run => (UNSPACED_PATTERN.test(run) ? splitIntoBigrams(run) : run));
+    .flatMap(run => (UNSPACED_PATTERN.test(run) ? splitUnspacedRun(run) : run));
+}
+
+/** Splits text for the index. */
+export function tokenizeText(text: string): string[] {
+  return splitFoldedText(foldText(text), splitIndexedRun);
+}
+
+/** Tokens hold no uppercase letters or punctuation, so none can be read as an FTS operator. */
+export function tokenizeSearchText(text: string): string[] {
+  const tokens = new Set(splitFoldedText(foldText(text), splitSearchRun));
+  return Array.from(tokens).slice(0, MAX_SEARCH_TOKEN_COUNT);
+}
+
+/** Returns the indexed tokens of `foldedText` with their offsets in it. */
+export function listTokenOccurrences(foldedText: string): TokenOccurrence[] {
+  let minOffset = 0;
+  return splitFoldedText(foldedText, splitIndexedRun).map(token => {
+    const offset = foldedText.indexOf(token, minOffset);
+    minOffset = offset + (UNSPACED_PATTERN.test(token) ? 1 : token.length);
+    return { token, offset };
+  });
+}
+
+/** An object's universe and type are indexed as tokens, so filtering reads no object rows. */
+export function createFilterTokens(filter: SearchFilter): string[] {
+  return [filter.universeId, filter.typeId]
+    .filter(id => id !== undefined)
+    .map(id => FILTER_TOKEN_PREFIX + id.replace(/[^a-z0-9]/gi, ''));
 }

@@ -1,0 +1,87 @@
+import moment from 'moment';
+import type { MarkdownBody } from '../../src/models/objectTypes/markdownBody';
+import { listInlineLinkTargets } from '../../src/models/inlineLinks';
+import {
+  buildObject,
+  type NewObjectInput,
+} from '../../src/services/objects/recordFactory';
+import type { WriteTransaction } from '../../src/services/objects/WriteTransaction';
+
+export type SampleUniverseName = 'Studio' | 'Japan trip' | 'Piano practice';
+
+export interface SampleIds {
+  universeIds: Record<SampleUniverseName, string>;
+  /** By title. Sample titles are unique. */
+  objectIds: Record<string, string>;
+}
+
+interface SampleObject extends Omit<NewObjectInput, 'universeId' | 'typeId'> {
+  title: string;
+  isPinned?: boolean;
+}
+
+/** Writes the samples of all areas in one transaction. Areas refer to earlier objects by title. */
+export class SampleWriter {
+  readonly transaction: WriteTransaction;
+  readonly ids: SampleIds;
+
+  constructor(
+    transaction: WriteTransaction,
+    universeIds: SampleIds['universeIds'],
+  ) {
+    this.transaction = transaction;
+    this.ids = { universeIds, objectIds: {} };
+  }
+
+  async addObjects(
+    universeName: SampleUniverseName,
+    typeId: string,
+    samples: readonly SampleObject[],
+  ): Promise<void> {
+    const universeId = this.ids.universeIds[universeName];
+    const objects = await this.transaction.saveObjects(
+      samples.map(({ isPinned = false, ...input }) => ({
+        ...buildObject(this.transaction.createBaseRecord(), {
+          ...input,
+          universeId,
+          typeId,
+        }),
+        isPinned,
+      })),
+    );
+    for (const { title, id } of objects) {
+      this.ids.objectIds[title] = id;
+    }
+  }
+
+  getObjectId(title: string): string {
+    const objectId = this.ids.objectIds[title];
+    if (objectId === undefined) {
+      throw new Error(`Sample object not found: title=${title}`);
+    }
+    return objectId;
+  }
+
+  /** Returns the local calendar day `dayOffset` days from today. */
+  getDay(dayOffset: number): string {
+    return moment(this.transaction.currentTime)
+      .locale('en')
+      .add(dayOffset, 'days')
+      .format('YYYY-MM-DD');
+  }
+
+  /** `localTime` has the form `14:00`. */
+  getInstant(dayOffset: number, localTime: string): string {
+    return new Date(`${this.getDay(dayOffset)}T${localTime}`).toISOString();
+  }
+
+  /** Binds each `[[Title]]` to the sample object of that title. */
+  createMarkdownBody(...lines: string[]): MarkdownBody {
+    const text = lines.join('\n');
+    const links = Array.from(listInlineLinkTargets(text), target => ({
+      target,
+      objectId: this.getObjectId(target),
+    }));
+    return { text, links, images: [] };
+  }
+}

@@ -1,0 +1,55 @@
+import { currentUniversePreference } from '../../src/models/preferences';
+import type { Services } from '../../src/services/createServices';
+import type { WriteTransaction } from '../../src/services/objects/WriteTransaction';
+import { addChecklists } from './checklists';
+import { addClients } from './clients';
+import { addNotes } from './notes';
+import { addRecords } from './records';
+import { SampleWriter, type SampleIds } from './SampleWriter';
+import { addSavedQueries } from './savedQueries';
+import { addTasks } from './tasks';
+
+/** An area may refer to the objects of the areas before it. */
+const AREA_LOADERS = [
+  addClients,
+  addTasks,
+  addChecklists,
+  addRecords,
+  addNotes,
+  addSavedQueries,
+];
+
+async function addUniverses(
+  transaction: WriteTransaction,
+): Promise<SampleIds['universeIds']> {
+  const names = ['Studio', 'Japan trip', 'Piano practice'];
+  const [studio, japanTrip, pianoPractice] = await transaction.saveUniverses(
+    names.map((name, index) => ({
+      ...transaction.createBaseRecord(),
+      // Universes are listed by `createdAt`, so equal values would give a random order.
+      createdAt: transaction.currentTime - names.length + index,
+      name,
+      hideUnusedTypes: false,
+    })),
+  );
+  await transaction.savePreference(currentUniversePreference, studio.id);
+  return {
+    Studio: studio.id,
+    'Japan trip': japanTrip.id,
+    'Piano practice': pianoPractice.id,
+  };
+}
+
+/** Adds three universes, all or nothing. They fit the free limits of an empty database. */
+export function loadSampleData({ dataStore }: Services): Promise<SampleIds> {
+  return dataStore.runWrite(async transaction => {
+    const writer = new SampleWriter(
+      transaction,
+      await addUniverses(transaction),
+    );
+    for (const loadArea of AREA_LOADERS) {
+      await loadArea(writer);
+    }
+    return writer.ids;
+  });
+}

@@ -1,0 +1,90 @@
+import type { TextRange } from '../../models/search';
+import { foldText } from '../../models/text';
+import { listTokenOccurrences } from './tokenizer';
+
+// Folding replaces each of these characters by exactly one, so it moves no offset.
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
+
+function mergeSortedRanges(ranges: readonly TextRange[]): TextRange[] {
+  const mergedRanges: TextRange[] = [];
+  for (const { start, end } of ranges) {
+    const previous = mergedRanges[mergedRanges.length - 1];
+    if (previous !== undefined && start <= previous.end) {
+      previous.end = Math.max(previous.end, end);
+    } else {
+      mergedRanges.push({ start, end });
+    }
+  }
+  return mergedRanges;
+}
+
+function findFoldedRanges(
+  text: string,
+  searchTokens: readonly string[],
+): TextRange[] {
+  const foldedText = foldText(text);
+  const candidates = searchTokens.filter(token => foldedText.includes(token));
+  if (candidates.length === 0) {
+    return [];
+  }
+  const ranges: TextRange[] = [];
+  for (const { token, offset } of listTokenOccurrences(foldedText)) {
+    for (const prefix of candidates) {
+      if (token.startsWith(prefix)) {
+        ranges.push({ start: offset, end: offset + prefix.length });
+      }
+    }
+  }
+  return mergeSortedRanges(ranges);
+}
+
+function getFoldedOffset(text: string, offset: number): number {
+  return foldText(text.slice(0, offset)).length;
+}
+
+/** Finds, by binary search, the last offset in `text` that folds to `foldedOffset` or less. */
+function findOriginalOffset(text: string, foldedOffset: number): number {
+  let low = 0;
+  let high = text.length;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (getFoldedOffset(text, middle) <= foldedOffset) {
+      low = middle;
+    } else {
+      high = middle - 1;
+    }
+  }
+  return low;
+}
+
+/** The result covers whole characters: all of "ß" for one "s", and a letter with its combining accents. */
+function convertToOriginalRange(text: string, range: TextRange): TextRange {
+  if (PRINTABLE_ASCII_PATTERN.test(text)) {
+    return range;
+  }
+  const lastOffset = findOriginalOffset(text, range.end - 1);
+  return {
+    start: findOriginalOffset(text, range.start),
+    end: findOriginalOffset(text, getFoldedOffset(text, lastOffset + 1)),
+  };
+}
+
+/** Returns the sorted, disjoint ranges of `text` where a word starts with a search token. */
+export function findMatchRanges(
+  text: string,
+  searchTokens: readonly string[],
+): TextRange[] {
+  return mergeSortedRanges(
+    findFoldedRanges(text, searchTokens).map(range =>
+      convertToOriginalRange(text, range),
+    ),
+  );
+}
+
+export function findFirstMatchOffset(
+  text: string,
+  searchTokens: readonly string[],
+): number | null {
+  const [range] = findFoldedRanges(text, searchTokens);
+  return range === undefined ? null : convertToOriginalRange(text, range).start;
+}
