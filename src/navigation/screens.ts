@@ -1,6 +1,7 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { AutomationsScreen } from '../screens/Automations/AutomationsScreen';
+import { ObjectEditorScreen } from '../screens/ObjectEditor/ObjectEditorScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { UniversesScreen } from '../screens/Universes/UniversesScreen';
@@ -16,6 +17,7 @@ type ScreenRegistry = {
 
 export const screens: ScreenRegistry = {
   Automations: { getComponent: () => AutomationsScreen },
+  ObjectEditor: { getComponent: () => ObjectEditorScreen },
   Search: { getComponent: () => SearchScreen },
   Settings: { getComponent: () => SettingsScreen },
   Universes: { getComponent: () => UniversesScreen },

@@ -3,6 +3,7 @@ import type { Platform } from '../platform/Platform';
 import { AssetService } from './assets/AssetService';
 import { loadDeviceId } from './deviceId';
 import { LinkService } from './links/LinkService';
+import { EditingService } from './editing/EditingService';
 import { DataStore } from './objects/DataStore';
 import { ObjectService } from './objects/ObjectService';
 import { PreferenceService } from './preferences/PreferenceService';
@@ -15,6 +16,7 @@ export interface Services {
   assetService: AssetService;
   customTypeService: CustomTypeService;
   dataStore: DataStore;
+  editingService: EditingService;
   linkService: LinkService;
   objectService: ObjectService;
   preferenceService: PreferenceService;
@@ -36,6 +38,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     assetService,
     customTypeService: new CustomTypeService(dataStore),
     dataStore,
+    editingService: new EditingService(dataStore, clock, idGenerator),
     linkService: new LinkService(dataStore),
     objectService: new ObjectService(dataStore),
     preferenceService: new PreferenceService(dataStore),

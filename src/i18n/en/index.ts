@@ -1,8 +1,10 @@
 export { assets } from './assets';
 export { automations } from './automations';
 export { cards } from './cards';
+export { checklist } from './checklist';
 export { common } from './common';
 export { drag } from './drag';
+export { editor } from './editor';
 export { fields } from './fields';
 export { links } from './links';
 export { objectList } from './objectList';

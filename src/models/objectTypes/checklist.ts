@@ -17,6 +17,18 @@ export function listOrderedItems(body: ChecklistBody): ChecklistItem[] {
   return [...body.items].sort((left, right) => left.order - right.order);
 }
 
+/** An item without text is a row that awaits typing, and does not count. */
+export function getProgress(body: ChecklistBody): {
+  itemCount: number;
+  doneCount: number;
+} {
+  const items = body.items.filter(item => item.text !== '');
+  return {
+    itemCount: items.length,
+    doneCount: items.filter(item => item.done).length,
+  };
+}
+
 export const checklistType: ObjectTypeDefinition<ChecklistBody> = {
   group: 'plan',
   icon: 'format-list-checks',
@@ -24,10 +36,7 @@ export const checklistType: ObjectTypeDefinition<ChecklistBody> = {
   bodySchema: checklistBodySchema,
   createBody: () => ({ items: [] }),
   getSearchText: body => body.items.map(item => item.text).join('\n'),
-  getSummary: body => ({
-    itemCount: body.items.length,
-    doneCount: body.items.filter(item => item.done).length,
-  }),
+  getSummary: getProgress,
   convertToMarkdown: body =>
     listOrderedItems(body)
       .map(item => `- [${item.done ? 'x' : ' '}] ${item.text}`)

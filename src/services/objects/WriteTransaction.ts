@@ -36,6 +36,8 @@ export interface WriteContext {
   currentTime: number;
 }
 
+type ObjectWriteObserver = (objects: readonly DataObject[]) => Promise<void>;
+
 /**
  * The one write path for local changes. Each `save` method creates or replaces
  * whole records: it validates them, gives each a new dirty revision and returns
@@ -50,6 +52,7 @@ export class WriteTransaction {
   private readonly context: WriteContext;
   private readonly recordWriter: RecordWriter;
   private readonly objectCountDeltas = new Map<string, number>();
+  private readonly objectWriteObservers: ObjectWriteObserver[] = [];
   private initialUniverseCount: number | null = null;
 
   constructor(context: WriteContext) {
@@ -78,6 +81,11 @@ export class WriteTransaction {
     return object as DataObject<Body>;
   }
 
+  /** `observer` runs before each later write of objects, while their previous versions are still stored. */
+  observeObjectWrites(observer: ObjectWriteObserver): void {
+    this.objectWriteObservers.push(observer);
+  }
+
   async saveUniverses(universes: readonly Universe[]): Promise<Universe[]> {
     this.initialUniverseCount ??= await this.countUniverses();
     const records = await this.storeRevisions(
@@ -104,6 +112,9 @@ export class WriteTransaction {
       'object',
       objects.map(validateObject),
     );
+    for (const observer of this.objectWriteObservers) {
+      await observer(records);
+    }
     const countDeltas = await this.recordWriter.storeObjects(records);
     for (const { universeId, objectCount } of countDeltas) {
       const previousDelta = this.objectCountDeltas.get(universeId) ?? 0;

@@ -1,0 +1,37 @@
+import type { ComponentType } from 'react';
+import {
+  isBuiltInTypeId,
+  type BUILT_IN_TYPES,
+  type BuiltInTypeId,
+} from '../models/objectTypes';
+import type { TextBody } from '../models/objectTypes/textBody';
+import { ChecklistEditor } from './Checklist/ChecklistEditor';
+import type { EditorProps } from './EditorProps';
+import { TextEditor } from './Text/TextEditor';
+
+/** Metro inlines imports, so an editor's modules load on the first call. */
+type EditorLoader<Body> = () => ComponentType<EditorProps<Body>>;
+
+type BodyOf<Id extends BuiltInTypeId> = ReturnType<
+  (typeof BUILT_IN_TYPES)[Id]['createBody']
+>;
+
+type EditorRegistry = { [Id in BuiltInTypeId]: EditorLoader<BodyOf<Id>> } & {
+  custom: EditorLoader<TextBody>;
+};
+
+const EDITORS: EditorRegistry = {
+  note: () => TextEditor,
+  markdown: () => TextEditor,
+  text: () => TextEditor,
+  task: () => TextEditor,
+  checklist: () => ChecklistEditor,
+  record: () => TextEditor,
+  custom: () => TextEditor,
+};
+
+/** The write path guarantees that an object's body matches its `typeId`. */
+export function getEditor(typeId: string): ComponentType<EditorProps> {
+  const loadEditor = EDITORS[isBuiltInTypeId(typeId) ? typeId : 'custom'];
+  return loadEditor() as ComponentType<EditorProps>;
+}

@@ -1,0 +1,53 @@
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Screen, useStyles } from '../../components';
+import type { EditorProps } from '../EditorProps';
+import { EditorHeaderContext } from './EditorHeaderContext';
+import { ObjectSubtitle } from './ObjectSubtitle';
+import { createStyles } from './styles/DocumentLayout.styles';
+import { TitleInput } from './TitleInput';
+
+interface DocumentLayoutProps extends EditorProps {
+  /** Precedes the title, such as a task's checkbox. */
+  titleControl?: ReactNode;
+  hasSubtitle?: boolean;
+  /** False when the editor shows the extra fields itself. */
+  hasExtraFields?: boolean;
+  /** Called when Return is pressed in the title. */
+  onSubmitTitle?: () => void;
+  children: ReactNode;
+}
+
+/** One scrolling page: title, content, extra fields and links. */
+export function DocumentLayout({
+  object,
+  session,
+  titleControl,
+  hasSubtitle = true,
+  onSubmitTitle,
+  children,
+}: DocumentLayoutProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const header = useContext(EditorHeaderContext);
+
+  return (
+    <Screen header={header} isScrollable>
+      <View style={styles.titleRow}>
+        {titleControl ? (
+          <View style={styles.titleControl}>{titleControl}</View>
+        ) : null}
+        <TitleInput
+          object={object}
+          session={session}
+          onSubmit={onSubmitTitle}
+        />
+      </View>
+      {hasSubtitle && (
+        <View style={styles.subtitle}>
+          <ObjectSubtitle object={object} />
+        </View>
+      )}
+      <View style={styles.content}>{children}</View>
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../cards/joinDetails';
+import { AppText } from '../../components';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { DataObject } from '../../models/records';
+import { useListUniversesQuery } from '../../store/universesApi';
+
+export function ObjectSubtitle({
+  object,
+}: {
+  object: DataObject;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useFormatters();
+  const { data: universes } = useListUniversesQuery();
+  const universe = universes?.find(({ id }) => id === object.universeId);
+
+  return (
+    <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+      {joinDetails([
+        universe?.name,
+        t('editor.edited', { time: formatRelativeTime(object.updatedAt) }),
+      ])}
+    </AppText>
+  );
+}

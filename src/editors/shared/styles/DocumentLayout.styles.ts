@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../../theme';
+
+export const createStyles = ({ sizes, spacing }: Theme) =>
+  StyleSheet.create({
+    titleRow: {
+      flexDirection: 'row',
+      alignItems: 'flex-start',
+      marginTop: spacing.sm,
+    },
+    // Aligns the control's icon, not its touch target, with the gutter.
+    titleControl: { marginLeft: (sizes.rowIcon - sizes.touchTarget) / 2 },
+    subtitle: { marginTop: -spacing.xs, marginBottom: spacing.xs },
+    content: { gap: spacing.md, marginTop: spacing.xs },
+  });

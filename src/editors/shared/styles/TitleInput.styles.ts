@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../../theme';
+
+export const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    container: { flex: 1 },
+    input: { paddingVertical: spacing.sm },
+  });

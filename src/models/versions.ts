@@ -1,0 +1,29 @@
+import { isJsonEqual } from './json';
+import type { DataObject } from './records';
+
+/** The part of an object that History stores and restores. */
+export type ObjectContent = Pick<DataObject, 'title' | 'fields' | 'body'>;
+
+/** What replaced a version. */
+export type VersionReason = 'edit' | 'restore' | 'sync' | 'automation';
+
+export interface VersionKey {
+  objectId: string;
+  /** The object's `updatedAt` while this version was current. */
+  updatedAt: number;
+}
+
+export function getContent({
+  title,
+  fields,
+  body,
+}: ObjectContent): ObjectContent {
+  return { title, fields, body };
+}
+
+export function hasSameContent(
+  left: ObjectContent,
+  right: ObjectContent,
+): boolean {
+  return isJsonEqual(getContent(left), getContent(right));
+}

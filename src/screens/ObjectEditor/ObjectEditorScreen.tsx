@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog, Screen } from '../../components';
+import { getEditor } from '../../editors/registry';
+import { EditorHeaderContext } from '../../editors/shared/EditorHeaderContext';
+import type { ScreenProps } from '../../navigation/types';
+import { EditorHeader } from './components/EditorHeader';
+import { EditorPlaceholder } from './components/EditorPlaceholder';
+import { useObjectEditorViewModel } from './viewmodel/useObjectEditorViewModel';
+
+export function ObjectEditorScreen({
+  route,
+}: ScreenProps<'ObjectEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const viewModel = useObjectEditorViewModel(route.params);
+  const { session, leaveGuard } = viewModel;
+  const { object } = viewModel.state;
+  const header = <EditorHeader viewModel={viewModel} />;
+
+  if (object === null || object.deletedAt !== null) {
+    return (
+      <Screen header={header}>
+        <EditorPlaceholder viewModel={viewModel} />
+      </Screen>
+    );
+  }
+
+  const Editor = getEditor(object.typeId);
+  return (
+    <EditorHeaderContext value={header}>
+      <Editor object={object} session={session} />
+      <ConfirmDialog
+        isVisible={leaveGuard.isConfirming}
+        isDestructive
+        icon="alert-circle-outline"
+        title={t('editor.leave.title')}
+        message={t('editor.leave.message')}
+        confirmLabel={t('editor.leave.confirm')}
+        cancelLabel={t('editor.leave.cancel')}
+        onConfirm={leaveGuard.confirmLeave}
+        onClose={leaveGuard.cancelLeave}
+      />
+    </EditorHeaderContext>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice, ScreenHeader, useStyles } from '../../../components';
+import type { IconAction } from '../../../components/IconButton';
+import { createStyles } from '../styles/EditorHeader.styles';
+import type { ObjectEditorViewModel } from '../viewmodel/useObjectEditorViewModel';
+
+export function EditorHeader({
+  viewModel,
+}: {
+  viewModel: ObjectEditorViewModel;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { state, type, errorMessage } = viewModel;
+  const isEditable = state.object?.deletedAt === null;
+  const actions: IconAction[] = [
+    {
+      icon: 'arrow-u-left-top',
+      label: t('common.undo'),
+      disabled: !state.canUndo,
+      onPress: viewModel.undoEdit,
+    },
+    {
+      icon: 'dots-horizontal',
+      label: t('common.moreActions'),
+      onPress: viewModel.openMenu,
+    },
+  ];
+
+  return (
+    <>
+      <ScreenHeader
+        title={type?.name}
+        tile={type && { icon: type.icon, color: type.color }}
+        actions={isEditable ? actions : []}
+        onBack={viewModel.goBack}
+      />
+      {isEditable && errorMessage !== undefined && (
+        <Notice
+          tone="error"
+          title={t(state.isDirty ? 'editor.saveFailed' : 'common.refreshError')}
+          message={errorMessage}
+          action={{
+            label: t('common.retry'),
+            onPress: viewModel.retryOperation,
+          }}
+          style={styles.notice}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { invertChange, type ObjectChange } from './objectChanges';
+
+const MAX_STEP_COUNT = 100;
+/** A longer pause in typing starts a new step. */
+export const COALESCE_INTERVAL_MS = 1500;
+
+export type UndoDirection = 'undo' | 'redo';
+
+/** The changes that undoing, or redoing, one action applies. */
+export type UndoStep = ObjectChange[];
+
+export class UndoStack {
+  private readonly steps: Record<UndoDirection, UndoStep[]> = {
+    undo: [],
+    redo: [],
+  };
+  private lastEdit: {
+    coalesceKey: string;
+    time: number;
+    before: ObjectChange['before'];
+  } | null = null;
+
+  peekStep(direction: UndoDirection): UndoStep | undefined {
+    return this.steps[direction].at(-1);
+  }
+
+  recordChanges(changes: readonly ObjectChange[]): void {
+    this.steps.undo = [...this.steps.undo, changes.map(invertChange)].slice(
+      -MAX_STEP_COUNT,
+    );
+    this.steps.redo = [];
+    this.lastEdit = null;
+  }
+
+  /** Extends the last step when it has the same `coalesceKey` and is recent. */
+  recordTyping(change: ObjectChange, coalesceKey: string, time: number): void {
+    const { lastEdit } = this;
+    let { before } = change;
+    if (
+      lastEdit?.coalesceKey === coalesceKey &&
+      time - lastEdit.time < COALESCE_INTERVAL_MS
+    ) {
+      before = lastEdit.before;
+      this.steps.undo.pop();
+    }
+    this.recordChanges([{ before, after: change.after }]);
+    this.lastEdit = { coalesceKey, time, before };
+  }
+
+  /** Moves a step that has been applied to the opposite stack. */
+  completeStep(direction: UndoDirection, step: UndoStep): void {
+    this.steps[direction] = this.steps[direction].filter(
+      candidate => candidate !== step,
+    );
+    this.steps[direction === 'undo' ? 'redo' : 'undo'].push(
+      step.map(invertChange),
+    );
+    this.lastEdit = null;
+  }
+}

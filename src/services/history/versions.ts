@@ -1,0 +1,35 @@
+import { RecordNotFoundError } from '../../models/errors';
+import type { DataObject } from '../../models/records';
+import type { VersionKey, VersionReason } from '../../models/versions';
+import { VersionRepository } from '../../repositories/VersionRepository';
+import type { WriteTransaction } from '../objects/WriteTransaction';
+
+/** Adds `objects` to History. Pass them as they were stored before `transaction` replaced them. */
+export function snapshotVersions(
+  transaction: WriteTransaction,
+  objects: readonly DataObject[],
+  reason: VersionReason,
+): Promise<void> {
+  return new VersionRepository(transaction.sql).insertVersions(
+    objects,
+    reason,
+    transaction.currentTime,
+  );
+}
+
+/** The content that the version replaces goes to History too. */
+export async function restoreVersion(
+  transaction: WriteTransaction,
+  key: VersionKey,
+): Promise<void> {
+  const current = await transaction.getLiveObject(key.objectId);
+  const content = await new VersionRepository(transaction.sql).findContent(key);
+  if (content === null) {
+    throw new RecordNotFoundError(
+      'version',
+      `${key.objectId}@${key.updatedAt}`,
+    );
+  }
+  await snapshotVersions(transaction, [current], 'restore');
+  await transaction.saveObjects([{ ...current, ...content }]);
+}
