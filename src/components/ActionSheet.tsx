@@ -1,10 +1,11 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { BottomSheet } from './BottomSheet';
 import type { IconAction } from './IconButton';
 import { ListRow } from './ListRow';
 import type { ModalProps } from './ModalLayer';
 import { RowGroup } from './RowGroup';
 import type { SheetHeaderProps } from './SheetHeader';
+import { useDeferredAction } from './useDeferredAction';
 
 export interface SheetAction extends IconAction {
   description?: string;
@@ -21,17 +22,15 @@ export function ActionSheet({
   onHidden,
   ...sheetProps
 }: ActionSheetProps): ReactElement {
-  const pendingAction = useRef<SheetAction | null>(null);
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   function selectAction(action: SheetAction): void {
-    pendingAction.current = action;
+    deferAction(action.onPress);
     sheetProps.onClose();
   }
 
   function runPendingAction(): void {
-    const action = pendingAction.current;
-    pendingAction.current = null;
-    action?.onPress();
+    runDeferredAction();
     onHidden?.();
   }
 

@@ -1,4 +1,4 @@
-import type { Universe } from './records';
+import type { ObjectHeader, Universe } from './records';
 
 /** A universe with the figures of its live objects. */
 export interface UniverseSummary extends Universe {
@@ -7,4 +7,12 @@ export interface UniverseSummary extends Universe {
   typeCounts: Record<string, number>;
   /** The latest `updatedAt` of the universe and its objects. */
   lastUpdatedAt: number;
+}
+
+export interface UniverseOverview {
+  universe: UniverseSummary;
+  /** In title order. */
+  pinnedObjects: ObjectHeader[];
+  /** The most recently updated first. */
+  recentObjects: ObjectHeader[];
 }

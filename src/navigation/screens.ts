@@ -4,7 +4,9 @@ import { AutomationsScreen } from '../screens/Automations/AutomationsScreen';
 import { ObjectEditorScreen } from '../screens/ObjectEditor/ObjectEditorScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { UniverseHomeScreen } from '../screens/UniverseHome/UniverseHomeScreen';
 import { UniversesScreen } from '../screens/Universes/UniversesScreen';
+import { UpgradeScreen } from '../screens/Upgrade/UpgradeScreen';
 import type { ScreenName, ScreenProps } from './types';
 
 type ScreenRegistry = {
@@ -20,5 +22,10 @@ export const screens: ScreenRegistry = {
   ObjectEditor: { getComponent: () => ObjectEditorScreen },
   Search: { getComponent: () => SearchScreen },
   Settings: { getComponent: () => SettingsScreen },
+  UniverseHome: { getComponent: () => UniverseHomeScreen },
   Universes: { getComponent: () => UniversesScreen },
+  Upgrade: {
+    getComponent: () => UpgradeScreen,
+    options: { animation: 'slide_from_bottom' },
+  },
 };

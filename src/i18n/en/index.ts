@@ -18,3 +18,4 @@ export { storage } from './storage';
 export { time } from './time';
 export { trash } from './trash';
 export { universes } from './universes';
+export { upgrade } from './upgrade';

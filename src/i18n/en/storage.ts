@@ -1,4 +1,5 @@
 export const storage = {
+  cancelled: 'Cancelled. Nothing was changed.',
   freeLimit: {
     universes:
       'That would make {{requiredCount, number}} universes. The free plan holds {{limit}}.',

@@ -1,7 +1,10 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
-import type { UniverseSummary } from '../../models/universes';
+import type { UniverseOverview, UniverseSummary } from '../../models/universes';
 import { TypeCountRepository } from '../../repositories/TypeCountRepository';
+import { UniverseContentRepository } from '../../repositories/UniverseContentRepository';
 import { UniverseRepository } from '../../repositories/UniverseRepository';
+
+const RECENT_OBJECT_COUNT = 3;
 
 export async function listUniverseSummaries(
   sql: SqlExecutor,
@@ -22,4 +25,24 @@ export async function listUniverseSummaries(
       lastUpdatedAt: updateTimes[universe.id],
     };
   });
+}
+
+export async function findUniverseOverview(
+  sql: SqlExecutor,
+  universeId: string,
+): Promise<UniverseOverview | null> {
+  const universes = await listUniverseSummaries(sql);
+  const universe = universes.find(({ id }) => id === universeId);
+  if (universe === undefined) {
+    return null;
+  }
+  const repository = new UniverseContentRepository(sql);
+  return {
+    universe,
+    pinnedObjects: await repository.listPinnedHeaders(universeId),
+    recentObjects: await repository.listRecentHeaders(
+      universeId,
+      RECENT_OBJECT_COUNT,
+    ),
+  };
 }

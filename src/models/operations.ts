@@ -1,0 +1,29 @@
+import { UserFacingError } from './errors';
+
+export interface Progress {
+  completedCount: number;
+  totalCount: number;
+}
+
+/** Lets the caller observe and cancel a long operation. */
+export interface OperationOptions {
+  signal?: AbortSignal;
+  onProgress?: (progress: Progress) => void;
+}
+
+export class OperationCancelledError extends UserFacingError {
+  constructor() {
+    super('Operation was cancelled by its signal', 'storage.cancelled');
+  }
+}
+
+/** Throws `OperationCancelledError` once the signal is aborted. */
+export function reportProgress(
+  { signal, onProgress }: OperationOptions,
+  progress: Progress,
+): void {
+  if (signal?.aborted) {
+    throw new OperationCancelledError();
+  }
+  onProgress?.(progress);
+}

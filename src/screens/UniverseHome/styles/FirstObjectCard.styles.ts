@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../../theme';
+
+export const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    introduction: {
+      gap: spacing.xs,
+      paddingTop: spacing.xl,
+      paddingBottom: spacing.lg,
+    },
+  });

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../../theme';
+
+export const createStyles = ({ sizes, spacing }: Theme) =>
+  StyleSheet.create({
+    content: {
+      padding: spacing.gutter,
+      paddingBottom: sizes.addButtonClearance,
+    },
+    cards: { gap: spacing.md },
+  });

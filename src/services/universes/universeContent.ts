@@ -1,0 +1,83 @@
+import type { SqlExecutor } from '../../database/SqlExecutor';
+import { indexById } from '../../models/arrays';
+import { reportProgress, type OperationOptions } from '../../models/operations';
+import type { CustomType, DataObject, SavedQuery } from '../../models/records';
+import { CustomTypeRepository } from '../../repositories/CustomTypeRepository';
+import { ObjectRepository } from '../../repositories/ObjectRepository';
+import { SavedQueryRepository } from '../../repositories/SavedQueryRepository';
+import {
+  UniverseContentRepository,
+  type ContentFilter,
+  type ObjectSize,
+} from '../../repositories/UniverseContentRepository';
+
+const MAX_PAGE_OBJECT_COUNT = 500;
+const MAX_PAGE_JSON_LENGTH = 4_000_000;
+
+export interface UniverseContent {
+  customTypes: CustomType[];
+  savedQueries: SavedQuery[];
+  objectCount: number;
+  /** Holds one page of objects in memory at a time, and reports progress after each. */
+  forEachObjectPage(
+    visitPage: (objects: DataObject[]) => Promise<unknown>,
+  ): Promise<void>;
+}
+
+/** Groups the ids so that each page is bounded in both its object count and its size. */
+export function splitIntoPages(objectSizes: readonly ObjectSize[]): string[][] {
+  const pages: string[][] = [];
+  let pageJsonLength = 0;
+  for (const { id, jsonLength } of objectSizes) {
+    const page = pages.at(-1);
+    if (
+      page !== undefined &&
+      page.length < MAX_PAGE_OBJECT_COUNT &&
+      pageJsonLength + jsonLength <= MAX_PAGE_JSON_LENGTH
+    ) {
+      page.push(id);
+      pageJsonLength += jsonLength;
+    } else {
+      pages.push([id]);
+      pageJsonLength = jsonLength;
+    }
+  }
+  return pages;
+}
+
+async function readObjectsInOrder(
+  sql: SqlExecutor,
+  objectIds: readonly string[],
+): Promise<DataObject[]> {
+  const objectsById = indexById(
+    await new ObjectRepository(sql).findByIds(objectIds),
+  );
+  return objectIds.flatMap(id => objectsById.get(id) ?? []);
+}
+
+export async function readUniverseContent(
+  sql: SqlExecutor,
+  filter: ContentFilter,
+  options: OperationOptions,
+): Promise<UniverseContent> {
+  const repository = new UniverseContentRepository(sql);
+  const customTypeIds = await repository.listCustomTypeIds(filter);
+  const savedQueryIds = await repository.listSavedQueryIds(filter);
+  const objectSizes = await repository.listObjectSizes(filter);
+  const totalCount = objectSizes.length;
+  const pages = splitIntoPages(objectSizes);
+
+  return {
+    customTypes: await new CustomTypeRepository(sql).findByIds(customTypeIds),
+    savedQueries: await new SavedQueryRepository(sql).findByIds(savedQueryIds),
+    objectCount: totalCount,
+    async forEachObjectPage(visitPage): Promise<void> {
+      let completedCount = 0;
+      for (const objectIds of pages) {
+        await visitPage(await readObjectsInOrder(sql, objectIds));
+        completedCount += objectIds.length;
+        reportProgress(options, { completedCount, totalCount });
+      }
+    },
+  };
+}

@@ -1,0 +1,107 @@
+import { createLinkId } from '../../models/links';
+import { remapObjectIds } from '../../models/objectReferences';
+import type { IdMapper } from '../../models/objectTypes/ObjectTypeDefinition';
+import type {
+  CustomType,
+  DataObject,
+  Link,
+  SavedQuery,
+  Universe,
+} from '../../models/records';
+import {
+  assertObjectCapacity,
+  assertUniverseCapacity,
+} from '../objects/freeLimits';
+import type { WriteTransaction } from '../objects/WriteTransaction';
+
+const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+export interface SourcePage {
+  objects: readonly DataObject[];
+  /** Their ends may be on any page. */
+  links: readonly Link[];
+}
+
+/** The live records of a universe to copy, from the database or from elsewhere. */
+export interface UniverseSource {
+  universe: Universe;
+  customTypes: readonly CustomType[];
+  savedQueries: readonly SavedQuery[];
+  /** The total of all pages. */
+  objectCount: number;
+  /** The object ids to replace. A reference to any other id is retained. */
+  objectIds: readonly string[];
+  forEachPage(visitPage: (page: SourcePage) => Promise<void>): Promise<void>;
+}
+
+function createIdMapper(
+  transaction: WriteTransaction,
+  source: UniverseSource,
+  newUniverseId: string,
+): IdMapper {
+  const newIds = new Map([[source.universe.id, newUniverseId]]);
+  for (const { id } of [...source.customTypes, ...source.savedQueries]) {
+    newIds.set(id, transaction.createId());
+  }
+  for (const id of source.objectIds) {
+    newIds.set(id, transaction.createId());
+  }
+  return id => newIds.get(id) ?? id;
+}
+
+function remapRecordIds<Model extends CustomType | SavedQuery>(
+  record: Model,
+  mapId: IdMapper,
+): Model {
+  return {
+    ...record,
+    id: mapId(record.id),
+    universeId: mapId(record.universeId),
+  };
+}
+
+function remapSavedQueryIds(query: SavedQuery, mapId: IdMapper): SavedQuery {
+  // A query can name a custom type by its id.
+  const text = query.text.replace(UUID_PATTERN, mapId);
+  return { ...remapRecordIds(query, mapId), text };
+}
+
+function remapLinkIds(link: Link, mapId: IdMapper): Link {
+  const fromId = mapId(link.fromId);
+  const toId = mapId(link.toId);
+  return { ...link, id: createLinkId(fromId, toId, link.kind), fromId, toId };
+}
+
+/** Stores `source` as a new universe. Every record gets a new id, and references follow. */
+export async function copyUniverse(
+  transaction: WriteTransaction,
+  source: UniverseSource,
+  name: string,
+): Promise<Universe> {
+  const baseRecord = transaction.createBaseRecord();
+  // The commit checks these limits too, but only after all the copying.
+  await assertUniverseCapacity(transaction.sql, 1);
+  await assertObjectCapacity(
+    transaction.sql,
+    baseRecord.id,
+    source.objectCount,
+  );
+
+  const [universe] = await transaction.saveUniverses([
+    { ...source.universe, ...baseRecord, name },
+  ]);
+  const mapId = createIdMapper(transaction, source, universe.id);
+  await transaction.saveCustomTypes(
+    source.customTypes.map(type => remapRecordIds(type, mapId)),
+  );
+  await transaction.saveSavedQueries(
+    source.savedQueries.map(query => remapSavedQueryIds(query, mapId)),
+  );
+  await source.forEachPage(async ({ objects, links }) => {
+    await transaction.saveObjects(
+      objects.map(object => remapObjectIds(object, mapId)),
+    );
+    await transaction.saveLinks(links.map(link => remapLinkIds(link, mapId)));
+  });
+  return universe;
+}
