@@ -11,12 +11,15 @@ interface PillProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** Marks a pill whose enclosing control opens a choice. */
+  hasChevron?: boolean;
 }
 
 export function Pill({
   label,
   tone = 'neutral',
   icon,
+  hasChevron,
 }: PillProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
@@ -33,6 +36,7 @@ export function Pill({
       >
         {label}
       </AppText>
+      {hasChevron && <Icon name="chevron-down" size={14} color={foreground} />}
     </View>
   );
 }

@@ -7,6 +7,7 @@ export const {
   useGetObjectQuery,
   useListCustomTypesQuery,
   useListLiveHeadersQuery,
+  useListRecentHeadersQuery,
 } = api.injectEndpoints({
   endpoints: build => ({
     getObject: defineQuery(build, {
@@ -18,6 +19,11 @@ export const {
       read: ({ objectService }, objectIds: readonly string[]) =>
         objectService.listLiveHeaders(objectIds),
       getTags: objectIds => objectIds.map(tags.object),
+    }),
+    listRecentHeaders: defineQuery(build, {
+      read: ({ objectService }, filter: { limit: number; typeId?: string }) =>
+        objectService.listRecentHeaders(filter.limit, filter.typeId),
+      getTags: () => [tags.recordKind('object')],
     }),
     listCustomTypes: defineQuery<CustomType[]>(build, {
       read: ({ customTypeService }) => customTypeService.listAllTypes(),

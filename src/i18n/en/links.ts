@@ -4,7 +4,7 @@ export const links = {
     outgoing: 'Show all {{count, number}} links',
     incoming: 'Show all {{count, number}} backlinks',
   },
-  empty: 'Link this to any other object, in any universe.',
+  empty: 'No links yet. Connect this to any object, in any universe.',
   add: 'Add link',
   edit: 'Edit link',
   editLabel: 'Edit {{relation}} link: {{title}}',
@@ -34,15 +34,16 @@ export const links = {
     label: 'Relation name',
     placeholder: 'For example, inspired by',
   },
+  field: 'field',
   mention: 'mention',
   membership: { outgoing: 'contains', incoming: 'appears in' },
   errors: {
     self: 'An object can’t link to itself',
     duplicate: 'This link already exists',
-    duplicateHint: 'Choose another relation or object.',
+    duplicateHint: 'Choose another relation.',
     cycle: 'Creates a dependency loop',
     cycleHint:
-      '“{{toTitle}}” already depends on “{{fromTitle}}”. Choose another relation or object.',
+      '“{{toTitle}}” already depends on “{{fromTitle}}”. Choose another relation.',
     kindLength: 'Enter a name of 1 to {{limit}} characters.',
   },
 } as const;

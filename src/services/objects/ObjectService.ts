@@ -1,5 +1,6 @@
 import type { DataObject, ObjectHeader } from '../../models/records';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
+import { RecentObjectRepository } from '../../repositories/RecentObjectRepository';
 import type { DataStore } from './DataStore';
 import { assertObjectCapacity } from './freeLimits';
 import { buildObject, type NewObjectInput } from './recordFactory';
@@ -24,6 +25,13 @@ export class ObjectService {
       new ObjectRepository(sql).findHeadersByIds(objectIds),
     );
     return headers.filter(header => header.deletedAt === null);
+  }
+
+  /** The objects of all universes that were updated last, newest first. */
+  listRecentHeaders(limit: number, typeId?: string): Promise<ObjectHeader[]> {
+    return this.dataStore.runRead(sql =>
+      new RecentObjectRepository(sql).listHeaders(limit, typeId),
+    );
   }
 
   /** Throws `FreeLimitError` when the universe is full, so a screen can refuse before the user types. */

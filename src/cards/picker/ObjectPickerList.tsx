@@ -1,0 +1,134 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  ActionRow,
+  EmptyPlaceholder,
+  QueryBoundary,
+  RowGroup,
+  RowGroupItem,
+  SearchField,
+  SectionHeader,
+  useStyles,
+} from '../../components';
+import type { ObjectHeader } from '../../models/records';
+import { ObjectPickerRow, type SelectionIndicator } from './ObjectPickerRow';
+import { createStyles } from './styles/ObjectPickerList.styles';
+import {
+  useObjectPickerViewModel,
+  type ObjectPickerFilter,
+  type PickerOption,
+} from './useObjectPickerViewModel';
+
+export interface CreateAction {
+  /** Such as "New task". */
+  label: string;
+  /** Receives the search text, which may be empty. */
+  onCreate: (title: string) => void;
+}
+
+interface ObjectPickerListProps extends ObjectPickerFilter {
+  indicator: SelectionIndicator;
+  selectedIds: readonly string[];
+  createAction?: CreateAction;
+  onPressObject: (object: ObjectHeader) => void;
+  onSearchTextChange?: () => void;
+}
+
+/** The search field and results of a picker. It fills a tall sheet that does not scroll. */
+export function ObjectPickerList({
+  indicator,
+  selectedIds,
+  createAction,
+  onPressObject,
+  onSearchTextChange,
+  ...filter
+}: ObjectPickerListProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const viewModel = useObjectPickerViewModel(filter);
+  const { searchText, isSearching, hasNextPage } = viewModel;
+  const title = searchText.trim();
+
+  function renderOptions(options: PickerOption[]): ReactElement {
+    if (options.length === 0 && !hasNextPage) {
+      const state = isSearching ? 'noMatches' : 'noObjects';
+      return (
+        <EmptyPlaceholder
+          icon={isSearching ? 'magnify' : 'shape-outline'}
+          title={t(`objectPicker.${state}.title`)}
+          message={t(`objectPicker.${state}.message`)}
+        />
+      );
+    }
+    return (
+      <FlashList
+        // Each search starts at the top of its results.
+        key={title}
+        data={options}
+        keyExtractor={option => option.object.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        onEndReached={viewModel.loadNextPage}
+        ListHeaderComponent={
+          <SectionHeader
+            label={t(
+              isSearching ? 'objectPicker.allUniverses' : 'objectPicker.recent',
+            )}
+            detail={
+              isSearching && !hasNextPage
+                ? t('objectPicker.count', { count: options.length })
+                : undefined
+            }
+          />
+        }
+        renderItem={({ item, index }) => (
+          <RowGroupItem
+            isFirst={index === 0}
+            isLast={index === options.length - 1}
+          >
+            <ObjectPickerRow
+              option={item}
+              indicator={indicator}
+              isSelected={selectedIds.includes(item.object.id)}
+              onPress={() => onPressObject(item.object)}
+            />
+          </RowGroupItem>
+        )}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <SearchField
+          label={t('objectPicker.search')}
+          value={searchText}
+          onChangeText={text => {
+            viewModel.setSearchText(text);
+            onSearchTextChange?.();
+          }}
+        />
+        {createAction && (
+          <RowGroup>
+            <ActionRow
+              label={
+                isSearching
+                  ? t('objectPicker.create', {
+                      label: createAction.label,
+                      title,
+                    })
+                  : createAction.label
+              }
+              onPress={() => createAction.onCreate(title)}
+            />
+          </RowGroup>
+        )}
+      </View>
+      <QueryBoundary query={viewModel.options}>{renderOptions}</QueryBoundary>
+    </>
+  );
+}

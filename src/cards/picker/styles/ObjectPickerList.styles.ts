@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../../theme';
+
+export const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    controls: {
+      gap: spacing.sm,
+      paddingHorizontal: spacing.gutter,
+      paddingTop: spacing.xs,
+    },
+    list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  });

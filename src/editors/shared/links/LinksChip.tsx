@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Chip, useStyles } from '../../../components';
+import { useGetRelationSummaryQuery } from '../../../store/linksApi';
+import { LinksCard } from './LinksCard';
+import { RelationSheet } from './RelationSheet';
+import { createStyles } from './styles/LinksChip.styles';
+import type { LinksPanelProps } from './types';
+import { usePageRelationHandlers } from './viewmodel/usePageRelationHandlers';
+
+/** Counts the links and backlinks of an object, and opens them in a sheet. */
+export function LinksChip(props: LinksPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { onOpenObject } = usePageRelationHandlers();
+  const { data } = useGetRelationSummaryQuery(props.object.id);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const count = data && data.outgoing.totalCount + data.incoming.totalCount;
+
+  return (
+    <>
+      <Chip
+        icon="link-variant"
+        label={t('links.title.outgoing')}
+        count={count || undefined}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <RelationSheet
+        object={props.object}
+        title={t('links.title.outgoing')}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        onOpenObject={onOpenObject}
+      >
+        {handlers => (
+          <>
+            {count === 0 && (
+              <AppText color="textSecondary" style={styles.emptyMessage}>
+                {t('links.empty')}
+              </AppText>
+            )}
+            <LinksCard {...props} {...handlers} />
+          </>
+        )}
+      </RelationSheet>
+    </>
+  );
+}

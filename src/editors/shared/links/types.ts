@@ -1,0 +1,19 @@
+import type { Link, ObjectHeader } from '../../../models/records';
+
+/** The object whose relations are shown. It may not be stored yet. */
+export type PanelObject = Pick<
+  ObjectHeader,
+  'id' | 'title' | 'typeId' | 'universeId'
+>;
+
+export interface LinksPanelProps {
+  object: PanelObject;
+  /** Stores a new object. It is awaited before a link is written. */
+  ensureStored: () => Promise<unknown>;
+}
+
+/** A page and a sheet respond to these differently. */
+export interface RelationHandlers {
+  onOpenObject: (objectId: string) => void;
+  onLinkDeleted: (link: Link) => void;
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useObjectTypes } from '../../../../hooks/useObjectTypes';
+import { isGeneratedFieldKey } from '../../../../models/fields';
+import { isBuiltInLinkKind, type Relation } from '../../../../models/links';
+import type { PanelObject } from '../types';
+
+/** Names `relation` from the side of `object`: the other end of "child" reads "parent". */
+export function useRelationLabel(
+  object: PanelObject,
+  relation: Relation,
+): string {
+  const { t } = useTranslation();
+  const { getType } = useObjectTypes();
+  const { direction, origin, name } = relation;
+  const source = direction === 'outgoing' ? object : relation.object;
+  const sourceType = getType(source.typeId);
+
+  switch (origin) {
+    case 'link':
+      return isBuiltInLinkKind(name)
+        ? t(`links.kinds.${direction}.${name}`)
+        : name;
+    case 'field':
+      return (
+        sourceType.fields.find(field => field.key === name)?.label ??
+        (isGeneratedFieldKey(name) ? t('links.field') : name)
+      );
+    case 'body':
+      // Text mentions an object inline. Every other body arranges the objects that it refers to.
+      return sourceType.group === 'write'
+        ? t('links.mention')
+        : t(`links.membership.${direction}`);
+    case 'container':
+      return t(`links.membership.${direction}`);
+  }
+}

@@ -1,0 +1,56 @@
+import { useRef, useState } from 'react';
+import { useSubmission } from '../../../../components';
+import { useServices } from '../../../../hooks/useServices';
+import type { Link } from '../../../../models/records';
+import type { RelationHandlers } from '../types';
+
+interface RelationSheetViewModel {
+  handlers: RelationHandlers;
+  deletedLink: Link | null;
+  undoErrorMessage: string | undefined;
+  restoreLink: (link: Link) => void;
+  handleHidden: () => void;
+}
+
+export function useRelationSheetViewModel(
+  onClose: () => void,
+  onOpenObject: RelationHandlers['onOpenObject'],
+): RelationSheetViewModel {
+  const { linkService } = useServices();
+  const { errorMessage, setErrorMessage, submitAction } = useSubmission();
+  const [deletedLink, setDeletedLink] = useState<Link | null>(null);
+  const pendingObjectId = useRef<string | null>(null);
+
+  function setUndoTarget(link: Link | null): void {
+    setDeletedLink(link);
+    setErrorMessage(undefined);
+  }
+
+  function restoreLink(link: Link): void {
+    setDeletedLink(null);
+    submitAction(() => linkService.restoreLink(link));
+  }
+
+  // iOS dismisses nested modals one at a time, so the object opens after this sheet has hidden.
+  function requestObject(objectId: string): void {
+    pendingObjectId.current = objectId;
+    onClose();
+  }
+
+  function handleHidden(): void {
+    const objectId = pendingObjectId.current;
+    pendingObjectId.current = null;
+    setUndoTarget(null);
+    if (objectId !== null) {
+      onOpenObject(objectId);
+    }
+  }
+
+  return {
+    handlers: { onOpenObject: requestObject, onLinkDeleted: setUndoTarget },
+    deletedLink,
+    undoErrorMessage: errorMessage,
+    restoreLink,
+    handleHidden,
+  };
+}
