@@ -7,7 +7,7 @@ import { createStyles } from './styles/ListRowContent.styles';
 import { useStyles } from './useStyles';
 
 /** From this system font scale, the value and the trailing content go under the title. */
-const STACKED_FONT_SCALE = 1.5;
+export const STACKED_FONT_SCALE = 1.5;
 
 export interface ListRowContentProps {
   /** A string, or nested `AppText` for partial styling. */

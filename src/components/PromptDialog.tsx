@@ -1,4 +1,10 @@
-import { useRef, useState, type ReactElement, type Ref } from 'react';
+import {
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { Dialog, type DialogProps } from './Dialog';
 import { DialogButtons } from './DialogButtons';
@@ -21,6 +27,8 @@ interface PromptFormProps
   /** The dialog closes when it resolves, and shows the error when it rejects. */
   onSubmit: (value: string) => unknown;
   onClose: () => void;
+  /** Further controls, under the text field. */
+  children?: ReactNode;
 }
 
 /** Mounts each time the dialog opens, which resets its text and error. */
@@ -32,6 +40,7 @@ function PromptForm({
   canSubmit,
   onSubmit,
   onClose,
+  children,
   ...fieldProps
 }: PromptFormProps & { ref: Ref<TextInput> }): ReactElement {
   const [text, setText] = useState(initialValue);
@@ -68,6 +77,7 @@ function PromptForm({
         onChangeText={changeText}
         onSubmitEditing={submitValue}
       />
+      {children}
       <DialogButtons
         confirmLabel={confirmLabel}
         isDestructive={isDestructive}

@@ -36,7 +36,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const assetService = new AssetService(dataStore, fileStorage, idGenerator);
   return {
     assetService,
-    customTypeService: new CustomTypeService(dataStore),
+    customTypeService: new CustomTypeService(dataStore, platform.deviceLocale),
     dataStore,
     editingService: new EditingService(dataStore, clock, idGenerator),
     linkService: new LinkService(dataStore),

@@ -33,6 +33,7 @@ export const fields = {
     day: 'Date',
     time: 'Time',
     chooseDay: 'Choose',
+    confirm: 'OK',
     addTime: 'Add',
     removeTime: 'Remove time',
     clear: 'Clear date',

@@ -208,7 +208,11 @@ export class WriteTransaction {
       versionVector: { ...previous?.versionVector, [deviceId]: updatedAt },
       updatedAt,
       deletedAt: record.deletedAt,
-      deletionStoredAt: record.deletedAt === null ? null : this.currentTime,
+      // An edit of a record in Trash does not postpone its purge.
+      deletionStoredAt:
+        record.deletedAt === null
+          ? null
+          : previous?.deletionStoredAt ?? this.currentTime,
       isDirty: true,
     };
   }
