@@ -1,4 +1,4 @@
-import moment from 'moment';
+import { addDays, getLocalDay } from '../../src/models/dates';
 import type { MarkdownBody } from '../../src/models/objectTypes/markdownBody';
 import { listInlineLinkTargets } from '../../src/models/inlineLinks';
 import {
@@ -64,10 +64,7 @@ export class SampleWriter {
 
   /** Returns the local calendar day `dayOffset` days from today. */
   getDay(dayOffset: number): string {
-    return moment(this.transaction.currentTime)
-      .locale('en')
-      .add(dayOffset, 'days')
-      .format('YYYY-MM-DD');
+    return addDays(getLocalDay(this.transaction.currentTime), dayOffset);
   }
 
   /** `localTime` has the form `14:00`. */

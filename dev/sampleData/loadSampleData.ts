@@ -3,6 +3,7 @@ import type { Services } from '../../src/services/createServices';
 import type { WriteTransaction } from '../../src/services/objects/WriteTransaction';
 import { addChecklists } from './checklists';
 import { addClients } from './clients';
+import { addLinks } from './links';
 import { addNotes } from './notes';
 import { addRecords } from './records';
 import { SampleWriter, type SampleIds } from './SampleWriter';
@@ -16,6 +17,7 @@ const AREA_LOADERS = [
   addChecklists,
   addRecords,
   addNotes,
+  addLinks,
   addSavedQueries,
 ];
 

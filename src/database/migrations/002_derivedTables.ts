@@ -30,6 +30,7 @@ export const derivedTablesMigration: Migration = [
   'CREATE INDEX object_references_by_target ON object_references (target_id)',
 
   // The docid is the object's row_id. The app tokenizes the text before it is indexed.
-  'CREATE VIRTUAL TABLE title_search USING fts4(tokens, tokenize=simple, matchinfo=fts3, order=DESC)',
-  'CREATE VIRTUAL TABLE body_search USING fts4(tokens, tokenize=simple, matchinfo=fts3, order=DESC)',
+  // Without `prefix`, a one-letter search merges the row lists of thousands of words.
+  'CREATE VIRTUAL TABLE title_search USING fts4(tokens, tokenize=simple, matchinfo=fts3, order=DESC, prefix="1,2")',
+  'CREATE VIRTUAL TABLE body_search USING fts4(tokens, tokenize=simple, matchinfo=fts3, order=DESC, prefix="1,2")',
 ];

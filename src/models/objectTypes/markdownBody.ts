@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { listInlineLinkTargets } from '../inlineLinks';
+import { extractMarkdownText } from '../markdownText';
 import { createExcerpt } from '../text';
 import type { BodyDefinition } from './ObjectTypeDefinition';
 
@@ -26,11 +27,18 @@ function getReferencedIds(body: MarkdownBody): string[] {
     .map(link => link.objectId);
 }
 
+function getSearchText(body: MarkdownBody): string {
+  const { visibleText, linkTargets } = extractMarkdownText(body.text);
+  return [visibleText, ...linkTargets].join('\n');
+}
+
 export const markdownBodyDefinition: BodyDefinition<MarkdownBody> = {
   bodySchema: markdownBodySchema,
   createBody: () => ({ text: '', links: [], images: [] }),
-  getSearchText: body => body.text,
-  getSummary: body => ({ excerpt: createExcerpt(body.text) }),
+  getSearchText,
+  getSummary: body => ({
+    excerpt: createExcerpt(extractMarkdownText(body.text).visibleText),
+  }),
   convertToMarkdown: body => body.text,
   getReferencedIds,
   remapIds: (body, mapId) => ({
