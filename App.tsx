@@ -8,6 +8,7 @@ import {
 import { ThemeProvider } from './src/components';
 import { useSystemColorScheme } from './src/hooks/useSystemColorScheme';
 import { AppProviders } from './src/navigation/AppProviders';
+import { PurgeScheduler } from './src/navigation/PurgeScheduler';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Platform } from './src/platform/Platform';
 import { RecoveryScreen } from './src/screens/Startup/RecoveryScreen';
@@ -33,6 +34,7 @@ function AppContent({ platform, loadServices }: AppProps): ReactElement {
         store={startup.store}
       >
         <RootNavigator />
+        <PurgeScheduler />
       </AppProviders>
     );
   }

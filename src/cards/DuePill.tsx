@@ -1,8 +1,8 @@
-import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../components';
 import { useFormatters } from '../hooks/useFormatters';
+import { countDaysBetween, getLocalDay } from '../models/dates';
 
 interface DuePillProps {
   /** A calendar day or an instant. */
@@ -12,9 +12,7 @@ interface DuePillProps {
 export function DuePill({ due }: DuePillProps): ReactElement {
   const { t } = useTranslation();
   const { now, formatRelativeDay } = useFormatters();
-  const overdueDayCount = moment(now)
-    .endOf('day')
-    .diff(moment(due).endOf('day'), 'days');
+  const overdueDayCount = countDaysBetween(getLocalDay(due), getLocalDay(now));
 
   if (overdueDayCount > 0) {
     return (

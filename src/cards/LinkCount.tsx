@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, useStyles } from '../components';
+import { MAX_LINK_COUNT } from '../models/objectList';
 import { createStyles } from './styles/LinkCount.styles';
 
 export function LinkCount({ count }: { count: number }): ReactElement {
@@ -16,7 +17,9 @@ export function LinkCount({ count }: { count: number }): ReactElement {
     >
       <Icon name="link-variant" size={14} color="textSecondary" />
       <AppText variant="caption" color="textSecondary">
-        {t('common.number', { value: count })}
+        {count >= MAX_LINK_COUNT
+          ? t('cards.moreThan', { value: MAX_LINK_COUNT - 1 })
+          : t('common.number', { value: count })}
       </AppText>
     </View>
   );

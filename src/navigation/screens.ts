@@ -2,8 +2,10 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import type { ComponentType } from 'react';
 import { AutomationsScreen } from '../screens/Automations/AutomationsScreen';
 import { ObjectEditorScreen } from '../screens/ObjectEditor/ObjectEditorScreen';
+import { ObjectListScreen } from '../screens/ObjectList/ObjectListScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { TrashScreen } from '../screens/Trash/TrashScreen';
 import { UniverseHomeScreen } from '../screens/UniverseHome/UniverseHomeScreen';
 import { UniversesScreen } from '../screens/Universes/UniversesScreen';
 import { UpgradeScreen } from '../screens/Upgrade/UpgradeScreen';
@@ -20,8 +22,10 @@ type ScreenRegistry = {
 export const screens: ScreenRegistry = {
   Automations: { getComponent: () => AutomationsScreen },
   ObjectEditor: { getComponent: () => ObjectEditorScreen },
+  ObjectList: { getComponent: () => ObjectListScreen },
   Search: { getComponent: () => SearchScreen },
   Settings: { getComponent: () => SettingsScreen },
+  Trash: { getComponent: () => TrashScreen },
   UniverseHome: { getComponent: () => UniverseHomeScreen },
   Universes: { getComponent: () => UniversesScreen },
   Upgrade: {

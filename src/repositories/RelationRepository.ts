@@ -38,8 +38,13 @@ const SELECT_RELATIONS: Record<RelationDirection, string> = {
       WHERE object_row_id = container.row_id AND target_id = ?1 AND origin = 'body')`,
 };
 
-function buildLiveRelationsSource(direction: RelationDirection): string {
-  return `(${SELECT_RELATIONS[direction]}) AS relations
+/** A correlated subquery passes a column of its outer query as `objectIdSql`. */
+export function buildLiveRelationsSource(
+  direction: RelationDirection,
+  objectIdSql: string = '?1',
+): string {
+  const select = SELECT_RELATIONS[direction].replaceAll('?1', objectIdSql);
+  return `(${select}) AS relations
     CROSS JOIN objects ON objects.row_id = relations.other_row_id AND objects.deleted_at IS NULL`;
 }
 

@@ -4,6 +4,7 @@ import { AssetService } from './assets/AssetService';
 import { loadDeviceId } from './deviceId';
 import { LinkService } from './links/LinkService';
 import { EditingService } from './editing/EditingService';
+import { ObjectListService } from './lists/ObjectListService';
 import { DataStore } from './objects/DataStore';
 import { ObjectService } from './objects/ObjectService';
 import { PreferenceService } from './preferences/PreferenceService';
@@ -18,6 +19,7 @@ export interface Services {
   dataStore: DataStore;
   editingService: EditingService;
   linkService: LinkService;
+  objectListService: ObjectListService;
   objectService: ObjectService;
   preferenceService: PreferenceService;
   searchService: SearchService;
@@ -40,10 +42,11 @@ export async function createServices(platform: Platform): Promise<Services> {
     dataStore,
     editingService: new EditingService(dataStore, clock, idGenerator),
     linkService: new LinkService(dataStore),
+    objectListService: new ObjectListService(dataStore),
     objectService: new ObjectService(dataStore),
     preferenceService: new PreferenceService(dataStore),
     searchService: new SearchService(dataStore),
-    trashService: new TrashService(dataStore),
+    trashService: new TrashService(dataStore, assetService),
     universeService: new UniverseService(dataStore),
   };
 }

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { ObjectTypeInfo } from '../../hooks/useObjectTypes';
-import type { Formatters } from '../../i18n/createFormatters';
+import type { FieldValue } from '../../models/fields';
 import type { DataObject, ObjectHeader } from '../../models/records';
 
 export interface SummaryContext {
   t: TFunction;
   type: ObjectTypeInfo;
-  formatters: Formatters;
+  formatFieldValue: (value: FieldValue) => string;
 }
 
 export interface Completion {

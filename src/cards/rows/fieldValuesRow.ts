@@ -1,8 +1,7 @@
-import { isCalendarDay, isInstant } from '../../models/dates';
 import {
   getFieldValue,
   listScalarValues,
-  type ScalarValue,
+  listVisibleFields,
 } from '../../models/fields';
 import type { ObjectHeader } from '../../models/records';
 import { createExcerpt } from '../../models/text';
@@ -11,38 +10,23 @@ import type { RowDefinition, SummaryContext } from './RowDefinition';
 
 const MAX_VALUE_COUNT = 3;
 
-/** Returns an empty string for a link, an image and an unticked box, which have no text of their own. */
-function formatValue(
-  value: ScalarValue,
-  label: string,
-  { formatters }: SummaryContext,
+function formatSummary(
+  { fields, summary }: ObjectHeader,
+  { type, formatFieldValue }: SummaryContext,
 ): string {
-  if (typeof value === 'number') {
-    return formatters.formatNumber(value);
-  }
-  if (typeof value === 'string') {
-    return isCalendarDay(value) || isInstant(value)
-      ? formatters.formatDayAndTime(value)
-      : createExcerpt(value);
-  }
-  return value === true ? label : '';
-}
-
-function formatSummary(object: ObjectHeader, context: SummaryContext): string {
-  const labelsByKey = new Map(
-    context.type.fields.map(({ key, label }) => [key, label]),
-  );
-  const keys = new Set([...labelsByKey.keys(), ...Object.keys(object.fields)]);
-  const values = [...keys]
-    .flatMap(key =>
-      listScalarValues(getFieldValue(object.fields, key)).map(value =>
-        formatValue(value, labelsByKey.get(key) ?? key, context),
-      ),
-    )
+  const values = listVisibleFields(type.fields, fields)
+    .map(({ key, label }) => {
+      const value = getFieldValue(fields, key);
+      // Links are omitted, because the title of a target would cost a read for each row.
+      const elements = listScalarValues(value).filter(
+        element => typeof element === 'string' || typeof element === 'number',
+      );
+      return value === true ? label : formatFieldValue(elements);
+    })
     .filter(Boolean);
   return values.length > 0
-    ? joinDetails(values.slice(0, MAX_VALUE_COUNT))
-    : object.summary.excerpt ?? '';
+    ? createExcerpt(joinDetails(values.slice(0, MAX_VALUE_COUNT)))
+    : summary.excerpt ?? '';
 }
 
 export const fieldValuesRow: RowDefinition = { formatSummary };

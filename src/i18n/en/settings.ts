@@ -1,4 +1,5 @@
 export const settings = {
+  dataSection: 'Data',
   appSection: 'App',
   appearance: {
     title: 'Appearance',

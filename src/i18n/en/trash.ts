@@ -7,7 +7,6 @@ export const trash = {
   emptyTitle: 'Trash is empty',
   emptyMessage:
     'Objects and universes that you delete stay here for {{dayCount}} days, so you can bring them back.',
-  universe: 'Universe',
   objectCount_one: '{{count, number}} object',
   objectCount_other: '{{count, number}} objects',
   daysLeft_one: '{{count}} day left',
@@ -31,6 +30,7 @@ export const trash = {
   emptyTrash: {
     action: 'Empty Trash',
     title: 'Empty Trash?',
+    confirm: 'Delete all',
     message_one:
       '{{count, number}} item will be deleted forever. This can’t be undone.',
     message_other:

@@ -1,15 +1,47 @@
+import { MILLISECONDS_PER_DAY } from '../../models/dates';
+import { RETENTION_DAYS } from '../../models/limits';
+import type { TrashCursor, TrashEntry, TrashPage } from '../../models/trash';
+import { TrashRepository } from '../../repositories/TrashRepository';
+import type { AssetService } from '../assets/AssetService';
 import type { DataStore } from '../objects/DataStore';
+import { restoreUniverse } from '../universes/universeDeletion';
 import {
   deleteObjects,
   restoreObjects,
   type RestoreResult,
 } from './objectDeletion';
+import { purgeExpiredRecords, purgeRecords, purgeUniverse } from './purge';
+
+const PAGE_SIZE = 50;
+const PURGE_BATCH_SIZE = 500;
+const RETENTION_MILLISECONDS = RETENTION_DAYS * MILLISECONDS_PER_DAY;
+
+type EntryKey = Pick<TrashEntry, 'kind' | 'id'>;
 
 export class TrashService {
   private readonly dataStore: DataStore;
+  private readonly assetService: AssetService;
 
-  constructor(dataStore: DataStore) {
+  constructor(dataStore: DataStore, assetService: AssetService) {
     this.dataStore = dataStore;
+    this.assetService = assetService;
+  }
+
+  countEntries(): Promise<number> {
+    return this.dataStore.runRead(sql =>
+      new TrashRepository(sql).countEntries(),
+    );
+  }
+
+  /** `cursor` is null for the first page, which starts with all deleted universes. */
+  listPage(cursor: TrashCursor | null): Promise<TrashPage> {
+    return this.dataStore.runRead(async sql => {
+      const repository = new TrashRepository(sql);
+      const universeEntries =
+        cursor === null ? await repository.listUniverseEntries() : [];
+      const page = await repository.listObjectEntries(cursor, PAGE_SIZE);
+      return { ...page, items: [...universeEntries, ...page.items] };
+    });
   }
 
   deleteObjects(objectIds: readonly string[]): Promise<void> {
@@ -22,5 +54,44 @@ export class TrashService {
     return this.dataStore.runWrite(transaction =>
       restoreObjects(transaction, objectIds),
     );
+  }
+
+  restoreEntry({ kind, id }: EntryKey): Promise<RestoreResult> {
+    return this.dataStore.runWrite(transaction =>
+      kind === 'universe'
+        ? restoreUniverse(transaction, id)
+        : restoreObjects(transaction, [id]),
+    );
+  }
+
+  async purgeEntry({ kind, id }: EntryKey): Promise<void> {
+    await this.dataStore.runWrite(transaction =>
+      kind === 'universe'
+        ? purgeUniverse(transaction, id)
+        : purgeRecords(transaction, kind, [id]),
+    );
+    await this.assetService.deleteUnusedAssets();
+  }
+
+  async emptyTrash(): Promise<void> {
+    await this.dataStore.runWrite(transaction =>
+      purgeExpiredRecords(transaction, Number.MAX_SAFE_INTEGER),
+    );
+    await this.assetService.deleteUnusedAssets();
+  }
+
+  /** Purges what has outlived the retention period. Screens can read between its transactions. */
+  async purgeExpiredData(): Promise<void> {
+    let hasMore = true;
+    while (hasMore) {
+      hasMore = await this.dataStore.runWrite(transaction =>
+        purgeExpiredRecords(
+          transaction,
+          transaction.currentTime - RETENTION_MILLISECONDS,
+          PURGE_BATCH_SIZE,
+        ),
+      );
+    }
+    await this.assetService.deleteUnusedAssets();
   }
 }

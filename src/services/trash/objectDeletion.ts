@@ -1,5 +1,10 @@
+import { indexById } from '../../models/arrays';
+import { RecordNotFoundError } from '../../models/errors';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
+import { dropCyclicDependencies } from '../links/dependencyCycles';
 import type { WriteTransaction } from '../objects/WriteTransaction';
+import { restoreCustomTypes } from '../types/restoreCustomTypes';
+import { restoreUniverse } from '../universes/universeDeletion';
 
 export interface RestoreResult {
   /** The number of dependency links that were dropped because they would close a cycle. */
@@ -21,6 +26,7 @@ export async function deleteObjects(
   );
 }
 
+/** Also restores each deleted universe and custom type that the objects belong to. */
 export async function restoreObjects(
   transaction: WriteTransaction,
   objectIds: readonly string[],
@@ -28,10 +34,29 @@ export async function restoreObjects(
   const objects = await new ObjectRepository(transaction.sql).findByIds(
     objectIds,
   );
-  await transaction.saveObjects(
-    objects
-      .filter(object => object.deletedAt !== null)
-      .map(object => ({ ...object, deletedAt: null })),
+  const objectsById = indexById(objects);
+  const missingId = objectIds.find(id => !objectsById.has(id));
+  if (missingId !== undefined) {
+    throw new RecordNotFoundError('object', missingId);
+  }
+
+  const deletedObjects = objects.filter(object => object.deletedAt !== null);
+  const universeIds = new Set(deletedObjects.map(object => object.universeId));
+  let droppedDependencyCount = 0;
+  for (const universeId of universeIds) {
+    const result = await restoreUniverse(transaction, universeId);
+    droppedDependencyCount += result.droppedDependencyCount;
+  }
+  await restoreCustomTypes(
+    transaction,
+    deletedObjects.map(object => object.typeId),
   );
-  return { droppedDependencyCount: 0 };
+  await transaction.saveObjects(
+    deletedObjects.map(object => ({ ...object, deletedAt: null })),
+  );
+  droppedDependencyCount += await dropCyclicDependencies(
+    transaction,
+    deletedObjects.map(object => object.id),
+  );
+  return { droppedDependencyCount };
 }

@@ -1,0 +1,86 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { IconAction } from '../../../components/IconButton';
+import { useActionRunner } from '../../../hooks/useActionRunner';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import {
+  useObjectTypes,
+  type ObjectTypeInfo,
+} from '../../../hooks/useObjectTypes';
+import { useOpenNewObject } from '../../../hooks/useOpenNewObject';
+import { usePagedItems, type PagedItems } from '../../../hooks/usePagedItems';
+import { usePreference } from '../../../hooks/usePreference';
+import {
+  createSortPreference,
+  getNextSort,
+  type ObjectListItem,
+  type ObjectSort,
+  type SortKey,
+} from '../../../models/objectList';
+import { useListObjectsInfiniteQuery } from '../../../store/objectListApi';
+import { useListUniversesQuery } from '../../../store/universesApi';
+import { useObjectMenu, type ObjectMenu } from './useObjectMenu';
+
+interface ObjectListViewModel {
+  type: ObjectTypeInfo;
+  universeName: string;
+  objectCount: number;
+  objects: PagedItems<ObjectListItem>;
+  sort: ObjectSort;
+  headerActions: IconAction[];
+  menu: ObjectMenu;
+  selectSortKey: (key: SortKey) => void;
+  openObject: (objectId: string) => void;
+  createObject: () => void;
+  goBack: () => void;
+}
+
+export function useObjectListViewModel(
+  universeId: string,
+  typeId: string,
+): ObjectListViewModel {
+  const { t } = useTranslation();
+  const { openScreen, goBack } = useAppNavigation();
+  const openNewObject = useOpenNewObject();
+  const runAction = useActionRunner();
+  const type = useObjectTypes().getType(typeId);
+  const { data: universes } = useListUniversesQuery();
+  const universe = universes?.find(({ id }) => id === universeId);
+  const universeName = universe?.name ?? '';
+  const menu = useObjectMenu(universeName);
+
+  const sortPreference = useMemo(() => createSortPreference(typeId), [typeId]);
+  const { value: sort, isLoading, setValue } = usePreference(sortPreference);
+  const objects = usePagedItems(
+    useListObjectsInfiniteQuery(
+      isLoading ? skipToken : { universeId, typeId, sort },
+    ),
+  );
+
+  const searchAction: IconAction = {
+    icon: 'magnify',
+    label: t('objectList.search', { pluralName: type.pluralName }),
+    onPress: () => openScreen('Search', { universeId, typeId }),
+  };
+  const editTypeAction: IconAction = {
+    icon: 'pencil-outline',
+    label: t('objectList.editType'),
+    onPress: () => openScreen('TypeEditor', { universeId, typeId }),
+  };
+
+  return {
+    type,
+    universeName,
+    objectCount: universe?.typeCounts[typeId] ?? 0,
+    objects,
+    sort,
+    headerActions:
+      type.group === 'custom' ? [searchAction, editTypeAction] : [searchAction],
+    menu,
+    selectSortKey: key => runAction(() => setValue(getNextSort(sort, key))),
+    openObject: objectId => openScreen('ObjectEditor', { objectId }),
+    createObject: () => openNewObject({ universeId, typeId }),
+    goBack,
+  };
+}

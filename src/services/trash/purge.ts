@@ -1,0 +1,105 @@
+import type { RecordKind } from '../../models/records';
+import { LinkRepository } from '../../repositories/LinkRepository';
+import { ObjectRepository } from '../../repositories/ObjectRepository';
+import {
+  PURGE_ORDER,
+  PurgeRepository,
+} from '../../repositories/PurgeRepository';
+import { UniverseRepository } from '../../repositories/UniverseRepository';
+import { VersionRepository } from '../../repositories/VersionRepository';
+import type { WriteTransaction } from '../objects/WriteTransaction';
+
+async function deleteRecords(
+  transaction: WriteTransaction,
+  kind: RecordKind,
+  ids: readonly string[],
+): Promise<void> {
+  if (ids.length > 0) {
+    await new PurgeRepository(transaction.sql).deleteRecords(kind, ids);
+    transaction.changes.recordKinds.add(kind);
+  }
+}
+
+async function purgeLinksOfObjects(
+  transaction: WriteTransaction,
+  objectIds: readonly string[],
+): Promise<void> {
+  const { sql, currentTime } = transaction;
+  const linkIds = await new PurgeRepository(sql).listLinkIds(objectIds);
+  const links = await new LinkRepository(sql).findByIds(linkIds);
+  // A link stays live while its end is in Trash. Its tombstone needs a deletion that can sync.
+  await transaction.saveLinks(
+    links
+      .filter(link => link.deletedAt === null)
+      .map(link => ({ ...link, deletedAt: currentTime })),
+  );
+  await deleteRecords(transaction, 'link', linkIds);
+}
+
+async function purgeObjects(
+  transaction: WriteTransaction,
+  objectIds: readonly string[],
+): Promise<void> {
+  const { sql, changes } = transaction;
+  const headers = await new ObjectRepository(sql).findHeadersByIds(objectIds);
+  const deletedIds = headers
+    .filter(header => header.deletedAt !== null)
+    .map(header => header.id);
+  await purgeLinksOfObjects(transaction, deletedIds);
+  await new VersionRepository(sql).deleteByObjectIds(deletedIds);
+  await new PurgeRepository(sql).deleteObjectBodies(deletedIds);
+  await deleteRecords(transaction, 'object', deletedIds);
+  deletedIds.forEach(id => changes.objectIds.add(id));
+}
+
+/** Removes deleted records permanently. Ignores ids that are live or missing. */
+export function purgeRecords(
+  transaction: WriteTransaction,
+  kind: RecordKind,
+  ids: readonly string[],
+): Promise<void> {
+  return kind === 'object'
+    ? purgeObjects(transaction, ids)
+    : deleteRecords(transaction, kind, ids);
+}
+
+/** Includes records that were deleted before the universe, which could not be restored without it. */
+export async function purgeUniverse(
+  transaction: WriteTransaction,
+  universeId: string,
+): Promise<void> {
+  const universe = await new UniverseRepository(transaction.sql).findById(
+    universeId,
+  );
+  if (universe === null || universe.deletedAt === null) {
+    return;
+  }
+  const repository = new PurgeRepository(transaction.sql);
+  for (const kind of PURGE_ORDER) {
+    const ids = await repository.listDeletedIdsInUniverse(kind, universeId);
+    await purgeRecords(transaction, kind, ids);
+  }
+  await purgeRecords(transaction, 'universe', [universeId]);
+}
+
+/**
+ * Purges the records whose deletion was stored at or before `cutoffTime`, and older History versions.
+ * Stops after `maxObjectCount` objects, and returns whether more may remain.
+ */
+export async function purgeExpiredRecords(
+  transaction: WriteTransaction,
+  cutoffTime: number,
+  maxObjectCount?: number,
+): Promise<boolean> {
+  const repository = new PurgeRepository(transaction.sql);
+  for (const kind of PURGE_ORDER) {
+    const limit = kind === 'object' ? maxObjectCount : undefined;
+    const ids = await repository.listExpiredIds(kind, cutoffTime, limit);
+    await purgeRecords(transaction, kind, ids);
+    if (ids.length === limit) {
+      return true;
+    }
+  }
+  await new VersionRepository(transaction.sql).deleteOlderThan(cutoffTime);
+  return false;
+}
