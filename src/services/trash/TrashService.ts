@@ -2,6 +2,7 @@ import { MILLISECONDS_PER_DAY } from '../../models/dates';
 import { RETENTION_DAYS } from '../../models/limits';
 import type { TrashCursor, TrashEntry, TrashPage } from '../../models/trash';
 import { TrashRepository } from '../../repositories/TrashRepository';
+import { VersionRepository } from '../../repositories/VersionRepository';
 import type { AssetService } from '../assets/AssetService';
 import type { DataStore } from '../objects/DataStore';
 import { restoreUniverse } from '../universes/universeDeletion';
@@ -92,6 +93,11 @@ export class TrashService {
         ),
       );
     }
+    await this.dataStore.runWrite(({ sql, currentTime }) =>
+      new VersionRepository(sql).deleteOlderThan(
+        currentTime - RETENTION_MILLISECONDS,
+      ),
+    );
     await this.assetService.deleteUnusedAssets();
   }
 }

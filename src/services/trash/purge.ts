@@ -83,7 +83,7 @@ export async function purgeUniverse(
 }
 
 /**
- * Purges the records whose deletion was stored at or before `cutoffTime`, and older History versions.
+ * Purges the records whose deletion was stored at or before `cutoffTime`.
  * Stops after `maxObjectCount` objects, and returns whether more may remain.
  */
 export async function purgeExpiredRecords(
@@ -100,6 +100,5 @@ export async function purgeExpiredRecords(
       return true;
     }
   }
-  await new VersionRepository(transaction.sql).deleteOlderThan(cutoffTime);
   return false;
 }
