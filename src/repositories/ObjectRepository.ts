@@ -24,7 +24,7 @@ export interface StoredHeader {
 }
 
 /** Null excludes an object without assets from the partial index. */
-function serializeAssetKeys(object: DataObject): string | null {
+export function serializeAssetKeys(object: DataObject): string | null {
   const assetKeys = listAssetKeys(object);
   return assetKeys.length === 0 ? null : JSON.stringify(assetKeys);
 }

@@ -5,6 +5,7 @@ import type {
   VersionKey,
   VersionReason,
 } from '../models/versions';
+import { serializeAssetKeys } from './ObjectRepository';
 import { Repository } from './Repository';
 
 /** A version without its body. */
@@ -32,7 +33,7 @@ export class VersionRepository extends Repository {
     replacedAt: number,
   ): Promise<void> {
     return this.sql.insertRows(
-      'INSERT OR IGNORE INTO object_versions (object_id, updated_at, replaced_at, reason, title, fields, body)',
+      'INSERT OR IGNORE INTO object_versions (object_id, updated_at, replaced_at, reason, title, fields, body, asset_keys)',
       objects.map(object => [
         object.id,
         object.updatedAt,
@@ -41,6 +42,7 @@ export class VersionRepository extends Repository {
         object.title,
         JSON.stringify(object.fields),
         JSON.stringify(object.body),
+        serializeAssetKeys(object),
       ]),
     );
   }

@@ -10,7 +10,9 @@ export const objectVersionsMigration: Migration = [
     title TEXT NOT NULL,
     fields TEXT NOT NULL,
     body TEXT NOT NULL,
+    asset_keys TEXT,
     PRIMARY KEY (object_id, updated_at)
   )`,
   'CREATE INDEX object_versions_by_age ON object_versions (replaced_at)',
+  'CREATE INDEX object_versions_with_assets ON object_versions (asset_keys) WHERE asset_keys IS NOT NULL',
 ];
