@@ -1,0 +1,21 @@
+import { expect, test } from './support/fixtures';
+import { seedUniverse } from './support/seedUniverse';
+
+test('Undo restores a universe deleted from its own home', async ({
+  app,
+  page,
+}) => {
+  await seedUniverse(app, 'Studio', 2);
+  await page.getByRole('button', { name: 'Studio' }).tap();
+  await page.getByRole('button', { name: 'More actions' }).tap();
+  await page.getByRole('button', { name: 'Delete' }).tap();
+  await page.getByRole('textbox').fill('Studio');
+  await page.getByRole('button', { name: 'Delete' }).tap();
+  await expect(page.getByText('Start your first universe')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Undo' }).tap();
+
+  await expect(page.getByRole('button', { name: 'Studio' })).toContainText(
+    '2 notes',
+  );
+});
