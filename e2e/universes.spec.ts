@@ -19,3 +19,18 @@ test('Undo restores a universe deleted from its own home', async ({
     '2 notes',
   );
 });
+
+test('a long press on a card offers Duplicate', async ({
+  app,
+  page,
+  touch,
+}) => {
+  await seedUniverse(app, 'Studio', 2);
+
+  await touch.longPress(page.getByRole('button', { name: 'Studio' }));
+  await page.getByRole('button', { name: 'Duplicate' }).tap();
+
+  await expect(page.getByRole('button', { name: 'Studio copy' })).toContainText(
+    '2 notes',
+  );
+});

@@ -9,6 +9,7 @@ import {
 } from '../browser/browserStorage';
 import { createBrowserPlatform } from '../browser/createBrowserPlatform';
 import { emulateNativeDragGestures } from '../browser/emulateNativeDragGestures';
+import { suppressClicksOnNewModals } from '../browser/suppressClicksOnNewModals';
 import { createPageRoot } from './createPageRoot';
 import { createPreviewHandle } from './createPreviewHandle';
 
@@ -34,5 +35,6 @@ export async function startApp(): Promise<void> {
   }
 
   emulateNativeDragGestures();
+  suppressClicksOnNewModals();
   root.render(<App platform={platform} loadServices={loadServices} />);
 }

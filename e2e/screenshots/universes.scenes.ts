@@ -53,3 +53,18 @@ defineScene('long name', async ({ app, page, captureScreen }) => {
   await page.getByText('Room for everything').waitFor();
   await captureScreen('upgrade-object-limit');
 });
+
+defineScene('progress', async ({ app, page, touch, captureScreen }) => {
+  await seedUniverse(app, 'Archive', 1);
+  // A real copy would complete before the capture.
+  await app.evaluate(({ services }) => {
+    services.universeService.duplicateUniverse = (_id, _name, options) => {
+      options?.onProgress?.({ completedCount: 4500, totalCount: 12_000 });
+      return new Promise(() => {});
+    };
+  });
+  await touch.longPress(page.getByRole('button', { name: 'Archive' }));
+  await page.getByRole('button', { name: 'Duplicate' }).tap();
+  await page.getByRole('button', { name: 'Cancel' }).waitFor();
+  await captureScreen('duplicate-progress');
+});

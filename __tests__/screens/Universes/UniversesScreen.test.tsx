@@ -86,6 +86,22 @@ test('duplicates a universe from its menu', async () => {
   expect(await findButton(/Studio copy/)).toBeOnTheScreen();
 });
 
+test('aborts a long duplication from its progress dialog', async () => {
+  const context = await createTestContext();
+  const duplicateUniverse = jest
+    .spyOn(context.universeService, 'duplicateUniverse')
+    .mockImplementation((_id, _name, { onProgress }) => {
+      onProgress({ completedCount: 500, totalCount: 2000 });
+      return new Promise(() => {});
+    });
+  const user = await selectMenuAction(context, 'Duplicate');
+
+  await user.press(await findButton('Cancel'));
+
+  const [, , options] = duplicateUniverse.mock.lastCall;
+  expect(options.signal.aborted).toBe(true);
+});
+
 test('disables Delete while the typed name differs', async () => {
   await typeDeleteConfirmation('Studi');
 
