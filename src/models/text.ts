@@ -14,6 +14,11 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   đ: 'd',
   ı: 'i',
   ς: 'σ',
+  // Phone keyboards type curly quotes where files and queries have straight ones.
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
 };
 const REPLACED_LETTER_PATTERN = new RegExp(
   `[${Object.keys(LETTER_REPLACEMENTS).join('')}]`,

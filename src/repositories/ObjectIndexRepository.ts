@@ -1,19 +1,6 @@
+import type { IndexedValue } from '../models/indexedValues';
 import type { ObjectReference } from '../models/objectReferences';
 import { Repository } from './Repository';
-
-export type IndexedValueKind =
-  | 'bool'
-  | 'day'
-  | 'image'
-  | 'instant'
-  | 'link'
-  | 'number'
-  | 'text';
-
-export interface IndexedValue {
-  kind: IndexedValueKind;
-  value: string | number;
-}
 
 export interface FieldValueEntry extends IndexedValue {
   fieldKey: string;

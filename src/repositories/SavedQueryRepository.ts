@@ -19,6 +19,12 @@ export class SavedQueryRepository extends RecordRepository<
 > {
   protected readonly tableName = 'saved_queries';
 
+  listLiveQueries(): Promise<SavedQuery[]> {
+    return this.selectRecords(
+      'WHERE deleted_at IS NULL ORDER BY created_at, id',
+    );
+  }
+
   protected parseRow(row: SavedQueryRow): SavedQuery {
     return {
       ...parseBaseRow(row),

@@ -8,6 +8,8 @@ import { ObjectListService } from './lists/ObjectListService';
 import { DataStore } from './objects/DataStore';
 import { ObjectService } from './objects/ObjectService';
 import { PreferenceService } from './preferences/PreferenceService';
+import { QueryService } from './query/QueryService';
+import { SavedQueryService } from './query/SavedQueryService';
 import { TrashService } from './trash/TrashService';
 import { SearchService } from './search/SearchService';
 import { CustomTypeService } from './types/CustomTypeService';
@@ -22,6 +24,8 @@ export interface Services {
   objectListService: ObjectListService;
   objectService: ObjectService;
   preferenceService: PreferenceService;
+  queryService: QueryService;
+  savedQueryService: SavedQueryService;
   searchService: SearchService;
   trashService: TrashService;
   universeService: UniverseService;
@@ -45,6 +49,8 @@ export async function createServices(platform: Platform): Promise<Services> {
     objectListService: new ObjectListService(dataStore),
     objectService: new ObjectService(dataStore),
     preferenceService: new PreferenceService(dataStore),
+    queryService: new QueryService(dataStore, clock),
+    savedQueryService: new SavedQueryService(dataStore),
     searchService: new SearchService(dataStore),
     trashService: new TrashService(dataStore, assetService),
     universeService: new UniverseService(dataStore),

@@ -8,6 +8,7 @@ function dumpDerivedTables(selectRows) {
     selectRows('SELECT * FROM object_references ORDER BY 1, 2, 3, 4'),
     selectRows('SELECT docid, tokens FROM title_search ORDER BY docid'),
     selectRows('SELECT docid, tokens FROM body_search ORDER BY docid'),
+    selectRows('SELECT * FROM field_counts ORDER BY 1, 2, 3, 4'),
   ]);
 }
 
@@ -50,7 +51,7 @@ test('removes every derived row of a deleted object', async () => {
     deletedAt: START_TIME,
   }));
 
-  expect(await dumpDerivedTables(selectRows)).toEqual([[], [], [], [], []]);
+  expect(await dumpDerivedTables(selectRows)).toEqual([[], [], [], [], [], []]);
 });
 
 test('equals a rebuild after creations, edits and deletions', async () => {

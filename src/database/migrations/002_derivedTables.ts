@@ -9,16 +9,26 @@ export const derivedTablesMigration: Migration = [
     PRIMARY KEY (universe_id, type_id)
   ) WITHOUT ROWID`,
 
-  // `value` has no type affinity, so numbers and text each compare as themselves.
+  // One row per non-empty value or list element, encoded by `convertToIndexedValue`.
   `CREATE TABLE field_values (
     object_row_id INTEGER NOT NULL,
     field_key TEXT NOT NULL,
     element_index INTEGER NOT NULL,
     value_kind TEXT NOT NULL,
-    value NOT NULL,
+    value TEXT NOT NULL,
     PRIMARY KEY (object_row_id, field_key, element_index)
   ) WITHOUT ROWID`,
   'CREATE INDEX field_values_by_value ON field_values (field_key, value_kind, value)',
+
+  // Tells a query which extra fields exist, and which kinds of value each field has.
+  `CREATE TABLE field_counts (
+    type_id TEXT NOT NULL,
+    universe_id TEXT NOT NULL,
+    field_key TEXT NOT NULL,
+    shape TEXT NOT NULL,
+    value_count INTEGER NOT NULL,
+    PRIMARY KEY (type_id, universe_id, field_key, shape)
+  ) WITHOUT ROWID`,
 
   `CREATE TABLE object_references (
     object_row_id INTEGER NOT NULL,

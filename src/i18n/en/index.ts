@@ -11,6 +11,7 @@ export { objectList } from './objectList';
 export { objectPicker } from './objectPicker';
 export { objects } from './objects';
 export { objectTypes } from './objectTypes';
+export { query } from './query';
 export { search } from './search';
 export { settings } from './settings';
 export { shell } from './shell';

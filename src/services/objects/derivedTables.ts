@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import type { DataObject, ObjectHeader } from '../../models/records';
+import { FieldCountRepository } from '../../repositories/FieldCountRepository';
 import { ObjectIndexRepository } from '../../repositories/ObjectIndexRepository';
 import {
   ObjectRepository,
@@ -9,6 +10,7 @@ import {
   TypeCountRepository,
   type TypeCount,
 } from '../../repositories/TypeCountRepository';
+import { updateFieldCounts } from './fieldCounts';
 import { buildIndexEntry } from './indexEntries';
 
 const REBUILD_PAGE_SIZE = 500;
@@ -64,6 +66,7 @@ export async function updateDerivedTables(
   );
   await indexRepository.deleteEntries(indexedRowIds);
   await indexRepository.insertEntries(entries);
+  await updateFieldCounts(sql, writes);
 
   const countDeltas = computeCountDeltas(writes);
   for (const delta of countDeltas) {
@@ -80,6 +83,7 @@ export async function updateDerivedTables(
 export async function rebuildDerivedTables(sql: SqlExecutor): Promise<void> {
   await new ObjectIndexRepository(sql).deleteAllEntries();
   await new TypeCountRepository(sql).deleteAllEntries();
+  await new FieldCountRepository(sql).deleteAllEntries();
 
   const objectRepository = new ObjectRepository(sql);
   let page = await objectRepository.listObjectsAfter(0, REBUILD_PAGE_SIZE);

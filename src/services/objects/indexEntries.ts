@@ -1,41 +1,13 @@
-import { isCalendarDay, isInstant } from '../../models/dates';
-import {
-  isLinkValue,
-  listScalarValues,
-  type FieldValues,
-  type ScalarValue,
-} from '../../models/fields';
+import { listScalarValues, type FieldValues } from '../../models/fields';
+import { convertToIndexedValue } from '../../models/indexedValues';
 import { listObjectReferences } from '../../models/objectReferences';
-import { foldText } from '../../models/text';
 import type {
   FieldValueEntry,
-  IndexedValue,
   ObjectIndexEntry,
 } from '../../repositories/ObjectIndexRepository';
 import type { StoredObject } from '../../repositories/ObjectRepository';
 import { getSearchableText } from '../search/searchableText';
 import { createFilterTokens, tokenizeText } from '../search/tokenizer';
-
-function convertToIndexedValue(value: ScalarValue): IndexedValue {
-  if (typeof value === 'number') {
-    return { kind: 'number', value };
-  }
-  if (typeof value === 'boolean') {
-    return { kind: 'bool', value: Number(value) };
-  }
-  if (typeof value === 'object') {
-    return isLinkValue(value)
-      ? { kind: 'link', value: value.objectId }
-      : { kind: 'image', value: value.assetKey };
-  }
-  if (isCalendarDay(value)) {
-    return { kind: 'day', value };
-  }
-  if (isInstant(value)) {
-    return { kind: 'instant', value: Date.parse(value) };
-  }
-  return { kind: 'text', value: foldText(value) };
-}
 
 function buildFieldValueEntries(fields: FieldValues): FieldValueEntry[] {
   return Object.entries(fields).flatMap(([fieldKey, fieldValue]) =>

@@ -1,0 +1,42 @@
+export const query = {
+  errors: {
+    ambiguousField: '“{{text}}” has two meanings at position {{position}}',
+    incomplete: 'Something is missing at position {{position}}',
+    invalidDate: 'Not a date at position {{position}}',
+    tooDeep: 'More than {{limit}} levels of brackets at position {{position}}',
+    tooLong: 'More than {{limit, number}} characters at position {{position}}',
+    unclosedQuote: 'Unclosed quote at position {{position}}',
+    unexpected: 'Unexpected “{{text}}” at position {{position}}',
+    unknownField: 'Unknown field “{{text}}” at position {{position}}',
+    unknownType: 'Unknown type “{{text}}” at position {{position}}',
+    unknownWord: 'Unknown word “{{text}}” at position {{position}}',
+  },
+  fix: 'Change to {{replacement}}',
+  hints: {
+    afterCondition: 'Continue with AND, OR, ORDER BY or LIMIT.',
+    afterLimit: 'LIMIT and its number end a query.',
+    afterOrder: 'ORDER BY takes one field, then ASC or DESC, then LIMIT.',
+    afterType:
+      'Continue with WHERE, ORDER BY or LIMIT. A name with spaces takes double quotes.',
+    by: 'To sort, write ORDER BY and a field.',
+    closingBracket: 'Continue with AND or OR, or close the bracket.',
+    closingQuote: 'End the text with a matching quote.',
+    date: "Write a date as '2027-03-05', today or today-7.",
+    dayOffset: 'Add or subtract up to {{limit, number}} days.',
+    depth: 'Remove some of the brackets.',
+    field: 'Name a field here, such as title.',
+    knownField: 'None of these objects has a field with that name.',
+    knownType: 'Name one of your types, or write * for all.',
+    length: 'Shorten the query.',
+    limit: 'LIMIT takes a whole number, such as 10.',
+    operator:
+      'Compare with =, !=, <, >, <=, >= or CONTAINS. A name with spaces takes double quotes.',
+    ownField:
+      'On its own it means the type of object. Your field takes double quotes.',
+    quotes: 'Text and dates take single quotes.',
+    select: 'A query starts with SELECT.',
+    type: 'Name a type after SELECT, or write * for all.',
+    value: "Give a value, such as 'done', 7, true or today.",
+  },
+  nameRequired: 'Enter a name for the query.',
+} as const;

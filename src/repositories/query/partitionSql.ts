@@ -1,0 +1,129 @@
+import {
+  compileColumn,
+  compileConstraints,
+  compileOwnElements,
+  joinWithAnd,
+  joinWithOr,
+  type SqlContext,
+} from './fieldSql';
+import { compileRelatedTitles, RELATED_TITLE } from './relationSql';
+import {
+  hasSingleKey,
+  type Condition,
+  type Partition,
+  type ResolvedField,
+  type UserField,
+} from './resolvedQuery';
+
+interface PartitionSql {
+  /** True for the objects of the partition. */
+  membership: string;
+  sortValue: string;
+  /** Whether the expressions need `field_values AS sort` in the FROM clause. */
+  usesSortTable: boolean;
+}
+
+const SORT_VALUE_OR_TITLE = `CASE sort.value_kind WHEN 'link' THEN
+  (SELECT ${RELATED_TITLE} FROM objects AS related
+   WHERE related.id = sort.value AND related.deleted_at IS NULL)
+  ELSE sort.value END`;
+
+function createEmptyPartition(membership: string): PartitionSql {
+  return {
+    membership,
+    sortValue: 'objects.title_sort_key',
+    usesSortTable: false,
+  };
+}
+
+/** Selects the one row of `field_values AS sort` that an object sorts by. */
+function compileSortElement(context: SqlContext, field: UserField): string {
+  const fieldKey = hasSingleKey(field)
+    ? context.parameters.bindValue(field.keys[0])
+    : `(SELECT min(element.field_key) FROM field_values AS element
+        WHERE ${compileOwnElements(context, field)})`;
+  return joinWithAnd([
+    'sort.object_row_id = objects.row_id',
+    `sort.field_key = ${fieldKey}`,
+    'sort.element_index = 0',
+  ]);
+}
+
+function compileUserFieldPartition(
+  context: SqlContext,
+  field: UserField,
+  partition: Partition,
+): PartitionSql {
+  const sortElement = compileSortElement(context, field);
+  const liveSortElement = `${sortElement} AND ${SORT_VALUE_OR_TITLE} IS NOT NULL`;
+  if (partition === 'empty') {
+    return createEmptyPartition(
+      `NOT EXISTS (SELECT 1 FROM field_values AS sort WHERE ${liveSortElement})`,
+    );
+  }
+  if (partition === 'text' && field.kinds.includes('link')) {
+    return {
+      membership: `+sort.value_kind IN ('text', 'link') AND ${liveSortElement}`,
+      sortValue: SORT_VALUE_OR_TITLE,
+      usesSortTable: true,
+    };
+  }
+  return {
+    membership: `sort.value_kind = '${partition}' AND ${sortElement}`,
+    sortValue: 'sort.value',
+    usesSortTable: true,
+  };
+}
+
+export function compilePartition(
+  context: SqlContext,
+  field: ResolvedField,
+  partition: Partition,
+): PartitionSql {
+  if (field.source === 'user') {
+    return compileUserFieldPartition(context, field, partition);
+  }
+  const [sortValue, emptyValue] =
+    field.source === 'column'
+      ? [compileColumn(context, field), "''"]
+      : [compileMinimum(compileRelatedTitles(field)), 'NULL'];
+  return partition === 'empty'
+    ? createEmptyPartition(`${sortValue} IS ${emptyValue}`)
+    : {
+        membership: `${sortValue} IS NOT ${emptyValue}`,
+        sortValue,
+        usesSortTable: false,
+      };
+}
+
+function compileMinimum(selects: readonly string[]): string {
+  return `(${selects.join(' UNION ALL ')} ORDER BY 1 LIMIT 1)`;
+}
+
+/**
+ * Repeats the comparisons on `sortField` as bounds of the sort index, so that
+ * `WHERE due >= today ORDER BY due` starts reading at today.
+ */
+export function compileSortBounds(
+  context: SqlContext,
+  condition: Condition,
+  sortField: ResolvedField,
+  partition: Partition,
+): string[] {
+  if (condition.kind !== 'comparison') {
+    const requiredOperands = condition.kind === 'AND' ? condition.operands : [];
+    return requiredOperands.flatMap(operand =>
+      compileSortBounds(context, operand, sortField, partition),
+    );
+  }
+  const { field, tests, isNegated } = condition;
+  // A list can match by another element than the one that it sorts by.
+  const isSingleValued = field.source === 'user' && !field.hasLists;
+  if (field !== sortField || isNegated || !isSingleValued) {
+    return [];
+  }
+  const terms = tests
+    .filter(test => test.kind === partition)
+    .map(test => compileConstraints(context, test, 'sort.value'));
+  return [joinWithOr(terms)];
+}

@@ -1,0 +1,166 @@
+import type { SqlExecutor } from '../../database/SqlExecutor';
+import { isGeneratedFieldKey, type FieldDefinition } from '../../models/fields';
+import { INDEXED_VALUE_KINDS } from '../../models/indexedValues';
+import { foldText } from '../../models/text';
+import {
+  FieldCountRepository,
+  type FieldShape,
+} from '../../repositories/FieldCountRepository';
+import type {
+  ColumnField,
+  QueryScope,
+  ResolvedField,
+  UserField,
+} from '../../repositories/query/resolvedQuery';
+import { formatName, isQuotedName, quoteName, type Token } from './tokenizer';
+import type { CatalogType } from './TypeCatalog';
+
+/** One field key in one type. */
+interface FieldEntry {
+  typeId: string;
+  fieldKey: string;
+  /** Null for an extra field, whose key is its label. */
+  definition: FieldDefinition | null;
+  shapes: FieldShape[];
+}
+
+export const TITLE_FIELD: ColumnField = {
+  source: 'column',
+  label: 'title',
+  kinds: ['text'],
+};
+export const TYPE_FIELD: ColumnField = {
+  source: 'column',
+  label: 'type',
+  kinds: ['text'],
+};
+export const UPDATED_AT_FIELD: ColumnField = {
+  source: 'column',
+  label: 'updatedAt',
+  kinds: ['instant'],
+};
+
+const COMMON_FIELDS: ResolvedField[] = [
+  TITLE_FIELD,
+  TYPE_FIELD,
+  { source: 'column', label: 'createdAt', kinds: ['instant'] },
+  UPDATED_AT_FIELD,
+  { source: 'relation', label: 'linksTo', kinds: ['link'] },
+  { source: 'relation', label: 'linkedFrom', kinds: ['link'] },
+  { source: 'relation', label: 'table', kinds: ['link'] },
+];
+
+function findCommonField(name: string): ResolvedField | undefined {
+  return COMMON_FIELDS.find(field => foldText(field.label) === foldText(name));
+}
+
+function getLabel(entry: FieldEntry): string {
+  return entry.definition?.label ?? entry.fieldKey;
+}
+
+/** The fields that a query can name for the types that it selects. */
+export class FieldCatalog {
+  private readonly entries: FieldEntry[];
+  private readonly userFieldsByName = new Map<string, UserField | undefined>();
+
+  constructor(entries: FieldEntry[]) {
+    this.entries = entries;
+  }
+
+  /** When a user's field has the name of a common one, double quotes select the user's. */
+  findField(token: Token): ResolvedField | undefined {
+    const commonField = findCommonField(token.value);
+    const userField = this.findUserField(token.value);
+    return isQuotedName(token)
+      ? userField ?? commonField
+      : commonField ?? userField;
+  }
+
+  /** Returns the same instance for each mention of a name, so fields compare by identity. */
+  findUserField(name: string): UserField | undefined {
+    const foldedName = foldText(name);
+    if (!this.userFieldsByName.has(foldedName)) {
+      this.userFieldsByName.set(foldedName, this.buildUserField(foldedName));
+    }
+    return this.userFieldsByName.get(foldedName);
+  }
+
+  /** Returns the names as a query spells them, the user's fields first. */
+  listNames(): string[] {
+    // A generated key is its own label only after its definition was removed.
+    const labels = new Map(
+      this.entries
+        .map(getLabel)
+        .filter(label => !isGeneratedFieldKey(label))
+        .map(label => [foldText(label), label]),
+    );
+    const userNames = Array.from(labels.values(), label =>
+      findCommonField(label) ? quoteName(label) : formatName(label),
+    );
+    return [...userNames, ...COMMON_FIELDS.map(field => field.label)];
+  }
+
+  private buildUserField(foldedName: string): UserField | undefined {
+    const labelMatches = this.entries.filter(
+      entry => foldText(getLabel(entry)) === foldedName,
+    );
+    // A renamed field keeps its key, which must not capture another field's label.
+    const matches =
+      labelMatches.length > 0
+        ? labelMatches
+        : this.entries.filter(entry => foldText(entry.fieldKey) === foldedName);
+    if (matches.length === 0) {
+      return undefined;
+    }
+    const usedMatches = matches.filter(entry => entry.shapes.length > 0);
+    const keys = new Set(usedMatches.map(entry => entry.fieldKey));
+    const shapes = new Set(matches.flatMap(entry => entry.shapes));
+    return {
+      source: 'user',
+      label: getLabel(matches[0]),
+      kinds: INDEXED_VALUE_KINDS.filter(kind => shapes.has(kind)),
+      definitions: matches.flatMap(entry => entry.definition ?? []),
+      keys: Array.from(keys).sort(),
+      exclusions: this.entries.filter(
+        entry => keys.has(entry.fieldKey) && !matches.includes(entry),
+      ),
+      hasLists: shapes.has('list'),
+    };
+  }
+}
+
+/** Joins the definitions of `types` with the keys in use. A key without a definition is an extra field. */
+export async function loadFieldCatalog(
+  sql: SqlExecutor,
+  types: readonly CatalogType[],
+  scope: QueryScope,
+): Promise<FieldCatalog> {
+  const entries = new Map<string, FieldEntry>();
+
+  function getEntry(typeId: string, fieldKey: string): FieldEntry {
+    const key = `${typeId}/${fieldKey}`;
+    const entry = entries.get(key) ?? {
+      typeId,
+      fieldKey,
+      definition: null,
+      shapes: [],
+    };
+    entries.set(key, entry);
+    return entry;
+  }
+
+  for (const type of types) {
+    for (const definition of type.fields) {
+      getEntry(type.id, definition.key).definition = definition;
+    }
+  }
+  const counts = await new FieldCountRepository(sql).listCounts(
+    scope.types.map(type => type.id),
+  );
+  for (const { universeId, typeId, fieldKey, shape } of counts) {
+    if (scope.universeIds.includes(universeId)) {
+      getEntry(typeId, fieldKey).shapes.push(shape);
+    }
+  }
+  return new FieldCatalog(Array.from(entries.values()));
+}

@@ -1,0 +1,175 @@
+import type { SqlExecutor } from '../../database/SqlExecutor';
+import { convertToLocalDate } from '../../models/dates';
+import type { ObjectHeader } from '../../models/records';
+import {
+  QueryRepository,
+  type QueryMatch,
+} from '../../repositories/query/QueryRepository';
+import type {
+  Partition,
+  QueryPlan,
+  ResolvedQuery,
+  SortPosition,
+} from '../../repositories/query/resolvedQuery';
+import { choosePlan } from './planner';
+import { resolveQuery, type QueryRequest } from './resolver';
+
+export interface QueryCursor {
+  /** The last returned row of each partition. */
+  positions: Partial<Record<Partition, SortPosition>>;
+  returnedCount: number;
+}
+
+interface HeaderPage {
+  headers: ObjectHeader[];
+  nextCursor: QueryCursor | null;
+}
+
+const START_CURSOR: QueryCursor = { positions: {}, returnedCount: 0 };
+
+// Results are read one section after another. Days and instants share a section,
+// because their order depends on the time zone and so cannot be indexed.
+const VALUE_SECTIONS: Partition[][] = [
+  ['number'],
+  ['day', 'instant'],
+  ['text'],
+  ['image'],
+];
+
+function listRemainingSections(
+  { sortField, isDescending }: ResolvedQuery,
+  { positions }: QueryCursor,
+): Partition[][] {
+  const usedPartitions: Partition[] = sortField.kinds.map(kind =>
+    kind === 'link' ? 'text' : kind,
+  );
+  const sections = isDescending
+    ? [...VALUE_SECTIONS].reverse()
+    : [...VALUE_SECTIONS];
+  sections.push(['empty']);
+  const currentIndex = sections
+    .map(section => section.some(partition => partition in positions))
+    .lastIndexOf(true);
+  return sections
+    .slice(Math.max(currentIndex, 0))
+    .map(section =>
+      section.filter(
+        partition =>
+          partition === 'empty' || usedPartitions.includes(partition),
+      ),
+    );
+}
+
+/** A day sorts just before the first instant of that local day. */
+function getSortTime({ partition, position }: QueryMatch): number {
+  const time = convertToLocalDate(String(position.sortValue)).getTime();
+  return partition === 'day' ? time - 0.5 : time;
+}
+
+function mergeDateMatches(
+  matches: QueryMatch[],
+  isDescending: boolean,
+): QueryMatch[] {
+  const sign = isDescending ? -1 : 1;
+  return matches
+    .map(match => ({ match, time: getSortTime(match) }))
+    .sort((left, right) => sign * (left.time - right.time))
+    .map(({ match }) => match);
+}
+
+/** The sort index has no entry for an object without a value. */
+function getPartitionPlan(plan: QueryPlan, partition: Partition): QueryPlan {
+  return plan.index === 'sort' && partition === 'empty'
+    ? { index: 'scope' }
+    : plan;
+}
+
+/** Returns the next `rowCount` matches after `cursor`. */
+async function readMatches(
+  repository: QueryRepository,
+  query: ResolvedQuery,
+  plan: QueryPlan,
+  cursor: QueryCursor,
+  rowCount: number,
+): Promise<QueryMatch[]> {
+  let matches: QueryMatch[] = [];
+  for (const section of listRemainingSections(query, cursor)) {
+    let sectionMatches: QueryMatch[] = [];
+    for (const partition of section) {
+      sectionMatches = sectionMatches.concat(
+        await repository.listMatches(query, getPartitionPlan(plan, partition), {
+          partition,
+          position: cursor.positions[partition],
+          rowCount: rowCount - matches.length,
+        }),
+      );
+    }
+    matches = matches.concat(
+      section.length > 1
+        ? mergeDateMatches(sectionMatches, query.isDescending)
+        : sectionMatches,
+    );
+    if (matches.length >= rowCount) {
+      break;
+    }
+  }
+  return matches.slice(0, rowCount);
+}
+
+function advanceCursor(
+  cursor: QueryCursor,
+  matches: readonly QueryMatch[],
+): QueryCursor {
+  const positions = { ...cursor.positions };
+  for (const { partition, position } of matches) {
+    positions[partition] = position;
+  }
+  return { positions, returnedCount: cursor.returnedCount + matches.length };
+}
+
+export async function readPage(
+  sql: SqlExecutor,
+  query: ResolvedQuery,
+  previousCursor: QueryCursor | null,
+  pageSize: number,
+): Promise<HeaderPage> {
+  if (query.scope.objectCount === 0) {
+    return { headers: [], nextCursor: null };
+  }
+  const cursor = previousCursor ?? START_CURSOR;
+  const repository = new QueryRepository(sql);
+  const plan = await choosePlan(repository, query, pageSize);
+  // One row more than the page shows whether another page follows.
+  const rowCount = Math.min(pageSize + 1, query.limit - cursor.returnedCount);
+  const matches = await readMatches(repository, query, plan, cursor, rowCount);
+  const pageMatches = matches.slice(0, pageSize);
+  return {
+    headers: pageMatches.map(match => match.header),
+    nextCursor:
+      matches.length > pageSize ? advanceCursor(cursor, pageMatches) : null,
+  };
+}
+
+export async function countMatches(
+  sql: SqlExecutor,
+  query: ResolvedQuery,
+): Promise<number> {
+  const { objectCount } = query.scope;
+  if (query.condition === null || objectCount === 0) {
+    return Math.min(objectCount, query.limit);
+  }
+  const repository = new QueryRepository(sql);
+  const plan = await choosePlan(repository, query, objectCount);
+  return Math.min(await repository.countMatches(query, plan), query.limit);
+}
+
+/** Returns every match in order, inside the caller's read or transaction. Throws `InvalidQueryError`. */
+export async function listQueryMatches(
+  sql: SqlExecutor,
+  request: QueryRequest,
+  currentTime: number,
+): Promise<ObjectHeader[]> {
+  const query = await resolveQuery(sql, request, currentTime);
+  const page = await readPage(sql, query, null, query.scope.objectCount);
+  return page.headers;
+}
