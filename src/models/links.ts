@@ -1,5 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
-import type { ObjectHeader } from './records';
+import type { IdMapper } from './objectTypes/ObjectTypeDefinition';
+import type { Link, ObjectHeader } from './records';
 import { removeNulCharacters } from './text';
 
 /** `parent` and `child` say what the target is to the source. Any other string is a custom kind. */
@@ -56,4 +57,10 @@ export function createLinkId(
   kind: string,
 ): string {
   return createUuidV5(JSON.stringify([fromId, toId, kind]), LINK_ID_NAMESPACE);
+}
+
+export function remapLinkIds(link: Link, mapId: IdMapper): Link {
+  const fromId = mapId(link.fromId);
+  const toId = mapId(link.toId);
+  return { ...link, id: createLinkId(fromId, toId, link.kind), fromId, toId };
 }

@@ -5,11 +5,13 @@ import { loadDeviceId } from './deviceId';
 import { LinkService } from './links/LinkService';
 import { EditingService } from './editing/EditingService';
 import { ObjectListService } from './lists/ObjectListService';
+import { HistoryService } from './history/HistoryService';
 import { DataStore } from './objects/DataStore';
 import { ObjectService } from './objects/ObjectService';
 import { PreferenceService } from './preferences/PreferenceService';
 import { QueryService } from './query/QueryService';
 import { SavedQueryService } from './query/SavedQueryService';
+import { ObjectTransferService } from './transfer/ObjectTransferService';
 import { TrashService } from './trash/TrashService';
 import { SearchService } from './search/SearchService';
 import { CustomTypeService } from './types/CustomTypeService';
@@ -20,9 +22,11 @@ export interface Services {
   customTypeService: CustomTypeService;
   dataStore: DataStore;
   editingService: EditingService;
+  historyService: HistoryService;
   linkService: LinkService;
   objectListService: ObjectListService;
   objectService: ObjectService;
+  objectTransferService: ObjectTransferService;
   preferenceService: PreferenceService;
   queryService: QueryService;
   savedQueryService: SavedQueryService;
@@ -45,9 +49,11 @@ export async function createServices(platform: Platform): Promise<Services> {
     customTypeService: new CustomTypeService(dataStore, platform.deviceLocale),
     dataStore,
     editingService: new EditingService(dataStore, clock, idGenerator),
+    historyService: new HistoryService(dataStore),
     linkService: new LinkService(dataStore),
     objectListService: new ObjectListService(dataStore),
     objectService: new ObjectService(dataStore),
+    objectTransferService: new ObjectTransferService(dataStore),
     preferenceService: new PreferenceService(dataStore),
     queryService: new QueryService(dataStore, clock),
     savedQueryService: new SavedQueryService(dataStore),

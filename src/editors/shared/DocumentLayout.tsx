@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { Screen, useStyles } from '../../components';
 import type { EditorProps } from '../EditorProps';
 import { EditorHeaderContext } from './EditorHeaderContext';
+import { LinksPanel } from './links/LinksPanel';
+import { ObjectFieldsCard } from './ObjectFields';
 import { ObjectSubtitle } from './ObjectSubtitle';
 import { createStyles } from './styles/DocumentLayout.styles';
 import { TitleInput } from './TitleInput';
@@ -24,6 +26,7 @@ export function DocumentLayout({
   session,
   titleControl,
   hasSubtitle = true,
+  hasExtraFields = true,
   onSubmitTitle,
   children,
 }: DocumentLayoutProps): ReactElement {
@@ -47,7 +50,13 @@ export function DocumentLayout({
           <ObjectSubtitle object={object} />
         </View>
       )}
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        {children}
+        {hasExtraFields && (
+          <ObjectFieldsCard object={object} session={session} />
+        )}
+      </View>
+      <LinksPanel object={object} ensureStored={() => session.ensureStored()} />
     </Screen>
   );
 }

@@ -3,6 +3,8 @@ import { ScrollView, View } from 'react-native';
 import { Screen, useStyles } from '../../components';
 import type { EditorProps } from '../EditorProps';
 import { EditorHeaderContext } from './EditorHeaderContext';
+import { LinksChip } from './links/LinksChip';
+import { ObjectFieldsButton } from './ObjectFields';
 import { ObjectSubtitle } from './ObjectSubtitle';
 import { createStyles } from './styles/FullScreenLayout.styles';
 import { TitleInput } from './TitleInput';
@@ -29,6 +31,7 @@ export function FullScreenLayout({
   const styles = useStyles(createStyles);
   const header = useContext(EditorHeaderContext);
   const isCanvas = variant === 'canvas';
+  const hasDetails = !isCanvas || Object.keys(object.fields).length > 0;
 
   return (
     <Screen header={header} background="surface" isFullWidth={isCanvas}>
@@ -44,8 +47,23 @@ export function FullScreenLayout({
             session={session}
             onSubmit={onSubmitTitle}
           />
+          <LinksChip
+            object={object}
+            ensureStored={() => session.ensureStored()}
+          />
         </View>
-        {!isCanvas && <ObjectSubtitle object={object} />}
+        {hasDetails && (
+          <View style={styles.detailsRow}>
+            <View style={styles.fill}>
+              <ObjectSubtitle object={object} />
+            </View>
+            <ObjectFieldsButton
+              object={object}
+              session={session}
+              style={styles.fieldsButton}
+            />
+          </View>
+        )}
       </ScrollView>
       <View style={styles.fill}>{children}</View>
       {toolbar}

@@ -3,7 +3,6 @@ export const editor = {
   text: 'Text',
   textPlaceholder: 'Start writing',
   edited: 'edited {{time}}',
-  fields: 'Fields',
   hideKeyboard: 'Hide keyboard',
   menu: {
     redo: 'Redo',
@@ -11,7 +10,6 @@ export const editor = {
     unpin: 'Unpin',
     move: 'Move to another universe',
     moveUnavailable: 'You have only one universe',
-    history: 'History',
   },
   pinned: 'Pinned to the universe’s home',
   unpinned: 'Unpinned',

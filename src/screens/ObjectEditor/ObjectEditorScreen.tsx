@@ -5,6 +5,7 @@ import { getEditor } from '../../editors/registry';
 import { EditorHeaderContext } from '../../editors/shared/EditorHeaderContext';
 import type { ScreenProps } from '../../navigation/types';
 import { EditorHeader } from './components/EditorHeader';
+import { EditorMenu } from './components/EditorMenu';
 import { EditorPlaceholder } from './components/EditorPlaceholder';
 import { useObjectEditorViewModel } from './viewmodel/useObjectEditorViewModel';
 
@@ -29,6 +30,13 @@ export function ObjectEditorScreen({
   return (
     <EditorHeaderContext value={header}>
       <Editor object={object} session={session} />
+      <EditorMenu
+        isVisible={viewModel.isMenuVisible}
+        object={object}
+        session={session}
+        canRedo={viewModel.state.canRedo}
+        onClose={viewModel.closeMenu}
+      />
       <ConfirmDialog
         isVisible={leaveGuard.isConfirming}
         isDestructive

@@ -1,4 +1,4 @@
-import type { FieldValue } from '../../models/fields';
+import { setFieldValue, type FieldValue } from '../../models/fields';
 import { getOwnValue, isJsonEqual } from '../../models/json';
 import type { DataObject } from '../../models/records';
 import type { Clock } from '../../platform/Clock';
@@ -123,7 +123,7 @@ export class EditingSession implements EditActions {
       object =>
         isJsonEqual(getOwnValue(object.fields, key), value)
           ? object
-          : { ...object, fields: { ...object.fields, [key]: value } },
+          : { ...object, fields: setFieldValue(object.fields, key, value) },
       options,
     );
   }

@@ -1,3 +1,4 @@
+import type { DataObject } from '../../models/records';
 import { invertChange, type ObjectChange } from './objectChanges';
 
 const MAX_STEP_COUNT = 100;
@@ -9,16 +10,23 @@ export type UndoDirection = 'undo' | 'redo';
 /** The changes that undoing, or redoing, one action applies. */
 export type UndoStep = ObjectChange[];
 
+interface LastEdit extends ObjectChange {
+  coalesceKey: string;
+  time: number;
+}
+
+/** A save changes only `updatedAt`. Any other difference is an external write, which no step may include. */
+function isSameDraft(left: DataObject, right: DataObject): boolean {
+  const keys = Object.keys(left) as (keyof DataObject)[];
+  return keys.every(key => key === 'updatedAt' || left[key] === right[key]);
+}
+
 export class UndoStack {
   private readonly steps: Record<UndoDirection, UndoStep[]> = {
     undo: [],
     redo: [],
   };
-  private lastEdit: {
-    coalesceKey: string;
-    time: number;
-    before: ObjectChange['before'];
-  } | null = null;
+  private lastEdit: LastEdit | null = null;
 
   peekStep(direction: UndoDirection): UndoStep | undefined {
     return this.steps[direction].at(-1);
@@ -38,13 +46,14 @@ export class UndoStack {
     let { before } = change;
     if (
       lastEdit?.coalesceKey === coalesceKey &&
-      time - lastEdit.time < COALESCE_INTERVAL_MS
+      time - lastEdit.time < COALESCE_INTERVAL_MS &&
+      isSameDraft(lastEdit.after, before)
     ) {
       before = lastEdit.before;
       this.steps.undo.pop();
     }
     this.recordChanges([{ before, after: change.after }]);
-    this.lastEdit = { coalesceKey, time, before };
+    this.lastEdit = { coalesceKey, time, before, after: change.after };
   }
 
   /** Moves a step that has been applied to the opposite stack. */

@@ -1,6 +1,7 @@
 import { indexById } from '../../models/arrays';
 import type { DataObject } from '../../models/records';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
+import { dropCyclicDependencies } from '../links/dependencyCycles';
 import type { WriteTransaction } from '../objects/WriteTransaction';
 import { mergeObjects } from './mergeObjects';
 
@@ -82,4 +83,11 @@ export async function saveChanges(
       return { ...applyChange(current, change), deletedAt };
     }),
   );
+  const restoredIds = changes
+    .filter(
+      ({ before, after }) =>
+        before.deletedAt !== null && after.deletedAt === null,
+    )
+    .map(({ after }) => after.id);
+  await dropCyclicDependencies(transaction, restoredIds);
 }

@@ -1,6 +1,11 @@
+import type { SqlExecutor } from '../../database/SqlExecutor';
 import { RecordNotFoundError } from '../../models/errors';
 import type { DataObject } from '../../models/records';
-import type { VersionKey, VersionReason } from '../../models/versions';
+import type {
+  ObjectContent,
+  VersionKey,
+  VersionReason,
+} from '../../models/versions';
 import { VersionRepository } from '../../repositories/VersionRepository';
 import type { WriteTransaction } from '../objects/WriteTransaction';
 
@@ -17,19 +22,27 @@ export function snapshotVersions(
   );
 }
 
-/** The content that the version replaces goes to History too. */
-export async function restoreVersion(
-  transaction: WriteTransaction,
+export async function getVersionContent(
+  sql: SqlExecutor,
   key: VersionKey,
-): Promise<void> {
-  const current = await transaction.getLiveObject(key.objectId);
-  const content = await new VersionRepository(transaction.sql).findContent(key);
+): Promise<ObjectContent> {
+  const content = await new VersionRepository(sql).findContent(key);
   if (content === null) {
     throw new RecordNotFoundError(
       'version',
       `${key.objectId}@${key.updatedAt}`,
     );
   }
+  return content;
+}
+
+/** The content that the version replaces goes to History too. */
+export async function restoreVersion(
+  transaction: WriteTransaction,
+  key: VersionKey,
+): Promise<void> {
+  const current = await transaction.getLiveObject(key.objectId);
+  const content = await getVersionContent(transaction.sql, key);
   await snapshotVersions(transaction, [current], 'restore');
   await transaction.saveObjects([{ ...current, ...content }]);
 }

@@ -1,4 +1,4 @@
-import { createLinkId } from '../../models/links';
+import { remapLinkIds } from '../../models/links';
 import { remapObjectIds } from '../../models/objectReferences';
 import type { IdMapper } from '../../models/objectTypes/ObjectTypeDefinition';
 import type {
@@ -64,12 +64,6 @@ function remapSavedQueryIds(query: SavedQuery, mapId: IdMapper): SavedQuery {
   // A query can name a custom type by its id.
   const text = query.text.replace(UUID_PATTERN, mapId);
   return { ...remapRecordIds(query, mapId), text };
-}
-
-function remapLinkIds(link: Link, mapId: IdMapper): Link {
-  const fromId = mapId(link.fromId);
-  const toId = mapId(link.toId);
-  return { ...link, id: createLinkId(fromId, toId, link.kind), fromId, toId };
 }
 
 /** Stores `source` as a new universe. Every record gets a new id, and references follow. */

@@ -19,5 +19,11 @@ export const createStyles = ({ colors, sizes, spacing }: Theme) =>
       alignItems: 'flex-start',
       gap: spacing.sm,
     },
+    detailsRow: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      marginVertical: -spacing.xs,
+    },
+    fieldsButton: { marginRight: -spacing.sm },
     fill: { flex: 1 },
   });

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UniversePickerSheet } from '../../../cards/UniversePickerSheet';
+import { ActionSheet } from '../../../components';
+import {
+  useEditorMenuViewModel,
+  type EditorMenuInput,
+} from '../viewmodel/useEditorMenuViewModel';
+import { HistorySheet } from './HistorySheet';
+
+interface EditorMenuProps extends EditorMenuInput {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function EditorMenu({
+  isVisible,
+  onClose,
+  ...input
+}: EditorMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { object, session } = input;
+  const { actions, visibleSheet, closeSheet, moveObject } =
+    useEditorMenuViewModel(input);
+
+  return (
+    <>
+      <ActionSheet
+        isVisible={isVisible}
+        title={object.title || t('objects.untitled')}
+        actions={actions}
+        onClose={onClose}
+      />
+      <UniversePickerSheet
+        isVisible={visibleSheet === 'move'}
+        title={t('editor.moveTitle')}
+        value={object.universeId}
+        onChange={moveObject}
+        onClose={closeSheet}
+      />
+      <HistorySheet
+        isVisible={visibleSheet === 'history'}
+        object={object}
+        session={session}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Icon,
+  IconTile,
+  ListRow,
+  Pill,
+  useStyles,
+  type IconName,
+} from '../../../components';
+import type { VersionReason } from '../../../models/versions';
+import { createStyles } from '../styles/History.styles';
+import type { HistoryRow } from '../viewmodel/useHistoryViewModel';
+
+const REASON_ICONS: Record<VersionReason, IconName> = {
+  edit: 'cellphone',
+  restore: 'restore',
+  sync: 'sync',
+  automation: 'lightning-bolt-outline',
+};
+
+interface VersionRowProps {
+  row: HistoryRow;
+  isExpanded: boolean;
+  onToggle: () => void;
+  /** Shown while the row is expanded. */
+  children: ReactNode;
+}
+
+export function VersionRow({
+  row,
+  isExpanded,
+  onToggle,
+  children,
+}: VersionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={isExpanded && styles.expandedRow}>
+      <ListRow
+        title={row.timeLabel}
+        subtitle={row.summary}
+        leading={
+          <IconTile
+            icon={row.change ? REASON_ICONS[row.change.reason] : 'flag-outline'}
+            color="neutral"
+          />
+        }
+        trailing={
+          row.isCurrent ? (
+            <Pill label={t('history.current')} tone="success" />
+          ) : (
+            <Icon
+              name={isExpanded ? 'chevron-up' : 'chevron-down'}
+              size={20}
+              color="iconMuted"
+            />
+          )
+        }
+        onPress={row.isCurrent ? undefined : onToggle}
+      />
+      {isExpanded && <View style={styles.details}>{children}</View>}
+    </View>
+  );
+}

@@ -1,0 +1,131 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSnackbar } from '../../../components';
+import type { SheetAction } from '../../../components/ActionSheet';
+import { useActionRunner } from '../../../hooks/useActionRunner';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useDeleteObject } from '../../../hooks/useDeleteObject';
+import { useServices } from '../../../hooks/useServices';
+import { MAX_TITLE_LENGTH } from '../../../models/limits';
+import type { DataObject } from '../../../models/records';
+import { countCharacters } from '../../../models/text';
+import type { EditingSession } from '../../../services/editing/EditingSession';
+import { useListUniversesQuery } from '../../../store/universesApi';
+
+export interface EditorMenuInput {
+  object: DataObject;
+  session: EditingSession;
+  canRedo: boolean;
+}
+
+type MenuSheet = 'move' | 'history' | null;
+
+interface EditorMenuViewModel {
+  actions: SheetAction[];
+  visibleSheet: MenuSheet;
+  closeSheet: () => void;
+  moveObject: (universeId: string) => void;
+}
+
+export function useEditorMenuViewModel({
+  object,
+  session,
+  canRedo,
+}: EditorMenuInput): EditorMenuViewModel {
+  const { t } = useTranslation();
+  const { objectTransferService } = useServices();
+  const { openScreen, goBack } = useAppNavigation();
+  const { showSnackbar } = useSnackbar();
+  const { data: universes = [] } = useListUniversesQuery();
+  const runAction = useActionRunner();
+  const deleteObject = useDeleteObject();
+  const [visibleSheet, setVisibleSheet] = useState<MenuSheet>(null);
+  const hasOtherUniverse = universes.length > 1;
+
+  function togglePinned(): void {
+    const isPinned = !object.isPinned;
+    session.updateObject(current => ({ ...current, isPinned }));
+    showSnackbar({
+      message: t(isPinned ? 'editor.pinned' : 'editor.unpinned'),
+    });
+  }
+
+  async function duplicateObject(): Promise<void> {
+    await session.ensureStored();
+    const title = t('editor.copyTitle', {
+      title: object.title || t('objects.untitled'),
+    });
+    const copy = await objectTransferService.duplicateObject(
+      object.id,
+      countCharacters(title) > MAX_TITLE_LENGTH ? object.title : title,
+    );
+    openScreen('ObjectEditor', { objectId: copy.id });
+    showSnackbar({ message: t('editor.duplicated') });
+  }
+
+  async function moveObject(universeId: string): Promise<void> {
+    const universe = universes.find(({ id }) => id === universeId);
+    if (universe === undefined || universeId === object.universeId) {
+      return;
+    }
+    await session.ensureStored();
+    await objectTransferService.moveObject(object.id, universeId);
+    showSnackbar({
+      message: t('editor.moved', { universeName: universe.name }),
+    });
+  }
+
+  async function leaveAndDelete(): Promise<void> {
+    if (!(await session.flushDraft())) {
+      session.discardDraft();
+    }
+    goBack();
+    if (session.getState().isStored) {
+      await deleteObject(object);
+    }
+  }
+
+  return {
+    actions: [
+      {
+        icon: 'arrow-u-right-top',
+        label: t('editor.menu.redo'),
+        disabled: !canRedo,
+        onPress: () => runAction(() => session.applyUndoStep('redo')),
+      },
+      {
+        icon: object.isPinned ? 'pin-off-outline' : 'pin-outline',
+        label: t(object.isPinned ? 'editor.menu.unpin' : 'editor.menu.pin'),
+        onPress: togglePinned,
+      },
+      {
+        icon: 'content-copy',
+        label: t('common.duplicate'),
+        onPress: () => runAction(duplicateObject),
+      },
+      {
+        icon: 'orbit',
+        label: t('editor.menu.move'),
+        description: hasOtherUniverse
+          ? undefined
+          : t('editor.menu.moveUnavailable'),
+        disabled: !hasOtherUniverse,
+        onPress: () => setVisibleSheet('move'),
+      },
+      {
+        icon: 'history',
+        label: t('history.title'),
+        onPress: () => setVisibleSheet('history'),
+      },
+      {
+        icon: 'trash-can-outline',
+        label: t('common.delete'),
+        isDestructive: true,
+        onPress: leaveAndDelete,
+      },
+    ],
+    visibleSheet,
+    closeSheet: () => setVisibleSheet(null),
+    moveObject: universeId => runAction(() => moveObject(universeId)),
+  };
+}

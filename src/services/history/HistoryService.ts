@@ -1,0 +1,93 @@
+import { RecordNotFoundError } from '../../models/errors';
+import type {
+  ObjectContent,
+  VersionKey,
+  VersionReason,
+} from '../../models/versions';
+import { ObjectRepository } from '../../repositories/ObjectRepository';
+import {
+  VersionRepository,
+  type VersionHeader,
+} from '../../repositories/VersionRepository';
+import type { DataStore } from '../objects/DataStore';
+import {
+  compareVersions,
+  listChangedFieldKeys,
+  type VersionComparison,
+} from './compareVersions';
+import { getVersionContent } from './versions';
+
+/** How a version came from the one before it. */
+export interface VersionChange {
+  reason: VersionReason;
+  isTitleChanged: boolean;
+  fieldKeys: string[];
+  isBodyChanged: boolean;
+}
+
+export interface HistoryEntry {
+  updatedAt: number;
+  isCurrent: boolean;
+  /** Null for the earliest version. */
+  change: VersionChange | null;
+}
+
+export interface ObjectHistory {
+  /** Newest first, starting with the current version. */
+  entries: HistoryEntry[];
+  hasMoreEntries: boolean;
+}
+
+function describeChange(
+  previous: VersionHeader,
+  next: Omit<ObjectContent, 'body'>,
+): VersionChange {
+  return {
+    reason: previous.reason,
+    isTitleChanged: previous.title !== next.title,
+    fieldKeys: listChangedFieldKeys(previous.fields, next.fields),
+    isBodyChanged: previous.isBodyReplaced,
+  };
+}
+
+export class HistoryService {
+  private readonly dataStore: DataStore;
+
+  constructor(dataStore: DataStore) {
+    this.dataStore = dataStore;
+  }
+
+  /** An object that is not stored has no entries. */
+  getHistory(objectId: string, limit: number): Promise<ObjectHistory> {
+    return this.dataStore.runRead(async sql => {
+      const currentHeaders = await new ObjectRepository(sql).findHeadersByIds([
+        objectId,
+      ]);
+      const versions = await new VersionRepository(sql).listHeaders(
+        objectId,
+        limit,
+      );
+      const entries = [...currentHeaders, ...versions]
+        .slice(0, limit)
+        .map((header, index) => ({
+          updatedAt: header.updatedAt,
+          isCurrent: index === 0,
+          change:
+            index < versions.length
+              ? describeChange(versions[index], header)
+              : null,
+        }));
+      return { entries, hasMoreEntries: versions.length === limit };
+    });
+  }
+
+  compareWithCurrent(key: VersionKey): Promise<VersionComparison> {
+    return this.dataStore.runRead(async sql => {
+      const current = await new ObjectRepository(sql).findById(key.objectId);
+      if (current === null) {
+        throw new RecordNotFoundError('object', key.objectId);
+      }
+      return compareVersions(await getVersionContent(sql, key), current);
+    });
+  }
+}
