@@ -74,13 +74,14 @@ export class TrashRepository extends Repository {
     pageSize: number,
   ): Promise<TrashPage> {
     const { deletedAt, rowId } = cursor ?? FIRST_CURSOR;
+    // The unary plus stops the planner from using the cursor as the bound of the index ranges.
     const rows = await this.sql.selectRows<ObjectEntryRow>(
       `SELECT objects.row_id, objects.id, objects.title, objects.type_id, objects.deleted_at,
          deletion_stored_at, universes.name AS universe_name,
          universes.deleted_at AS universe_deleted_at
        FROM (
          SELECT row_id FROM (${OBJECT_ENTRY_KEYS})
-         WHERE (deleted_at, row_id) < (CAST(? AS NUMERIC), CAST(? AS NUMERIC))
+         WHERE (+deleted_at, row_id) < (CAST(? AS NUMERIC), CAST(? AS NUMERIC))
          ORDER BY deleted_at DESC, row_id DESC LIMIT ${pageSize}
        ) AS page
        CROSS JOIN objects ON objects.row_id = page.row_id

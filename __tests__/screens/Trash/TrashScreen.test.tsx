@@ -71,3 +71,14 @@ test('empties Trash after a confirmation', async () => {
   await screen.findByText('Trash is empty');
   expect(await countRows('objects')).toBe(0);
 });
+
+test('opens Upgrade when a restore would pass the free limit', async () => {
+  const context = await createTrashContext();
+  await context.createDeletedObject('note', 'Draft');
+  await context.createObjects('task', 50);
+  const { user, getCurrentRoute } = await renderScreen(context, 'Trash');
+
+  await user.press(await screen.findByRole('button', { name: 'Restore Draft' }));
+
+  expect(getCurrentRoute()?.name).toBe('Upgrade');
+});
