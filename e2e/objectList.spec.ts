@@ -28,12 +28,16 @@ test('loads further pages while the list scrolls', async ({ page }) => {
 
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
-    await expect(page.getByRole('checkbox', { name: 'Task 100' })).toBeInViewport({ timeout: 500 });
+    await expect(
+      page.getByRole('checkbox', { name: 'Task 100' }),
+    ).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
 
 test('reorders the rows when the sort changes', async ({ page }) => {
   await page.getByRole('radio', { name: 'Title' }).tap();
 
-  await expect(page.getByRole('checkbox', { name: 'Task 100' })).toBeInViewport();
+  await expect(
+    page.getByRole('checkbox', { name: 'Task 100' }),
+  ).toBeInViewport();
 });

@@ -78,7 +78,9 @@ test('opens Upgrade when a restore would pass the free limit', async () => {
   await context.createObjects('task', 50);
   const { user, getCurrentRoute } = await renderScreen(context, 'Trash');
 
-  await user.press(await screen.findByRole('button', { name: 'Restore Draft' }));
+  await user.press(
+    await screen.findByRole('button', { name: 'Restore Draft' }),
+  );
 
   expect(getCurrentRoute()?.name).toBe('Upgrade');
 });

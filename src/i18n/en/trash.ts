@@ -3,12 +3,10 @@ export const trash = {
   itemCount_zero: 'Empty',
   itemCount_one: '{{count, number}} item',
   itemCount_other: '{{count, number}} items',
-  retention: 'Items are deleted for good after {{dayCount}} days.',
+  retention: 'Items are kept for {{dayCount}} days.',
   emptyTitle: 'Trash is empty',
   emptyMessage:
     'Objects and universes that you delete stay here for {{dayCount}} days, so you can bring them back.',
-  objectCount_one: '{{count, number}} object',
-  objectCount_other: '{{count, number}} objects',
   daysLeft_one: '{{count}} day left',
   daysLeft_other: '{{count}} days left',
   moved: '“{{title}}” moved to Trash',

@@ -54,7 +54,7 @@ function ObjectList({
                 items={items}
                 header={
                   <SortBar
-                    countLabel={type.formatCount(viewModel.objectCount)}
+                    countLabel={viewModel.countLabel}
                     universeName={universeName}
                     sort={viewModel.sort}
                     onSelectKey={viewModel.selectSortKey}

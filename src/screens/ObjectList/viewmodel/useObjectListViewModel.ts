@@ -25,7 +25,7 @@ import { useObjectMenu, type ObjectMenu } from './useObjectMenu';
 interface ObjectListViewModel {
   type: ObjectTypeInfo;
   universeName: string;
-  objectCount: number;
+  countLabel: string;
   objects: PagedItems<ObjectListItem>;
   sort: ObjectSort;
   headerActions: IconAction[];
@@ -48,6 +48,8 @@ export function useObjectListViewModel(
   const { data: universes } = useListUniversesQuery();
   const universe = universes?.find(({ id }) => id === universeId);
   const universeName = universe?.name ?? '';
+  const count = universe?.typeCounts[typeId] ?? 0;
+  const isCustomType = type.group === 'custom';
   const menu = useObjectMenu(universeName);
 
   const sortPreference = useMemo(() => createSortPreference(typeId), [typeId]);
@@ -72,11 +74,14 @@ export function useObjectListViewModel(
   return {
     type,
     universeName,
-    objectCount: universe?.typeCounts[typeId] ?? 0,
+    countLabel: isCustomType
+      ? t('universes.objectCount', { count })
+      : type.formatCount(count),
     objects,
     sort,
-    headerActions:
-      type.group === 'custom' ? [searchAction, editTypeAction] : [searchAction],
+    headerActions: isCustomType
+      ? [searchAction, editTypeAction]
+      : [searchAction],
     menu,
     selectSortKey: key => runAction(() => setValue(getNextSort(sort, key))),
     openObject: objectId => openScreen('ObjectEditor', { objectId }),

@@ -39,7 +39,7 @@ export function TrashEntryRow({
           count: countDaysLeft(entry.deletionStoredAt, now),
         }),
         isUniverse
-          ? t('trash.objectCount', { count: entry.objectCount })
+          ? t('universes.objectCount', { count: entry.objectCount })
           : entry.universeName,
       ])}
       trailingControl={
