@@ -7,6 +7,8 @@ import {
 import type { TextBody } from '../models/objectTypes/textBody';
 import { ChecklistEditor } from './Checklist/ChecklistEditor';
 import type { EditorProps } from './EditorProps';
+import { RecordEditor } from './Record/RecordEditor';
+import { TaskEditor } from './Task/TaskEditor';
 import { TextEditor } from './Text/TextEditor';
 
 /** Metro inlines imports, so an editor's modules load on the first call. */
@@ -24,10 +26,10 @@ const EDITORS: EditorRegistry = {
   note: () => TextEditor,
   markdown: () => TextEditor,
   text: () => TextEditor,
-  task: () => TextEditor,
+  task: () => TaskEditor,
   checklist: () => ChecklistEditor,
-  record: () => TextEditor,
-  custom: () => TextEditor,
+  record: () => RecordEditor,
+  custom: () => RecordEditor,
 };
 
 /** The write path guarantees that an object's body matches its `typeId`. */

@@ -6,6 +6,7 @@ import { ObjectListScreen } from '../screens/ObjectList/ObjectListScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TrashScreen } from '../screens/Trash/TrashScreen';
+import { TypeEditorScreen } from '../screens/TypeEditor/TypeEditorScreen';
 import { UniverseHomeScreen } from '../screens/UniverseHome/UniverseHomeScreen';
 import { UniversesScreen } from '../screens/Universes/UniversesScreen';
 import { UpgradeScreen } from '../screens/Upgrade/UpgradeScreen';
@@ -26,6 +27,7 @@ export const screens: ScreenRegistry = {
   Search: { getComponent: () => SearchScreen },
   Settings: { getComponent: () => SettingsScreen },
   Trash: { getComponent: () => TrashScreen },
+  TypeEditor: { getComponent: () => TypeEditorScreen },
   UniverseHome: { getComponent: () => UniverseHomeScreen },
   Universes: { getComponent: () => UniversesScreen },
   Upgrade: {

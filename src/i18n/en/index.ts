@@ -19,5 +19,6 @@ export { shell } from './shell';
 export { storage } from './storage';
 export { time } from './time';
 export { trash } from './trash';
+export { typeEditor } from './typeEditor';
 export { universes } from './universes';
 export { upgrade } from './upgrade';

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionRow, RowGroup } from '../../../components';
@@ -15,14 +15,14 @@ import {
 
 interface FieldsCardProps extends FieldsBinding {
   /** Replaces `FieldRow`, for a type that presents some of its fields differently. */
-  RowComponent?: ComponentType<FieldRowProps>;
+  renderRow?: (rowProps: FieldRowProps) => ReactElement;
   /** Called before a linked object opens. */
   onNavigate?: () => void;
 }
 
 /** Edits an object's defined and extra fields. */
 export function FieldsCard({
-  RowComponent = FieldRow,
+  renderRow = rowProps => <FieldRow {...rowProps} />,
   onNavigate,
   ...binding
 }: FieldsCardProps): ReactElement {
@@ -40,18 +40,18 @@ export function FieldsCard({
     <View>
       <RowGroup inset="icon">
         {viewModel.fields.map(field => (
-          <RowComponent
-            key={field.key}
-            field={field}
-            value={getFieldValue(binding.values, field.key)}
-            onChange={(value, isTyping) =>
-              viewModel.changeValue(field, value, isTyping)
-            }
-            onOpenMenu={
-              isExtraField(field.key) ? () => openMenu(field.key) : undefined
-            }
-            onOpenObject={openObject}
-          />
+          <Fragment key={field.key}>
+            {renderRow({
+              field,
+              value: getFieldValue(binding.values, field.key),
+              onChange: (value, isTyping) =>
+                viewModel.changeValue(field, value, isTyping),
+              onOpenMenu: isExtraField(field.key)
+                ? () => openMenu(field.key)
+                : undefined,
+              onOpenObject: openObject,
+            })}
+          </Fragment>
         ))}
         <ActionRow
           inset="icon"

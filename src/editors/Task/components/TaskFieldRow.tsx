@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow, SegmentedControl } from '../../../components';
+import { useFieldFormatter } from '../../../hooks/useFieldFormatter';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { getLocalDay, isDateText } from '../../../models/dates';
+import { matchesFieldKind, type FieldValue } from '../../../models/fields';
+import { TASK_STATUSES } from '../../../models/objectTypes/task';
+import type { ColorName } from '../../../theme';
+import { FieldRow, type FieldRowProps } from '../../shared/fields/FieldRow';
+
+function getDueColor(due: FieldValue, today: string): ColorName {
+  if (typeof due !== 'string' || !isDateText(due) || getLocalDay(due) > today) {
+    return 'text';
+  }
+  return getLocalDay(due) === today ? 'warning' : 'error';
+}
+
+function StatusRow({ field, value, onChange }: FieldRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatFieldValue } = useFieldFormatter([value]);
+  const statusText = formatFieldValue(value);
+
+  return (
+    <ListRow
+      icon="progress-check"
+      title={t('fields.task.status')}
+      subtitle={matchesFieldKind(field, value) ? undefined : statusText}
+      trailingControl={
+        <SegmentedControl<string>
+          label={t('fields.task.status')}
+          options={TASK_STATUSES.map(status => ({
+            value: status,
+            label: t(`fields.task.statuses.${status}`),
+          }))}
+          value={statusText}
+          onChange={onChange}
+        />
+      }
+    />
+  );
+}
+
+export function TaskFieldRow({
+  isDone,
+  ...rowProps
+}: FieldRowProps & { isDone: boolean }): ReactElement {
+  const { field, value } = rowProps;
+  const { t } = useTranslation();
+  const { now } = useFormatters();
+
+  switch (field.key) {
+    case 'status':
+      return <StatusRow {...rowProps} />;
+    case 'due':
+      return (
+        <FieldRow
+          {...rowProps}
+          field={{ ...field, label: t('fields.task.due') }}
+          valueColor={isDone ? 'text' : getDueColor(value, getLocalDay(now))}
+        />
+      );
+    default:
+      return <FieldRow {...rowProps} />;
+  }
+}
