@@ -1,6 +1,6 @@
 import { addDays, getLocalDay } from '../../src/models/dates';
 import type { MarkdownBody } from '../../src/models/objectTypes/markdownBody';
-import { listInlineLinkTargets } from '../../src/models/inlineLinks';
+import { listInlineLinks } from '../../src/models/inlineLinks';
 import {
   buildObject,
   type NewObjectInput,
@@ -75,7 +75,7 @@ export class SampleWriter {
   /** Binds each `[[Title]]` to the sample object of that title. */
   createMarkdownBody(...lines: string[]): MarkdownBody {
     const text = lines.join('\n');
-    const links = Array.from(listInlineLinkTargets(text), target => ({
+    const links = listInlineLinks(text).map(({ target }) => ({
       target,
       objectId: this.getObjectId(target),
     }));

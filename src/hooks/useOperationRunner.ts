@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { OperationOptions, Progress } from '../models/operations';
 import { useActionRunner } from './useActionRunner';
 
@@ -10,22 +10,29 @@ export interface ActiveOperation extends Progress {
 interface OperationRunner {
   /** Stays null for an operation that completes in one step, so its progress does not flash. */
   activeOperation: ActiveOperation | null;
-  /** Handles failures as `useActionRunner` does. */
+  /** Handles failures as `useActionRunner` does. Does nothing while another operation runs. */
   runOperation: (
     title: string,
     operation: (options: OperationOptions) => Promise<unknown>,
   ) => Promise<void>;
 }
 
+/** Unmounting cancels the running operation. */
 export function useOperationRunner(): OperationRunner {
   const runAction = useActionRunner();
   const [activeOperation, setActiveOperation] =
     useState<ActiveOperation | null>(null);
+  const controllerRef = useRef<AbortController | null>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   return {
     activeOperation,
     runOperation: async (title, operation) => {
+      if (controllerRef.current !== null) {
+        return;
+      }
       const controller = new AbortController();
+      controllerRef.current = controller;
 
       function onProgress(progress: Progress): void {
         if (progress.completedCount < progress.totalCount) {
@@ -40,6 +47,7 @@ export function useOperationRunner(): OperationRunner {
       await runAction(() =>
         operation({ signal: controller.signal, onProgress }),
       );
+      controllerRef.current = null;
       setActiveOperation(null);
     },
   };

@@ -1,38 +1,50 @@
-// No pattern can scan past its own opening marker, so each runs in linear time.
-const FENCE_OR_RULE_PATTERN = /^(?:```\w*|~~~\w*|[-*_=|: ]{3,})$/gm;
+import { replaceInlineLinks } from './inlineLinks';
+import { escapeCode, unescapeMarks } from './markdownCode';
+
+// A horizontal rule, a heading's underline or a table's delimiter row.
+const RULE_PATTERN = /^[-=*_|: \t]+$/gm;
+// The markers of quotations, bullets, tasks, callouts and headings.
 const BLOCK_MARKER_PATTERN =
-  /^[ \t]*(?:> ?)*(?:#{1,6} |[-*+] (?:\[[ xX]\] )?)?/gm;
+  /^(?:[ \t]*(?:>|[-*+] |\[[ xX]\] |\[![\w-]+\][-+]?|#{1,6} )){1,9}[ \t]*/gm;
 const ADJACENT_LINK_PATTERN = /(\]\]|\))(?=!?\[)/g;
-const WIKI_LINK_PATTERN = /!?\[\[(?:([^[\]|\n]*)\|)?([^[\]|\n]*)\]\]/g;
-const LINK_PATTERN = /!?\[([^[\]\n]*)\]\(([^()\n]*)\)/g;
-// `\B` retains the markers inside a word, as in 2*3*4, whose parts must stay separate words.
-const INLINE_STYLE_PATTERN = /\B(\*{1,3}|~~|==|`)([^\s*~=`][^\n*~=`]*)\1/g;
+const TABLE_ROW_PATTERN = /^\|.*/gm;
+const CELL_SEPARATOR_PATTERN = /(?<!\\)\|/g;
+const HTML_TAG_PATTERN = /(?<!\\)<\/?[a-z][a-z\d]*(?: [\w-]+=[^<>\n]*| ?\/)?>/g;
+
+// `\B` retains the asterisks inside a word, as in 2*3*4, whose parts must stay separate words.
+const ASTERISK_PATTERN = /\B(?<!\\)(\*{1,3})([^*\s][^*\n]*)(?<![\s\\])\1/g;
+// The asterisk pattern runs twice, for italic text inside bold text.
+const EMPHASIS_PATTERNS = [
+  ASTERISK_PATTERN,
+  ASTERISK_PATTERN,
+  /(?<![^\s("'“‘])(_{1,3})([^_\s][^_\n]*)(?<![\s\\])\1(?!\w)/g,
+  /(~~)([^~\s][^~\n]*)(?<!\s)\1/g,
+  /(==)([^=\s][^=\n]*)(?<!\s)\1/g,
+];
 
 interface MarkdownText {
   visibleText: string;
-  /** The addresses and names that link labels hide. */
+  /** The link targets that `visibleText` does not show, such as the name behind an alias. */
   linkTargets: string[];
 }
 
-/** Removes the common markers for excerpts and snippets. It runs on every save, so it does not parse the document. */
-export function extractMarkdownText(source: string): MarkdownText {
+/** Removes the marks from Markdown. It runs on every save, so each pattern takes linear time. */
+export function extractMarkdownText(markdown: string): MarkdownText {
   const linkTargets: string[] = [];
-
-  function replaceLink(label: string, target: string | undefined): string {
-    if (target) {
-      linkTargets.push(target);
+  const source = escapeCode(markdown).replace(ADJACENT_LINK_PATTERN, '$1 ');
+  const unlinkedText = replaceInlineLinks(source, link => {
+    if (!link.label.includes(link.target)) {
+      linkTargets.push(link.target);
     }
-    return label;
-  }
-
-  const visibleText = source
-    .replace(FENCE_OR_RULE_PATTERN, '')
+    return link.label;
+  });
+  let text = unlinkedText
+    .replace(RULE_PATTERN, '')
     .replace(BLOCK_MARKER_PATTERN, '')
-    .replace(ADJACENT_LINK_PATTERN, '$1 ')
-    .replace(WIKI_LINK_PATTERN, (_link, target, label) =>
-      replaceLink(label, target),
-    )
-    .replace(LINK_PATTERN, (_link, label, target) => replaceLink(label, target))
-    .replace(INLINE_STYLE_PATTERN, '$2');
-  return { visibleText, linkTargets };
+    .replace(TABLE_ROW_PATTERN, row => row.replace(CELL_SEPARATOR_PATTERN, ' '))
+    .replace(HTML_TAG_PATTERN, ' ');
+  for (const pattern of EMPHASIS_PATTERNS) {
+    text = text.replace(pattern, '$2');
+  }
+  return { visibleText: unescapeMarks(text), linkTargets };
 }

@@ -1,6 +1,7 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { AutomationsScreen } from '../screens/Automations/AutomationsScreen';
+import { ImportScreen } from '../screens/Import/ImportScreen';
 import { ObjectEditorScreen } from '../screens/ObjectEditor/ObjectEditorScreen';
 import { ObjectListScreen } from '../screens/ObjectList/ObjectListScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
@@ -22,6 +23,7 @@ type ScreenRegistry = {
 
 export const screens: ScreenRegistry = {
   Automations: { getComponent: () => AutomationsScreen },
+  Import: { getComponent: () => ImportScreen },
   ObjectEditor: { getComponent: () => ObjectEditorScreen },
   ObjectList: { getComponent: () => ObjectListScreen },
   Search: { getComponent: () => SearchScreen },

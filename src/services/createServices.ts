@@ -2,6 +2,7 @@ import { openDatabase } from '../database/Database';
 import type { Platform } from '../platform/Platform';
 import { AssetService } from './assets/AssetService';
 import { loadDeviceId } from './deviceId';
+import { ImportService } from './import/ImportService';
 import { LinkService } from './links/LinkService';
 import { EditingService } from './editing/EditingService';
 import { ObjectListService } from './lists/ObjectListService';
@@ -23,6 +24,7 @@ export interface Services {
   dataStore: DataStore;
   editingService: EditingService;
   historyService: HistoryService;
+  importService: ImportService;
   linkService: LinkService;
   objectListService: ObjectListService;
   objectService: ObjectService;
@@ -50,6 +52,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     dataStore,
     editingService: new EditingService(dataStore, clock, idGenerator),
     historyService: new HistoryService(dataStore),
+    importService: new ImportService(dataStore, assetService, clock),
     linkService: new LinkService(dataStore),
     objectListService: new ObjectListService(dataStore),
     objectService: new ObjectService(dataStore),

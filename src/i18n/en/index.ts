@@ -6,6 +6,7 @@ export { common } from './common';
 export { drag } from './drag';
 export { editor } from './editor';
 export { fields } from './fields';
+export { fileImport } from './fileImport';
 export { history } from './history';
 export { links } from './links';
 export { objectList } from './objectList';

@@ -1,8 +1,11 @@
 import { z } from 'zod';
-import { listInlineLinkTargets } from '../inlineLinks';
+import { listInlineLinks } from '../inlineLinks';
 import { extractMarkdownText } from '../markdownText';
+import type { BodySummary } from '../records';
 import { createExcerpt } from '../text';
 import type { BodyDefinition } from './ObjectTypeDefinition';
+
+const EXCERPT_SOURCE_LENGTH = 4000;
 
 /**
  * `text` holds no ids. It names a target, as in `[[Sci-fi]]`, and `links` or
@@ -21,7 +24,9 @@ function getReferencedIds(body: MarkdownBody): string[] {
   if (body.links.length === 0) {
     return [];
   }
-  const usedTargets = listInlineLinkTargets(body.text);
+  const usedTargets = new Set(
+    listInlineLinks(body.text).map(link => link.target),
+  );
   return body.links
     .filter(link => usedTargets.has(link.target))
     .map(link => link.objectId);
@@ -32,13 +37,18 @@ function getSearchText(body: MarkdownBody): string {
   return [visibleText, ...linkTargets].join('\n');
 }
 
+function getSummary(body: MarkdownBody): BodySummary {
+  const { visibleText } = extractMarkdownText(
+    body.text.slice(0, EXCERPT_SOURCE_LENGTH),
+  );
+  return { excerpt: createExcerpt(visibleText) };
+}
+
 export const markdownBodyDefinition: BodyDefinition<MarkdownBody> = {
   bodySchema: markdownBodySchema,
   createBody: () => ({ text: '', links: [], images: [] }),
   getSearchText,
-  getSummary: body => ({
-    excerpt: createExcerpt(extractMarkdownText(body.text).visibleText),
-  }),
+  getSummary,
   convertToMarkdown: body => body.text,
   getReferencedIds,
   remapIds: (body, mapId) => ({

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup, SectionHeader } from '../../../components';
+import { ImportRow } from './ImportRow';
 import { TrashRow } from './TrashRow';
 
 export function DataSection(): ReactElement {
@@ -10,6 +11,7 @@ export function DataSection(): ReactElement {
     <>
       <SectionHeader label={t('settings.dataSection')} />
       <RowGroup inset="icon">
+        <ImportRow />
         <TrashRow />
       </RowGroup>
     </>

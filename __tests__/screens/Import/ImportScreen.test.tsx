@@ -1,0 +1,89 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createMemoryDocument,
+  MemoryDocumentPicker,
+} from '../../../dev/node/MemoryDocumentPicker';
+import type { PickedDocument } from '../../../src/platform/DocumentPicker';
+import { createTestContext } from '../../support/createTestContext';
+import { createNoteFiles, createZipDocument } from '../../support/importFiles';
+import { renderScreen } from '../../support/renderApp';
+
+async function chooseDocument(document: PickedDocument) {
+  const documentPicker = new MemoryDocumentPicker();
+  documentPicker.enqueueSelection([document]);
+  const context = await createTestContext({ platform: { documentPicker } });
+  const app = await renderScreen(context, 'Import');
+
+  async function pressButton(name: string) {
+    await app.user.press(await screen.findByRole('button', { name }));
+  }
+
+  await pressButton('Choose files');
+  return { ...app, pressButton };
+}
+
+test('imports into a new universe named after the zip', async () => {
+  const { pressButton } = await chooseDocument(
+    createZipDocument(createNoteFiles(2)),
+  );
+
+  await pressButton('Import 2 notes');
+
+  expect(await screen.findByText('2 notes are now in “Vault”.')).toBeVisible();
+});
+
+test('imports into the chosen universe', async () => {
+  const { user, pressButton } = await chooseDocument(
+    createMemoryDocument('A.md', ''),
+  );
+  await pressButton('New universe');
+  await user.press(await screen.findByRole('radio', { name: /Studio/ }));
+
+  await pressButton('Import 1 note');
+
+  expect(await screen.findByText('1 note is now in “Studio”.')).toBeVisible();
+});
+
+test('asks for a universe name when it is empty', async () => {
+  const { user, pressButton } = await chooseDocument(
+    createMemoryDocument('A.md', ''),
+  );
+  await user.clear(await screen.findByLabelText('Universe name'));
+
+  await pressButton('Import 1 note');
+
+  expect(screen.getByText('Enter a name of 1 to 60 characters.')).toBeVisible();
+});
+
+test('opens Upgrade with the count when the notes pass the free limit', async () => {
+  const { pressButton, getCurrentRoute } = await chooseDocument(
+    createZipDocument(createNoteFiles(51)),
+  );
+
+  await pressButton('Import 51 notes');
+
+  await waitFor(() =>
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Upgrade',
+      params: { violation: { requiredCount: 51 } },
+    }),
+  );
+});
+
+test('names a damaged zip', async () => {
+  await chooseDocument(createMemoryDocument('Vault.zip', 'text'));
+
+  expect(await screen.findByText(/“Vault.zip” is damaged/)).toBeVisible();
+});
+
+test('deletes the temporary copy after the import', async () => {
+  const deleteCopy = jest.fn(async () => {});
+  const { pressButton } = await chooseDocument({
+    ...createMemoryDocument('A.md', ''),
+    deleteCopy,
+  });
+
+  await pressButton('Import 1 note');
+
+  await waitFor(() => expect(deleteCopy).toHaveBeenCalledTimes(1));
+});

@@ -1,0 +1,70 @@
+import type { Page } from '@playwright/test';
+import { strToU8, zipSync, type Zippable } from 'fflate';
+import { PNG_BYTES } from '../../__tests__/support/sampleImage';
+import type { AppDriver } from '../support/AppDriver';
+import { defineScene } from './defineScene';
+
+function createVault(noteCount: number) {
+  const files: Zippable = {
+    '.obsidian/app.json': strToU8('{}'),
+    'Attachments/kiln.png': PNG_BYTES,
+    'Attachments/Clay price list.pdf': strToU8(''),
+    'Attachments/Suppliers/Delivery schedule for the spring and summer firings.xlsx':
+      strToU8(''),
+    'Glazes/Céladon.md': Buffer.from('Céladon', 'latin1'),
+    'Glazes/Tenmoku.md': strToU8('---\ncone: [10\n---\n![[kiln.png]]'),
+  };
+  for (let index = 1; index < noteCount; index += 1) {
+    files[`Firings/Firing ${index}.md`] = strToU8('Glazed with [[Tenmoku]].');
+  }
+  return zipSync(files);
+}
+
+async function openImport(app: AppDriver) {
+  await app.setEntitlement('full');
+  await app.openTab('Settings');
+  await app.page.getByRole('button', { name: 'Import', exact: true }).tap();
+}
+
+async function chooseFile(page: Page, name: string, bytes: Uint8Array) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose files' }).tap();
+  await (
+    await fileChooser
+  ).setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(bytes),
+  });
+}
+
+defineScene('import a vault', async ({ app, page, captureScreen }) => {
+  await openImport(app);
+  await captureScreen('intro');
+  await chooseFile(page, 'Pottery.zip', createVault(128));
+  await page.getByLabel('Universe name').waitFor();
+  await captureScreen('preview');
+  await page.getByRole('button', { name: 'Import 128 notes' }).tap();
+  await page.getByText('Import complete').waitFor();
+  await captureScreen('result');
+});
+
+defineScene('import progress', async ({ app, page, captureScreen }) => {
+  await openImport(app);
+  await chooseFile(page, 'Pottery.zip', createVault(20_000));
+  await page.getByRole('button', { name: 'Cancel' }).waitFor();
+  await captureScreen('progress');
+  await page.getByRole('button', { name: 'Cancel' }).tap();
+  await page.getByRole('button', { name: 'Choose files' }).waitFor();
+  await captureScreen('cancelled');
+});
+
+defineScene('import errors', async ({ app, page, captureScreen }) => {
+  await openImport(app);
+  await chooseFile(page, 'Pottery.zip', createVault(3).slice(0, 200));
+  await page.getByText('Nothing was imported').waitFor();
+  await captureScreen('damaged-zip');
+  await chooseFile(page, 'Clay price list.pdf', strToU8('%PDF'));
+  await page.getByText('No notes to import').waitFor();
+  await captureScreen('nothing-found');
+});

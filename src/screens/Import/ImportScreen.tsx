@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Notice,
+  Screen,
+  ScreenHeader,
+  useStyles,
+} from '../../components';
+import { ImportContent } from './components/ImportContent';
+import { createStyles } from './styles/ImportScreen.styles';
+import { useImportViewModel } from './viewmodel/useImportViewModel';
+
+export function ImportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const viewModel = useImportViewModel();
+  const { progress, errorMessage, primaryAction, goBack } = viewModel;
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('fileImport.title')} onBack={goBack} />}
+      footer={progress === null && <Button {...primaryAction} />}
+    >
+      {errorMessage !== null && (
+        <Notice
+          tone="error"
+          title={t('fileImport.failed')}
+          message={errorMessage}
+          style={styles.error}
+        />
+      )}
+      <ImportContent viewModel={viewModel} />
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  AppText,
+  Card,
+  Notice,
+  OperationProgress,
+  SectionHeader,
+  useStyles,
+} from '../../../components';
+import { createStyles } from '../styles/ImportScreen.styles';
+import type { ImportViewModel } from '../viewmodel/useImportViewModel';
+import { DestinationSection } from './DestinationSection';
+import { DiagnosticList } from './DiagnosticList';
+import { ImportCounts } from './ImportCounts';
+import { ImportHeading } from './ImportHeading';
+import { ImportIntro } from './ImportIntro';
+
+export function ImportContent({
+  viewModel,
+}: {
+  viewModel: ImportViewModel;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { step, progress, destinationForm, chooseFiles } = viewModel;
+
+  if (progress !== null) {
+    return (
+      <View style={styles.progress}>
+        <Card>
+          <OperationProgress {...progress} />
+        </Card>
+        <AppText variant="secondary" color="textSecondary" style={styles.hint}>
+          {t('fileImport.progressHint')}
+        </AppText>
+      </View>
+    );
+  }
+
+  if (step.name === 'intro') {
+    return <ImportIntro />;
+  }
+
+  const { plan } = step;
+  if (step.name === 'result') {
+    return (
+      <DiagnosticList plan={plan}>
+        <ImportHeading
+          icon="check"
+          color="success"
+          title={t('fileImport.finished')}
+          message={t('fileImport.result', {
+            count: plan.objects.length,
+            name: step.universe.name,
+          })}
+        />
+        <ImportCounts plan={plan} />
+      </DiagnosticList>
+    );
+  }
+
+  if (plan.objects.length === 0) {
+    return (
+      <DiagnosticList plan={plan}>
+        <Notice
+          tone="warning"
+          title={t('fileImport.nothingFound.title')}
+          message={t('fileImport.nothingFound.message')}
+          style={styles.spaced}
+        />
+      </DiagnosticList>
+    );
+  }
+
+  return (
+    <DiagnosticList plan={plan}>
+      <SectionHeader
+        label={t('fileImport.found')}
+        action={{ label: t('fileImport.changeFiles'), onPress: chooseFiles }}
+      />
+      <ImportCounts plan={plan} />
+      <DestinationSection form={destinationForm} />
+    </DiagnosticList>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import {
+  AppText,
+  IconTile,
+  ListRow,
+  RowGroup,
+  useStyles,
+} from '../../../components';
+import { createStyles } from '../styles/ImportScreen.styles';
+import { ImportHeading } from './ImportHeading';
+
+export function ImportIntro(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <ImportHeading
+        icon="tray-arrow-down"
+        color="primary"
+        title={t('fileImport.intro.title')}
+        message={t('fileImport.intro.message')}
+      />
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="language-markdown-outline" color="amber" />}
+          title={t('fileImport.intro.markdownTitle')}
+          subtitle={t('fileImport.intro.markdownDetail')}
+        />
+        <ListRow
+          leading={<IconTile icon="folder-zip-outline" color="slate" />}
+          title={t('fileImport.intro.zipTitle')}
+          subtitle={t('fileImport.intro.zipDetail')}
+        />
+      </RowGroup>
+      <AppText variant="secondary" color="textSecondary" style={styles.hint}>
+        {t('fileImport.intro.hint')}
+      </AppText>
+    </ScrollView>
+  );
+}

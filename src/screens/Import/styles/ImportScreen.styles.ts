@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../../theme';
+
+export const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+    error: { marginHorizontal: spacing.gutter, marginTop: spacing.lg },
+    spaced: { marginTop: spacing.lg },
+    centered: { textAlign: 'center', maxWidth: '100%' },
+    heading: {
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingTop: spacing.xxl,
+      paddingBottom: spacing.xl,
+    },
+    headingTitle: { textAlign: 'center', marginTop: spacing.sm },
+    hint: { textAlign: 'center', padding: spacing.lg },
+    progress: { flex: 1, justifyContent: 'center', padding: spacing.gutter },
+    counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+    count: { flexGrow: 1, alignItems: 'center' },
+    nameField: { padding: spacing.lg, paddingTop: spacing.md },
+    nextGroup: { paddingTop: spacing.md },
+    reason: {
+      flexDirection: 'row',
+      alignItems: 'flex-start',
+      gap: spacing.md,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+    },
+    reasonText: { flex: 1 },
+    path: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  });

@@ -1,0 +1,163 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useOperationRunner } from '../../../hooks/useOperationRunner';
+import { usePlatform } from '../../../hooks/usePlatform';
+import { useServices } from '../../../hooks/useServices';
+import { FreeLimitError } from '../../../models/errors';
+import {
+  OperationCancelledError,
+  type OperationOptions,
+  type Progress,
+} from '../../../models/operations';
+import type { Universe } from '../../../models/records';
+import type { PickedDocument } from '../../../platform/DocumentPicker';
+import type { ImportPlan } from '../../../services/import/ImportPlan';
+import { describeError } from '../../../store/describeError';
+import { useDestinationForm, type DestinationForm } from './useDestinationForm';
+
+const UNKNOWN_PROGRESS: Progress = { completedCount: 0, totalCount: 0 };
+
+type ImportStep =
+  | { name: 'intro' }
+  | { name: 'preview'; plan: ImportPlan; documents: PickedDocument[] }
+  | { name: 'result'; plan: ImportPlan; universe: Universe };
+
+export interface ImportViewModel {
+  step: ImportStep;
+  /** Set while files are being read or imported. */
+  progress: (Progress & { label: string; onCancel?: () => void }) | null;
+  errorMessage: string | null;
+  destinationForm: DestinationForm;
+  primaryAction: { label: string; onPress: () => void };
+  chooseFiles: () => void;
+  goBack: () => void;
+}
+
+/** A failure is ignored, because the copies are in the cache directory. */
+async function deleteCopies(
+  documents: readonly PickedDocument[],
+): Promise<void> {
+  await Promise.allSettled(documents.map(document => document.deleteCopy()));
+}
+
+export function useImportViewModel(): ImportViewModel {
+  const { t } = useTranslation();
+  const { documentPicker } = usePlatform();
+  const { importService } = useServices();
+  const { openScreen, goBack } = useAppNavigation();
+  const { activeOperation, runOperation } = useOperationRunner();
+  const destinationForm = useDestinationForm();
+  const [step, setStep] = useState<ImportStep>({ name: 'intro' });
+  const [progressLabel, setProgressLabel] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  useEffect(
+    () => () => {
+      if (step.name === 'preview') {
+        deleteCopies(step.documents);
+      }
+    },
+    [step],
+  );
+
+  function startOperation(
+    label: string,
+    operation: (options: OperationOptions) => Promise<void>,
+  ): void {
+    runOperation(label, async options => {
+      setProgressLabel(label);
+      setErrorMessage(null);
+      try {
+        await operation(options);
+      } catch (error) {
+        // `runOperation` opens Upgrade or shows a snackbar. Other messages stay on the screen.
+        if (
+          error instanceof FreeLimitError ||
+          error instanceof OperationCancelledError
+        ) {
+          throw error;
+        }
+        const { messageKey, messageValues } = describeError(error);
+        setErrorMessage(t(messageKey, messageValues));
+      } finally {
+        setProgressLabel(null);
+      }
+    });
+  }
+
+  function chooseFiles(): void {
+    startOperation(t('fileImport.reading'), async options => {
+      const documents = await documentPicker.pickDocuments({
+        allowMultiple: true,
+      });
+      if (documents.length === 0) {
+        return;
+      }
+      try {
+        const plan = await importService.planImport(documents, options);
+        destinationForm.changeName(
+          plan.suggestedUniverseName || t('fileImport.defaultUniverseName'),
+        );
+        setStep({ name: 'preview', plan, documents });
+      } catch (error) {
+        await deleteCopies(documents);
+        throw error;
+      }
+    });
+  }
+
+  function startImport(plan: ImportPlan): void {
+    const destination = destinationForm.validateDestination();
+    if (destination === null) {
+      return;
+    }
+    startOperation(t('fileImport.importing'), async options => {
+      const universe = await importService.runImport(
+        plan,
+        destination,
+        options,
+      );
+      setStep({ name: 'result', plan, universe });
+    });
+  }
+
+  function openUniverse(universeId: string): void {
+    // Otherwise the Settings tab would still show this result on the next visit.
+    goBack();
+    openScreen('UniverseHome', { universeId });
+  }
+
+  function getPrimaryAction(): ImportViewModel['primaryAction'] {
+    if (step.name === 'intro') {
+      return { label: t('fileImport.chooseFiles'), onPress: chooseFiles };
+    }
+    if (step.name === 'result') {
+      return {
+        label: t('fileImport.openUniverse'),
+        onPress: () => openUniverse(step.universe.id),
+      };
+    }
+    const count = step.plan.objects.length;
+    if (count === 0) {
+      return { label: t('fileImport.chooseOtherFiles'), onPress: chooseFiles };
+    }
+    return {
+      label: t('fileImport.start', { count }),
+      onPress: () => startImport(step.plan),
+    };
+  }
+
+  return {
+    step,
+    progress:
+      progressLabel === null
+        ? null
+        : { ...(activeOperation ?? UNKNOWN_PROGRESS), label: progressLabel },
+    errorMessage,
+    destinationForm,
+    primaryAction: getPrimaryAction(),
+    chooseFiles,
+    goBack,
+  };
+}

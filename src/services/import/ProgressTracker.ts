@@ -1,0 +1,47 @@
+import {
+  OperationCancelledError,
+  reportProgress,
+  type OperationOptions,
+} from '../../models/operations';
+import type { Clock } from '../../platform/Clock';
+
+const TIME_SLICE_MS = 50;
+
+/** Counts the steps of a long operation, and lets the screen render and cancel between them. */
+export class ProgressTracker {
+  private readonly clock: Clock;
+  private readonly options: OperationOptions;
+  private completedCount = 0;
+  private totalCount = 0;
+  private sliceStartTime: number;
+
+  constructor(clock: Clock, options: OperationOptions) {
+    this.clock = clock;
+    this.options = options;
+    this.sliceStartTime = clock.getTime();
+  }
+
+  setTotalCount(totalCount: number): void {
+    this.totalCount = totalCount;
+    this.reportCounts();
+  }
+
+  /** Throws `OperationCancelledError` once the signal is aborted. */
+  async completeStep(): Promise<void> {
+    this.completedCount += 1;
+    if (this.clock.getTime() - this.sliceStartTime >= TIME_SLICE_MS) {
+      this.reportCounts();
+      // Awaiting a resolved promise would not let touch events or rendering run.
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      this.sliceStartTime = this.clock.getTime();
+    }
+    if (this.options.signal?.aborted) {
+      throw new OperationCancelledError();
+    }
+  }
+
+  private reportCounts(): void {
+    const { completedCount, totalCount } = this;
+    reportProgress(this.options, { completedCount, totalCount });
+  }
+}
