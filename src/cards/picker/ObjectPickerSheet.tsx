@@ -1,6 +1,11 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, type ModalProps } from '../../components';
+import {
+  BottomSheet,
+  Button,
+  useDeferredAction,
+  type ModalProps,
+} from '../../components';
 import type { ObjectHeader } from '../../models/records';
 import { ObjectPickerList, type CreateAction } from './ObjectPickerList';
 import type { ObjectPickerFilter } from './useObjectPickerViewModel';
@@ -27,7 +32,7 @@ export function ObjectPickerSheet({
 }: ObjectPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const [selection, setSelection] = useState<ObjectHeader[]>([]);
-  const pendingTitle = useRef<string | null>(null);
+  const { deferAction, runDeferredAction } = useDeferredAction();
   const selectedIds = selection.map(object => object.id);
 
   function pickObjects(objects: ObjectHeader[]): void {
@@ -44,17 +49,13 @@ export function ObjectPickerSheet({
   }
 
   function requestCreation(title: string): void {
-    pendingTitle.current = title;
+    deferAction(() => createAction?.onCreate(title));
     sheetProps.onClose();
   }
 
   function handleHidden(): void {
-    const title = pendingTitle.current;
-    pendingTitle.current = null;
     setSelection([]);
-    if (title !== null) {
-      createAction?.onCreate(title);
-    }
+    runDeferredAction();
     onHidden?.();
   }
 

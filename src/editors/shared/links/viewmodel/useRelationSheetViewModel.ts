@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { useSubmission } from '../../../../components';
+import { useState } from 'react';
+import { useDeferredAction, useSubmission } from '../../../../components';
 import { useServices } from '../../../../hooks/useServices';
 import type { Link } from '../../../../models/records';
 import type { RelationHandlers } from '../types';
@@ -19,7 +19,7 @@ export function useRelationSheetViewModel(
   const { linkService } = useServices();
   const { errorMessage, setErrorMessage, submitAction } = useSubmission();
   const [deletedLink, setDeletedLink] = useState<Link | null>(null);
-  const pendingObjectId = useRef<string | null>(null);
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   function setUndoTarget(link: Link | null): void {
     setDeletedLink(link);
@@ -33,17 +33,13 @@ export function useRelationSheetViewModel(
 
   // iOS dismisses nested modals one at a time, so the object opens after this sheet has hidden.
   function requestObject(objectId: string): void {
-    pendingObjectId.current = objectId;
+    deferAction(() => onOpenObject(objectId));
     onClose();
   }
 
   function handleHidden(): void {
-    const objectId = pendingObjectId.current;
-    pendingObjectId.current = null;
     setUndoTarget(null);
-    if (objectId !== null) {
-      onOpenObject(objectId);
-    }
+    runDeferredAction();
   }
 
   return {
