@@ -39,6 +39,7 @@ export function RowList<Item extends { id: string }>({
           {renderRow(item)}
         </RowGroupItem>
       )}
+      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       contentContainerStyle={
         hasAddButton ? styles.contentAboveAddButton : styles.content

@@ -25,6 +25,8 @@ export type RelationDirection = 'outgoing' | 'incoming';
 
 /** A link or a mention between one object and another live object. */
 export interface Relation {
+  /** Unique among one object's relations in one direction. It is not a link's id. */
+  id: string;
   direction: RelationDirection;
   /** Only `link` is a record. The others derive from an object's fields, body or `containerId`. */
   origin: 'link' | 'container' | 'field' | 'body';

@@ -67,6 +67,7 @@ export class RelationRepository extends Repository {
       [objectId, limit, offset],
     );
     return rows.map(row => ({
+      id: `${row.id}/${row.origin}/${row.name}`,
       direction,
       origin: row.origin,
       name: row.name,

@@ -57,7 +57,7 @@ export async function createLinkTestContext() {
     direction: 'outgoing' | 'incoming',
   ) {
     const page = await linkService.listRelationPage(objectId, direction, 0);
-    return page.relations.map(({ object, origin, name }) => [
+    return page.items.map(({ object, origin, name }) => [
       object.title,
       origin,
       name,

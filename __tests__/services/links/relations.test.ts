@@ -107,9 +107,7 @@ test('pages through every backlink once', async () => {
     await linkService.listRelationPage(taskA.id, 'incoming', 100),
   ];
 
-  const ids = pages.flatMap(page =>
-    page.relations.map(({ object }) => object.id),
-  );
+  const ids = pages.flatMap(page => page.items.map(({ object }) => object.id));
   expect(pages.map(page => page.nextCursor)).toEqual([100, null]);
   expect(new Set(ids).size).toBe(130);
 });

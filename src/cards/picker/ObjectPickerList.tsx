@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +6,7 @@ import {
   EmptyPlaceholder,
   QueryBoundary,
   RowGroup,
-  RowGroupItem,
+  RowList,
   SearchField,
   SectionHeader,
   useStyles,
@@ -63,16 +62,12 @@ export function ObjectPickerList({
       );
     }
     return (
-      <FlashList
+      <RowList
         // Each search starts at the top of its results.
         key={title}
-        data={options}
-        keyExtractor={option => option.object.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
+        items={options}
         onEndReached={viewModel.loadNextPage}
-        ListHeaderComponent={
+        header={
           <SectionHeader
             label={t(
               isSearching ? 'objectPicker.allUniverses' : 'objectPicker.recent',
@@ -84,18 +79,13 @@ export function ObjectPickerList({
             }
           />
         }
-        renderItem={({ item, index }) => (
-          <RowGroupItem
-            isFirst={index === 0}
-            isLast={index === options.length - 1}
-          >
-            <ObjectPickerRow
-              option={item}
-              indicator={indicator}
-              isSelected={selectedIds.includes(item.object.id)}
-              onPress={() => onPressObject(item.object)}
-            />
-          </RowGroupItem>
+        renderRow={option => (
+          <ObjectPickerRow
+            option={option}
+            indicator={indicator}
+            isSelected={selectedIds.includes(option.id)}
+            onPress={() => onPressObject(option.object)}
+          />
         )}
       />
     );

@@ -25,15 +25,17 @@ export function ObjectPickerRow({
   const { getType } = useObjectTypes();
   const { object, titleRanges, universeName } = option;
   const title = object.title || t('objects.untitled');
+  const subtitle = joinDetails([getType(object.typeId).name, universeName]);
   const isRadio = indicator === 'radio';
 
   return (
     <ListRow
       role={isRadio ? 'radio' : 'button'}
+      aria-label={`${title}, ${subtitle}`}
       aria-checked={isRadio ? isSelected : undefined}
       leading={<TypeTile typeId={object.typeId} />}
       title={<HighlightedText text={title} ranges={titleRanges} />}
-      subtitle={joinDetails([getType(object.typeId).name, universeName])}
+      subtitle={subtitle}
       trailing={isRadio && <Radio isChecked={isSelected} />}
       trailingControl={
         indicator === 'checkbox' && (

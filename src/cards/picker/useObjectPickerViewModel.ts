@@ -19,6 +19,7 @@ export interface ObjectPickerFilter {
 
 export interface PickerOption
   extends Pick<SearchResult, 'object' | 'titleRanges'> {
+  id: string;
   universeName?: string;
 }
 
@@ -50,7 +51,7 @@ export function useObjectPickerViewModel({
   );
 
   const { error, refetch } = isSearching ? searchQuery : recentQuery;
-  const results: PickerOption[] | undefined = isSearching
+  const results = isSearching
     ? searchQuery.data?.pages.flatMap(page => page.results)
     : recentQuery.data?.map(object => ({ object, titleRanges: [] }));
   const excludedIdSet = new Set(excludedIds);
@@ -58,6 +59,7 @@ export function useObjectPickerViewModel({
     ?.filter(({ object }) => !excludedIdSet.has(object.id))
     .map(result => ({
       ...result,
+      id: result.object.id,
       universeName: universesById.get(result.object.universeId)?.name,
     }));
   const hasNextPage = isSearching && searchQuery.hasNextPage;

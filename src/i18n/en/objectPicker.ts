@@ -4,7 +4,6 @@ export const objectPicker = {
   allUniverses: 'All universes',
   count_one: '{{count, number}} object',
   count_other: '{{count, number}} objects',
-  location: '{{typeName}} · {{universeName}}',
   create: '{{label}}: “{{title}}”',
   confirm_zero: 'Add',
   confirm_one: 'Add {{count, number}} object',

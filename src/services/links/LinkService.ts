@@ -16,7 +16,7 @@ export interface RelationPreview {
 export type RelationSummary = Record<RelationDirection, RelationPreview>;
 
 export interface RelationPage {
-  relations: Relation[];
+  items: Relation[];
   /** The offset of the next page, or null on the last page. */
   nextCursor: number | null;
 }
@@ -84,7 +84,7 @@ export class LinkService {
     direction: RelationDirection,
     offset: number,
   ): Promise<RelationPage> {
-    const relations = await this.dataStore.runRead(sql =>
+    const items = await this.dataStore.runRead(sql =>
       new RelationRepository(sql).listRelations(
         objectId,
         direction,
@@ -92,7 +92,7 @@ export class LinkService {
         offset,
       ),
     );
-    const isLastPage = relations.length < PAGE_SIZE;
-    return { relations, nextCursor: isLastPage ? null : offset + PAGE_SIZE };
+    const isLastPage = items.length < PAGE_SIZE;
+    return { items, nextCursor: isLastPage ? null : offset + PAGE_SIZE };
   }
 }

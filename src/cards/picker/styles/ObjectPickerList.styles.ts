@@ -8,5 +8,4 @@ export const createStyles = ({ spacing }: Theme) =>
       paddingHorizontal: spacing.gutter,
       paddingTop: spacing.xs,
     },
-    list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
   });

@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { QueryBoundary, RowGroupItem, useStyles } from '../../../components';
+import { QueryBoundary, RowList } from '../../../components';
+import { usePagedItems } from '../../../hooks/usePagedItems';
 import type { Relation, RelationDirection } from '../../../models/links';
 import { useListRelationsInfiniteQuery } from '../../../store/linksApi';
 import { EditLinkSheet } from './EditLinkSheet';
-import { getRelationKey, RelationRow } from './RelationRow';
-import { createStyles } from './styles/RelationList.styles';
+import { RelationRow } from './RelationRow';
 import type { PanelObject, RelationHandlers } from './types';
 
 interface RelationListProps extends RelationHandlers {
@@ -20,36 +19,25 @@ export function RelationList({
   onOpenObject,
   onLinkDeleted,
 }: RelationListProps): ReactElement {
-  const styles = useStyles(createStyles);
-  const query = useListRelationsInfiniteQuery({
-    objectId: object.id,
-    direction,
-  });
+  const query = usePagedItems(
+    useListRelationsInfiniteQuery({ objectId: object.id, direction }),
+  );
   const [editedRelation, setEditedRelation] = useState<Relation | null>(null);
-  const data = query.data?.pages.flatMap(page => page.relations);
 
   return (
     <>
-      <QueryBoundary query={{ ...query, data }}>
+      <QueryBoundary query={query}>
         {relations => (
-          <FlashList
-            data={relations}
-            keyExtractor={getRelationKey}
-            contentContainerStyle={styles.list}
-            onEndReached={() => query.fetchNextPage()}
-            onEndReachedThreshold={2}
-            renderItem={({ item, index }) => (
-              <RowGroupItem
-                isFirst={index === 0}
-                isLast={index === relations.length - 1}
-              >
-                <RelationRow
-                  object={object}
-                  relation={item}
-                  onOpenObject={onOpenObject}
-                  onEdit={setEditedRelation}
-                />
-              </RowGroupItem>
+          <RowList
+            items={relations}
+            onEndReached={query.loadNextPage}
+            renderRow={relation => (
+              <RelationRow
+                object={object}
+                relation={relation}
+                onOpenObject={onOpenObject}
+                onEdit={setEditedRelation}
+              />
             )}
           />
         )}

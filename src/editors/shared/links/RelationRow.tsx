@@ -13,10 +13,6 @@ interface RelationRowProps extends Pick<RelationHandlers, 'onOpenObject'> {
   onEdit: (relation: Relation) => void;
 }
 
-export function getRelationKey({ object, origin, name }: Relation): string {
-  return `${object.id}/${origin}/${name}`;
-}
-
 /** Only a link is edited here. A mention changes with the object that holds it. */
 export function RelationRow({
   object,

@@ -4,7 +4,7 @@ import { ActionRow, Divider } from '../../../components';
 import type { Relation, RelationDirection } from '../../../models/links';
 import type { RelationPreview } from '../../../services/links/LinkService';
 import { RelationList } from './RelationList';
-import { getRelationKey, RelationRow } from './RelationRow';
+import { RelationRow } from './RelationRow';
 import { RelationSheet } from './RelationSheet';
 import type { PanelObject, RelationHandlers } from './types';
 
@@ -29,7 +29,7 @@ export function RelationSection({
   return (
     <>
       {relations.map((relation, index) => (
-        <Fragment key={getRelationKey(relation)}>
+        <Fragment key={relation.id}>
           {index > 0 && <Divider inset="tile" />}
           <RelationRow {...rowProps} relation={relation} />
         </Fragment>
