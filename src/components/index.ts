@@ -53,6 +53,7 @@ export { TextField } from './TextField';
 export { ThemeProvider } from './ThemeProvider';
 export { Toolbar, type ToolbarItem } from './Toolbar';
 export { Touchable } from './Touchable';
+export { useDeferredAction } from './useDeferredAction';
 export { useIsKeyboardVisible } from './useIsKeyboardVisible';
 export { useSnackbar } from './useSnackbar';
 export { useStyles } from './useStyles';
