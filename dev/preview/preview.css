@@ -44,3 +44,9 @@ html {
     visibility: hidden;
   }
 }
+
+/* Stands in for `cursorColor`. A browser's caret takes the text's colour, which may be transparent. */
+input,
+textarea {
+  caret-color: #6366f1;
+}

@@ -1,7 +1,12 @@
+import { createFieldKey } from '../../src/models/fields';
 import type { SampleWriter } from './SampleWriter';
 
 export async function addClients(writer: SampleWriter): Promise<void> {
   const { transaction, ids } = writer;
+  const [stageKey, contactKey, dayRateKey, sinceKey, retainerKey] = Array.from(
+    { length: 5 },
+    () => createFieldKey(transaction.createId()),
+  );
   const [clientType] = await transaction.saveCustomTypes([
     {
       ...transaction.createBaseRecord(),
@@ -11,15 +16,15 @@ export async function addClients(writer: SampleWriter): Promise<void> {
       color: 'slate',
       fields: [
         {
-          key: 'stage',
+          key: stageKey,
           label: 'Stage',
           kind: 'select',
           options: ['Lead', 'Active', 'Past'],
         },
-        { key: 'contact', label: 'Contact', kind: 'text', options: [] },
-        { key: 'dayRate', label: 'Day rate', kind: 'number', options: [] },
-        { key: 'since', label: 'Since', kind: 'date', options: [] },
-        { key: 'retainer', label: 'Retainer', kind: 'bool', options: [] },
+        { key: contactKey, label: 'Contact', kind: 'text', options: [] },
+        { key: dayRateKey, label: 'Day rate', kind: 'number', options: [] },
+        { key: sinceKey, label: 'Since', kind: 'date', options: [] },
+        { key: retainerKey, label: 'Retainer', kind: 'bool', options: [] },
       ],
     },
   ]);
@@ -28,37 +33,37 @@ export async function addClients(writer: SampleWriter): Promise<void> {
       title: 'Kiln Ceramics',
       isPinned: true,
       fields: {
-        stage: 'Active',
-        contact: 'Hélène Marchand',
-        dayRate: 480,
-        since: writer.getDay(-60),
-        retainer: true,
+        [stageKey]: 'Active',
+        [contactKey]: 'Hélène Marchand',
+        [dayRateKey]: 480,
+        [sinceKey]: writer.getDay(-60),
+        [retainerKey]: true,
       },
       body: { text: 'A two-person pottery. Prefers calls in the morning.' },
     },
     {
       title: 'Fernway Books',
       fields: {
-        stage: 'Active',
-        contact: 'Tom Okafor',
-        dayRate: 420,
-        since: writer.getDay(-400),
-        retainer: false,
+        [stageKey]: 'Active',
+        [contactKey]: 'Tom Okafor',
+        [dayRateKey]: 420,
+        [sinceKey]: writer.getDay(-400),
+        [retainerKey]: false,
       },
     },
     {
       title: 'Lowtide Café',
       fields: {
-        stage: 'Active',
-        contact: 'Priya Nair',
-        dayRate: 400,
-        since: writer.getDay(-150),
-        retainer: false,
+        [stageKey]: 'Active',
+        [contactKey]: 'Priya Nair',
+        [dayRateKey]: 400,
+        [sinceKey]: writer.getDay(-150),
+        [retainerKey]: false,
       },
     },
     {
       title: 'Northside Cycles',
-      fields: { stage: 'Lead', contact: 'Sam Lindqvist' },
+      fields: { [stageKey]: 'Lead', [contactKey]: 'Sam Lindqvist' },
     },
   ]);
 }

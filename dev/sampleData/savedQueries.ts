@@ -12,9 +12,10 @@ export async function addSavedQueries({
   ids,
 }: SampleWriter): Promise<void> {
   await transaction.saveSavedQueries(
-    SAVED_QUERIES.map(savedQuery => ({
+    SAVED_QUERIES.map((savedQuery, index) => ({
       ...transaction.createBaseRecord(),
       ...savedQuery,
+      createdAt: transaction.currentTime - SAVED_QUERIES.length + index,
       universeId: ids.universeIds.Studio,
       scope: 'universe',
     })),

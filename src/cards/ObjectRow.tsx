@@ -15,6 +15,7 @@ interface ObjectRowProps {
   object: ObjectHeader;
   /** Replaces the tile with a checkbox, if the type can be ticked off. */
   hasCheckbox?: boolean;
+  hasSummary?: boolean;
   /** Shown beside the summary, such as the time of the last edit. */
   detail?: string;
   /** Pass it when the object is in another universe than the one on screen. */
@@ -27,6 +28,7 @@ interface ObjectRowProps {
 export function ObjectRow({
   object,
   hasCheckbox = false,
+  hasSummary = true,
   detail,
   universeName,
   linkCount = 0,
@@ -35,7 +37,8 @@ export function ObjectRow({
 }: ObjectRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const summary = useObjectSummary(object);
+  const objectSummary = useObjectSummary(object);
+  const summary = hasSummary ? objectSummary : '';
   const { completion, getDueDate, hasLongSummary } = getRowDefinition(
     object.typeId,
   );

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import type { DividerInset } from './Divider';
 import { RowGroupItem } from './RowGroupItem';
 import { createStyles } from './styles/RowList.styles';
@@ -9,9 +10,12 @@ interface RowListProps<Item> {
   items: readonly Item[];
   renderRow: (item: Item) => ReactElement;
   header?: ReactElement;
+  footer?: ReactElement;
   inset?: DividerInset;
   /** Leaves room for an `AddButton` under the last row. */
   hasAddButton?: boolean;
+  /** The list scrolls to its top when this value changes. */
+  scrollResetKey?: string;
   onEndReached?: () => void;
 }
 
@@ -20,14 +24,22 @@ export function RowList<Item extends { id: string }>({
   items,
   renderRow,
   header,
+  footer,
   inset,
   hasAddButton,
+  scrollResetKey,
   onEndReached,
 }: RowListProps<Item>): ReactElement {
   const styles = useStyles(createStyles);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => (
@@ -41,6 +53,8 @@ export function RowList<Item extends { id: string }>({
       )}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={
         hasAddButton ? styles.contentAboveAddButton : styles.content
       }

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { QueryResult } from '../components/QueryBoundary';
 
 /** The part of an RTK Query infinite result that a list needs. */
-interface PagedQuery<Item> extends QueryResult<{ pages: { items: Item[] }[] }> {
+interface PagedQuery<Page> extends QueryResult<{ pages: Page[] }> {
   hasNextPage: boolean;
   fetchNextPage: () => unknown;
 }
@@ -11,10 +11,16 @@ export interface PagedItems<Item> extends QueryResult<Item[]> {
   loadNextPage: () => void;
 }
 
-/** Joins the loaded pages into one array. */
-export function usePagedItems<Item>(query: PagedQuery<Item>): PagedItems<Item> {
+/** Joins the loaded pages into one array. `listItems` must have a stable identity. */
+export function useJoinedPages<Page, Item>(
+  query: PagedQuery<Page>,
+  listItems: (page: Page) => Item[],
+): PagedItems<Item> {
   const { data, error, refetch, hasNextPage, fetchNextPage } = query;
-  const items = useMemo(() => data?.pages.flatMap(page => page.items), [data]);
+  const items = useMemo(
+    () => data?.pages.flatMap(listItems),
+    [data, listItems],
+  );
 
   function loadNextPage(): void {
     if (hasNextPage) {
@@ -23,4 +29,14 @@ export function usePagedItems<Item>(query: PagedQuery<Item>): PagedItems<Item> {
   }
 
   return { data: items, error, refetch, loadNextPage };
+}
+
+function listPageItems<Item>(page: { items: Item[] }): Item[] {
+  return page.items;
+}
+
+export function usePagedItems<Page extends { items: unknown[] }>(
+  query: PagedQuery<Page>,
+): PagedItems<Page['items'][number]> {
+  return useJoinedPages(query, listPageItems);
 }

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import {
+  SegmentedControl,
+  useIsKeyboardVisible,
+  useStyles,
+} from '../../../components';
+import type { SearchMode } from '../../../models/recentSearches';
+import { createStyles } from '../styles/panel.styles';
+
+/** In a shorter window the keyboard would leave no room for results. */
+const MIN_WINDOW_HEIGHT_WITH_KEYBOARD = 700;
+
+interface ModeSwitchProps {
+  mode: SearchMode;
+  onChange: (mode: SearchMode) => void;
+}
+
+export function ModeSwitch({
+  mode,
+  onChange,
+}: ModeSwitchProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { height } = useWindowDimensions();
+
+  if (isKeyboardVisible && height < MIN_WINDOW_HEIGHT_WITH_KEYBOARD) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <SegmentedControl
+        label={t('search.mode.label')}
+        options={[
+          { value: 'text', label: t('search.mode.text'), icon: 'magnify' },
+          {
+            value: 'query',
+            label: t('search.mode.query'),
+            icon: 'code-braces',
+          },
+        ]}
+        value={mode}
+        onChange={onChange}
+      />
+    </View>
+  );
+}

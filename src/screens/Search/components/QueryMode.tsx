@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyPlaceholder, QueryBoundary } from '../../../components';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { QueryRunner, type QueryRunnerProps } from './QueryRunner';
+
+export function QueryMode(
+  props: Omit<QueryRunnerProps, 'universe'>,
+): ReactElement {
+  const { t } = useTranslation();
+  const { openScreen } = useAppNavigation();
+  const { universes, universe } = props.querySearch;
+
+  return (
+    <QueryBoundary query={universes}>
+      {() =>
+        universe ? (
+          <QueryRunner {...props} universe={universe} />
+        ) : (
+          <EmptyPlaceholder
+            icon="orbit"
+            title={t('search.query.noUniverse.title')}
+            message={t('search.query.noUniverse.message')}
+            action={{
+              label: t('search.query.noUniverse.action'),
+              onPress: () => openScreen('Universes'),
+            }}
+          />
+        )
+      }
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Button,
+  Notice,
+  SegmentedControl,
+  useStyles,
+} from '../../../components';
+import { createExcerpt } from '../../../models/text';
+import type { QueryError } from '../../../services/query/queryErrors';
+import { createStyles } from '../styles/panel.styles';
+import type { QuerySearch } from '../viewmodel/useQuerySearch';
+import { QueryInput } from './QueryInput';
+import { SuggestionBar } from './SuggestionBar';
+
+interface QueryPanelProps {
+  querySearch: QuerySearch;
+  /** Null for all universes. */
+  universeId: string | null;
+  submittedError: QueryError | null;
+}
+
+export function QueryPanel({
+  querySearch,
+  universeId,
+  submittedError,
+}: QueryPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { draft, submittedText, scope, setScope, submitQuery } = querySearch;
+  // The error's offsets are valid only for the submitted text.
+  const error = draft.text === submittedText ? submittedError : null;
+  const fix = error?.fix ?? undefined;
+
+  return (
+    <View style={[styles.section, styles.lastSection, styles.querySection]}>
+      <QueryInput draft={draft} error={error} />
+      {error ? (
+        <Notice
+          tone="error"
+          title={t(error.messageKey, error.messageValues)}
+          message={t(error.hintKey, error.messageValues)}
+          action={
+            fix && {
+              label: t('query.fix', {
+                replacement: createExcerpt(fix.replacement),
+              }),
+              icon: 'auto-fix',
+              onPress: () => submitQuery(draft.applyEdit(fix)),
+            }
+          }
+          style={styles.errorNotice}
+        />
+      ) : (
+        <SuggestionBar draft={draft} universeId={universeId} />
+      )}
+      <View style={styles.runRow}>
+        <SegmentedControl
+          label={t('search.query.scope.label')}
+          options={[
+            { value: 'universe', label: t('search.query.scope.universe') },
+            { value: 'all', label: t('search.query.scope.all') },
+          ]}
+          value={scope}
+          onChange={setScope}
+          style={styles.scopeControl}
+        />
+        <Button
+          label={t('search.query.run')}
+          icon="play-outline"
+          isCompact
+          disabled={draft.text.trim() === ''}
+          onPress={() => submitQuery(draft.text)}
+        />
+      </View>
+    </View>
+  );
+}

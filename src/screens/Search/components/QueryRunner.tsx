@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyPlaceholder, QueryBoundary, RowList } from '../../../components';
+import { useFieldFormatter } from '../../../hooks/useFieldFormatter';
+import type { SavedQuery, Universe } from '../../../models/records';
+import { useQueryResults } from '../viewmodel/useQueryResults';
+import type { QuerySearch } from '../viewmodel/useQuerySearch';
+import { useUniverseLookup } from '../viewmodel/useUniverseLookup';
+import { QueryHelp } from './QueryHelp';
+import { QueryPanel } from './QueryPanel';
+import { QueryResultRow } from './QueryResultRow';
+import { ResultsHeader } from './ResultsHeader';
+import { SavedQueriesSection } from './SavedQueriesSection';
+import { SaveQueryButton } from './SaveQueryButton';
+
+export interface QueryRunnerProps {
+  querySearch: QuerySearch;
+  universe: Universe;
+  onOpenSavedQuery: (savedQuery: SavedQuery) => void;
+}
+
+/** The panel scrolls with the results, so a long query or the keyboard cannot hide a control. */
+export function QueryRunner({
+  querySearch,
+  universe,
+  onOpenSavedQuery,
+}: QueryRunnerProps): ReactElement {
+  const { t } = useTranslation();
+  const { scope, submittedText } = querySearch;
+  const universeId = scope === 'all' ? null : universe.id;
+  const { rows, queryError, resultCount } = useQueryResults(
+    submittedText === null ? null : { text: submittedText, universeId },
+  );
+  const items = rows.data ?? [];
+  const { formatFieldValue } = useFieldFormatter(
+    items.flatMap(row => row.fields.map(field => field.value)),
+  );
+  const findUniverse = useUniverseLookup();
+  const hasValidQuery = submittedText !== null && queryError === null;
+
+  return (
+    <RowList
+      items={items}
+      header={
+        <>
+          <QueryPanel
+            querySearch={querySearch}
+            universeId={universeId}
+            submittedError={queryError}
+          />
+          {hasValidQuery && rows.data && (
+            <ResultsHeader
+              resultCount={resultCount}
+              universeName={findUniverse(universeId)?.name}
+              control={
+                <SaveQueryButton
+                  query={{
+                    universeId: universe.id,
+                    scope,
+                    text: submittedText,
+                  }}
+                />
+              }
+            />
+          )}
+        </>
+      }
+      renderRow={row => (
+        <QueryResultRow
+          row={row}
+          universeName={
+            scope === 'all'
+              ? findUniverse(row.header.universeId)?.name
+              : undefined
+          }
+          formatFieldValue={formatFieldValue}
+        />
+      )}
+      footer={
+        hasValidQuery ? (
+          <QueryBoundary query={rows}>
+            {() =>
+              items.length === 0 && (
+                <EmptyPlaceholder
+                  icon="filter-off-outline"
+                  color="neutral"
+                  title={t('search.query.noResults')}
+                  message={t('search.query.noResultsHint')}
+                />
+              )
+            }
+          </QueryBoundary>
+        ) : (
+          <>
+            <QueryHelp />
+            <SavedQueriesSection onOpen={onOpenSavedQuery} />
+          </>
+        )
+      }
+      scrollResetKey={submittedText ?? ''}
+      onEndReached={rows.loadNextPage}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+import { AppText, ListHeader } from '../../../components';
+
+interface ResultsHeaderProps {
+  resultCount: number | null;
+  /** Undefined for all universes. */
+  universeName: string | undefined;
+  control?: ReactNode;
+}
+
+export function ResultsHeader({
+  resultCount,
+  universeName,
+  control,
+}: ResultsHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const countLabel =
+    resultCount === null
+      ? t('search.uncountedResults')
+      : t('search.resultCount', { count: resultCount });
+
+  return (
+    <ListHeader
+      description={
+        <Trans
+          i18nKey={
+            universeName === undefined
+              ? 'search.countInAllUniverses'
+              : 'search.countInUniverse'
+          }
+          values={{ countLabel, universeName }}
+          components={{ count: <AppText variant="secondaryStrong" /> }}
+        />
+      }
+      control={control}
+    />
+  );
+}
