@@ -1,0 +1,54 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { runInspect } from '../../dev/inspect/runInspect';
+
+const directory = mkdtempSync(join(tmpdir(), 'asterism-inspect-'));
+
+beforeAll(() => {
+  mkdirSync(join(directory, 'vault'));
+  writeFileSync(
+    join(directory, 'vault/Bowl.md'),
+    '---\ncone: 6\nglaze: "[[Tenmoku]]"\n---\n',
+  );
+  writeFileSync(join(directory, 'vault/Tenmoku.md'), 'Rich in **iron**');
+  writeFileSync(join(directory, 'prices.pdf'), '');
+});
+
+afterAll(() => rmSync(directory, { recursive: true }));
+
+test('prints query results with link values as titles', async () => {
+  const result = await runInspect(
+    ['vault', '--query', 'SELECT markdown WHERE cone = 6'],
+    directory,
+  );
+
+  expect(result).toEqual({
+    exitCode: 0,
+    outputLines: [
+      '{"typeId":"markdown","title":"Bowl","fields":{"cone":6,"glaze":"Tenmoku"}}',
+    ],
+    errorLines: [],
+  });
+});
+
+test('prints search results', async () => {
+  const result = await runInspect(['vault', '--search', 'iron'], directory);
+
+  expect(result.outputLines).toEqual([
+    '{"typeId":"markdown","title":"Tenmoku","fields":{}}',
+  ]);
+});
+
+test('fails with the reason when every file is skipped', async () => {
+  const result = await runInspect(['prices.pdf', '--search', 'a'], directory);
+
+  expect(result).toEqual({
+    exitCode: 1,
+    outputLines: [],
+    errorLines: [
+      'Skipped prices.pdf: This kind of file can’t be imported.',
+      'No notes to import',
+    ],
+  });
+});

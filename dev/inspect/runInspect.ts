@@ -1,0 +1,152 @@
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import initSqlJs from 'sql.js';
+import { i18n } from '../../src/i18n';
+import { UserFacingError } from '../../src/models/errors';
+import { entitlementPreference } from '../../src/models/preferences';
+import type { ObjectHeader } from '../../src/models/records';
+import type { SearchCursor } from '../../src/models/search';
+import type { SqlConnection } from '../../src/platform/SqlDriver';
+import {
+  createServices,
+  type Services,
+} from '../../src/services/createServices';
+import type { FileDiagnostic } from '../../src/services/import/ImportPlan';
+import { InvalidQueryError } from '../../src/services/query/queryErrors';
+import { executeStatement } from '../browser/JournalingSqlConnection';
+import { createNodePlatform } from '../node/createNodePlatform';
+import { formatObjects } from './formatObjects';
+import { listDocuments } from './listDocuments';
+
+const USAGE =
+  'Usage: npm run -s inspect -- <path>... (--query <text> | --search <text>)';
+const SEARCH_PAGE_SIZE = 500;
+
+interface InspectRequest {
+  paths: string[];
+  mode: 'query' | 'search';
+  text: string;
+}
+
+export interface InspectResult {
+  exitCode: 0 | 1;
+  outputLines: string[];
+  errorLines: string[];
+}
+
+function parseRequest(
+  args: string[],
+  workingDirectory: string,
+): InspectRequest {
+  const { values, positionals } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: { query: { type: 'string' }, search: { type: 'string' } },
+  });
+  const text = values.query ?? values.search;
+  if (
+    positionals.length === 0 ||
+    text === undefined ||
+    Object.keys(values).length > 1
+  ) {
+    throw new Error(USAGE);
+  }
+  return {
+    paths: positionals.map(path => resolve(workingDirectory, path)),
+    mode: values.query === undefined ? 'search' : 'query',
+    text,
+  };
+}
+
+/** The tests' SQLite 3.22 has a fixed heap, which a large import would exhaust. */
+async function openConnection(): Promise<SqlConnection> {
+  const database = new (await initSqlJs()).Database();
+  return {
+    executeSql: async (sql, parameters) =>
+      executeStatement(database, { sql, parameters: [...parameters] }),
+  };
+}
+
+async function listMatches(
+  { queryService, searchService }: Services,
+  { mode, text }: InspectRequest,
+): Promise<ObjectHeader[]> {
+  if (mode === 'query') {
+    return queryService.listAllMatches({ text, universeId: null });
+  }
+  const matches: ObjectHeader[] = [];
+  let cursor: SearchCursor | null = null;
+  do {
+    const page = await searchService.searchObjects(
+      { text },
+      cursor,
+      SEARCH_PAGE_SIZE,
+    );
+    matches.push(...page.results.map(result => result.object));
+    cursor = page.nextCursor;
+  } while (cursor !== null);
+  return matches;
+}
+
+function formatDiagnostic({
+  path,
+  messageKey,
+  messageValues = {},
+}: FileDiagnostic): string {
+  return `${path}: ${i18n.t(messageKey, messageValues)}`;
+}
+
+function formatError(error: unknown): string[] {
+  if (error instanceof InvalidQueryError) {
+    const { messageKey, hintKey, messageValues } = error.queryError;
+    return [i18n.t(messageKey, messageValues), i18n.t(hintKey, messageValues)];
+  }
+  if (error instanceof UserFacingError) {
+    return [i18n.t(error.messageKey, error.messageValues)];
+  }
+  return [error instanceof Error ? error.message : String(error)];
+}
+
+/** Imports files into an empty in-memory database, then runs a query or a search on them. */
+export async function runInspect(
+  args: string[],
+  workingDirectory: string,
+): Promise<InspectResult> {
+  let errorLines: string[] = [];
+  try {
+    const request = parseRequest(args, workingDirectory);
+    const services = await createServices(
+      createNodePlatform({ openConnection }),
+    );
+    const { importService, preferenceService } = services;
+    await preferenceService.setPreference(entitlementPreference, 'full');
+
+    const plan = await importService.planImport(
+      await listDocuments(request.paths),
+    );
+    errorLines = [
+      ...plan.skippedFiles.map(file => `Skipped ${formatDiagnostic(file)}`),
+      ...plan.warnings.map(formatDiagnostic),
+    ];
+    if (plan.objects.length === 0) {
+      throw new UserFacingError(
+        'Import plan has no objects',
+        'fileImport.nothingFound.title',
+      );
+    }
+    await importService.runImport(plan, {
+      newUniverseName:
+        plan.suggestedUniverseName || i18n.t('fileImport.defaultUniverseName'),
+    });
+
+    const matches = await listMatches(services, request);
+    const outputLines = await formatObjects(services, matches);
+    return { exitCode: 0, outputLines, errorLines };
+  } catch (error) {
+    return {
+      exitCode: 1,
+      outputLines: [],
+      errorLines: errorLines.concat(formatError(error)),
+    };
+  }
+}
