@@ -1,6 +1,7 @@
 import { MILLISECONDS_PER_DAY } from '../../../src/models/dates';
 import { countDaysLeft } from '../../../src/models/trash';
 import { createTrashContext } from '../../support/createTrashContext';
+import { explainQueryPlans } from '../../support/explainQueryPlans';
 
 test('lists the latest deletion first', async () => {
   const context = await createTrashContext();
@@ -52,6 +53,16 @@ test('pages through objects that were deleted together', async () => {
     items: [{ title: 'Object 2' }, { title: 'Object 1' }],
     nextCursor: null,
   });
+});
+
+test('bounds the index ranges by the universe and not by the cursor', async () => {
+  const context = await createTrashContext();
+
+  const [plan] = await explainQueryPlans(context, () =>
+    context.trashService.listPage({ deletedAt: 1, rowId: 1 }),
+  );
+
+  expect(plan).toContain('(universe_id=? AND deleted_at>?)');
 });
 
 test.each([
