@@ -1,4 +1,11 @@
-import { open, readdir, realpath, stat } from 'node:fs/promises';
+import {
+  closeSync,
+  openSync,
+  readdirSync,
+  readSync,
+  realpathSync,
+  statSync,
+} from 'node:fs';
 import { join, sep } from 'node:path';
 import type { PickedDocument } from '../../src/platform/DocumentPicker';
 
@@ -7,34 +14,32 @@ async function readFileRange(
   offset: number,
   length: number,
 ): Promise<Uint8Array> {
-  const file = await open(path);
+  const descriptor = openSync(path, 'r');
   try {
     const bytes = new Uint8Array(length);
-    const { bytesRead } = await file.read(bytes, 0, length, offset);
+    const bytesRead = readSync(descriptor, bytes, 0, length, offset);
     return bytes.subarray(0, bytesRead);
   } finally {
-    await file.close();
+    closeSync(descriptor);
   }
 }
 
 /** Lists the files at and below `paths`. A document's name is its whole path, so that relative links resolve. */
-export async function listDocuments(
-  paths: readonly string[],
-): Promise<PickedDocument[]> {
+export function listDocuments(paths: readonly string[]): PickedDocument[] {
   const documents: PickedDocument[] = [];
   // Arguments may overlap, and symbolic links may form a cycle.
   const visitedPaths = new Set<string>();
 
-  async function visitPath(path: string): Promise<void> {
-    const realPath = await realpath(path);
+  function visitPath(path: string): void {
+    const realPath = realpathSync.native(path);
     if (visitedPaths.has(realPath)) {
       return;
     }
     visitedPaths.add(realPath);
-    const stats = await stat(path);
+    const stats = statSync(path);
     if (stats.isDirectory()) {
-      for (const name of (await readdir(path)).sort()) {
-        await visitPath(join(path, name));
+      for (const name of readdirSync(path).sort()) {
+        visitPath(join(path, name));
       }
       return;
     }
@@ -48,7 +53,7 @@ export async function listDocuments(
   }
 
   for (const path of paths) {
-    await visitPath(path);
+    visitPath(path);
   }
   return documents;
 }

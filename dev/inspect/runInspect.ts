@@ -121,9 +121,7 @@ export async function runInspect(
     const { importService, preferenceService } = services;
     await preferenceService.setPreference(entitlementPreference, 'full');
 
-    const plan = await importService.planImport(
-      await listDocuments(request.paths),
-    );
+    const plan = await importService.planImport(listDocuments(request.paths));
     errorLines = [
       ...plan.skippedFiles.map(file => `Skipped ${formatDiagnostic(file)}`),
       ...plan.warnings.map(formatDiagnostic),

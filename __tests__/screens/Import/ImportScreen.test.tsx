@@ -87,3 +87,18 @@ test('deletes the temporary copy after the import', async () => {
 
   await waitFor(() => expect(deleteCopy).toHaveBeenCalledTimes(1));
 });
+
+test('returns to the start when reading is cancelled', async () => {
+  let completeRead = (_bytes: Uint8Array) => {};
+  const { pressButton } = await chooseDocument({
+    ...createMemoryDocument('A.md', ''),
+    readRange: () => new Promise(resolve => (completeRead = resolve)),
+  });
+
+  await pressButton('Cancel');
+  completeRead(new Uint8Array());
+
+  expect(
+    await screen.findByRole('button', { name: 'Choose files' }),
+  ).toBeVisible();
+});

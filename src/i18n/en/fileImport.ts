@@ -15,7 +15,7 @@ export const fileImport = {
   changeFiles: 'Change files',
   reading: 'Reading files',
   importing: 'Importing',
-  progressHint: 'Nothing is added until the whole import has finished.',
+  progressHint: 'Nothing is added until the import finishes.',
   failed: 'Nothing was imported',
   found: 'Found',
   notes_one: 'Note',

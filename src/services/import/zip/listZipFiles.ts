@@ -1,9 +1,10 @@
 import { buf as computeCrc32 } from 'crc-32';
-import { Inflate } from 'fflate';
+import { Inflate, inflateSync } from 'fflate';
 import type { ImportFile } from '../ImportPlan';
 import { normalizePath } from '../paths';
 import { ArchiveError, type Archive } from './ArchiveError';
 import { readCentralDirectory, type ZipEntry } from './centralDirectory';
+import { createBufferedArchive } from './createBufferedArchive';
 import { ZipRecord } from './ZipRecord';
 
 const MAX_ARCHIVE_BYTES = 100 * 1024 * 1024;
@@ -40,6 +41,22 @@ function validateEntries(archive: Archive, entries: readonly ZipEntry[]): void {
   }
 }
 
+function createDecompressor(
+  entry: ZipEntry,
+  onData: (bytes: Uint8Array) => void,
+): (chunk: Uint8Array, isLast: boolean) => void {
+  if (entry.compressionMethod === STORED_METHOD) {
+    return onData;
+  }
+  if (entry.compressedSize <= CHUNK_LENGTH) {
+    // A stream allocates buffers far larger than a typical note.
+    return chunk =>
+      onData(inflateSync(chunk, { out: new Uint8Array(entry.size) }));
+  }
+  const inflater = new Inflate(onData);
+  return (chunk, isLast) => inflater.push(chunk, isLast);
+}
+
 async function readEntry(
   archive: Archive,
   entry: ZipEntry,
@@ -61,7 +78,7 @@ async function readEntry(
     output.set(bytes, outputLength);
     outputLength += bytes.length;
   }
-  const inflater = new Inflate(appendOutput);
+  const pushChunk = createDecompressor(entry, appendOutput);
 
   for (let offset = 0; offset < entry.compressedSize; offset += CHUNK_LENGTH) {
     const length = Math.min(CHUNK_LENGTH, entry.compressedSize - offset);
@@ -71,11 +88,7 @@ async function readEntry(
       length,
     );
     try {
-      if (entry.compressionMethod === DEFLATE_METHOD) {
-        inflater.push(bytes, offset + length === entry.compressedSize);
-      } else {
-        appendOutput(bytes);
-      }
+      pushChunk(bytes, offset + length === entry.compressedSize);
     } catch {
       throw new ArchiveError(archive, 'damaged');
     }
@@ -93,11 +106,12 @@ export async function listZipFiles(archive: Archive): Promise<ImportFile[]> {
   }
   const entries = await readCentralDirectory(archive);
   validateEntries(archive, entries);
+  const bufferedArchive = createBufferedArchive(archive);
   return entries
     .filter(entry => !entry.path.endsWith('/'))
     .map(entry => ({
       path: normalizePath(entry.path),
       size: entry.size,
-      readBytes: () => readEntry(archive, entry),
+      readBytes: () => readEntry(bufferedArchive, entry),
     }));
 }
