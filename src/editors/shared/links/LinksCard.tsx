@@ -18,12 +18,17 @@ import { RelationSection } from './RelationSection';
 import { createStyles } from './styles/LinksCard.styles';
 import type { LinksPanelProps, RelationHandlers } from './types';
 
+interface LinksCardProps extends LinksPanelProps, RelationHandlers {
+  hasBacklinksHeader?: boolean;
+}
+
 export function LinksCard({
   object,
   ensureStored,
   onOpenObject,
   onLinkDeleted,
-}: LinksPanelProps & RelationHandlers): ReactElement {
+  hasBacklinksHeader = true,
+}: LinksCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const query = useGetRelationSummaryQuery(object.id);
@@ -44,7 +49,7 @@ export function LinksCard({
               />
             </View>
             <View role="group" aria-label={t('links.title.incoming')}>
-              {incoming.totalCount > 0 && (
+              {hasBacklinksHeader && incoming.totalCount > 0 && (
                 <View
                   style={[
                     styles.backlinksHeader,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeader } from '../../../components';
+import { useGetRelationSummaryQuery } from '../../../store/linksApi';
 import { LinksCard } from './LinksCard';
 import type { LinksPanelProps } from './types';
 import { usePageRelationHandlers } from './viewmodel/usePageRelationHandlers';
@@ -10,11 +11,20 @@ import { usePageRelationHandlers } from './viewmodel/usePageRelationHandlers';
 export function LinksPanel(props: LinksPanelProps): ReactElement {
   const { t } = useTranslation();
   const handlers = usePageRelationHandlers();
+  const { data } = useGetRelationSummaryQuery(props.object.id);
+  const hasOnlyBacklinks =
+    data?.outgoing.totalCount === 0 && data.incoming.totalCount > 0;
 
   return (
     <View>
-      <SectionHeader label={t('links.title.outgoing')} />
-      <LinksCard {...props} {...handlers} />
+      <SectionHeader
+        label={t(`links.title.${hasOnlyBacklinks ? 'incoming' : 'outgoing'}`)}
+      />
+      <LinksCard
+        {...props}
+        {...handlers}
+        hasBacklinksHeader={!hasOnlyBacklinks}
+      />
     </View>
   );
 }
