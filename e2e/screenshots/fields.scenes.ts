@@ -1,0 +1,61 @@
+import { FieldsDriver } from '../support/FieldsDriver';
+import { defineScene } from './defineScene';
+
+defineScene('task', async ({ app, captureScreen }) => {
+  const driver = await FieldsDriver.seedUniverse(app);
+  await driver.openObject('Send logo concepts');
+  await driver.getInput('Notes').fill('Three routes for Kiln, in one PDF.');
+  await driver.getRadio('Doing').tap();
+  await driver.getButton('Due: Empty').tap();
+  await driver.getButton(/^Time/).tap();
+  await driver.getButton('OK').tap();
+  await captureScreen('date-sheet');
+  await driver.getButton(/^Date/).tap();
+  await captureScreen('date-picker');
+  await driver.getButton('Cancel').tap();
+  await driver.getButton('Done').tap();
+  await captureScreen('task');
+});
+
+defineScene('record', async ({ app, captureScreen }) => {
+  const driver = await FieldsDriver.seedUniverse(app);
+  await driver.openObject('Solaris');
+  await captureScreen('record');
+  await driver.getButton('Edit tags').tap();
+  await captureScreen('list-value');
+  await driver.getButton('Done').tap();
+  await driver.getButton('Sci-fi').tap();
+  await captureScreen('record-empty');
+  await driver.addField('', 'Number');
+  await captureScreen('new-field-error');
+});
+
+defineScene('mismatched values', async ({ app, captureScreen }) => {
+  const driver = await FieldsDriver.seedUniverse(app);
+  await driver.openObject('Fernway Books');
+  await captureScreen('mismatched-values');
+});
+
+defineScene('custom type', async ({ app, captureScreen }) => {
+  const driver = await FieldsDriver.seedUniverse(app);
+  await driver.openObject('Kiln Ceramics');
+  await captureScreen('custom-object');
+  await driver.getButton('Edit type').tap();
+  await captureScreen('type-editor');
+  await driver.getButton('All icons').tap();
+  await captureScreen('type-icons');
+  await driver.getButton('Close').tap();
+  await driver.getButton('Options for Stage').tap();
+  await driver.getButton('Edit options').tap();
+  await driver.getInput('New option').waitFor();
+  await captureScreen('type-options');
+});
+
+defineScene('new type', async ({ app, captureScreen }) => {
+  const driver = await FieldsDriver.seedUniverse(app);
+  await driver.openUniverse();
+  await driver.getButton('New type').tap();
+  await captureScreen('type-new');
+  await driver.getInput('Type name').fill('Client');
+  await captureScreen('type-name-error');
+});
