@@ -27,7 +27,7 @@ export const createStyles = ({ colors, sizes, spacing, typography }: Theme) =>
       width: '100%',
       height: '100%',
       // Android's screen reader skips a view whose opacity is 0.
-      opacity: 0.01,
+      opacity: 0.001,
     },
     pickerItem: { color: colors.text },
     sheetContent: { gap: spacing.md },
