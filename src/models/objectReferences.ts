@@ -1,6 +1,7 @@
 import {
   isLinkValue,
   listScalarValues,
+  mapScalarValues,
   type FieldValue,
   type ScalarValue,
 } from './fields';
@@ -37,10 +38,7 @@ function remapScalarValue(value: ScalarValue, mapId: IdMapper): ScalarValue {
 }
 
 function remapFieldValue(value: FieldValue, mapId: IdMapper): FieldValue {
-  if (Array.isArray(value)) {
-    return value.map(element => remapScalarValue(element, mapId));
-  }
-  return value === null ? null : remapScalarValue(value, mapId);
+  return mapScalarValues(value, element => remapScalarValue(element, mapId));
 }
 
 /** Passes the object's own id, and every id inside it, through `mapId`. */

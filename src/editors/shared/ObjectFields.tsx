@@ -2,21 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../../components';
-import { useObjectTypes } from '../../hooks/useObjectTypes';
 import { listVisibleFields } from '../../models/fields';
 import type { EditorProps } from '../EditorProps';
 import { FieldsCard } from './fields/FieldsCard';
 import { FieldsSheet } from './fields/FieldsSheet';
+import { useFieldsBinding } from './fields/useFieldsBinding';
 import type { FieldsBinding } from './fields/useFieldsCardViewModel';
-
-function useFieldsBinding({ object, session }: EditorProps): FieldsBinding {
-  return {
-    definitions: useObjectTypes().getType(object.typeId).fields,
-    values: object.fields,
-    onChange: (fields, options) =>
-      session.updateObject(current => ({ ...current, fields }), options),
-  };
-}
 
 function countFields({ definitions, values }: FieldsBinding): number {
   return listVisibleFields(definitions, values).length;
