@@ -58,6 +58,12 @@ function getLabel(entry: FieldEntry): string {
   return entry.definition?.label ?? entry.fieldKey;
 }
 
+/** A built-in field is spelt as its key, like the common fields: `status`, not `Status`. */
+function getSuggestedName(entry: FieldEntry): string {
+  const label = getLabel(entry);
+  return foldText(label) === foldText(entry.fieldKey) ? entry.fieldKey : label;
+}
+
 /** The fields that a query can name for the types that it selects. */
 export class FieldCatalog {
   private readonly entries: FieldEntry[];
@@ -90,7 +96,7 @@ export class FieldCatalog {
     // A generated key is its own label only after its definition was removed.
     const labels = new Map(
       this.entries
-        .map(getLabel)
+        .map(getSuggestedName)
         .filter(label => !isGeneratedFieldKey(label))
         .map(label => [foldText(label), label]),
     );

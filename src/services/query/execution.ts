@@ -170,6 +170,7 @@ export async function listQueryMatches(
   currentTime: number,
 ): Promise<ObjectHeader[]> {
   const query = await resolveQuery(sql, request, currentTime);
-  const page = await readPage(sql, query, null, query.scope.objectCount);
+  const pageSize = Math.min(query.scope.objectCount, query.limit);
+  const page = await readPage(sql, query, null, pageSize);
   return page.headers;
 }

@@ -65,6 +65,16 @@ function getComparableText(label: string): string {
   return foldText(values.join(' '));
 }
 
+/** A keyword is partial only as the start of something longer, as OR is of ORDER BY. */
+function isPartialWord(token: Token, completions: readonly string[]): boolean {
+  const isName = token.kind === 'type' || token.kind === 'field';
+  const isExtendedKeyword = token.kind === 'keyword' && completions.length > 0;
+  const hasExactMatch = completions.some(
+    label => foldText(tokenizeQuery(label)[0].value) === foldText(token.value),
+  );
+  return (isName || isExtendedKeyword) && !hasExactMatch;
+}
+
 function createSuggestions(
   text: string,
   { start, end }: Span,
@@ -105,10 +115,12 @@ export async function listSuggestions(
     const completions = labels.filter(label =>
       getComparableText(label).startsWith(prefix),
     );
-    const isName = token.kind === 'type' || token.kind === 'field';
-    const isPartialName =
-      isName && !completions.some(label => getComparableText(label) === prefix);
-    if (cursorOffset < token.end || token.isUnclosed || isPartialName) {
+    if (token.isUnclosed) {
+      // An unclosed quote runs to the end of the text, which the edit must keep.
+      const span = { start: token.start, end: cursorOffset };
+      return createSuggestions(text, span, completions);
+    }
+    if (cursorOffset < token.end || isPartialWord(token, completions)) {
       return createSuggestions(text, token, completions);
     }
   }

@@ -170,9 +170,9 @@ export function createValueTests(
   if (operator === '=') {
     return [...typedTests, ...textTests];
   }
-  // `price > 10` must leave out a price of "tbc".
+  // `price > 10` must leave out a price of "tbc". A link compares as `title` does.
   return typedTests.length > 0
-    ? typedTests
+    ? [...typedTests, ...textTests.filter(test => test.kind === 'link')]
     : [...textTests, createDigitsTest(operator, text)];
 }
 
