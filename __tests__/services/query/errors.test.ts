@@ -40,7 +40,9 @@ test.each([
   ['SELECT task ORDER BY due DESK', 'SELECT task ORDER BY due DESC'],
 ])('offers to change %s to %s', async (text, expectedText) => {
   const { createObject, runQuery } = await createQueryTestContext();
-  await createObject('record', 'Rioja', { fields: { 'Day rate': 1, Type: 'red' } });
+  await createObject('record', 'Rioja', {
+    fields: { 'Day rate': 1, Type: 'red' },
+  });
 
   const { error } = await runQuery(text);
 

@@ -1,9 +1,17 @@
-import { createQueryTestContext, defineField } from './support/createQueryTestContext';
+import {
+  createQueryTestContext,
+  defineField,
+} from './support/createQueryTestContext';
 
 async function createClientContext() {
   const context = await createQueryTestContext();
-  const type = await context.createCustomType('Key client', [defineField('f1', 'Day rate', 'number'), defineField('f2', 'Type')]);
-  await context.createObject(type.id, 'Fernway', { fields: { f1: 400, f2: 'Shop', Order: 2, 'start-date': '2027-01-04' } });
+  const type = await context.createCustomType('Key client', [
+    defineField('f1', 'Day rate', 'number'),
+    defineField('f2', 'Type'),
+  ]);
+  await context.createObject(type.id, 'Fernway', {
+    fields: { f1: 400, f2: 'Shop', Order: 2, 'start-date': '2027-01-04' },
+  });
   await context.createObject('task', 'Call');
   return { ...context, type };
 }
@@ -35,7 +43,8 @@ test('finds a custom type by its id', async () => {
 });
 
 test('leaves out the objects of other universes', async () => {
-  const { createObject, createUniverse, listTitles } = await createClientContext();
+  const { createObject, createUniverse, listTitles } =
+    await createClientContext();
   const home = await createUniverse('Home');
   await createObject('task', 'Sweep', { universeId: home.id });
 
@@ -43,12 +52,23 @@ test('leaves out the objects of other universes', async () => {
 });
 
 test('matches same-named types and fields across all universes', async () => {
-  const { createCustomType, createObject, createUniverse, listTitles } = await createClientContext();
+  const { createCustomType, createObject, createUniverse, listTitles } =
+    await createClientContext();
   const home = await createUniverse('Home');
-  const type = await createCustomType('Key client', [defineField('f9', 'Day rate')], home.id);
-  await createObject(type.id, 'Kiln', { universeId: home.id, fields: { f9: 300 } });
+  const type = await createCustomType(
+    'Key client',
+    [defineField('f9', 'Day rate')],
+    home.id,
+  );
+  await createObject(type.id, 'Kiln', {
+    universeId: home.id,
+    fields: { f9: 300 },
+  });
 
-  const titles = await listTitles('SELECT "Key client" ORDER BY "Day rate"', null);
+  const titles = await listTitles(
+    'SELECT "Key client" ORDER BY "Day rate"',
+    null,
+  );
 
   expect(titles).toEqual(['Kiln', 'Fernway']);
 });
@@ -56,7 +76,9 @@ test('matches same-named types and fields across all universes', async () => {
 test('returns the value of each mentioned field once', async () => {
   const { runQuery } = await createClientContext();
 
-  const page = await runQuery('SELECT * WHERE "day rate" > 1 AND "Day rate" < 500 ORDER BY updatedAt');
+  const page = await runQuery(
+    'SELECT * WHERE "day rate" > 1 AND "Day rate" < 500 ORDER BY updatedAt',
+  );
 
   expect(page.rows[0].fields).toEqual([
     { key: 'f1', label: 'Day rate', value: 400 },

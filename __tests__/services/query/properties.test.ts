@@ -11,7 +11,9 @@ const TEXT_COUNT = 400;
 
 const FRAGMENTS = [
   ...Array.from('\'"‘’“”()*=!<>%_;?\\-+. \n\0😀明é'),
-  ...'SELECT WHERE AND OR ORDER BY LIMIT CONTAINS today constructor __proto__'.split(' '),
+  ...'SELECT WHERE AND OR ORDER BY LIMIT CONTAINS today constructor __proto__'.split(
+    ' ',
+  ),
   '\ud800',
   '9'.repeat(400),
 ];
@@ -19,9 +21,14 @@ const FRAGMENTS = [
 /** Returns a valid query with a few spans replaced. */
 function createDamagedText(random: Random) {
   let text = formatQuery(createRandomQuery(random, []));
-  for (const fragment of random.createList(3, () => random.pickItem(FRAGMENTS))) {
+  for (const fragment of random.createList(3, () =>
+    random.pickItem(FRAGMENTS),
+  )) {
     const start = random.pickInteger(text.length + 1);
-    text = text.slice(0, start) + fragment + text.slice(start + random.pickItem([0, 0, 1, 5, 500]));
+    text =
+      text.slice(0, start) +
+      fragment +
+      text.slice(start + random.pickItem([0, 0, 1, 5, 500]));
   }
   return text;
 }
@@ -31,7 +38,11 @@ async function listPagedIds(queryService, request, random: Random) {
   const ids = [];
   let cursor = null;
   do {
-    const page = await queryService.runQuery(request, cursor, random.pickItem([1, 3, 5, 40, 100]));
+    const page = await queryService.runQuery(
+      request,
+      cursor,
+      random.pickItem([1, 3, 5, 40, 100]),
+    );
     ids.push(...page.rows.map(row => row.header.id));
     cursor = page.nextCursor;
   } while (cursor !== null);
@@ -45,32 +56,43 @@ afterEach(() => {
 test.each([
   [1, 'America/Denver'],
   [2, 'Asia/Kolkata'],
-])('every plan agrees with the in-memory evaluator (seed %i, %s)', async (seed, timeZone) => {
-  setTimeZone(timeZone);
-  const random = createRandom(seed);
-  const { context, data } = await createRandomData(random);
-  const { queryService } = context;
-  const listMatches = jest.spyOn(QueryRepository.prototype, 'listMatches');
+])(
+  'every plan agrees with the in-memory evaluator (seed %i, %s)',
+  async (seed, timeZone) => {
+    setTimeZone(timeZone);
+    const random = createRandom(seed);
+    const { context, data } = await createRandomData(random);
+    const { queryService } = context;
+    const listMatches = jest.spyOn(QueryRepository.prototype, 'listMatches');
 
-  for (let index = 0; index < QUERY_COUNT; index += 1) {
-    const query = createRandomQuery(random, data.universeIds);
-    const request = { text: formatQuery(query), universeId: query.universeId };
-    const expectedIds = evaluateQuery(data, query);
+    for (let index = 0; index < QUERY_COUNT; index += 1) {
+      const query = createRandomQuery(random, data.universeIds);
+      const request = {
+        text: formatQuery(query),
+        universeId: query.universeId,
+      };
+      const expectedIds = evaluateQuery(data, query);
 
-    const headers = await queryService.listAllMatches(request);
-    const pagedIds = await listPagedIds(queryService, request, random);
-    const { count } = await queryService.countResults(request);
+      const headers = await queryService.listAllMatches(request);
+      const pagedIds = await listPagedIds(queryService, request, random);
+      const { count } = await queryService.countResults(request);
 
-    expect({ request, count, ids: headers.map(header => header.id), pagedIds }).toEqual({
-      request,
-      count: expectedIds.length,
-      ids: expectedIds,
-      pagedIds: expectedIds,
-    });
-  }
-  const usedIndexes = listMatches.mock.calls.map(([, plan]) => plan.index);
-  expect(new Set(usedIndexes)).toEqual(new Set(['filter', 'scope', 'sort']));
-});
+      expect({
+        request,
+        count,
+        ids: headers.map(header => header.id),
+        pagedIds,
+      }).toEqual({
+        request,
+        count: expectedIds.length,
+        ids: expectedIds,
+        pagedIds: expectedIds,
+      });
+    }
+    const usedIndexes = listMatches.mock.calls.map(([, plan]) => plan.index);
+    expect(new Set(usedIndexes)).toEqual(new Set(['filter', 'scope', 'sort']));
+  },
+);
 
 test('any text gives results or an error with a position inside it', async () => {
   const random = createRandom(3);
@@ -95,9 +117,17 @@ test('suggestions for any text edit a span that touches the cursor', async () =>
     const text = createDamagedText(random);
     const cursorOffset = random.pickInteger(text.length + 1);
 
-    const suggestions = await context.queryService.listSuggestions({ text, cursorOffset, universeId: null });
+    const suggestions = await context.queryService.listSuggestions({
+      text,
+      cursorOffset,
+      universeId: null,
+    });
 
-    expect(suggestions.filter(({ start, end }) => start > cursorOffset || end < cursorOffset)).toEqual([]);
+    expect(
+      suggestions.filter(
+        ({ start, end }) => start > cursorOffset || end < cursorOffset,
+      ),
+    ).toEqual([]);
   }
 });
 
@@ -107,7 +137,9 @@ test('the tokens of any text cover all of it except white space', () => {
   for (let index = 0; index < TEXT_COUNT; index += 1) {
     const text = createDamagedText(random);
 
-    const spans = tokenizeQuery(text).map(({ start, end }) => text.slice(start, end));
+    const spans = tokenizeQuery(text).map(({ start, end }) =>
+      text.slice(start, end),
+    );
 
     expect(spans.join('').replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
   }

@@ -6,7 +6,9 @@ async function createLinkedContext() {
   const client = await createObject('record', 'Fernway');
   const note = await createObject('note', 'Brief');
   await createLink(note.id, client.id);
-  await createObject('task', 'Call', { fields: { client: { objectId: client.id } } });
+  await createObject('task', 'Call', {
+    fields: { client: { objectId: client.id } },
+  });
   await createObject('record', 'Row', { containerId: client.id });
   return { ...context, client };
 }
@@ -21,15 +23,22 @@ test.each([
 ])('compares related titles in %s', async (condition, expectedTitles) => {
   const { listTitles } = await createLinkedContext();
 
-  expect(await listTitles(`SELECT * WHERE ${condition}`)).toEqual(expectedTitles);
+  expect(await listTitles(`SELECT * WHERE ${condition}`)).toEqual(
+    expectedTitles,
+  );
 });
 
 test('a link field follows the renamed title', async () => {
   const { client, listTitles, objectService } = await createLinkedContext();
 
-  await objectService.updateObject(client.id, object => ({ ...object, title: 'Kiln' }));
+  await objectService.updateObject(client.id, object => ({
+    ...object,
+    title: 'Kiln',
+  }));
 
-  expect(await listTitles("SELECT task WHERE client = 'Kiln'")).toEqual(['Call']);
+  expect(await listTitles("SELECT task WHERE client = 'Kiln'")).toEqual([
+    'Call',
+  ]);
 });
 
 test('linksTo ignores a deleted object', async () => {

@@ -16,7 +16,9 @@ async function createSavedQueryContext() {
 test('lists a saved query with its name trimmed', async () => {
   const { savedQueryService } = await createSavedQueryContext();
 
-  expect(await savedQueryService.listSavedQueries()).toMatchObject([{ name: 'Tasks', text: 'SELECT task' }]);
+  expect(await savedQueryService.listSavedQueries()).toMatchObject([
+    { name: 'Tasks', text: 'SELECT task' },
+  ]);
 });
 
 test('renames a saved query', async () => {
@@ -24,15 +26,23 @@ test('renames a saved query', async () => {
 
   await savedQueryService.renameSavedQuery(id, 'To do');
 
-  expect(await savedQueryService.listSavedQueries()).toMatchObject([{ name: 'To do' }]);
+  expect(await savedQueryService.listSavedQueries()).toMatchObject([
+    { name: 'To do' },
+  ]);
 });
 
 test('runs an updated query with its new text and scope', async () => {
   const { savedQueryService, id } = await createSavedQueryContext();
 
-  const savedQuery = await savedQueryService.updateSavedQuery(id, { text: 'SELECT *', scope: 'all' });
+  const savedQuery = await savedQueryService.updateSavedQuery(id, {
+    text: 'SELECT *',
+    scope: 'all',
+  });
 
-  expect(createQueryRequest(savedQuery)).toEqual({ text: 'SELECT *', universeId: null });
+  expect(createQueryRequest(savedQuery)).toEqual({
+    text: 'SELECT *',
+    universeId: null,
+  });
 });
 
 test('omits a deleted query', async () => {
@@ -57,7 +67,9 @@ test('rejects a blank name', async () => {
 
   const result = savedQueryService.renameSavedQuery(id, ' ');
 
-  await expect(result).rejects.toMatchObject({ messageKey: 'query.nameRequired' });
+  await expect(result).rejects.toMatchObject({
+    messageKey: 'query.nameRequired',
+  });
 });
 
 test('rejects text with a syntax error', async () => {

@@ -1,12 +1,22 @@
 import { applyTextEdit } from '../../../src/services/query/textEdits';
-import { createQueryTestContext, defineField } from './support/createQueryTestContext';
+import {
+  createQueryTestContext,
+  defineField,
+} from './support/createQueryTestContext';
 
 /** `markedText` has a `|` at the cursor. */
 async function listSuggestions(markedText: string) {
-  const { createCustomType, createObject, queryService, universe } = await createQueryTestContext();
-  const type = await createCustomType('Key client', [defineField('f1', 'Home town')]);
-  const client = await createObject(type.id, 'Fernway', { fields: { f1: "King's Lynn" } });
-  await createObject('record', 'Invoice', { fields: { client: { objectId: client.id }, total: 90 } });
+  const { createCustomType, createObject, queryService, universe } =
+    await createQueryTestContext();
+  const type = await createCustomType('Key client', [
+    defineField('f1', 'Home town'),
+  ]);
+  const client = await createObject(type.id, 'Fernway', {
+    fields: { f1: "King's Lynn" },
+  });
+  await createObject('record', 'Invoice', {
+    fields: { client: { objectId: client.id }, total: 90 },
+  });
   return queryService.listSuggestions({
     text: markedText.replace('|', ''),
     cursorOffset: markedText.indexOf('|'),
@@ -45,7 +55,10 @@ test.each([
   ['SELECT task|', 'SELECT task WHERE '],
   ['SELECT task WHERE st|', 'SELECT task WHERE status '],
   ['SELECT task WHERE st|ate = 1', 'SELECT task WHERE status = 1'],
-  ["SELECT task WHERE status = 'op| LIMIT 5", "SELECT task WHERE status = 'open' LIMIT 5"],
+  [
+    "SELECT task WHERE status = 'op| LIMIT 5",
+    "SELECT task WHERE status = 'open' LIMIT 5",
+  ],
 ])('applies the first suggestion for %s', async (markedText, expectedText) => {
   const [suggestion] = await listSuggestions(markedText);
 

@@ -1,7 +1,12 @@
-import { formatName, tokenizeQuery } from '../../../src/services/query/tokenizer';
+import {
+  formatName,
+  tokenizeQuery,
+} from '../../../src/services/query/tokenizer';
 
 test('classifies each span of an unfinished query', () => {
-  const tokens = tokenizeQuery("select task WHERE (\"Day rate\">=-2.5 today+7 # 'op");
+  const tokens = tokenizeQuery(
+    'select task WHERE ("Day rate">=-2.5 today+7 # \'op',
+  );
 
   expect(tokens.map(({ kind, text }) => [kind, text])).toEqual([
     ['keyword', 'select'],

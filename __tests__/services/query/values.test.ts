@@ -1,5 +1,8 @@
 import { setTimeZone } from '../../support/setTimeZone';
-import { createQueryTestContext, defineField } from './support/createQueryTestContext';
+import {
+  createQueryTestContext,
+  defineField,
+} from './support/createQueryTestContext';
 
 async function listMatchingTitles(valuesByTitle, clauses) {
   const { createRecords, listTitles } = await createQueryTestContext();
@@ -73,7 +76,10 @@ test.each([
 test('today is the local day, not the UTC day', async () => {
   setTimeZone('Pacific/Auckland');
 
-  const titles = await listMatchingTitles({ A: '2027-03-05', B: '2027-03-06' }, 'WHERE value = today');
+  const titles = await listMatchingTitles(
+    { A: '2027-03-05', B: '2027-03-06' },
+    'WHERE value = today',
+  );
 
   expect(titles).toEqual(['B']);
 });
@@ -86,11 +92,17 @@ test("= '' finds an object that never had the field", async () => {
 });
 
 test('= false finds a switch that was never set', async () => {
-  const { createCustomType, createObject, listTitles } = await createQueryTestContext();
-  const type = await createCustomType('Invoice', [defineField('f1', 'Paid', 'bool')]);
+  const { createCustomType, createObject, listTitles } =
+    await createQueryTestContext();
+  const type = await createCustomType('Invoice', [
+    defineField('f1', 'Paid', 'bool'),
+  ]);
   await createObject(type.id, 'Off', { fields: { f1: false } });
   await createObject(type.id, 'On', { fields: { f1: true } });
   await createObject(type.id, 'Unset');
 
-  expect(await listTitles('SELECT invoice WHERE paid = false')).toEqual(['Off', 'Unset']);
+  expect(await listTitles('SELECT invoice WHERE paid = false')).toEqual([
+    'Off',
+    'Unset',
+  ]);
 });

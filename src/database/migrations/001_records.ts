@@ -62,6 +62,7 @@ export const recordsMigration: Migration = [
     asset_keys TEXT
   )`,
   'CREATE INDEX objects_by_title ON objects (universe_id, deleted_at, type_id, title_sort_key)',
+  'CREATE INDEX objects_by_creation ON objects (universe_id, deleted_at, type_id, created_at)',
   'CREATE INDEX objects_by_update ON objects (universe_id, deleted_at, type_id, updated_at)',
   'CREATE INDEX objects_recent ON objects (universe_id, deleted_at, updated_at)',
   'CREATE INDEX objects_with_assets ON objects (row_id) WHERE asset_keys IS NOT NULL',

@@ -50,12 +50,6 @@ function compileSelects(
   ];
 }
 
-/** An index lists the objects that have a value, not those that lack it. */
-export function isIndexedComparison({ field, isNegated }: Comparison): boolean {
-  const hasIndex = field.source !== 'column' || field.label !== 'createdAt';
-  return hasIndex && !isNegated;
-}
-
 /**
  * Returns a SELECT of the row ids that satisfy any of `comparisons`. It can
  * repeat an id and include objects outside the scope.

@@ -37,8 +37,10 @@ function compileUserFieldTests(
 ): string {
   const join = tests.some(test => test.kind === 'link') ? LINK_JOIN : '';
   const terms = tests.map(test => compileElementTest(context, test));
+  // Without the LIMIT, recent SQLite versions rewrite EXISTS as a join, and then sort the whole scope.
   return `EXISTS (SELECT 1 FROM field_values AS element ${join}
-    WHERE ${joinWithOr(terms)} AND ${compileOwnElements(context, field)})`;
+    WHERE ${joinWithOr(terms)} AND ${compileOwnElements(context, field)}
+    LIMIT 1)`;
 }
 
 function compileAlternatives(

@@ -21,6 +21,13 @@ export interface SqlContext {
 export const FALSE_SQL = '1 = 0';
 const TRUE_SQL = '1 = 1';
 
+const INDEX_BY_COLUMN: Record<ColumnField['label'], string> = {
+  title: 'objects_by_title',
+  type: 'objects_by_title',
+  createdAt: 'objects_by_creation',
+  updatedAt: 'objects_by_update',
+};
+
 export function joinWithAnd(terms: readonly string[]): string {
   return terms.length === 0 ? TRUE_SQL : terms.join(' AND ');
 }
@@ -120,7 +127,5 @@ export function compileOwnElements(
 
 /** Names the index that reads the scope, in the order of `field` if one does. */
 export function getScopeIndex(field: ResolvedField): string {
-  return field.source === 'column' && field.label === 'updatedAt'
-    ? 'objects_by_update'
-    : 'objects_by_title';
+  return INDEX_BY_COLUMN[field.source === 'column' ? field.label : 'title'];
 }

@@ -23,10 +23,13 @@ interface PartitionSql {
   usesSortTable: boolean;
 }
 
-const SORT_VALUE_OR_TITLE = `CASE sort.value_kind WHEN 'link' THEN
-  (SELECT ${RELATED_TITLE} FROM objects AS related
-   WHERE related.id = sort.value AND related.deleted_at IS NULL)
-  ELSE sort.value END`;
+/** The expression is null for a link to a deleted or missing object. */
+function compileValueOrTitle(alias: 'sort' | 'element'): string {
+  return `CASE ${alias}.value_kind WHEN 'link' THEN
+    (SELECT ${RELATED_TITLE} FROM objects AS related
+     WHERE related.id = ${alias}.value AND related.deleted_at IS NULL)
+    ELSE ${alias}.value END`;
+}
 
 function createEmptyPartition(membership: string): PartitionSql {
   return {
@@ -36,16 +39,22 @@ function createEmptyPartition(membership: string): PartitionSql {
   };
 }
 
-/** Selects the one row of `field_values AS sort` that an object sorts by. */
+/** Selects the row of `field_values AS sort` that an object sorts by: its first live element. */
 function compileSortElement(context: SqlContext, field: UserField): string {
-  const fieldKey = hasSingleKey(field)
-    ? context.parameters.bindValue(field.keys[0])
-    : `(SELECT min(element.field_key) FROM field_values AS element
-        WHERE ${compileOwnElements(context, field)})`;
+  const hasLinkLists = field.hasLists && field.kinds.includes('link');
+  const [fieldKey, elementIndex] =
+    hasSingleKey(field) && !hasLinkLists
+      ? [context.parameters.bindValue(field.keys[0]), '0']
+      : ['field_key', 'element_index'].map(
+          column => `(SELECT element.${column} FROM field_values AS element
+            WHERE ${compileOwnElements(context, field)}
+              AND ${compileValueOrTitle('element')} IS NOT NULL
+            ORDER BY element.field_key, element.element_index LIMIT 1)`,
+        );
   return joinWithAnd([
     'sort.object_row_id = objects.row_id',
     `sort.field_key = ${fieldKey}`,
-    'sort.element_index = 0',
+    `sort.element_index = ${elementIndex}`,
   ]);
 }
 
@@ -55,7 +64,8 @@ function compileUserFieldPartition(
   partition: Partition,
 ): PartitionSql {
   const sortElement = compileSortElement(context, field);
-  const liveSortElement = `${sortElement} AND ${SORT_VALUE_OR_TITLE} IS NOT NULL`;
+  const valueOrTitle = compileValueOrTitle('sort');
+  const liveSortElement = `${sortElement} AND ${valueOrTitle} IS NOT NULL`;
   if (partition === 'empty') {
     return createEmptyPartition(
       `NOT EXISTS (SELECT 1 FROM field_values AS sort WHERE ${liveSortElement})`,
@@ -64,7 +74,7 @@ function compileUserFieldPartition(
   if (partition === 'text' && field.kinds.includes('link')) {
     return {
       membership: `+sort.value_kind IN ('text', 'link') AND ${liveSortElement}`,
-      sortValue: SORT_VALUE_OR_TITLE,
+      sortValue: valueOrTitle,
       usesSortTable: true,
     };
   }

@@ -1,4 +1,3 @@
-import { isIndexedComparison } from '../../repositories/query/candidateSql';
 import type { QueryRepository } from '../../repositories/query/QueryRepository';
 import {
   hasSingleKey,
@@ -16,8 +15,8 @@ interface CandidateSource {
   candidateCount: number;
 }
 
-// A comparison takes up to four SELECTs, and SQLite allows 500 in a compound.
-const MAX_COUNTED_COMPARISONS = 100;
+// A comparison takes up to six SELECTs, and SQLite allows 500 in a compound.
+const MAX_COUNTED_COMPARISONS = 80;
 
 // The sort index spans all universes and types, so a small scope is faster to sort whole.
 const MAX_SORTED_PAGE_COUNT = 20;
@@ -73,8 +72,9 @@ export async function choosePlan(
 ): Promise<QueryPlan> {
   if (condition !== null) {
     const maxCount = getBreakEvenCount(pageSize, scope.objectCount);
+    // An index lists the objects that have a value, not those that lack it.
     const indexedComparisons = listComparisons(condition)
-      .filter(isIndexedComparison)
+      .filter(comparison => !comparison.isNegated)
       .slice(0, MAX_COUNTED_COMPARISONS);
     const counts = await repository.countCandidates(
       scope,

@@ -92,13 +92,7 @@ function createPeriodTests(operator: RangeOperator, text: string): ValueTest[] {
   ];
 }
 
-function createDateTests(operator: RangeOperator, text: string): ValueTest[] {
-  if (isCalendarDay(text)) {
-    return [
-      createTest('day', operator, text),
-      ...createPeriodTests(operator, text),
-    ];
-  }
+function createTimeTests(operator: RangeOperator, text: string): ValueTest[] {
   if (!DATE_TIME_PATTERN.test(text)) {
     return [];
   }
@@ -109,6 +103,12 @@ function createDateTests(operator: RangeOperator, text: string): ValueTest[] {
         createTest('instant', operator, formatInstant(time)),
       ]
     : [];
+}
+
+function createDateTests(operator: RangeOperator, text: string): ValueTest[] {
+  return isCalendarDay(text)
+    ? [createTest('day', operator, text), ...createPeriodTests(operator, text)]
+    : createTimeTests(operator, text);
 }
 
 function createNumberTests(
@@ -161,6 +161,7 @@ export function createValueTests(
       createDigitsTest(operator, text),
       createTest('day', operator, text),
       ...createPeriodTests('=', text),
+      ...createTimeTests('=', text),
     ];
   }
   const typedTests = [

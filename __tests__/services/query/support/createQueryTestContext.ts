@@ -1,7 +1,18 @@
-import type { FieldDefinition, FieldValue } from '../../../../src/models/fields';
-import { createTestContext, START_TIME } from '../../../support/createTestContext';
+import type {
+  FieldDefinition,
+  FieldValue,
+} from '../../../../src/models/fields';
+import {
+  createTestContext,
+  START_TIME,
+} from '../../../support/createTestContext';
 
-export function defineField(key: string, label: string, kind = 'text', options: string[] = []) {
+export function defineField(
+  key: string,
+  label: string,
+  kind = 'text',
+  options: string[] = [],
+) {
   return { key, label, kind, options } as FieldDefinition;
 }
 
@@ -13,7 +24,10 @@ export async function createQueryTestContext() {
     return queryService.runQuery({ text, universeId: universe.id });
   }
 
-  async function listTitles(text: string, universeId: string | null = universe.id) {
+  async function listTitles(
+    text: string,
+    universeId: string | null = universe.id,
+  ) {
     const headers = await queryService.listAllMatches({ text, universeId });
     return headers.map(header => header.title);
   }
@@ -25,27 +39,59 @@ export async function createQueryTestContext() {
     }
   }
 
-  function createCustomType(name: string, fields: FieldDefinition[], universeId = universe.id) {
+  function createCustomType(
+    name: string,
+    fields: FieldDefinition[],
+    universeId = universe.id,
+  ) {
     return dataStore.runWrite(async transaction => {
       const [customType] = await transaction.saveCustomTypes([
-        { ...transaction.createBaseRecord(), universeId, name, icon: 'shape-outline', color: 'slate', fields },
+        {
+          ...transaction.createBaseRecord(),
+          universeId,
+          name,
+          icon: 'shape-outline',
+          color: 'slate',
+          fields,
+        },
       ]);
       return customType;
     });
   }
 
-  function createLink(fromId: string, toId: string, deletedAt: number | null = null) {
+  function createLink(
+    fromId: string,
+    toId: string,
+    deletedAt: number | null = null,
+  ) {
     return dataStore.runWrite(async transaction => {
       const [link] = await transaction.saveLinks([
-        { ...transaction.createBaseRecord(), fromId, toId, kind: 'reference', deletedAt },
+        {
+          ...transaction.createBaseRecord(),
+          fromId,
+          toId,
+          kind: 'reference',
+          deletedAt,
+        },
       ]);
       return link;
     });
   }
 
   function deleteObject(objectId: string) {
-    return objectService.updateObject(objectId, object => ({ ...object, deletedAt: START_TIME }));
+    return objectService.updateObject(objectId, object => ({
+      ...object,
+      deletedAt: START_TIME,
+    }));
   }
 
-  return { ...context, runQuery, listTitles, createRecords, createCustomType, createLink, deleteObject };
+  return {
+    ...context,
+    runQuery,
+    listTitles,
+    createRecords,
+    createCustomType,
+    createLink,
+    deleteObject,
+  };
 }

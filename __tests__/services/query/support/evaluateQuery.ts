@@ -1,6 +1,13 @@
 // The rules of docs/query-language.md over plain arrays. It imports nothing from src/.
 
-const KIND_RANKS = { number: 0, day: 1, instant: 1, text: 2, title: 2, image: 3 };
+const KIND_RANKS = {
+  number: 0,
+  day: 1,
+  instant: 1,
+  text: 2,
+  title: 2,
+  image: 3,
+};
 
 function foldText(text) {
   return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
@@ -16,11 +23,21 @@ function describeValue(value) {
     return { kind: 'number', text, order: Number(text) };
   }
   if (/^\d{4}-\d\d-\d\d$/.test(text)) {
-    return { kind: 'day', text, day: text, order: Date.parse(`${text}T00:00`) - 0.5 };
+    return {
+      kind: 'day',
+      text,
+      day: text,
+      order: Date.parse(`${text}T00:00`) - 0.5,
+    };
   }
   if (/^\d{4}-.*z$/.test(text)) {
     const date = new Date(value);
-    return { kind: 'instant', text, day: date.toLocaleDateString('sv'), order: date.getTime() };
+    return {
+      kind: 'instant',
+      text,
+      day: date.toLocaleDateString('sv'),
+      order: date.getTime(),
+    };
   }
   return { kind: 'text', text, order: 0 };
 }
@@ -31,7 +48,9 @@ function describeTitle(title) {
 
 function listLiveTitles(data, objectIds) {
   return data.objects
-    .filter(object => object.deletedAt === null && objectIds.includes(object.id))
+    .filter(
+      object => object.deletedAt === null && objectIds.includes(object.id),
+    )
     .map(object => describeTitle(object.title))
     .sort((left, right) => compareValues(left.text, right.text));
 }
@@ -55,7 +74,9 @@ function getTypeName(data, object) {
 }
 
 function listUserValues(data, object, label) {
-  const definition = findCustomType(data, object)?.fields.find(field => field.label === label);
+  const definition = findCustomType(data, object)?.fields.find(
+    field => field.label === label,
+  );
   const elements = [object.fields[definition?.key ?? label] ?? []].flat();
   return elements
     .filter(element => element !== '')
@@ -63,7 +84,9 @@ function listUserValues(data, object, label) {
       if (element.objectId) {
         return listLiveTitles(data, [element.objectId]);
       }
-      return element.assetKey ? { kind: 'image', text: '', order: 0 } : describeValue(element);
+      return element.assetKey
+        ? { kind: 'image', text: '', order: 0 }
+        : describeValue(element);
     });
 }
 
@@ -79,9 +102,19 @@ function listValues(data, object, field) {
     case 'table':
       return listLiveTitles(data, [object.containerId]);
     case 'linksTo':
-      return listLiveTitles(data, data.edges.filter(edge => edge.fromId === object.id).map(edge => edge.toId));
+      return listLiveTitles(
+        data,
+        data.edges
+          .filter(edge => edge.fromId === object.id)
+          .map(edge => edge.toId),
+      );
     case 'linkedFrom':
-      return listLiveTitles(data, data.edges.filter(edge => edge.toId === object.id).map(edge => edge.fromId));
+      return listLiveTitles(
+        data,
+        data.edges
+          .filter(edge => edge.toId === object.id)
+          .map(edge => edge.fromId),
+      );
     default:
       return listUserValues(data, object, field);
   }
@@ -95,20 +128,25 @@ function compareWithLiteral(value, literal) {
   if (value.day && literal.day) {
     return compareValues(value.day, literal.day);
   }
-  const isTextual = value.kind === 'title' || (literal.kind === 'text' && ['text', 'number'].includes(value.kind));
+  const isTextual =
+    value.kind === 'title' ||
+    (literal.kind === 'text' && ['text', 'number'].includes(value.kind));
   return isTextual ? compareValues(value.text, literal.text) : NaN;
 }
 
 function isValueMatch(value, operator, literal) {
   const order = compareWithLiteral(value, literal);
-  const isSameLocalDay = literal.kind === 'day' && order === 0;
+  const isDateComparison =
+    value.kind === 'instant' || (value.day && literal.day);
   return {
     '=': value.day ? order === 0 : value.text === literal.text,
     '<': order < 0,
     '>': order > 0,
     '<=': order <= 0,
     '>=': order >= 0,
-    CONTAINS: value.kind === 'instant' ? isSameLocalDay : value.text.includes(literal.text),
+    CONTAINS: isDateComparison
+      ? order === 0
+      : value.text.includes(literal.text),
   }[operator];
 }
 
@@ -123,9 +161,13 @@ function isMatch(data, object, { field, operator, literal, operands }) {
   }
   const values = listValues(data, object, field);
   if (literal === '') {
-    return operator === '=' ? values.length === 0 : values.length > 0 && !operator.startsWith('<');
+    return operator === '='
+      ? values.length === 0
+      : values.length > 0 && !operator.startsWith('<');
   }
-  return values.some(value => isValueMatch(value, operator, describeValue(literal)));
+  return values.some(value =>
+    isValueMatch(value, operator, describeValue(literal)),
+  );
 }
 
 function compareSortValues(left, right, direction) {
@@ -144,11 +186,24 @@ export function evaluateQuery(storedData, query) {
     .filter(object => object.deletedAt === null)
     .filter(object => [null, object.universeId].includes(query.universeId))
     .filter(object => ['*', getTypeName(data, object)].includes(query.type))
-    .filter(object => query.condition === null || isMatch(data, object, query.condition))
-    .map((object, index) => ({ object, index, value: listValues(data, object, query.sortField)[0] }));
-  const filledRows = rows.filter(row => row.value).sort((left, right) => compareSortValues(left, right, query.direction));
+    .filter(
+      object =>
+        query.condition === null || isMatch(data, object, query.condition),
+    )
+    .map((object, index) => ({
+      object,
+      index,
+      value: listValues(data, object, query.sortField)[0],
+    }));
+  const filledRows = rows
+    .filter(row => row.value)
+    .sort((left, right) => compareSortValues(left, right, query.direction));
   const emptyRows = rows
     .filter(row => !row.value)
-    .sort((left, right) => compareValues(foldText(left.object.title), foldText(right.object.title)));
-  return [...filledRows, ...emptyRows].slice(0, query.limit ?? Infinity).map(row => row.object.id);
+    .sort((left, right) =>
+      compareValues(foldText(left.object.title), foldText(right.object.title)),
+    );
+  return [...filledRows, ...emptyRows]
+    .slice(0, query.limit ?? Infinity)
+    .map(row => row.object.id);
 }

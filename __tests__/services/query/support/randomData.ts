@@ -6,7 +6,20 @@ import type { Random } from './createRandom';
 const OBJECT_COUNT = 240;
 const LINK_COUNT = 60;
 
-export const TEXTS = ['Hélène', 'helene', 'Apple', 'apple pie', 'Москва', '50%', 'a_b', "it's", 'tbc', 'True', 'zebra', ''];
+export const TEXTS = [
+  'Hélène',
+  'helene',
+  'Apple',
+  'apple pie',
+  'Москва',
+  '50%',
+  'a_b',
+  "it's",
+  'tbc',
+  'True',
+  'zebra',
+  '',
+];
 export const NUMBERS = [-10, -2.5, 0, 1, 2, 10, 0.1 + 0.2, 420, 1982];
 export const DECIMAL_TEXTS = ['00420', '420', '10', '2.50'];
 export const DAYS = ['2027-03-05', '2027-03-13', '2027-03-14', '2027-03-15'];
@@ -42,18 +55,31 @@ function createFields(random: Random, objectIds: string[]) {
     first: createScalar(),
     second: pickItem(NUMBERS),
   };
-  return Object.fromEntries(Object.entries(fields).filter(() => random.pickInteger(5) > 0));
+  return Object.fromEntries(
+    Object.entries(fields).filter(() => random.pickInteger(5) > 0),
+  );
 }
 
 /** Stores random objects and links in two universes, and returns them in creation order. */
 export async function createRandomData(random: Random) {
   const { pickInteger, pickItem } = random;
   const context = await createQueryTestContext();
-  const universeIds = [context.universe.id, (await context.createUniverse('Home')).id];
+  const universeIds = [
+    context.universe.id,
+    (await context.createUniverse('Home')).id,
+  ];
   // The two types use the same keys under opposite labels.
   const customTypes = [
-    await context.createCustomType('Film', [defineField('first', 'Score'), defineField('second', 'Lead actor')], universeIds[0]),
-    await context.createCustomType('Film', [defineField('first', 'Lead actor'), defineField('second', 'Score')], universeIds[1]),
+    await context.createCustomType(
+      'Film',
+      [defineField('first', 'Score'), defineField('second', 'Lead actor')],
+      universeIds[0],
+    ),
+    await context.createCustomType(
+      'Film',
+      [defineField('first', 'Lead actor'), defineField('second', 'Score')],
+      universeIds[1],
+    ),
   ];
 
   function pickDeletionTime() {
@@ -61,12 +87,19 @@ export async function createRandomData(random: Random) {
   }
 
   const objects = await context.dataStore.runWrite(transaction => {
-    const ids = Array.from({ length: OBJECT_COUNT }, () => transaction.createId());
+    const ids = Array.from({ length: OBJECT_COUNT }, () =>
+      transaction.createId(),
+    );
     return transaction.saveObjects(
       ids.map(id => {
         const { universeId, id: customTypeId } = pickItem(customTypes);
         return buildObject(
-          { id, createdAt: Date.parse(pickItem(INSTANTS)), updatedAt: START_TIME, deletedAt: pickDeletionTime() },
+          {
+            id,
+            createdAt: Date.parse(pickItem(INSTANTS)),
+            updatedAt: START_TIME,
+            deletedAt: pickDeletionTime(),
+          },
           {
             universeId,
             typeId: pickItem(['record', 'task', customTypeId]),
@@ -82,7 +115,9 @@ export async function createRandomData(random: Random) {
   const links = [];
   for (const [index, source] of objects.slice(0, LINK_COUNT).entries()) {
     const target = objects[index + 1 + pickInteger(20)];
-    links.push(await context.createLink(source.id, target.id, pickDeletionTime()));
+    links.push(
+      await context.createLink(source.id, target.id, pickDeletionTime()),
+    );
   }
   return { context, data: { universeIds, customTypes, objects, links } };
 }

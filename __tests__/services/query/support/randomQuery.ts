@@ -3,7 +3,17 @@ import { DAYS, DECIMAL_TEXTS, INSTANTS, NUMBERS, TEXTS } from './randomData';
 
 const OPERATORS = ['=', '=', '=', '!=', '<', '>', '<=', '>=', 'CONTAINS'];
 const DATES = [...DAYS, INSTANTS[3], ''];
-const ANY_LITERALS = [...TEXTS, ...NUMBERS, ...DECIMAL_TEXTS, ...DATES, 'e', '%', '_', true, false];
+const ANY_LITERALS = [
+  ...TEXTS,
+  ...NUMBERS,
+  ...DECIMAL_TEXTS,
+  ...DATES,
+  'e',
+  '%',
+  '_',
+  true,
+  false,
+];
 
 const LITERALS_BY_FIELD = {
   size: [...NUMBERS, ...DECIMAL_TEXTS, 'tbc', ''],
@@ -26,7 +36,9 @@ function createCondition(random: Random, fields: string[], depth: number) {
     const literal = pickItem(LITERALS_BY_FIELD[field] ?? ANY_LITERALS);
     return { field, operator: pickItem(OPERATORS), literal };
   }
-  const operands = Array.from({ length: 2 + pickInteger(2) }, () => createCondition(random, fields, depth - 1));
+  const operands = Array.from({ length: 2 + pickInteger(2) }, () =>
+    createCondition(random, fields, depth - 1),
+  );
   return { operator: pickItem(['AND', 'OR']), operands };
 }
 
@@ -40,7 +52,8 @@ export function createRandomQuery(random: Random, universeIds: string[]) {
   return {
     universeId: pickItem([null, ...universeIds]),
     type,
-    condition: pickInteger(10) === 0 ? null : createCondition(random, filterFields, 2),
+    condition:
+      pickInteger(10) === 0 ? null : createCondition(random, filterFields, 2),
     sortField,
     direction: pickItem(['ASC', 'DESC']),
     limit: pickItem([null, null, pickInteger(30)]),
@@ -48,12 +61,20 @@ export function createRandomQuery(random: Random, universeIds: string[]) {
 }
 
 /** Writes parentheses only where precedence needs them. */
-function formatCondition({ field, operator, literal, operands }, parentOperator = 'OR') {
+function formatCondition(
+  { field, operator, literal, operands },
+  parentOperator = 'OR',
+) {
   if (operands === undefined) {
-    const value = typeof literal === 'string' ? `'${literal.replaceAll("'", "''")}'` : literal;
+    const value =
+      typeof literal === 'string'
+        ? `'${literal.replaceAll("'", "''")}'`
+        : literal;
     return `${field.includes(' ') ? `"${field}"` : field} ${operator} ${value}`;
   }
-  const text = operands.map(operand => formatCondition(operand, operator)).join(` ${operator} `);
+  const text = operands
+    .map(operand => formatCondition(operand, operator))
+    .join(` ${operator} `);
   return operator === 'OR' && parentOperator === 'AND' ? `(${text})` : text;
 }
 
