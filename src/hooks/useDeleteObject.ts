@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../components';
 import type { ObjectHeader } from '../models/records';
 import { useActionRunner } from './useActionRunner';
+import { useRestoreObject } from './useRestoreObject';
 import { useServices } from './useServices';
 
 /** Resolves to whether the object was deleted. It never rejects. */
@@ -16,25 +17,17 @@ export function useDeleteObject(): DeleteObject {
   const { trashService } = useServices();
   const { showSnackbar } = useSnackbar();
   const runAction = useActionRunner();
+  const restoreObject = useRestoreObject();
 
   return useCallback(
-    ({ id, title }) => {
-      async function undoDeletion(): Promise<void> {
-        const { droppedDependencyCount: count } =
-          await trashService.restoreObjects([id]);
-        if (count > 0) {
-          showSnackbar({ message: t('trash.droppedDependencies', { count }) });
-        }
-      }
-
-      return runAction(async () => {
+    ({ id, title }) =>
+      runAction(async () => {
         await trashService.deleteObjects([id]);
         showSnackbar({
           message: t('trash.moved', { title: title || t('objects.untitled') }),
-          onUndo: () => runAction(undoDeletion),
+          onUndo: () => restoreObject(id),
         });
-      });
-    },
-    [runAction, showSnackbar, t, trashService],
+      }),
+    [restoreObject, runAction, showSnackbar, t, trashService],
   );
 }

@@ -13,11 +13,7 @@ export interface VersionKey {
   updatedAt: number;
 }
 
-export function getContent({
-  title,
-  fields,
-  body,
-}: ObjectContent): ObjectContent {
+function getContent({ title, fields, body }: ObjectContent): ObjectContent {
   return { title, fields, body };
 }
 

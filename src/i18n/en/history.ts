@@ -10,7 +10,7 @@ export const history = {
     sync: 'Another device',
     automation: 'Automation',
   },
-  parts: { title: 'the title', body: 'the content' },
+  parts: { title: 'title', body: 'content' },
   changed: 'changed {{parts}}',
   unchanged: 'no visible change',
   empty:

@@ -17,12 +17,16 @@ export function listOrderedItems(body: ChecklistBody): ChecklistItem[] {
   return [...body.items].sort((left, right) => left.order - right.order);
 }
 
-/** An item without text is a row that awaits typing, and does not count. */
+/** An item without text is a row that awaits typing. It is neither counted nor exported. */
+function hasText(item: ChecklistItem): boolean {
+  return item.text !== '';
+}
+
 export function getProgress(body: ChecklistBody): {
   itemCount: number;
   doneCount: number;
 } {
-  const items = body.items.filter(item => item.text !== '');
+  const items = body.items.filter(hasText);
   return {
     itemCount: items.length,
     doneCount: items.filter(item => item.done).length,
@@ -39,6 +43,7 @@ export const checklistType: ObjectTypeDefinition<ChecklistBody> = {
   getSummary: getProgress,
   convertToMarkdown: body =>
     listOrderedItems(body)
+      .filter(hasText)
       .map(item => `- [${item.done ? 'x' : ' '}] ${item.text}`)
       .join('\n'),
 };

@@ -8,6 +8,7 @@ export const createStyles = ({ sizes, spacing }: Theme) =>
       minHeight: sizes.touchTarget,
       flexDirection: 'row',
       flexWrap: 'wrap',
+      alignContent: 'center',
       alignItems: 'center',
       justifyContent: 'space-between',
     },

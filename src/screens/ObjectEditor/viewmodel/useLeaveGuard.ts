@@ -3,7 +3,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { EditingSession } from '../../../services/editing/EditingSession';
 
 export interface LeaveGuard {
@@ -21,9 +21,17 @@ export function useLeaveGuard(
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
+  const isFlushing = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (await session.flushDraft()) {
+    // A second tap on Back during a slow save must not close a second screen.
+    if (isFlushing.current) {
+      return;
+    }
+    isFlushing.current = true;
+    const isSaved = await session.flushDraft();
+    isFlushing.current = false;
+    if (isSaved) {
       navigation.dispatch(data.action);
     } else {
       setBlockedAction(data.action);

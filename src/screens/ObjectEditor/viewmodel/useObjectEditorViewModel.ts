@@ -7,7 +7,7 @@ import {
   useObjectTypes,
   type ObjectTypeInfo,
 } from '../../../hooks/useObjectTypes';
-import { useServices } from '../../../hooks/useServices';
+import { useRestoreObject } from '../../../hooks/useRestoreObject';
 import type { SessionTarget } from '../../../services/editing/EditingService';
 import type {
   EditingSession,
@@ -36,7 +36,7 @@ export function useObjectEditorViewModel(
   target: SessionTarget,
 ): ObjectEditorViewModel {
   const { t } = useTranslation();
-  const { trashService } = useServices();
+  const restoreObject = useRestoreObject();
   const { goBack } = useAppNavigation();
   const { getType } = useObjectTypes();
   const runAction = useActionRunner();
@@ -66,8 +66,7 @@ export function useObjectEditorViewModel(
       runAction(() =>
         state.isDirty ? session.ensureStored() : session.loadObject(),
       ),
-    restoreObject: objectId =>
-      runAction(() => trashService.restoreObjects([objectId])),
+    restoreObject,
     goBack,
   };
 }
