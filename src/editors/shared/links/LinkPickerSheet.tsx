@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { ObjectPickerList } from '../../../cards/picker/ObjectPickerList';
 import {
   BottomSheet,
@@ -10,6 +11,9 @@ import {
 import { RelationChooser } from './RelationChooser';
 import type { LinksPanelProps } from './types';
 import { useLinkPickerViewModel } from './viewmodel/useLinkPickerViewModel';
+
+/** Below this window height at normal text size, a grid of relations would hide the results. */
+const MIN_GRID_WINDOW_HEIGHT = 660;
 
 interface LinkPickerSheetProps extends LinksPanelProps {
   isVisible: boolean;
@@ -25,8 +29,12 @@ export function LinkPickerSheet({
   const { form, target, selectTarget, clearTarget, resetPicker, addLink } =
     useLinkPickerViewModel(panelProps, onClose);
   const { id, title } = panelProps.object;
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isHeightLimited =
+    isKeyboardVisible || height / fontScale < MIN_GRID_WINDOW_HEIGHT;
   // While the user types a search, the results need the space above the keyboard.
-  const isSearching = useIsKeyboardVisible() && target === null;
+  const isSearching = isKeyboardVisible && target === null;
 
   return (
     <BottomSheet
@@ -42,6 +50,7 @@ export function LinkPickerSheet({
           <>
             <RelationChooser
               direction="outgoing"
+              isSingleRow={isHeightLimited}
               value={form.selection}
               onChange={form.setSelection}
             />

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Chip, TextField, useStyles } from '../../../components';
+import {
+  AppText,
+  Chip,
+  ChipRow,
+  TextField,
+  useStyles,
+} from '../../../components';
 import {
   BUILT_IN_LINK_KINDS,
   MAX_LINK_KIND_LENGTH,
@@ -13,47 +19,56 @@ import type { KindSelection } from './viewmodel/useLinkForm';
 interface RelationChooserProps {
   /** The side from which the kinds are named. */
   direction: RelationDirection;
+  /** Scrolls the options sideways, to save height. */
+  isSingleRow?: boolean;
   value: KindSelection;
   onChange: (value: KindSelection) => void;
 }
 
 export function RelationChooser({
   direction,
+  isSingleRow = false,
   value,
   onChange,
 }: RelationChooserProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isCustom = value.option === 'custom';
+  const chipStyle = !isSingleRow && styles.option;
+  const chips = (
+    <>
+      {BUILT_IN_LINK_KINDS.map(option => (
+        <Chip
+          key={option}
+          role="radio"
+          label={t(`links.kinds.${direction}.${option}`)}
+          isSelected={value.option === option}
+          onPress={() => onChange({ ...value, option })}
+          style={chipStyle}
+        />
+      ))}
+      <Chip
+        role="radio"
+        icon="pencil-outline"
+        label={t('links.customKind.option')}
+        isSelected={isCustom}
+        onPress={() => onChange({ ...value, option: 'custom' })}
+        style={chipStyle}
+      />
+    </>
+  );
 
   return (
     <View style={styles.chooser}>
       <AppText variant="sectionLabel" color="textSecondary">
         {t('links.relation')}
       </AppText>
-      <View
-        role="radiogroup"
-        aria-label={t('links.relation')}
-        style={styles.options}
-      >
-        {BUILT_IN_LINK_KINDS.map(option => (
-          <Chip
-            key={option}
-            role="radio"
-            label={t(`links.kinds.${direction}.${option}`)}
-            isSelected={value.option === option}
-            onPress={() => onChange({ ...value, option })}
-            style={styles.option}
-          />
-        ))}
-        <Chip
-          role="radio"
-          icon="pencil-outline"
-          label={t('links.customKind.option')}
-          isSelected={isCustom}
-          onPress={() => onChange({ ...value, option: 'custom' })}
-          style={styles.option}
-        />
+      <View role="radiogroup" aria-label={t('links.relation')}>
+        {isSingleRow ? (
+          <ChipRow>{chips}</ChipRow>
+        ) : (
+          <View style={styles.options}>{chips}</View>
+        )}
       </View>
       {isCustom && (
         <TextField

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { TypeTile } from '../../../cards/TypeTile';
 import { Icon, ListRow, Pill, Touchable, useStyles } from '../../../components';
 import type { Relation } from '../../../models/links';
 import { createStyles } from './styles/RelationRow.styles';
 import type { PanelObject, RelationHandlers } from './types';
 import { useRelationLabel } from './viewmodel/useRelationLabel';
+
+/** At normal text size. A longer custom relation is truncated, to leave room for the title. */
+const MAX_PILL_WIDTH = 116;
 
 interface RelationRowProps extends Pick<RelationHandlers, 'onOpenObject'> {
   object: PanelObject;
@@ -22,6 +26,7 @@ export function RelationRow({
 }: RelationRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const maxWidth = MAX_PILL_WIDTH * useWindowDimensions().fontScale;
   const label = useRelationLabel(object, relation);
   const { id, typeId, universeId } = relation.object;
   const title = relation.object.title || t('objects.untitled');
@@ -49,7 +54,7 @@ export function RelationRow({
             feedback="fade"
             aria-label={t('links.editLabel', { relation: label, title })}
             onPress={editLink}
-            style={styles.editButton}
+            style={[styles.editButton, { maxWidth }]}
           >
             <Pill label={label} hasChevron />
           </Touchable>
