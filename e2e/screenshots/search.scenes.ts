@@ -41,3 +41,17 @@ defineScene('query mode', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Save query' }).tap();
   await captureScreen('query-save');
 });
+
+defineScene('long text', async ({ app, page, captureScreen }) => {
+  await app.loadSampleData();
+  await app.openTab('Search');
+  await page.getByRole('searchbox').fill('a');
+  await captureScreen('text-many-types');
+  await runQuery(
+    app,
+    "SELECT * WHERE (status != 'done' AND due <= today+30) OR title CONTAINS '京都 café' ORDER BY amount DESC",
+  );
+  await captureScreen('query-long');
+  await runQuery(app, 'SELECT client WHERE "Day rate" >= 400 AND stage =');
+  await captureScreen('query-incomplete');
+});

@@ -14,7 +14,7 @@ export const search = {
   firstRun: {
     title: 'Search everything',
     message:
-      'Find any object by its title, text or fields. To filter and sort, write a query and save it here.',
+      'Find any object by its title, text or fields. To filter and sort, write a query.',
     action: 'Write a query',
   },
   text: {
@@ -23,7 +23,7 @@ export const search = {
     allTypes: 'All',
     noResults: 'No results for “{{text}}”',
     noResultsHint: 'Check the spelling, or try fewer or shorter words.',
-    noFilteredResultsHint: 'There may be results in other universes or types.',
+    noFilteredResultsHint: 'Other universes or types may have some.',
     clearFilters: 'Search everything',
   },
   query: {
@@ -35,7 +35,7 @@ export const search = {
     run: 'Run',
     emptyValue: 'not set',
     noResults: 'Nothing matches',
-    noResultsHint: 'The query is valid, but no object meets it yet.',
+    noResultsHint: 'Change a condition, or save the query and check it later.',
     noUniverse: {
       title: 'No universe to query',
       message:

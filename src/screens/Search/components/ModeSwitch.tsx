@@ -30,7 +30,7 @@ export function ModeSwitch({
     return null;
   }
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, styles.firstSection]}>
       <SegmentedControl
         label={t('search.mode.label')}
         options={[

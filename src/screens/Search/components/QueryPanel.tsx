@@ -19,12 +19,14 @@ interface QueryPanelProps {
   /** Null for all universes. */
   universeId: string | null;
   submittedError: QueryError | null;
+  onRun: () => void;
 }
 
 export function QueryPanel({
   querySearch,
   universeId,
   submittedError,
+  onRun,
 }: QueryPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -71,7 +73,7 @@ export function QueryPanel({
           icon="play-outline"
           isCompact
           disabled={draft.text.trim() === ''}
-          onPress={() => submitQuery(draft.text)}
+          onPress={onRun}
         />
       </View>
     </View>

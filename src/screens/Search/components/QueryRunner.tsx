@@ -26,7 +26,7 @@ export function QueryRunner({
   onOpenSavedQuery,
 }: QueryRunnerProps): ReactElement {
   const { t } = useTranslation();
-  const { scope, submittedText } = querySearch;
+  const { draft, scope, submittedText, submitQuery } = querySearch;
   const universeId = scope === 'all' ? null : universe.id;
   const { rows, queryError, resultCount } = useQueryResults(
     submittedText === null ? null : { text: submittedText, universeId },
@@ -38,6 +38,14 @@ export function QueryRunner({
   const findUniverse = useUniverseLookup();
   const hasValidQuery = submittedText !== null && queryError === null;
 
+  function runQuery(): void {
+    // The cached results of an unchanged query are stale once `today` is another day.
+    if (draft.text === submittedText) {
+      rows.refetch();
+    }
+    submitQuery(draft.text);
+  }
+
   return (
     <RowList
       items={items}
@@ -47,6 +55,7 @@ export function QueryRunner({
             querySearch={querySearch}
             universeId={universeId}
             submittedError={queryError}
+            onRun={runQuery}
           />
           {hasValidQuery && rows.data && (
             <ResultsHeader

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { AppText, ListHeader } from '../../../components';
+import { View } from 'react-native';
+import { AppText, ListHeader, useStyles } from '../../../components';
+import { createStyles } from '../styles/ResultsHeader.styles';
 
 interface ResultsHeaderProps {
   resultCount: number | null;
@@ -15,6 +17,7 @@ export function ResultsHeader({
   control,
 }: ResultsHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   const countLabel =
     resultCount === null
       ? t('search.uncountedResults')
@@ -33,7 +36,7 @@ export function ResultsHeader({
           components={{ count: <AppText variant="secondaryStrong" /> }}
         />
       }
-      control={control}
+      control={<View style={styles.control}>{control}</View>}
     />
   );
 }

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, useStyles } from '../../../components';
+import { Button } from '../../../components';
 import { createExcerpt } from '../../../models/text';
 import type { SavedQueryInput } from '../../../services/query/SavedQueryService';
-import { createStyles } from '../styles/SaveQueryButton.styles';
 import { useSavedQueryActions } from '../viewmodel/useSavedQueryActions';
 import { QueryNameDialog } from './QueryNameDialog';
 
@@ -13,7 +12,6 @@ interface SaveQueryButtonProps {
 
 export function SaveQueryButton({ query }: SaveQueryButtonProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const { saveQuery } = useSavedQueryActions();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
@@ -26,7 +24,6 @@ export function SaveQueryButton({ query }: SaveQueryButtonProps): ReactElement {
         variant="text"
         isCompact
         onPress={() => setIsDialogVisible(true)}
-        style={styles.button}
       />
       <QueryNameDialog
         isVisible={isDialogVisible}

@@ -5,11 +5,11 @@ export const createStyles = ({ colors, sizes, spacing }: Theme) =>
   StyleSheet.create({
     section: {
       paddingHorizontal: spacing.gutter,
-      paddingTop: spacing.sm,
+      paddingVertical: spacing.xs,
       backgroundColor: colors.surface,
     },
+    firstSection: { paddingTop: spacing.sm },
     lastSection: {
-      paddingBottom: spacing.xs,
       borderBottomWidth: sizes.hairline,
       borderBottomColor: colors.border,
     },

@@ -30,6 +30,10 @@ export function useQueryDraft(): QueryDraft {
     forcedSelection,
     inputRef,
     changeText: nextText => {
+      // Not every change is followed by a selection event.
+      if (cursorOffset >= text.length) {
+        setCursorOffset(nextText.length);
+      }
       setText(nextText);
       setForcedSelection(undefined);
     },

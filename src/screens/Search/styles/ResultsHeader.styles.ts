@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../../theme';
+
+export const createStyles = ({ sizes, spacing }: Theme) =>
+  StyleSheet.create({
+    // The margin aligns a text button's label with the edge of the results card.
+    control: {
+      minHeight: sizes.touchTarget,
+      marginRight: -spacing.md,
+      marginVertical: -spacing.xs,
+    },
+  });
