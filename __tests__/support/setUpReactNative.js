@@ -14,4 +14,12 @@ require('@testing-library/react-native').configure({
   asyncUtilTimeout: 15_000,
 });
 
+// react-native-modal uses this deprecated API, which would warn in each test file that opens a modal.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    logWarning(message, ...details);
+  }
+};
+
 require('../../src/i18n');
