@@ -20,6 +20,12 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
     documentPicker: browserDocumentPicker,
     fileStorage: createBrowserFileStorage(storage),
     idGenerator: { createId: () => createUuidV7() },
+    nativeAppearance: {
+      setAppearance(appearance) {
+        document.documentElement.style.colorScheme =
+          appearance === 'system' ? 'light dark' : appearance;
+      },
+    },
     secureStorage: {
       getItem: async key => (await storage.get('secrets', key)) ?? null,
       async setItem(key, value) {

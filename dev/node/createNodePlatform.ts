@@ -31,6 +31,7 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
     documentPicker: new MemoryDocumentPicker(),
     fileStorage: createMemoryFileStorage(),
     idGenerator: { createId: () => createUuidV7() },
+    nativeAppearance: { setAppearance: () => {} },
     secureStorage: createMemorySecureStorage(),
     sqlDriver,
   };

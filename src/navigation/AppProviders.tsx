@@ -1,8 +1,8 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 import { SnackbarProvider, ThemeProvider } from '../components';
 import { FormattersProvider } from '../hooks/useFormatters';
-import { PlatformContext } from '../hooks/usePlatform';
+import { PlatformContext, usePlatform } from '../hooks/usePlatform';
 import { usePreference } from '../hooks/usePreference';
 import { ServicesContext } from '../hooks/useServices';
 import { useSystemColorScheme } from '../hooks/useSystemColorScheme';
@@ -20,6 +20,11 @@ interface AppProvidersProps extends PropsWithChildren {
 function PreferredThemeProvider({ children }: PropsWithChildren): ReactElement {
   const { value: appearance } = usePreference(appearancePreference);
   const systemColorScheme = useSystemColorScheme();
+  const { nativeAppearance } = usePlatform();
+
+  useEffect(() => {
+    nativeAppearance.setAppearance(appearance);
+  }, [nativeAppearance, appearance]);
 
   return (
     <ThemeProvider

@@ -4,6 +4,7 @@ import type { DeviceLocale } from './DeviceLocale';
 import type { DocumentPicker } from './DocumentPicker';
 import type { FileStorage } from './FileStorage';
 import type { IdGenerator } from './IdGenerator';
+import type { NativeAppearance } from './NativeAppearance';
 import type { SecureStorage } from './SecureStorage';
 import type { SqlDriver } from './SqlDriver';
 
@@ -15,6 +16,7 @@ export interface Platform {
   documentPicker: DocumentPicker;
   fileStorage: FileStorage;
   idGenerator: IdGenerator;
+  nativeAppearance: NativeAppearance;
   secureStorage: SecureStorage;
   sqlDriver: SqlDriver;
 }

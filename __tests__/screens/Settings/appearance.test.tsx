@@ -33,3 +33,14 @@ test('applies the selected appearance without a restart', async () => {
     }),
   );
 });
+
+test('applies the selected appearance to native UI', async () => {
+  const nativeAppearance = { setAppearance: jest.fn() };
+  const context = await createTestContext({ platform: { nativeAppearance } });
+
+  await selectDarkAppearance(context);
+
+  await waitFor(() =>
+    expect(nativeAppearance.setAppearance).toHaveBeenLastCalledWith('dark'),
+  );
+});

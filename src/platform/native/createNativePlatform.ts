@@ -1,6 +1,6 @@
 // Hermes has no `crypto`, which `uuid` needs.
 import 'react-native-get-random-values';
-import { Platform as OperatingSystem } from 'react-native';
+import { Appearance, Platform as OperatingSystem } from 'react-native';
 import { getLocales, uses24HourClock } from 'react-native-localize';
 import { v7 as createUuidV7 } from 'uuid';
 import type { Platform } from '../Platform';
@@ -23,6 +23,12 @@ export function createNativePlatform(): Platform {
     documentPicker: nativeDocumentPicker,
     fileStorage: nativeFileStorage,
     idGenerator: { createId: () => createUuidV7() },
+    nativeAppearance: {
+      setAppearance: appearance =>
+        Appearance.setColorScheme(
+          appearance === 'system' ? 'unspecified' : appearance,
+        ),
+    },
     secureStorage: new KeychainStorage(nativeFileStorage),
     sqlDriver: nativeSqlDriver,
   };
