@@ -101,7 +101,9 @@ export function useTypeEditorViewModel(
     pendingNavigation.current = () => {
       openScreen('UniverseHome', { universeId });
       showSnackbar({
-        message: t('typeEditor.deleteType.done', { name: storedType?.name ?? '' }),
+        message: t('typeEditor.deleteType.done', {
+          name: storedType?.name ?? '',
+        }),
         onUndo: () => runAction(restoreType),
       });
     };

@@ -18,7 +18,7 @@ export const createStyles = ({ sizes, spacing }: Theme) =>
       gap: spacing.md,
     },
     icon: { width: sizes.rowIcon, alignItems: 'center' },
-    labelText: { flexShrink: 1 },
+    labelText: { flexShrink: 1, paddingVertical: spacing.xs },
     mismatch: {
       flexDirection: 'row',
       alignItems: 'center',
