@@ -10,10 +10,10 @@ async function renderQueryResults(text: string) {
   const { id: universeId } = await context.createUniverse('Japan trip');
   await context.createObject('record', 'Invoice', { fields: { Amount: 800 } });
   await context.createObject('record', 'Ryokan', { universeId });
-  const { user } = await renderScreen(context, 'UniverseHome', {
+  const { user, openScreen } = await renderScreen(context, 'UniverseHome', {
     universeId: context.universe.id,
   });
-  await user.press(await screen.findByRole('tab', { name: 'Search' }));
+  await openScreen('Search');
   await user.press(await screen.findByRole('radio', { name: 'Query' }));
   await user.paste(await screen.findByLabelText('Query text'), text);
   await user.press(screen.getByRole('button', { name: 'Run' }));
