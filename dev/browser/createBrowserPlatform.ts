@@ -3,11 +3,13 @@ import type { Platform } from '../../src/platform/Platform';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import type { BrowserStorage } from './browserStorage';
+import { createBrowserClipboard } from './createBrowserClipboard';
 import { createBrowserFileStorage } from './createBrowserFileStorage';
 import { createBrowserSqlDriver } from './createBrowserSqlDriver';
 
 export function createBrowserPlatform(storage: BrowserStorage): Platform {
   return {
+    clipboard: createBrowserClipboard(),
     clock: { getTime: () => Date.now() },
     DatePicker: BrowserDatePicker,
     deviceLocale: {

@@ -2,6 +2,7 @@ import { v7 as createUuidV7 } from 'uuid';
 import type { Platform } from '../../src/platform/Platform';
 import type { SecureStorage } from '../../src/platform/SecureStorage';
 import type { SqlDriver } from '../../src/platform/SqlDriver';
+import { createMemoryClipboard } from '../shared/createMemoryClipboard';
 import { createMemoryFileStorage } from './createMemoryFileStorage';
 import { MemoryDocumentPicker } from './MemoryDocumentPicker';
 import { NodeDatePicker } from './NodeDatePicker';
@@ -22,6 +23,7 @@ function createMemorySecureStorage(): SecureStorage {
 /** A platform of in-memory stand-ins, for tests, benchmarks and command-line tools. */
 export function createNodePlatform(sqlDriver: SqlDriver): Platform {
   return {
+    clipboard: createMemoryClipboard(),
     clock: { getTime: () => Date.now() },
     DatePicker: NodeDatePicker,
     deviceLocale: {

@@ -1,3 +1,4 @@
+import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { DatePicker } from './DatePicker';
 import type { DeviceLocale } from './DeviceLocale';
@@ -10,6 +11,7 @@ import type { SqlDriver } from './SqlDriver';
 
 /** The device capabilities that the app uses. The entry point passes them in. */
 export interface Platform {
+  clipboard: Clipboard;
   clock: Clock;
   DatePicker: DatePicker;
   deviceLocale: DeviceLocale;

@@ -7,12 +7,14 @@ import type { Platform } from '../Platform';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { IosDatePicker } from './IosDatePicker';
 import { KeychainStorage } from './KeychainStorage';
+import { nativeClipboard } from './nativeClipboard';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeFileStorage } from './nativeFileStorage';
 import { nativeSqlDriver } from './nativeSqlDriver';
 
 export function createNativePlatform(): Platform {
   return {
+    clipboard: nativeClipboard,
     clock: { getTime: () => Date.now() },
     DatePicker:
       OperatingSystem.OS === 'android' ? AndroidDatePicker : IosDatePicker,
