@@ -76,7 +76,7 @@ test('Save stores the query under a name', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Save query' }));
   await user.paste(await screen.findByLabelText('Name'), 'Invoices');
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await user.press(screen.getByLabelText('Save'));
 
   expect(await savedQueryService.listSavedQueries()).toMatchObject([
     {
