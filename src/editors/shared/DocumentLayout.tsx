@@ -4,7 +4,7 @@ import { Screen, useStyles } from '../../components';
 import type { EditorProps } from '../EditorProps';
 import { EditorHeaderContext } from './EditorHeaderContext';
 import { LinksPanel } from './links/LinksPanel';
-import { ObjectFieldsCard } from './ObjectFields';
+import { ObjectFieldsButton, ObjectFieldsCard } from './ObjectFields';
 import { ObjectSubtitle } from './ObjectSubtitle';
 import { createStyles } from './styles/DocumentLayout.styles';
 import { TitleInput } from './TitleInput';
@@ -47,7 +47,16 @@ export function DocumentLayout({
       </View>
       {hasSubtitle && (
         <View style={styles.subtitle}>
-          <ObjectSubtitle object={object} />
+          <View style={styles.fill}>
+            <ObjectSubtitle object={object} />
+          </View>
+          {hasExtraFields && (
+            <ObjectFieldsButton
+              object={object}
+              session={session}
+              style={styles.fieldsButton}
+            />
+          )}
         </View>
       )}
       <View style={styles.content}>

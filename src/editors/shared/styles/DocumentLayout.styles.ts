@@ -10,6 +10,13 @@ export const createStyles = ({ sizes, spacing }: Theme) =>
     },
     // Aligns the control's icon, not its touch target, with the gutter.
     titleControl: { marginLeft: (sizes.rowIcon - sizes.touchTarget) / 2 },
-    subtitle: { marginTop: -spacing.xs, marginBottom: spacing.xs },
+    subtitle: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      marginTop: -spacing.xs,
+      marginBottom: spacing.xs,
+    },
+    fill: { flex: 1 },
+    fieldsButton: { marginVertical: -spacing.sm, marginRight: -spacing.md },
     content: { gap: spacing.md, marginTop: spacing.xs },
   });
