@@ -12,17 +12,17 @@ import type { DataObject } from './records';
 /** A mention of another object that is part of an object's own content, unlike a `Link`. */
 export interface ObjectReference {
   targetId: string;
-  origin: 'body' | 'field';
-  /** Empty when `origin` is `body`. */
+  origin: 'body' | 'container' | 'field';
+  /** Empty unless `origin` is `field`. */
   fieldKey: string;
 }
 
 export function listObjectReferences(object: DataObject): ObjectReference[] {
-  const bodyIds =
-    getBodyDefinition(object.typeId).getReferencedIds?.(object.body) ?? [];
+  const definition = getBodyDefinition(object.typeId);
+  const bodyIds = definition.getReferencedIds?.(object.body) ?? [];
   const references: ObjectReference[] = bodyIds.map(targetId => ({
     targetId,
-    origin: 'body',
+    origin: definition.isContainer ? 'container' : 'body',
     fieldKey: '',
   }));
   for (const [fieldKey, value] of Object.entries(object.fields)) {

@@ -2,6 +2,7 @@ import {
   MAX_LINK_COUNT,
   type ObjectListCursor,
   type ObjectListFilter,
+  type ObjectListItem,
   type ObjectListPage,
 } from '../models/objectList';
 import type { SqlValue } from '../platform/SqlDriver';
@@ -13,10 +14,8 @@ import {
 import { buildLiveRelationsSource } from './RelationRepository';
 import { Repository } from './Repository';
 
-type ListRow = ObjectHeaderRow & {
-  sort_value: string | number;
-  link_count: number;
-};
+type ItemRow = ObjectHeaderRow & { link_count: number };
+type ListRow = ItemRow & { sort_value: string | number };
 
 interface IndexRange {
   condition: string;
@@ -60,7 +59,23 @@ function listIndexRanges(
   ];
 }
 
+function parseItemRow(row: ItemRow): ObjectListItem {
+  return { ...parseObjectHeaderRow(row), linkCount: row.link_count };
+}
+
 export class ObjectListRepository extends Repository {
+  async listItemsByIds(
+    objectIds: readonly string[],
+  ): Promise<ObjectListItem[]> {
+    const rows = await this.sql.executeForKeys<ItemRow>(
+      objectIds,
+      keys => `SELECT ${OBJECT_HEADER_COLUMNS}, (${LINK_COUNT}) AS link_count
+        FROM objects AS page CROSS JOIN objects ON objects.row_id = page.row_id
+        WHERE page.id IN (${keys}) AND objects.deleted_at IS NULL`,
+    );
+    return rows.map(parseItemRow);
+  }
+
   /** Runs one statement, whose cost does not depend on the number of objects. */
   async listPage(
     { universeId, typeId, sort }: ObjectListFilter,
@@ -88,10 +103,7 @@ export class ObjectListRepository extends Repository {
 
     const lastRow = rows.at(pageSize - 1);
     return {
-      items: rows.map(row => ({
-        ...parseObjectHeaderRow(row),
-        linkCount: row.link_count,
-      })),
+      items: rows.map(parseItemRow),
       nextCursor: lastRow
         ? { sortValue: lastRow.sort_value, rowId: lastRow.row_id }
         : null,

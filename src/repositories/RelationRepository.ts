@@ -23,7 +23,7 @@ const SELECT_RELATIONS: Record<RelationDirection, string> = {
     FROM objects AS source
     CROSS JOIN object_references ON object_row_id = source.row_id
     CROSS JOIN objects AS target ON target.id = target_id
-    WHERE source.id = ?1`,
+    WHERE source.id = ?1 AND origin != 'container'`,
   incoming: `
     SELECT source.row_id AS other_row_id, 'link' AS origin, links.kind AS name
     FROM links CROSS JOIN objects AS source ON source.id = links.from_id
@@ -35,7 +35,7 @@ const SELECT_RELATIONS: Record<RelationDirection, string> = {
     FROM objects AS member CROSS JOIN objects AS container ON container.id = member.container_id
     WHERE member.id = ?1 AND NOT EXISTS (
       SELECT 1 FROM object_references
-      WHERE object_row_id = container.row_id AND target_id = ?1 AND origin = 'body')`,
+      WHERE object_row_id = container.row_id AND target_id = ?1 AND origin != 'field')`,
 };
 
 /** A correlated subquery passes a column of its outer query as `objectIdSql`. */

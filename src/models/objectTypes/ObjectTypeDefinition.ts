@@ -27,6 +27,8 @@ export interface BodyDefinition<Body = unknown> {
   /** Define this and `remapIds` when the body mentions other objects. */
   getReferencedIds?(body: Body): string[];
   remapIds?(body: Body, mapId: IdMapper): Body;
+  /** The referenced objects are members: each shows a backlink, and the container lists no link. */
+  isContainer?: boolean;
   /** Define this when the body uses images. */
   getAssetKeys?(body: Body): string[];
 }

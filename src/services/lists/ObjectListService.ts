@@ -1,9 +1,12 @@
 import type {
   ObjectListCursor,
   ObjectListFilter,
+  ObjectListItem,
   ObjectListPage,
 } from '../../models/objectList';
+import type { DataObject } from '../../models/records';
 import { ObjectListRepository } from '../../repositories/ObjectListRepository';
+import { ObjectRepository } from '../../repositories/ObjectRepository';
 import type { DataStore } from '../objects/DataStore';
 
 const PAGE_SIZE = 50;
@@ -13,6 +16,21 @@ export class ObjectListService {
 
   constructor(dataStore: DataStore) {
     this.dataStore = dataStore;
+  }
+
+  /** Omits missing and deleted objects. The order is unspecified. */
+  listItemsByIds(objectIds: readonly string[]): Promise<ObjectListItem[]> {
+    return this.dataStore.runRead(sql =>
+      new ObjectListRepository(sql).listItemsByIds(objectIds),
+    );
+  }
+
+  /** Like `listItemsByIds`, with bodies instead of link counts. */
+  async listObjectsByIds(objectIds: readonly string[]): Promise<DataObject[]> {
+    const objects = await this.dataStore.runRead(sql =>
+      new ObjectRepository(sql).findByIds(objectIds),
+    );
+    return objects.filter(object => object.deletedAt === null);
   }
 
   /** `cursor` is null for the first page. */

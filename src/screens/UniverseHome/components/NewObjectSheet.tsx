@@ -1,16 +1,11 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Divider } from '../../../components';
+import { TypeGrid } from '../../../cards/typeGrid/TypeGrid';
+import { BottomSheet } from '../../../components';
 import { useDeferredAction } from '../../../components/useDeferredAction';
 import { useIsFreePlan } from '../../../hooks/useIsFreePlan';
-import {
-  useObjectTypes,
-  type ObjectTypeInfo,
-} from '../../../hooks/useObjectTypes';
 import { FREE_OBJECT_LIMIT } from '../../../models/limits';
 import type { UniverseSummary } from '../../../models/universes';
-import { TypeButton } from './TypeButton';
-import { TypeGroupRow } from './TypeGroupRow';
 
 interface NewObjectSheetProps {
   universe: UniverseSummary;
@@ -28,9 +23,7 @@ export function NewObjectSheet({
   onClose,
 }: NewObjectSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { builtInTypes, listCustomTypes } = useObjectTypes();
   const { deferAction, runDeferredAction } = useDeferredAction();
-  const groups = [...new Set(builtInTypes.map(type => type.group))];
   const subtitle = useIsFreePlan()
     ? t('universes.newObject.locationAndUsage', {
         name: universe.name,
@@ -44,17 +37,6 @@ export function NewObjectSheet({
     onClose();
   }
 
-  function renderType(type: ObjectTypeInfo): ReactElement {
-    return (
-      <TypeButton
-        key={type.id}
-        label={type.name}
-        tile={type}
-        onPress={() => closeWithAction(() => onSelectType(type.id))}
-      />
-    );
-  }
-
   return (
     <BottomSheet
       isVisible={isVisible}
@@ -63,21 +45,11 @@ export function NewObjectSheet({
       onClose={onClose}
       onHidden={runDeferredAction}
     >
-      {groups.map(group => (
-        <Fragment key={group}>
-          <TypeGroupRow label={t(`universes.typeGroups.${group}`)}>
-            {builtInTypes.filter(type => type.group === group).map(renderType)}
-          </TypeGroupRow>
-          <Divider />
-        </Fragment>
-      ))}
-      <TypeGroupRow label={t('universes.typeGroups.custom')}>
-        {listCustomTypes(universe.id).map(renderType)}
-        <TypeButton
-          label={t('universes.home.newType')}
-          onPress={() => closeWithAction(onNewType)}
-        />
-      </TypeGroupRow>
+      <TypeGrid
+        universeId={universe.id}
+        onSelectType={typeId => closeWithAction(() => onSelectType(typeId))}
+        onNewType={() => closeWithAction(onNewType)}
+      />
     </BottomSheet>
   );
 }

@@ -6,9 +6,9 @@ import {
   IconTile,
   Touchable,
   useStyles,
-} from '../../../components';
-import type { ObjectTypeInfo } from '../../../hooks/useObjectTypes';
-import { createStyles } from '../styles/TypeButton.styles';
+} from '../../components';
+import type { ObjectTypeInfo } from '../../hooks/useObjectTypes';
+import { createStyles } from './styles/TypeButton.styles';
 
 /** In points at the default text size. */
 const BUTTON_WIDTH = 68;

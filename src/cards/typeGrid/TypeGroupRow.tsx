@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { AppText, useStyles } from '../../../components';
-import { createStyles } from '../styles/TypeGroupRow.styles';
+import { AppText, useStyles } from '../../components';
+import { createStyles } from './styles/TypeGroupRow.styles';
 
 /** The window width that fits the label and four buttons on one line, at the default text size. */
 const MIN_INLINE_WIDTH = 375;

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, useStyles } from '../../components';
+import { isDateText } from '../../models/dates';
+import type { TextBody } from '../../models/objectTypes/textBody';
+import { createExcerpt } from '../../models/text';
+import { DuePill } from '../DuePill';
+import { StatusPill } from '../StatusPill';
+import { PreviewContent } from './PreviewParts';
+import type { PreviewProps } from './PreviewProps';
+import { createStyles } from './styles/Preview.styles';
+
+export function TaskPreview({ object }: PreviewProps<TextBody>): ReactElement {
+  const styles = useStyles(createStyles);
+  const { status, due } = object.fields;
+
+  return (
+    <PreviewContent>
+      <View style={styles.pills}>
+        {status !== 'done' && typeof due === 'string' && isDateText(due) && (
+          <DuePill due={due} />
+        )}
+        <StatusPill value={status} />
+      </View>
+      <AppText variant="caption" color="textSecondary">
+        {createExcerpt(object.body.text)}
+      </AppText>
+    </PreviewContent>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ComponentType } from 'react';
+import {
+  isBuiltInTypeId,
+  type BUILT_IN_TYPES,
+  type BuiltInTypeId,
+} from '../../models/objectTypes';
+import { ChecklistPreview } from './ChecklistPreview';
+import { FieldsPreview } from './FieldsPreview';
+import { NotePreview } from './NotePreview';
+import type { PreviewProps } from './PreviewProps';
+import { TaskPreview } from './TaskPreview';
+import { TextPreview } from './TextPreview';
+
+type PreviewRegistry = {
+  [Id in BuiltInTypeId]: ComponentType<
+    PreviewProps<ReturnType<(typeof BUILT_IN_TYPES)[Id]['createBody']>>
+  >;
+};
+
+const PREVIEWS: PreviewRegistry = {
+  checklist: ChecklistPreview,
+  markdown: NotePreview,
+  note: NotePreview,
+  record: FieldsPreview,
+  task: TaskPreview,
+  text: TextPreview,
+};
+
+/** The write path guarantees that an object's body matches its `typeId`. */
+export function getPreview(typeId: string): ComponentType<PreviewProps> {
+  return isBuiltInTypeId(typeId)
+    ? (PREVIEWS[typeId] as ComponentType<PreviewProps>)
+    : FieldsPreview;
+}

@@ -1,0 +1,11 @@
+export const members = {
+  addExisting: 'Add existing',
+  existingDescription: 'Search all universes',
+  otherType: 'Another type',
+  title: 'Name',
+  open: 'Open',
+  moveTo: 'Move to…',
+  actions: 'Actions for {{title}}',
+  removeDescription: 'The object itself is not deleted',
+  showMore: 'Show {{count, number}} more',
+} as const;

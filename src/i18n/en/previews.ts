@@ -1,0 +1,4 @@
+export const previews = {
+  noText: 'No text',
+  noValues: 'No values',
+} as const;
