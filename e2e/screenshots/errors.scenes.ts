@@ -1,0 +1,77 @@
+import type { Route } from '@playwright/test';
+import type { AppDriver } from '../support/AppDriver';
+import { runQuery } from '../support/runQuery';
+import { defineScene } from './defineScene';
+
+const SQLITE_MODULE_URL = '**/sql-wasm*.wasm';
+
+function rejectDatabaseCalls(app: AppDriver, method: 'runRead' | 'runWrite') {
+  return app.evaluate(({ services }, methodName) => {
+    services.dataStore[methodName] = () =>
+      Promise.reject(new Error('disk I/O error'));
+  }, method);
+}
+
+// The app logs the failure that each scene causes.
+defineScene.afterEach(({ browserErrors }) => {
+  browserErrors.splice(0);
+});
+
+defineScene('failed save', async ({ app, page, captureScreen }) => {
+  await app.loadSampleData();
+  await page.getByRole('button', { name: /^Studio/ }).tap();
+  await page.getByRole('button', { name: /^Kiln Ceramics/ }).tap();
+  await rejectDatabaseCalls(app, 'runWrite');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Kiln & Co');
+  await page.getByText('Your changes aren’t saved').waitFor();
+  await captureScreen('save');
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await page.getByRole('button', { name: 'Discard' }).waitFor();
+  await captureScreen('leave-unsaved');
+});
+
+defineScene('failed reads', async ({ app, page, captureScreen }) => {
+  const retryButton = page.getByRole('button', { name: 'Retry' }).first();
+  await app.loadSampleData();
+  await page.getByRole('button', { name: /^Studio/ }).tap();
+  await page.getByRole('heading', { name: 'Pinned' }).waitFor();
+  await rejectDatabaseCalls(app, 'runRead');
+
+  await page.getByRole('button', { name: /\d+ tasks/ }).tap();
+  await retryButton.waitFor();
+  await captureScreen('list');
+  await app.openTab('Search');
+  await page.getByRole('searchbox').fill('kiln');
+  await retryButton.waitFor();
+  await captureScreen('search');
+  await runQuery(app, 'SELECT task');
+  await retryButton.waitFor();
+  await captureScreen('query');
+});
+
+defineScene('render error', async ({ app, page, captureScreen }) => {
+  await app.evaluate(({ services }) => {
+    services.trashService.listPage = async () => ({
+      items: [null],
+      nextCursor: null,
+    });
+  });
+  await app.openTab('Settings');
+  await page.getByRole('button', { name: 'Trash' }).tap();
+  await page.getByText('This screen stopped working').waitFor();
+  await captureScreen('render');
+});
+
+defineScene('start-up failure', async ({ page, captureScreen }) => {
+  const sqliteRoute = new Promise<Route>(resolve =>
+    page.route(SQLITE_MODULE_URL, resolve),
+  );
+  await page.reload();
+  await page.getByRole('progressbar', { name: 'Opening Asterism' }).waitFor();
+  await captureScreen('start-up');
+
+  await page.route(SQLITE_MODULE_URL, route => route.abort());
+  await (await sqliteRoute).abort();
+  await page.getByText('Your data couldn’t be opened').waitFor();
+  await captureScreen('recovery');
+});
