@@ -88,7 +88,18 @@ test('Discard leaves the editor after a failed save', async () => {
 
   await pressButtons('Discard');
 
-  expect(getCurrentRoute()?.name).toBe('Universes');
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Universes'));
+});
+
+test('leaving a deleted object after a failed save asks first', async () => {
+  const { context, objectId, titleInput, goBack } = await openEditor();
+  fireEvent.changeText(titleInput, 'x'.repeat(501));
+  await act(() => context.trashService.deleteObjects([objectId]));
+  await screen.findByRole('button', { name: 'Restore' });
+
+  await goBack();
+
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
 });
 
 test('Pin pins the object', async () => {
@@ -117,6 +128,17 @@ test('Move stores the object in the chosen universe', async () => {
 
   await screen.findByText('Moved to Home');
   expect(await readObject()).toMatchObject({ universeId: home.id });
+});
+
+test('Move to a full universe opens Upgrade', async () => {
+  const { context, user, home, pressButtons, getCurrentRoute } =
+    await openEditor();
+  await act(() => context.createObjects('text', 50, home.id));
+  await pressButtons('More actions', 'Move to another universe');
+
+  await user.press(await screen.findByRole('radio', { name: /Home/ }));
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Upgrade'));
 });
 
 test('Delete moves the object to Trash and leaves the editor', async () => {

@@ -7,14 +7,17 @@ import type { ScreenProps } from '../../navigation/types';
 import { EditorHeader } from './components/EditorHeader';
 import { EditorMenu } from './components/EditorMenu';
 import { EditorPlaceholder } from './components/EditorPlaceholder';
-import { useObjectEditorViewModel } from './viewmodel/useObjectEditorViewModel';
+import {
+  useObjectEditorViewModel,
+  type ObjectEditorViewModel,
+} from './viewmodel/useObjectEditorViewModel';
 
-export function ObjectEditorScreen({
-  route,
-}: ScreenProps<'ObjectEditor'>): ReactElement {
-  const { t } = useTranslation();
-  const viewModel = useObjectEditorViewModel(route.params);
-  const { session, leaveGuard } = viewModel;
+function EditorContent({
+  viewModel,
+}: {
+  viewModel: ObjectEditorViewModel;
+}): ReactElement {
+  const { session } = viewModel;
   const { object } = viewModel.state;
   const header = <EditorHeader viewModel={viewModel} />;
 
@@ -37,6 +40,20 @@ export function ObjectEditorScreen({
         canRedo={viewModel.state.canRedo}
         onClose={viewModel.closeMenu}
       />
+    </EditorHeaderContext>
+  );
+}
+
+export function ObjectEditorScreen({
+  route,
+}: ScreenProps<'ObjectEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const viewModel = useObjectEditorViewModel(route.params);
+  const { leaveGuard } = viewModel;
+
+  return (
+    <>
+      <EditorContent viewModel={viewModel} />
       <ConfirmDialog
         isVisible={leaveGuard.isConfirming}
         isDestructive
@@ -47,7 +64,8 @@ export function ObjectEditorScreen({
         cancelLabel={t('editor.leave.cancel')}
         onConfirm={leaveGuard.confirmLeave}
         onClose={leaveGuard.cancelLeave}
+        onHidden={leaveGuard.completeLeave}
       />
-    </EditorHeaderContext>
+    </>
   );
 }

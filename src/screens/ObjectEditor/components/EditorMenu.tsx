@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UniversePickerSheet } from '../../../cards/UniversePickerSheet';
-import { ActionSheet } from '../../../components';
+import { ActionSheet, useDeferredAction } from '../../../components';
 import {
   useEditorMenuViewModel,
   type EditorMenuInput,
@@ -22,6 +22,8 @@ export function EditorMenu({
   const { object, session } = input;
   const { actions, visibleSheet, closeSheet, moveObject } =
     useEditorMenuViewModel(input);
+  // A move to a full universe opens Upgrade, so it waits until the picker has hidden.
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   return (
     <>
@@ -35,8 +37,9 @@ export function EditorMenu({
         isVisible={visibleSheet === 'move'}
         title={t('editor.moveTitle')}
         value={object.universeId}
-        onChange={moveObject}
+        onChange={universeId => deferAction(() => moveObject(universeId))}
         onClose={closeSheet}
+        onHidden={runDeferredAction}
       />
       <HistorySheet
         isVisible={visibleSheet === 'history'}

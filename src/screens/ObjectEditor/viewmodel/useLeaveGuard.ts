@@ -4,12 +4,15 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useDeferredAction } from '../../../components';
 import type { EditingSession } from '../../../services/editing/EditingSession';
 
 export interface LeaveGuard {
   isConfirming: boolean;
   confirmLeave: () => void;
   cancelLeave: () => void;
+  /** Call it when the dialog has hidden. iOS cannot remove a screen while it presents a dialog. */
+  completeLeave: () => void;
 }
 
 /** Delays leaving until the draft is saved, and asks first if that fails. */
@@ -22,6 +25,7 @@ export function useLeaveGuard(
     null,
   );
   const isFlushing = useRef(false);
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   usePreventRemove(isDirty, async ({ data }) => {
     // A second tap on Back during a slow save must not close a second screen.
@@ -43,9 +47,10 @@ export function useLeaveGuard(
     confirmLeave: () => {
       if (blockedAction !== null) {
         session.discardDraft();
-        navigation.dispatch(blockedAction);
+        deferAction(() => navigation.dispatch(blockedAction));
       }
     },
     cancelLeave: () => setBlockedAction(null),
+    completeLeave: runDeferredAction,
   };
 }
