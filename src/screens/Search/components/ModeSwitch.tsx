@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import {
   SegmentedControl,
   useIsKeyboardVisible,
@@ -8,6 +8,7 @@ import {
 } from '../../../components';
 import type { SearchMode } from '../../../models/recentSearches';
 import { createStyles } from '../styles/panel.styles';
+import { PanelSection } from './PanelSection';
 
 /** In a shorter window the keyboard would leave no room for results. */
 const MIN_WINDOW_HEIGHT_WITH_KEYBOARD = 700;
@@ -30,7 +31,7 @@ export function ModeSwitch({
     return null;
   }
   return (
-    <View style={[styles.section, styles.firstSection]}>
+    <PanelSection style={styles.firstSection}>
       <SegmentedControl
         label={t('search.mode.label')}
         options={[
@@ -44,6 +45,6 @@ export function ModeSwitch({
         value={mode}
         onChange={onChange}
       />
-    </View>
+    </PanelSection>
   );
 }

@@ -1,20 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  EmptyPlaceholder,
-  QueryBoundary,
-  useStyles,
-} from '../../../components';
+import { EmptyPlaceholder, QueryBoundary } from '../../../components';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { createStyles } from '../styles/panel.styles';
+import { PanelSection } from './PanelSection';
 import { QueryRunner, type QueryRunnerProps } from './QueryRunner';
 
 export function QueryMode(
   props: Omit<QueryRunnerProps, 'universe'>,
 ): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const { openScreen } = useAppNavigation();
   const { universes, universe } = props.querySearch;
 
@@ -25,7 +19,7 @@ export function QueryMode(
           <QueryRunner {...props} universe={universe} />
         ) : (
           <>
-            <View style={[styles.section, styles.lastSection]} />
+            <PanelSection isLast />
             <EmptyPlaceholder
               icon="orbit"
               title={t('search.query.noUniverse.title')}

@@ -11,6 +11,7 @@ import { createExcerpt } from '../../../models/text';
 import type { QueryError } from '../../../services/query/queryErrors';
 import { createStyles } from '../styles/panel.styles';
 import type { QuerySearch } from '../viewmodel/useQuerySearch';
+import { PanelSection } from './PanelSection';
 import { QueryInput } from './QueryInput';
 import { SuggestionBar } from './SuggestionBar';
 
@@ -36,7 +37,7 @@ export function QueryPanel({
   const fix = error?.fix ?? undefined;
 
   return (
-    <View style={[styles.section, styles.lastSection, styles.querySection]}>
+    <PanelSection isLast style={styles.querySection}>
       <QueryInput draft={draft} error={error} />
       {error ? (
         <Notice
@@ -76,6 +77,6 @@ export function QueryPanel({
           onPress={onRun}
         />
       </View>
-    </View>
+    </PanelSection>
   );
 }

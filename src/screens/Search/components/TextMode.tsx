@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { SearchField, useStyles } from '../../../components';
+import { SearchField } from '../../../components';
 import { MAX_TITLE_LENGTH } from '../../../models/limits';
-import { createStyles } from '../styles/panel.styles';
 import type { TextSearch } from '../viewmodel/useTextSearch';
+import { PanelSection } from './PanelSection';
 import { TextResults } from './TextResults';
 import { TypeFilterBar } from './TypeFilterBar';
 
@@ -19,13 +18,12 @@ export function TextMode({
   idleContent,
 }: TextModeProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const { request, universe, inputRef, updateRequest, recordSearch } =
     textSearch;
 
   return (
     <>
-      <View style={styles.section}>
+      <PanelSection>
         <SearchField
           ref={inputRef}
           label={
@@ -38,7 +36,7 @@ export function TextMode({
           onChangeText={text => updateRequest({ text })}
           onSubmitEditing={recordSearch}
         />
-      </View>
+      </PanelSection>
       {request.text.trim() === '' ? (
         <>
           <TypeFilterBar textSearch={textSearch} />

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, ChipRow, useStyles } from '../../../components';
+import { Chip, ChipRow } from '../../../components';
 import { useObjectTypes } from '../../../hooks/useObjectTypes';
 import type { MatchCounts } from '../../../models/search';
-import { createStyles } from '../styles/panel.styles';
 import type { TextSearch } from '../viewmodel/useTextSearch';
+import { PanelSection } from './PanelSection';
 
 interface TypeFilterBarProps {
   textSearch: TextSearch;
@@ -32,12 +31,11 @@ export function TypeFilterBar({
   counts,
 }: TypeFilterBarProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const { getType } = useObjectTypes();
   const hasChips = request.text.trim() !== '' || request.typeId !== undefined;
 
   return (
-    <View style={[styles.section, styles.lastSection]}>
+    <PanelSection isLast>
       {hasChips && (
         <ChipRow>
           <Chip
@@ -66,6 +64,6 @@ export function TypeFilterBar({
           )}
         </ChipRow>
       )}
-    </View>
+    </PanelSection>
   );
 }

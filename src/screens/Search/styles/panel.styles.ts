@@ -6,8 +6,8 @@ export const createStyles = ({ colors, sizes, spacing }: Theme) =>
     section: {
       paddingHorizontal: spacing.gutter,
       paddingVertical: spacing.xs,
-      backgroundColor: colors.surface,
     },
+    surface: { backgroundColor: colors.surface },
     firstSection: { paddingTop: spacing.sm },
     lastSection: {
       borderBottomWidth: sizes.hairline,
