@@ -69,3 +69,9 @@ test('retains front matter with a comment as text beside its fields', () => {
     warning: 'frontMatterComments',
   });
 });
+
+test('only blank lines after the front matter give empty text', () => {
+  const { text } = parseFrontMatter('---\nyear: 1982\n---\n\n\n', () => null);
+
+  expect(text).toBe('');
+});

@@ -147,5 +147,7 @@ export function parseFrontMatter(
   if (hasComments(source)) {
     return { fields, text: markdown, warning: 'frontMatterComments' };
   }
-  return { fields, text: markdown.slice(block.length), warning: null };
+  const text = markdown.slice(block.length);
+  // Blank lines alone would hide the editor's placeholder.
+  return { fields, text: text.trim() === '' ? '' : text, warning: null };
 }
