@@ -1,4 +1,12 @@
+const { execFileSync } = require('node:child_process');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+// Xcode and Gradle start Metro without an npm script, and must not bundle stale pages.
+execFileSync(
+  process.execPath,
+  ['--import', 'tsx', 'scripts/buildWebViews.ts'],
+  { cwd: __dirname, stdio: 'inherit' },
+);
 
 const defaultConfig = getDefaultConfig(__dirname);
 

@@ -3,6 +3,7 @@ import type { Platform } from '../../src/platform/Platform';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import type { BrowserStorage } from './browserStorage';
+import { BrowserWebView } from './BrowserWebView';
 import { createBrowserClipboard } from './createBrowserClipboard';
 import { createBrowserFileStorage } from './createBrowserFileStorage';
 import { createBrowserSqlDriver } from './createBrowserSqlDriver';
@@ -36,5 +37,6 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
       deleteItem: key => storage.delete('secrets', key),
     },
     sqlDriver: createBrowserSqlDriver(storage),
+    WebView: BrowserWebView,
   };
 }

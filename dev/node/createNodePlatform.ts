@@ -6,6 +6,7 @@ import { createMemoryClipboard } from '../shared/createMemoryClipboard';
 import { createMemoryFileStorage } from './createMemoryFileStorage';
 import { MemoryDocumentPicker } from './MemoryDocumentPicker';
 import { NodeDatePicker } from './NodeDatePicker';
+import { NodeWebView } from './NodeWebView';
 
 function createMemorySecureStorage(): SecureStorage {
   const items = new Map<string, string>();
@@ -36,5 +37,6 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
     nativeAppearance: { setAppearance: () => {} },
     secureStorage: createMemorySecureStorage(),
     sqlDriver,
+    WebView: NodeWebView,
   };
 }

@@ -8,6 +8,7 @@ import type { IdGenerator } from './IdGenerator';
 import type { NativeAppearance } from './NativeAppearance';
 import type { SecureStorage } from './SecureStorage';
 import type { SqlDriver } from './SqlDriver';
+import type { WebView } from './WebView';
 
 /** The device capabilities that the app uses. The entry point passes them in. */
 export interface Platform {
@@ -21,4 +22,5 @@ export interface Platform {
   nativeAppearance: NativeAppearance;
   secureStorage: SecureStorage;
   sqlDriver: SqlDriver;
+  WebView: WebView;
 }

@@ -11,6 +11,7 @@ import { nativeClipboard } from './nativeClipboard';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeFileStorage } from './nativeFileStorage';
 import { nativeSqlDriver } from './nativeSqlDriver';
+import { NativeWebView } from './NativeWebView';
 
 export function createNativePlatform(): Platform {
   return {
@@ -33,5 +34,6 @@ export function createNativePlatform(): Platform {
     },
     secureStorage: new KeychainStorage(nativeFileStorage),
     sqlDriver: nativeSqlDriver,
+    WebView: NativeWebView,
   };
 }

@@ -1,0 +1,2 @@
+// The build inlines the style sheets that a page imports.
+declare module '*.css';
