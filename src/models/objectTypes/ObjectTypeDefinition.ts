@@ -17,13 +17,16 @@ export type TypeGroup = keyof typeof TYPE_GROUP_COLORS;
 /** Returns the id that replaces `id` in a copy, or `id` itself when it was not copied. */
 export type IdMapper = (id: string) => string;
 
+/** The titles of the live objects that a body refers to. */
+export type TitlesById = ReadonlyMap<string, string>;
+
 /** Everything that storage, search, copying and export know about one kind of body. */
 export interface BodyDefinition<Body = unknown> {
   bodySchema: z.ZodType<Body>;
   createBody(): Body;
   getSearchText(body: Body): string;
   getSummary(body: Body): BodySummary;
-  convertToMarkdown(body: Body): string;
+  convertToMarkdown(body: Body, titlesById?: TitlesById): string;
   /** Define this and `remapIds` when the body mentions other objects. */
   getReferencedIds?(body: Body): string[];
   remapIds?(body: Body, mapId: IdMapper): Body;

@@ -1,4 +1,5 @@
 import { RecordNotFoundError } from '../../models/errors';
+import { getBodyDefinition } from '../../models/objectTypes';
 import type {
   ObjectContent,
   VersionKey,
@@ -87,7 +88,19 @@ export class HistoryService {
       if (current === null) {
         throw new RecordNotFoundError('object', key.objectId);
       }
-      return compareVersions(await getVersionContent(sql, key), current);
+      const version = await getVersionContent(sql, key);
+      const definition = getBodyDefinition(current.typeId);
+      const headers = await new ObjectRepository(sql).findHeadersByIds(
+        [version, current].flatMap(
+          ({ body }) => definition.getReferencedIds?.(body) ?? [],
+        ),
+      );
+      const titlesById = new Map(
+        headers
+          .filter(header => header.deletedAt === null)
+          .map(header => [header.id, header.title]),
+      );
+      return compareVersions(version, current, titlesById);
     });
   }
 }

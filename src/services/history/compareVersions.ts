@@ -5,6 +5,7 @@ import {
   type FieldValues,
 } from '../../models/fields';
 import { getBodyDefinition } from '../../models/objectTypes';
+import type { TitlesById } from '../../models/objectTypes/ObjectTypeDefinition';
 import type { DataObject } from '../../models/records';
 import { isJsonEqual } from '../../models/json';
 import type { ObjectContent } from '../../models/versions';
@@ -42,9 +43,13 @@ export function listChangedFieldKeys(
   );
 }
 
-function listBodyLines(typeId: string, body: unknown): string[] {
+function listBodyLines(
+  typeId: string,
+  body: unknown,
+  titlesById?: TitlesById,
+): string[] {
   return getBodyDefinition(typeId)
-    .convertToMarkdown(body)
+    .convertToMarkdown(body, titlesById)
     .split(/\r?\n/)
     .filter(line => line.trim() !== '');
 }
@@ -64,11 +69,12 @@ function diffBodyLines(
 export function compareVersions(
   version: ObjectContent,
   current: DataObject,
+  titlesById?: TitlesById,
 ): VersionComparison {
-  const versionLines = listBodyLines(current.typeId, version.body);
+  const versionLines = listBodyLines(current.typeId, version.body, titlesById);
   const { removedLines, addedLines } = diffBodyLines(
     versionLines,
-    listBodyLines(current.typeId, current.body),
+    listBodyLines(current.typeId, current.body, titlesById),
   );
   const fieldKeys = listChangedFieldKeys(version.fields, current.fields);
 
