@@ -2,18 +2,12 @@ import type {
   DocumentPicker,
   PickedDocument,
 } from '../../src/platform/DocumentPicker';
+import { chooseFiles } from './chooseFiles';
 
 export const browserDocumentPicker: DocumentPicker = {
   async pickDocuments({ allowMultiple }) {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.multiple = allowMultiple;
-    await new Promise(resolve => {
-      input.addEventListener('change', resolve);
-      input.addEventListener('cancel', resolve);
-      input.click();
-    });
-    return Array.from(input.files ?? [], createPickedDocument);
+    const files = await chooseFiles({ multiple: allowMultiple });
+    return files.map(createPickedDocument);
   },
 };
 

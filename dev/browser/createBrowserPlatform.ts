@@ -2,6 +2,7 @@ import { v7 as createUuidV7 } from 'uuid';
 import type { Platform } from '../../src/platform/Platform';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDocumentPicker } from './browserDocumentPicker';
+import { browserImagePicker } from './browserImagePicker';
 import type { BrowserStorage } from './browserStorage';
 import { BrowserWebView } from './BrowserWebView';
 import { createBrowserClipboard } from './createBrowserClipboard';
@@ -23,6 +24,7 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
     documentPicker: browserDocumentPicker,
     fileStorage: createBrowserFileStorage(storage),
     idGenerator: { createId: () => createUuidV7() },
+    imagePicker: browserImagePicker,
     nativeAppearance: {
       setAppearance(appearance) {
         document.documentElement.style.colorScheme =

@@ -5,6 +5,7 @@ import type { SqlDriver } from '../../src/platform/SqlDriver';
 import { createMemoryClipboard } from '../shared/createMemoryClipboard';
 import { createMemoryFileStorage } from './createMemoryFileStorage';
 import { MemoryDocumentPicker } from './MemoryDocumentPicker';
+import { MemoryImagePicker } from './MemoryImagePicker';
 import { NodeDatePicker } from './NodeDatePicker';
 import { NodeWebView } from './NodeWebView';
 
@@ -34,6 +35,7 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
     documentPicker: new MemoryDocumentPicker(),
     fileStorage: createMemoryFileStorage(),
     idGenerator: { createId: () => createUuidV7() },
+    imagePicker: new MemoryImagePicker(),
     nativeAppearance: { setAppearance: () => {} },
     secureStorage: createMemorySecureStorage(),
     sqlDriver,

@@ -8,6 +8,8 @@ export interface PreviewHandle {
   platform: Platform;
   services: Services;
   loadSampleData(): Promise<SampleIds>;
+  hasPhotoAccess(): boolean;
+  setPhotoAccess(isGranted: boolean): void;
   getEntitlement(): Promise<Entitlement>;
   setEntitlement(entitlement: Entitlement): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { entitlementPreference } from '../../src/models/preferences';
 import type { Platform } from '../../src/platform/Platform';
 import type { Services } from '../../src/services/createServices';
+import { hasPhotoAccess, setPhotoAccess } from '../browser/browserImagePicker';
 import { loadSampleData } from '../sampleData/loadSampleData';
 import type { PreviewHandle } from './PreviewHandle';
 
@@ -13,6 +14,8 @@ export function createPreviewHandle(
     platform,
     services,
     loadSampleData: () => loadSampleData(services),
+    hasPhotoAccess,
+    setPhotoAccess,
     getEntitlement: async () =>
       preferenceService.getPreference(entitlementPreference),
     setEntitlement: entitlement =>

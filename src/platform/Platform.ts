@@ -5,6 +5,7 @@ import type { DeviceLocale } from './DeviceLocale';
 import type { DocumentPicker } from './DocumentPicker';
 import type { FileStorage } from './FileStorage';
 import type { IdGenerator } from './IdGenerator';
+import type { ImagePicker } from './ImagePicker';
 import type { NativeAppearance } from './NativeAppearance';
 import type { SecureStorage } from './SecureStorage';
 import type { SqlDriver } from './SqlDriver';
@@ -19,6 +20,7 @@ export interface Platform {
   documentPicker: DocumentPicker;
   fileStorage: FileStorage;
   idGenerator: IdGenerator;
+  imagePicker: ImagePicker;
   nativeAppearance: NativeAppearance;
   secureStorage: SecureStorage;
   sqlDriver: SqlDriver;

@@ -9,6 +9,7 @@ const rootPath = mkdtempSync(join(tmpdir(), 'asterism-'));
 
 export const CachesDirectoryPath = join(rootPath, 'Caches');
 export const DocumentDirectoryPath = join(rootPath, 'Documents');
+export const TemporaryDirectoryPath = join(rootPath, 'tmp');
 
 export function deleteAllFiles() {
   rmSync(rootPath, { recursive: true, force: true });

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import iconUrl from '../icon.svg?url';
 import type { PreviewHandle } from '../PreviewHandle';
 import { EntitlementSection } from './sections/EntitlementSection';
+import { PhotosSection } from './sections/PhotosSection';
 import { SampleDataSection } from './sections/SampleDataSection';
 import { StorageSection } from './sections/StorageSection';
 
@@ -39,6 +40,7 @@ export function PreviewPage(): ReactElement {
           </div>
         </header>
         {handle && <EntitlementSection handle={handle} />}
+        {handle && <PhotosSection handle={handle} />}
         {handle && <SampleDataSection handle={handle} />}
         <StorageSection onErased={reloadApp} />
       </aside>

@@ -1,4 +1,10 @@
-import { appendFile, read, stat } from '@dr.pogodin/react-native-fs';
+import {
+  appendFile,
+  exists,
+  read,
+  stat,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'base64-js';
 
 /** Bytes cross to native code as base64. Chunks bound the size of those strings. */
@@ -32,5 +38,11 @@ export async function appendBytes(
   for (let index = 0; index < bytes.length; index += CHUNK_SIZE) {
     const chunk = bytes.subarray(index, index + CHUNK_SIZE);
     await appendFile(absolutePath, fromByteArray(chunk), 'base64');
+  }
+}
+
+export async function deleteFileIfExists(absolutePath: string): Promise<void> {
+  if (await exists(absolutePath)) {
+    await unlink(absolutePath);
   }
 }

@@ -10,6 +10,7 @@ import { KeychainStorage } from './KeychainStorage';
 import { nativeClipboard } from './nativeClipboard';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeFileStorage } from './nativeFileStorage';
+import { nativeImagePicker } from './nativeImagePicker';
 import { nativeSqlDriver } from './nativeSqlDriver';
 import { NativeWebView } from './NativeWebView';
 
@@ -26,6 +27,7 @@ export function createNativePlatform(): Platform {
     documentPicker: nativeDocumentPicker,
     fileStorage: nativeFileStorage,
     idGenerator: { createId: () => createUuidV7() },
+    imagePicker: nativeImagePicker,
     nativeAppearance: {
       setAppearance: appearance =>
         Appearance.setColorScheme(

@@ -1,4 +1,4 @@
-import { exists, stat, unlink } from '@dr.pogodin/react-native-fs';
+import { stat } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -7,7 +7,7 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import type { DocumentPicker, PickedDocument } from '../DocumentPicker';
-import { readBytes } from './binaryFiles';
+import { deleteFileIfExists, readBytes } from './binaryFiles';
 
 /** The library gives each copy its own directory, so one name serves all of them. */
 const COPY_FILE_NAME = 'document';
@@ -55,10 +55,6 @@ async function copyDocument({
     name: name ?? COPY_FILE_NAME,
     size,
     readRange: (offset, length) => readBytes(path, offset, length),
-    async deleteCopy() {
-      if (await exists(path)) {
-        await unlink(path);
-      }
-    },
+    deleteCopy: () => deleteFileIfExists(path),
   };
 }

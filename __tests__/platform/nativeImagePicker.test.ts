@@ -1,0 +1,86 @@
+import ImageCropPicker from 'react-native-image-crop-picker';
+import { UserFacingError } from '../../src/models/errors';
+import { PhotoAccessDeniedError } from '../../src/platform/ImagePicker';
+import { nativeFileStorage } from '../../src/platform/native/nativeFileStorage';
+import { nativeImagePicker } from '../../src/platform/native/nativeImagePicker';
+import { deleteAllFiles } from './support/mockNativeFs';
+
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  require('./support/mockNativeFs'),
+);
+jest.mock('react-native', () => ({ Linking: {} }));
+jest.mock('react-native-image-crop-picker', () => ({
+  openPicker: jest.fn(),
+  openCropper: jest.fn(),
+}));
+
+afterEach(deleteAllFiles);
+
+async function pickFile(filePath) {
+  await nativeFileStorage.writeFile(filePath, Uint8Array.of(1, 2, 3));
+  const path = await nativeFileStorage.getFileUri(filePath);
+  ImageCropPicker.openPicker.mockResolvedValueOnce({ path, size: 3 });
+  return nativeImagePicker.pickImage();
+}
+
+test('reads the bytes of the picked image', async () => {
+  const image = await pickFile('cache/photo.jpg');
+
+  expect(await image.readBytes()).toEqual(Uint8Array.of(1, 2, 3));
+});
+
+test('picks without recompressing', async () => {
+  await pickFile('cache/photo.jpg');
+
+  expect(ImageCropPicker.openPicker).toHaveBeenLastCalledWith({
+    mediaType: 'photo',
+    compressImageQuality: 1,
+  });
+});
+
+test.each([
+  ['deletes a temporary copy', 'cache/photo.jpg', false],
+  ['never deletes an original photo', 'documents/photo.jpg', true],
+])('%s', async (_name, filePath, isRetained) => {
+  const image = await pickFile(filePath);
+
+  await image.deleteCopy();
+
+  expect(await nativeFileStorage.hasFile(filePath)).toBe(isRetained);
+});
+
+test('passes integer dimensions to the cropper', async () => {
+  ImageCropPicker.openCropper.mockResolvedValueOnce({ path: '/cropped.jpg' });
+
+  await nativeImagePicker.cropImage('file:///photo.image', {
+    width: 1000,
+    height: 562.5,
+    isAspectRatioLocked: true,
+  });
+
+  expect(ImageCropPicker.openCropper).toHaveBeenLastCalledWith({
+    mediaType: 'photo',
+    path: 'file:///photo.image',
+    width: 1000,
+    height: 563,
+    freeStyleCropEnabled: false,
+  });
+});
+
+test('returns null when the user cancels', async () => {
+  ImageCropPicker.openPicker.mockRejectedValueOnce({
+    code: 'E_PICKER_CANCELLED',
+  });
+
+  expect(await nativeImagePicker.pickImage()).toBeNull();
+});
+
+test.each([
+  ['E_NO_LIBRARY_PERMISSION', PhotoAccessDeniedError],
+  ['E_NO_IMAGE_DATA_FOUND', UserFacingError],
+  ['E_LOW_MEMORY_ERROR', 'Image picker failed: code=E_LOW_MEMORY_ERROR'],
+])('converts the failure %s', async (code, expectedError) => {
+  ImageCropPicker.openPicker.mockRejectedValueOnce({ code });
+
+  await expect(nativeImagePicker.pickImage()).rejects.toThrow(expectedError);
+});

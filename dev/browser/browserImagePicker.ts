@@ -1,0 +1,68 @@
+import { UserFacingError } from '../../src/models/errors';
+import {
+  PhotoAccessDeniedError,
+  type ImagePicker,
+  type PickedImage,
+} from '../../src/platform/ImagePicker';
+import { chooseFiles } from './chooseFiles';
+
+let isPhotoAccessGranted = true;
+
+export function hasPhotoAccess(): boolean {
+  return isPhotoAccessGranted;
+}
+
+export function setPhotoAccess(isGranted: boolean): void {
+  isPhotoAccessGranted = isGranted;
+}
+
+export const browserImagePicker: ImagePicker = {
+  async pickImage() {
+    if (!isPhotoAccessGranted) {
+      throw new PhotoAccessDeniedError();
+    }
+    const [file] = await chooseFiles({ accept: 'image/*' });
+    return file ? createPickedImage(file) : null;
+  },
+
+  /** A browser has no crop screen, so this takes the largest centred area. */
+  async cropImage(uri, { width, height }) {
+    const source = new Image();
+    source.src = uri;
+    await source.decode();
+    const scale = Math.max(width / source.width, height / source.height);
+    const canvas = new OffscreenCanvas(width, height);
+    canvas
+      .getContext('2d')
+      ?.drawImage(
+        source,
+        (width - source.width * scale) / 2,
+        (height - source.height * scale) / 2,
+        source.width * scale,
+        source.height * scale,
+      );
+    return createPickedImage(
+      await canvas.convertToBlob({ type: 'image/jpeg' }),
+    );
+  },
+
+  /** Acts as a user who grants the permission in the system's settings. */
+  openPermissionSettings: async () => setPhotoAccess(true),
+};
+
+async function createPickedImage(blob: Blob): Promise<PickedImage> {
+  const { width, height } = await createImageBitmap(blob).catch(() => {
+    throw new UserFacingError(
+      `Image cannot be decoded: type=${blob.type}`,
+      'assets.unsupportedImage',
+    );
+  });
+  return {
+    width,
+    height,
+    size: blob.size,
+    readBytes: async () => new Uint8Array(await blob.arrayBuffer()),
+    // The browser reads the original file, so there is no copy.
+    deleteCopy: async () => {},
+  };
+}

@@ -1,0 +1,37 @@
+import {
+  PhotoAccessDeniedError,
+  type ImagePicker,
+  type PickedImage,
+} from '../../src/platform/ImagePicker';
+
+/** Returns queued images in order. With none queued, it acts as a cancelled picker. */
+export class MemoryImagePicker implements ImagePicker {
+  isAccessGranted = true;
+  private readonly images: PickedImage[] = [];
+
+  enqueueImage(bytes: Uint8Array, overrides: Partial<PickedImage> = {}): void {
+    this.images.push({
+      width: 1,
+      height: 1,
+      size: bytes.length,
+      readBytes: async () => bytes,
+      deleteCopy: async () => {},
+      ...overrides,
+    });
+  }
+
+  async pickImage(): Promise<PickedImage | null> {
+    if (!this.isAccessGranted) {
+      throw new PhotoAccessDeniedError();
+    }
+    return this.images.shift() ?? null;
+  }
+
+  async cropImage(): Promise<PickedImage | null> {
+    return this.images.shift() ?? null;
+  }
+
+  async openPermissionSettings(): Promise<void> {
+    this.isAccessGranted = true;
+  }
+}

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText, Icon, useStyles, type IconName } from '../../components';
+import { useGetAssetUriQuery } from '../../store/assetsApi';
+import { createStyles } from './styles/AssetImage.styles';
+
+/** A download writes a file and no record, so no cache tag reports it. */
+const DOWNLOAD_POLL_INTERVAL_MS = 3000;
+
+interface AssetImageProps {
+  assetKey: string;
+  /** Omit it when an enclosing control names the image. */
+  label?: string;
+  resizeMode?: 'cover' | 'contain';
+  /** Sizes the frame, which the image fills. */
+  style?: StyleProp<ViewStyle>;
+}
+
+function ImageStatus({
+  icon,
+  message,
+}: {
+  icon: IconName;
+  message: string;
+}): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <>
+      <Icon name={icon} color="textSecondary" />
+      <AppText variant="caption" color="textSecondary" style={styles.message}>
+        {message}
+      </AppText>
+    </>
+  );
+}
+
+function PendingDownload({ assetKey }: { assetKey: string }): ReactElement {
+  const { t } = useTranslation();
+  useGetAssetUriQuery(assetKey, { pollingInterval: DOWNLOAD_POLL_INTERVAL_MS });
+  return (
+    <ImageStatus
+      icon="cloud-download-outline"
+      message={t('assets.notDownloaded')}
+    />
+  );
+}
+
+/** Shows a stored image. Its frame is an empty tile while the image loads. */
+export function AssetImage({
+  assetKey,
+  label,
+  resizeMode = 'cover',
+  style,
+}: AssetImageProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { currentData: uri, isError } = useGetAssetUriQuery(assetKey);
+  const [failedKey, setFailedKey] = useState<string | null>(null);
+  const hasFailed = isError || failedKey === assetKey;
+
+  return (
+    <View style={[styles.frame, style]}>
+      {hasFailed && (
+        <ImageStatus
+          icon="image-off-outline"
+          message={t('assets.loadFailed')}
+        />
+      )}
+      {!hasFailed && uri === null && <PendingDownload assetKey={assetKey} />}
+      {!hasFailed && uri ? (
+        <Image
+          accessible={label !== undefined}
+          aria-label={label}
+          source={{ uri }}
+          resizeMode={resizeMode}
+          onError={() => setFailedKey(assetKey)}
+          style={styles.image}
+        />
+      ) : null}
+    </View>
+  );
+}

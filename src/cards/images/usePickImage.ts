@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import type { ModalProps } from '../../components';
+import { useActionRunner } from '../../hooks/useActionRunner';
+import { usePlatform } from '../../hooks/usePlatform';
+import { useServices } from '../../hooks/useServices';
+import {
+  PhotoAccessDeniedError,
+  type CropOptions,
+  type PickedImage,
+} from '../../platform/ImagePicker';
+import {
+  storePickedImage,
+  type SaveImage,
+} from '../../services/assets/storePickedImage';
+
+/** Neither function rejects: a failure shows in a snackbar. */
+export interface ImagePicking {
+  pickImage: (saveImage: SaveImage) => Promise<void>;
+  /** The result is a new asset. */
+  cropImage: (
+    assetKey: string,
+    options: CropOptions,
+    saveImage: SaveImage,
+  ) => Promise<void>;
+  isPicking: boolean;
+  /** The props of the `PhotoAccessDialog` that the caller renders. */
+  accessDialog: ModalProps;
+}
+
+export function usePickImage(): ImagePicking {
+  const { imagePicker } = usePlatform();
+  const { assetService } = useServices();
+  const runAction = useActionRunner();
+  const [isPicking, setIsPicking] = useState(false);
+  const [isAccessDenied, setIsAccessDenied] = useState(false);
+
+  async function importImage(
+    requestImage: () => Promise<PickedImage | null>,
+    saveImage: SaveImage,
+  ): Promise<void> {
+    setIsPicking(true);
+    await runAction(async () => {
+      try {
+        const image = await requestImage();
+        if (image !== null) {
+          await storePickedImage(assetService, image, saveImage);
+        }
+      } catch (error) {
+        if (!(error instanceof PhotoAccessDeniedError)) {
+          throw error;
+        }
+        setIsAccessDenied(true);
+      }
+    });
+    setIsPicking(false);
+  }
+
+  return {
+    pickImage: saveImage =>
+      importImage(() => imagePicker.pickImage(), saveImage),
+    cropImage: (assetKey, options, saveImage) =>
+      importImage(async () => {
+        const uri = await assetService.getAssetUri(assetKey);
+        return imagePicker.cropImage(uri, options);
+      }, saveImage),
+    isPicking,
+    accessDialog: {
+      isVisible: isAccessDenied,
+      onClose: () => setIsAccessDenied(false),
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import {
+  CachesDirectoryPath,
+  TemporaryDirectoryPath,
+} from '@dr.pogodin/react-native-fs';
+import { Linking } from 'react-native';
+import ImageCropPicker, { type Image } from 'react-native-image-crop-picker';
+import { UserFacingError } from '../../models/errors';
+import {
+  PhotoAccessDeniedError,
+  type ImagePicker,
+  type PickedImage,
+} from '../ImagePicker';
+import { deleteFileIfExists, readBytes } from './binaryFiles';
+
+export const nativeImagePicker: ImagePicker = {
+  pickImage: () =>
+    resolveImage(
+      ImageCropPicker.openPicker({
+        mediaType: 'photo',
+        // By default iOS recompresses at 0.8, and reports the size of the result.
+        compressImageQuality: 1,
+      }),
+    ),
+  cropImage: (uri, { width, height, isAspectRatioLocked }) =>
+    resolveImage(
+      ImageCropPicker.openCropper({
+        mediaType: 'photo',
+        path: uri,
+        // Without both, iOS scales the result to 200 pixels. Android reads integers.
+        width: Math.round(width),
+        height: Math.round(height),
+        freeStyleCropEnabled: !isAspectRatioLocked,
+      }),
+    ),
+  openPermissionSettings: () => Linking.openSettings(),
+};
+
+function createPickedImage({ path, width, height, size }: Image): PickedImage {
+  return {
+    width,
+    height,
+    size,
+    readBytes: () => readBytes(path, 0, size),
+    async deleteCopy() {
+      if (isTemporaryFile(path)) {
+        await deleteFileIfExists(path);
+      }
+    },
+  };
+}
+
+/** On Android the library can return the path of the user's original photo. */
+function isTemporaryFile(path: string): boolean {
+  // iOS reports the temporary directory with or without its `/private` prefix.
+  const normalizePath = (value: string): string =>
+    value.replace(/^(file:\/\/)?(\/private)?/, '');
+  return [CachesDirectoryPath, TemporaryDirectoryPath].some(directory =>
+    normalizePath(path).startsWith(normalizePath(directory)),
+  );
+}
+
+async function resolveImage(
+  request: Promise<Image>,
+): Promise<PickedImage | null> {
+  try {
+    return createPickedImage(await request);
+  } catch (error) {
+    const { code } = error as { code?: string };
+    if (code === 'E_PICKER_CANCELLED') {
+      return null;
+    }
+    if (code === 'E_NO_LIBRARY_PERMISSION') {
+      throw new PhotoAccessDeniedError();
+    }
+    const message = `Image picker failed: code=${code}`;
+    throw code === 'E_NO_IMAGE_DATA_FOUND'
+      ? new UserFacingError(message, 'assets.unsupportedImage')
+      : new Error(message);
+  }
+}
