@@ -1,19 +1,41 @@
 """The connection pool, the per-request session and the base class of the models."""
 
 from asyncio import Semaphore
-from collections.abc import AsyncIterator
-from typing import Annotated
+from collections.abc import AsyncIterator, Callable, Iterable
+from datetime import datetime
+from typing import Annotated, Concatenate, ParamSpec, TypeVar
+from uuid import UUID
 
-from fastapi import Depends, Request
+from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import Engine, MetaData, create_engine, make_url
-from sqlalchemy.orm import DeclarativeBase, Session
+from fastapi.requests import HTTPConnection
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    Engine,
+    MetaData,
+    Text,
+    Uuid,
+    any_,
+    create_engine,
+    event,
+    literal,
+    make_url,
+)
+from sqlalchemy.orm import DeclarativeBase, Mapped, Session, registry
+
+from asterism.log_redaction import redact_database_error
 
 POOL_SIZE = 20
 CONNECT_TIMEOUT_SECONDS = 5
 
+Parameters = ParamSpec("Parameters")
+Result = TypeVar("Result")
+
 
 class Base(DeclarativeBase):
+    registry = registry(type_annotation_map={str: Text, datetime: DateTime(timezone=True)})
     # Deterministic constraint names let a later migration drop or alter a constraint.
     metadata = MetaData(
         naming_convention={
@@ -26,9 +48,14 @@ class Base(DeclarativeBase):
     )
 
 
+def match_any(column: Mapped[UUID], values: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, but with one array parameter for any number of values."""
+    return column == any_(literal(list(values), ARRAY(Uuid)))
+
+
 def create_database_engine(database_url: str) -> Engine:
     """Create an engine from a plain `postgresql://` URL. It connects on first use."""
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         pool_size=POOL_SIZE,
@@ -37,6 +64,8 @@ def create_database_engine(database_url: str) -> Engine:
         # Keeps users' data out of logged exceptions.
         hide_parameters=True,
     )
+    event.listen(engine, "handle_error", redact_database_error)
+    return engine
 
 
 class Database:
@@ -46,12 +75,37 @@ class Database:
         # every worker thread, and the requests that hold a connection could never finish.
         self.session_semaphore = Semaphore(POOL_SIZE)
 
+    def create_session(self) -> Session:
+        return Session(self.engine, expire_on_commit=False)
 
-async def open_session(request: Request) -> AsyncIterator[Session]:
+    async def run_in_session(
+        self,
+        operation: Callable[Concatenate[Session, Parameters], Result],
+        *args: Parameters.args,
+        **kwargs: Parameters.kwargs,
+    ) -> Result:
+        """Hold a connection only during `operation`, for routes that also wait on the network."""
+
+        def run_operation() -> Result:
+            with self.create_session() as session:
+                return operation(session, *args, **kwargs)
+
+        async with self.session_semaphore:
+            return await run_in_threadpool(run_operation)
+
+
+async def get_database(connection: HTTPConnection) -> Database:
+    database: Database = connection.app.state.database
+    return database
+
+
+AppDatabase = Annotated[Database, Depends(get_database)]
+
+
+async def open_session(database: AppDatabase) -> AsyncIterator[Session]:
     """Provide a session for one request. Whatever the service did not commit is rolled back."""
-    database: Database = request.app.state.database
     async with database.session_semaphore:
-        session = Session(database.engine, expire_on_commit=False)
+        session = database.create_session()
         try:
             yield session
         finally:

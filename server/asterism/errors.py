@@ -25,6 +25,27 @@ class ApiError(HTTPException):
         self.code = code
 
 
+class InvalidRequestError(ApiError):
+    def __init__(self, location: str, reason: str) -> None:
+        super().__init__(
+            HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", f"{location}: {reason}"
+        )
+
+
+class UnauthorizedError(ApiError):
+    def __init__(self, message: str, code: str = "unauthorized") -> None:
+        super().__init__(HTTPStatus.UNAUTHORIZED, code, message, {"WWW-Authenticate": "Bearer"})
+
+
+class ContentTooLargeError(ApiError):
+    def __init__(self, max_bytes: int) -> None:
+        super().__init__(
+            HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+            "content_too_large",
+            f"Content exceeds the size limit: max_bytes={max_bytes}",
+        )
+
+
 def create_error_response(
     status_code: int, code: str, message: str, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
@@ -38,19 +59,20 @@ def register_error_handlers(app: FastAPI) -> None:
         return create_error_response(error.status_code, error.code, error.detail, error.headers)
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        # The framework raises 400 for a body that it cannot decode.
+        if error.status_code == HTTPStatus.BAD_REQUEST:
+            return await handle_api_error(request, InvalidRequestError("body", error.detail))
         code = HTTPStatus(error.status_code).name.lower()
         return create_error_response(error.status_code, code, error.detail, error.headers)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(
-        _request: Request, error: RequestValidationError
+        request: Request, error: RequestValidationError
     ) -> JSONResponse:
         first_error = error.errors()[0]
         location = ".".join(str(segment) for segment in first_error["loc"])
-        return create_error_response(
-            HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", f"{location}: {first_error['msg']}"
-        )
+        return await handle_api_error(request, InvalidRequestError(location, first_error["msg"]))
 
     @app.exception_handler(OperationalError)
     async def handle_database_error(_request: Request, error: OperationalError) -> JSONResponse:

@@ -1,5 +1,6 @@
 """Production entry point: `uvicorn --factory asterism.main:create_app`."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -7,34 +8,65 @@ from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from asterism.auth.mail import Mailer
+from asterism.auth.router import router as auth_router
+from asterism.auth.smtp import SmtpMailer, parse_smtp_url
+from asterism.body_limit import BodyLimitMiddleware
 from asterism.database import Database
 from asterism.errors import register_error_handlers
 from asterism.health.router import router as health_router
+from asterism.jobs.service import create_scheduler
+from asterism.log_redaction import install_log_filters
+from asterism.media.router import router as media_router
+from asterism.media.storage import MediaStorage
+from asterism.notifications import NotificationListener
 from asterism.schemas import ErrorResponse
 from asterism.settings import Settings
+from asterism.sync.router import router as sync_router
+from asterism.users.router import router as users_router
+
+ROUTERS = [health_router, auth_router, users_router, sync_router, media_router]
 
 
 def get_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
 
 
-def create_app(settings: Settings | None = None) -> FastAPI:
-    """Create the API. Without `settings`, read them from the environment."""
+def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -> FastAPI:
+    """Create the API. By default it reads the environment and sends mail over SMTP."""
     settings = settings or Settings()
     database = Database(settings.database_url)
+    listener = NotificationListener(settings.database_url)
+    storage = MediaStorage(settings.media_directory)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+        storage.create_directories()
+        scheduler = create_scheduler(database, storage)
+        scheduler.start()
+        async with asyncio.TaskGroup() as task_group:
+            listener_task = task_group.create_task(listener.listen_forever())
+            yield
+            listener_task.cancel()
+        scheduler.shutdown()
         database.engine.dispose()
 
     app = FastAPI(
         title="Asterism API",
         lifespan=manage_lifespan,
+        openapi_url=None,
         generate_unique_id_function=get_operation_id,
+        separate_input_output_schemas=False,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
+    app.state.settings = settings
     app.state.database = database
+    app.state.listener = listener
+    app.state.storage = storage
+    app.state.mailer = mailer or SmtpMailer(parse_smtp_url(settings.smtp_url), settings.mail_from)
+    app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
-    app.include_router(health_router)
+    install_log_filters()
+    for router in ROUTERS:
+        app.include_router(router)
     return app

@@ -1,8 +1,9 @@
-"""Prints the OpenAPI document. It does not connect to the database."""
+"""Prints the production API's OpenAPI document. It does not connect to the database."""
 
 import json
 
-from dev.main import create_development_app
+from asterism.main import create_app
+from dev.settings import DevelopmentSettings
 
 if __name__ == "__main__":
-    print(json.dumps(create_development_app().openapi(), indent=2))
+    print(json.dumps(create_app(DevelopmentSettings()).openapi(), indent=2))

@@ -3,11 +3,11 @@ from alembic import context
 # Importing the application registers every domain's models on `Base.metadata`.
 import asterism.main  # noqa: F401
 from asterism.database import Base, create_database_engine
-from asterism.settings import Settings
+from asterism.settings import DatabaseSettings
 
 
 def run_migrations() -> None:
-    database_url = context.config.attributes.get("database_url") or Settings().database_url
+    database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
     engine = create_database_engine(database_url)
     try:
         with engine.connect() as connection:

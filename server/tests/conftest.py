@@ -1,10 +1,13 @@
+import psycopg
 import pytest
 from fastapi.testclient import TestClient
 
 from asterism.main import create_app
 from asterism.settings import Settings
 from dev.databases import create_temporary_database
+from dev.mailer import DevelopmentMailer
 from dev.settings import DevelopmentSettings
+from tests.support.devices import sign_in
 
 
 @pytest.fixture(scope="session")
@@ -14,11 +17,58 @@ def database_url():
 
 
 @pytest.fixture
-def app(database_url):
-    return create_app(Settings(database_url=database_url))
+def connection(database_url):
+    """A direct connection to the database, which it empties first."""
+    with psycopg.connect(database_url, autocommit=True) as database_connection:
+        database_connection.execute("DELETE FROM users; DELETE FROM sign_in_requests")
+        yield database_connection
+
+
+@pytest.fixture
+def environment(database_url, connection, tmp_path):
+    """The required settings, as environment variables."""
+    return {
+        "DATABASE_URL": database_url,
+        "JWT_SECRET": "test-secret-0123456789-0123456789",
+        "SMTP_URL": "smtp://127.0.0.1",
+        "MAIL_FROM": "Asterism <sign-in@example.com>",
+        "PUBLIC_URL": "https://api.example.com",
+        "MEDIA_DIRECTORY": str(tmp_path / "media"),
+    }
+
+
+@pytest.fixture
+def settings(environment):
+    return Settings(**{name.lower(): value for name, value in environment.items()})
+
+
+@pytest.fixture
+def mailer():
+    return DevelopmentMailer()
+
+
+@pytest.fixture
+def app(settings, mailer):
+    return create_app(settings, mailer)
 
 
 @pytest.fixture
 def client(app):
     with TestClient(app) as test_client:
         yield test_client
+
+
+@pytest.fixture
+def device(client, mailer):
+    return sign_in(client, mailer, "ada@example.com")
+
+
+@pytest.fixture
+def second_device(client, mailer):
+    """Another session of the account of `device`."""
+    return sign_in(client, mailer, "ada@example.com")
+
+
+@pytest.fixture
+def other_user_device(client, mailer):
+    return sign_in(client, mailer, "bob@example.com")

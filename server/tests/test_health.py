@@ -1,7 +1,6 @@
 from fastapi.testclient import TestClient
 
 from asterism.main import create_app
-from asterism.settings import Settings
 from dev.databases import generate_database_url
 
 
@@ -12,9 +11,9 @@ def test_reports_ok_when_the_database_answers(client):
     assert response.json() == {"status": "ok"}
 
 
-def test_reports_503_when_the_database_is_unavailable(database_url):
-    missing_database_url = generate_database_url(database_url)
-    client = TestClient(create_app(Settings(database_url=missing_database_url)))
+def test_reports_503_when_the_database_is_unavailable(settings):
+    settings.database_url = generate_database_url(settings.database_url)
+    client = TestClient(create_app(settings))
 
     response = client.get("/health")
 

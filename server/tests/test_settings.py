@@ -5,22 +5,41 @@ from asterism.main import create_app
 from asterism.settings import Settings
 
 
+@pytest.fixture(autouse=True)
+def set_environment(monkeypatch, environment):
+    for name, value in environment.items():
+        monkeypatch.setenv(name, value)
+
+
 def test_reads_the_database_url_from_the_environment(monkeypatch):
     monkeypatch.setenv("DATABASE_URL", "postgresql://localhost/example")
 
     assert Settings().database_url == "postgresql://localhost/example"
 
 
-def test_refuses_to_start_without_a_database_url(monkeypatch):
-    monkeypatch.delenv("DATABASE_URL", raising=False)
+@pytest.mark.parametrize(
+    "name", ["DATABASE_URL", "JWT_SECRET", "SMTP_URL", "MAIL_FROM", "PUBLIC_URL", "MEDIA_DIRECTORY"]
+)
+def test_refuses_to_start_without_a_required_setting(monkeypatch, name):
+    monkeypatch.delenv(name)
 
-    with pytest.raises(ValidationError, match=r"database_url\s+Field required"):
+    with pytest.raises(ValidationError, match=rf"{name.lower()}\s+Field required"):
         create_app()
 
 
-def test_rejects_a_url_of_another_database_system():
-    with pytest.raises(ValidationError, match="database_url"):
-        Settings(database_url="sqlite:///example.db")
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("database_url", "sqlite:///example.db"),
+        ("jwt_secret", "short"),
+        ("smtp_url", "https://mail.example.com"),
+        ("mail_from", "Asterism"),
+        ("public_url", "api.example.com"),
+    ],
+)
+def test_rejects_an_invalid_setting(name, value):
+    with pytest.raises(ValidationError, match=name):
+        Settings(**{name: value})
 
 
 def test_omits_credentials_from_a_validation_error():

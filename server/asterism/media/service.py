@@ -1,0 +1,52 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from asterism.errors import ApiError
+from asterism.media.models import Asset
+from asterism.media.storage import MediaStorage
+from asterism.media.uploads import StagedImage
+from asterism.users.service import lock_user
+
+
+def find_asset(session: Session, user_id: UUID, asset_key: UUID) -> Asset | None:
+    return session.get(Asset, {"user_id": user_id, "key": asset_key})
+
+
+def check_quota(
+    session: Session, user_id: UUID, asset_key: UUID, byte_count: int, quota_bytes: int
+) -> None:
+    """A repeated upload passes, because it stores nothing."""
+    if find_asset(session, user_id, asset_key):
+        return
+    used_bytes = session.scalar(select(func.sum(Asset.byte_count)).where(Asset.user_id == user_id))
+    if (used_bytes or 0) + byte_count > quota_bytes:
+        raise ApiError(
+            HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+            "quota_exceeded",
+            f"file exceeds the account's media quota: quota_bytes={quota_bytes}",
+        )
+
+
+def save_asset(
+    session: Session,
+    storage: MediaStorage,
+    user_id: UUID,
+    asset_key: UUID,
+    image: StagedImage,
+    quota_bytes: int,
+) -> None:
+    """Store the image, unless `asset_key` already has one."""
+    lock_user(session, user_id)
+    if find_asset(session, user_id, asset_key):
+        return
+    check_quota(session, user_id, asset_key, image.byte_count, quota_bytes)
+    storage.commit_upload(image.path, user_id, asset_key)
+    session.add(
+        Asset(
+            user_id=user_id, key=asset_key, media_type=image.media_type, byte_count=image.byte_count
+        )
+    )
+    session.commit()

@@ -1,0 +1,63 @@
+"""Comparison of the stored assets with the keys that records use."""
+
+from collections.abc import Collection
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import Select, Uuid, delete, func, literal_column, select, update
+from sqlalchemy.orm import Session
+
+from asterism.database import match_any
+from asterism.media.models import Asset
+from asterism.media.storage import MediaStorage
+from asterism.sync.models import Record
+from asterism.users.service import iterate_locked_users
+
+UNUSED_ASSET_RETENTION = timedelta(days=30)
+
+
+def select_used_keys(user_id: UUID) -> Select[UUID]:
+    # The partial index applies only if the empty array is a literal, not a parameter.
+    return select(func.unnest(Record.asset_keys, type_=Uuid())).where(
+        Record.user_id == user_id, Record.asset_keys != literal_column("'{}'")
+    )
+
+
+def select_stored_keys(user_id: UUID) -> Select[UUID]:
+    return select(Asset.key).where(Asset.user_id == user_id)
+
+
+def list_missing_asset_keys(session: Session, user_id: UUID) -> list[UUID]:
+    return sorted(session.scalars(select_used_keys(user_id).except_(select_stored_keys(user_id))))
+
+
+def mark_assets_used(session: Session, user_id: UUID, asset_keys: Collection[UUID]) -> None:
+    session.execute(
+        update(Asset)
+        .where(
+            Asset.user_id == user_id,
+            match_any(Asset.key, asset_keys),
+            Asset.unused_since.is_not(None),
+        )
+        .values(unused_since=None)
+    )
+
+
+def mark_unused_assets(session: Session, user_id: UUID) -> None:
+    unused_keys = select_stored_keys(user_id).except_(select_used_keys(user_id))
+    session.execute(
+        update(Asset)
+        .where(Asset.user_id == user_id, Asset.key.in_(unused_keys), Asset.unused_since.is_(None))
+        .values(unused_since=func.now())
+    )
+
+
+def delete_unused_assets(session: Session, storage: MediaStorage) -> None:
+    is_expired = Asset.unused_since <= func.now() - UNUSED_ASSET_RETENTION
+    for user in iterate_locked_users(session, select(Asset.user_id)):
+        mark_unused_assets(session, user.id)
+        deleted_keys = session.scalars(
+            delete(Asset).where(Asset.user_id == user.id, is_expired).returning(Asset.key)
+        )
+        for asset_key in deleted_keys:
+            storage.get_asset_path(user.id, asset_key).unlink(missing_ok=True)

@@ -1,0 +1,71 @@
+"""Cursors, and the commits that they are checked against.
+
+A cursor is `<position>.<sequence>.<tag>`: the last sequence number that the client has read, then
+the user's newest commit when the cursor was issued. If the database lacks that commit, it has lost
+data that the client considers stored.
+"""
+
+import re
+import secrets
+from http import HTTPStatus
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import insert, select
+from sqlalchemy.orm import Session
+
+from asterism.errors import ApiError
+from asterism.sync.models import Commit
+
+# 18 digits always fit in a BIGINT.
+CURSOR_PATTERN = re.compile(r"(?P<position>[0-9]{1,18})\.(?P<sequence>[0-9]{1,18})\.(?P<tag>\w+)")
+
+
+class Head(NamedTuple):
+    """A user's newest commit."""
+
+    sequence: int
+    tag: str
+
+
+INITIAL_HEAD = Head(sequence=0, tag="0")
+
+
+def get_head(session: Session, user_id: UUID) -> Head:
+    row = session.execute(
+        select(Commit.sequence, Commit.tag)
+        .where(Commit.user_id == user_id)
+        .order_by(Commit.sequence.desc())
+        .limit(1)
+    ).one_or_none()
+    return Head(*row) if row else INITIAL_HEAD
+
+
+def advance_head(session: Session, user_id: UUID, sequence: int) -> Head:
+    tag = secrets.token_hex(8)
+    session.execute(insert(Commit).values(user_id=user_id, sequence=sequence, tag=tag))
+    return Head(sequence, tag)
+
+
+def is_known_head(session: Session, user_id: UUID, head: Head) -> bool:
+    query = select(Commit.tag).where(Commit.user_id == user_id, Commit.sequence == head.sequence)
+    return head == INITIAL_HEAD or session.scalar(query) == head.tag
+
+
+def format_cursor(position: int, head: Head) -> str:
+    return f"{position}.{head.sequence}.{head.tag}"
+
+
+def resolve_position(session: Session, user_id: UUID, cursor: str | None) -> int:
+    if cursor is None:
+        return 0
+    if match := CURSOR_PATTERN.fullmatch(cursor):
+        position = int(match["position"])
+        head = Head(int(match["sequence"]), match["tag"])
+        if position <= head.sequence and is_known_head(session, user_id, head):
+            return position
+    raise ApiError(
+        HTTPStatus.CONFLICT,
+        "cursor_reset",
+        "cursor is unknown; push every record again and pull with a null cursor",
+    )

@@ -1,0 +1,120 @@
+"""Reads and writes of pages of records. They bypass ORM instances, which cost more than the SQL."""
+
+from collections.abc import Collection, Iterable
+from typing import NamedTuple
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import Insert, Text, Uuid, bindparam, cast, column, func, select
+from sqlalchemy.dialects.postgresql import JSONB, insert
+from sqlalchemy.orm import Session
+
+from asterism.database import match_any
+from asterism.sync.models import Record
+from asterism.sync.schemas import MAX_PAGE_PAYLOAD_BYTES, MAX_PAGE_RECORD_COUNT, SyncRecord
+
+FIELD_NAMES = list(SyncRecord.model_fields)
+FIELD_COLUMNS = [Record.__table__.c[name] for name in FIELD_NAMES]
+# PostgreSQL reads the length without loading the value.
+PAYLOAD_BYTES = func.coalesce(func.octet_length(Record.payload), 0)
+
+record_list_adapter = TypeAdapter(list[SyncRecord])
+
+
+class Page(NamedTuple):
+    records: list[SyncRecord]
+    # The next page starts after this sequence number.
+    position: int
+    has_more: bool
+
+
+def convert_rows(rows: Iterable[Iterable[object]]) -> list[SyncRecord]:
+    """Each row starts with `FIELD_COLUMNS`. Further columns are ignored."""
+    values = [dict(zip(FIELD_NAMES, row, strict=False)) for row in rows]
+    return record_list_adapter.validate_python(values)
+
+
+def get_payload_sizes(session: Session, user_id: UUID, ids: Collection[UUID]) -> dict[UUID, int]:
+    """Return the payload size in bytes of each stored record among `ids`."""
+    if not ids:
+        return {}
+    rows = session.execute(
+        select(Record.id, PAYLOAD_BYTES).where(Record.user_id == user_id, match_any(Record.id, ids))
+    )
+    return dict(rows.all())
+
+
+def get_records(session: Session, user_id: UUID, ids: Collection[UUID]) -> dict[UUID, SyncRecord]:
+    if not ids:
+        return {}
+    rows = session.execute(
+        select(*FIELD_COLUMNS).where(Record.user_id == user_id, match_any(Record.id, ids))
+    ).all()
+    return {record.id: record for record in convert_rows(rows)}
+
+
+def read_page(
+    session: Session,
+    user_id: UUID,
+    position: int,
+    max_sequence: int,
+    excluded_ids: Collection[UUID],
+) -> Page:
+    """Read the records after `position`, in sequence order, up to the limits of a page."""
+    candidates = (
+        select(
+            *FIELD_COLUMNS,
+            Record.sequence,
+            func.sum(PAYLOAD_BYTES).over(order_by=Record.sequence).label("cumulative_bytes"),
+            func.lead(Record.sequence).over(order_by=Record.sequence).label("next_sequence"),
+        )
+        .where(
+            Record.user_id == user_id,
+            Record.sequence > position,
+            Record.sequence <= max_sequence,
+            ~match_any(Record.id, excluded_ids),
+        )
+        .order_by(Record.sequence)
+        .limit(MAX_PAGE_RECORD_COUNT)
+        .subquery()
+    )
+    rows = session.execute(
+        select(candidates)
+        .where(candidates.c.cumulative_bytes <= MAX_PAGE_PAYLOAD_BYTES)
+        .order_by(candidates.c.sequence)
+    ).all()
+    if rows and rows[-1].next_sequence is not None:
+        return Page(convert_rows(rows), rows[-1].sequence, has_more=True)
+    return Page(convert_rows(rows), max_sequence, has_more=False)
+
+
+def build_upsert() -> Insert:
+    """Build an upsert whose `rows` parameter is a JSON array, so a page is one bound value."""
+    row_columns = [Record.__table__.c.sequence, *FIELD_COLUMNS]
+    names = [row_column.name for row_column in row_columns]
+    rows = (
+        func.jsonb_to_recordset(cast(bindparam("rows", type_=Text), JSONB))
+        .table_valued(*(column(row_column.name, row_column.type) for row_column in row_columns))
+        .render_derived(with_types=True)
+    )
+    statement = insert(Record).from_select(
+        ["user_id", *names], select(bindparam("owner_id", type_=Uuid), rows)
+    )
+    return statement.on_conflict_do_update(
+        index_elements=[Record.user_id, Record.id],
+        set_={name: statement.excluded[name] for name in [*names, "stored_at"] if name != "id"},
+    )
+
+
+UPSERT = build_upsert()
+
+
+def save_records(
+    session: Session, user_id: UUID, records: list[SyncRecord], first_sequence: int
+) -> None:
+    rows = [
+        {**vars(record), "sequence": sequence}
+        for sequence, record in enumerate(records, first_sequence)
+    ]
+    session.connection().execute(UPSERT, {"owner_id": user_id, "rows": to_json(rows).decode()})
