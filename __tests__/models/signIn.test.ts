@@ -1,0 +1,25 @@
+import { extractCode, isValidEmail } from '../../src/models/signIn';
+
+test.each([
+  ['mika@example.com', true],
+  ["Mika.O'Neil+notes@mail.example.co.uk", true],
+  ['', false],
+  ['mika', false],
+  ['mika@example', false],
+  ['mika @example.com', false],
+  ['mika@example.com,noor@example.com', false],
+])('isValidEmail(%j) is %j', (email, expected) => {
+  expect(isValidEmail(email)).toBe(expected);
+});
+
+test.each([
+  ['a typed digit', '48', '482', '482'],
+  ['a deleted digit', '482', '48', '48'],
+  ['a typed letter', '48', '48x', '48'],
+  ['a seventh digit', '482719', '4827190', '482719'],
+  ['a pasted code with spaces', '', ' 482 719 ', '482719'],
+  ['a pasted sentence', '', '482719 is valid for 10 minutes', '482719'],
+  ['a code pasted after typed digits', '11', '11482719', '482719'],
+])('extracts the code after %s', (_name, previousCode, text, expectedCode) => {
+  expect(extractCode(previousCode, text)).toBe(expectedCode);
+});

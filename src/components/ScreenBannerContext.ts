@@ -1,0 +1,4 @@
+import { createContext, type ReactNode } from 'react';
+
+/** An element that every `Screen` shows under its header. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
