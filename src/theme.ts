@@ -35,6 +35,8 @@ const lightColors = {
   onInverseSurface: '#f9fafb',
   inversePrimary: '#a5b4fc',
   brand: '#6366f1',
+  /** A large brand area. `onBrand` text has 4.5:1 contrast on it. */
+  brandSurface: '#5f62ef',
   onBrand: '#ffffff',
   pressedOverlay: '#11182712',
   backdrop: '#11182773',
@@ -71,6 +73,7 @@ const darkColors: Colors = {
   onInverseSurface: '#111827',
   inversePrimary: '#4338ca',
   brand: '#6366f1',
+  brandSurface: '#312e81',
   onBrand: '#ffffff',
   pressedOverlay: '#f3f4f614',
   backdrop: '#000000a6',

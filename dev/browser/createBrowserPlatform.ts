@@ -1,6 +1,7 @@
 import { v7 as createUuidV7 } from 'uuid';
 import type { Platform } from '../../src/platform/Platform';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserDeepLinks } from './browserDeepLinks';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserImagePicker } from './browserImagePicker';
 import type { BrowserStorage } from './browserStorage';
@@ -14,6 +15,7 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
     clipboard: createBrowserClipboard(),
     clock: { getTime: () => Date.now() },
     DatePicker: BrowserDatePicker,
+    deepLinks: browserDeepLinks,
     deviceLocale: {
       getLanguageTag: () => navigator.language,
       uses24HourClock: () =>

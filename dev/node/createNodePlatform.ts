@@ -3,6 +3,7 @@ import type { Platform } from '../../src/platform/Platform';
 import type { SecureStorage } from '../../src/platform/SecureStorage';
 import type { SqlDriver } from '../../src/platform/SqlDriver';
 import { createMemoryClipboard } from '../shared/createMemoryClipboard';
+import { MemoryDeepLinks } from '../shared/MemoryDeepLinks';
 import { createMemoryFileStorage } from './createMemoryFileStorage';
 import { MemoryDocumentPicker } from './MemoryDocumentPicker';
 import { MemoryImagePicker } from './MemoryImagePicker';
@@ -28,6 +29,7 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
     clipboard: createMemoryClipboard(),
     clock: { getTime: () => Date.now() },
     DatePicker: NodeDatePicker,
+    deepLinks: new MemoryDeepLinks(),
     deviceLocale: {
       getLanguageTag: () => 'en-GB',
       uses24HourClock: () => true,

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from './BottomBar';
 import { DragScrollView } from './drag/DragScrollView';
+import { ScreenBannerContext } from './ScreenBannerContext';
 import { createStyles } from './styles/Screen.styles';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useSnackbarOffset } from './useSnackbarOffset';
@@ -35,6 +36,7 @@ export function Screen({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const banner = useContext(ScreenBannerContext);
   const isKeyboardVisible = useIsKeyboardVisible();
   // The tab bar and the keyboard each cover the bottom inset.
   const bottomInset = tabBarHeight > 0 || isKeyboardVisible ? 0 : insets.bottom;
@@ -50,6 +52,7 @@ export function Screen({
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
       {header}
+      {banner}
       <View style={[styles.fill, columnStyle]}>
         {isScrollable ? (
           <DragScrollView

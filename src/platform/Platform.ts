@@ -1,6 +1,7 @@
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { DatePicker } from './DatePicker';
+import type { DeepLinks } from './DeepLinks';
 import type { DeviceLocale } from './DeviceLocale';
 import type { DocumentPicker } from './DocumentPicker';
 import type { FileStorage } from './FileStorage';
@@ -16,6 +17,7 @@ export interface Platform {
   clipboard: Clipboard;
   clock: Clock;
   DatePicker: DatePicker;
+  deepLinks: DeepLinks;
   deviceLocale: DeviceLocale;
   documentPicker: DocumentPicker;
   fileStorage: FileStorage;

@@ -8,6 +8,7 @@ import { AndroidDatePicker } from './AndroidDatePicker';
 import { IosDatePicker } from './IosDatePicker';
 import { KeychainStorage } from './KeychainStorage';
 import { nativeClipboard } from './nativeClipboard';
+import { nativeDeepLinks } from './nativeDeepLinks';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeFileStorage } from './nativeFileStorage';
 import { nativeImagePicker } from './nativeImagePicker';
@@ -20,6 +21,7 @@ export function createNativePlatform(): Platform {
     clock: { getTime: () => Date.now() },
     DatePicker:
       OperatingSystem.OS === 'android' ? AndroidDatePicker : IosDatePicker,
+    deepLinks: nativeDeepLinks,
     deviceLocale: {
       getLanguageTag: () => getLocales()[0].languageTag,
       uses24HourClock,
