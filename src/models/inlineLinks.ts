@@ -1,17 +1,15 @@
-import { escapeCode, unescapeMarks } from './markdownCode';
+import {
+  parseUrlLink,
+  parseWikiLink,
+  WIKI_LINK,
+  type InlineLink,
+} from './linkSyntax';
+import { escapeCode } from './markdownCode';
 
-/** A link, an embed or an image in Markdown text. */
-export interface InlineLink {
-  syntax: 'wiki' | 'url';
-  /** The name, decoded path or address, without its `#heading`. Empty for a link within the text. */
-  target: string;
-  /** The Markdown that a reader sees in place of the link. */
-  label: string;
-}
+export type { InlineLink };
 
 // Each repetition stops at its next opening delimiter, so a scan takes linear time.
 const ESCAPE = /\\./;
-const WIKI_LINK = /!?\[\[([^[\]\n]+)\]\](?!\(http)/;
 const URL_LINK =
   /!?\[((?:[^[\]\\]|\\.|\[[^[\]\n]*\]){0,999})\]\((<[^<>\n]*>[^()\n]*|[^()\n]*(?:\([^()\n]*\)[^()\n]*){0,9})\)/;
 const LINK_DEFINITION =
@@ -23,34 +21,6 @@ const LINK_PATTERN = new RegExp(
     .join('|'),
   'gm',
 );
-
-const FILE_EXTENSION_PATTERN = /\.[a-z][a-z\d]{1,5}$/i;
-
-function parseWikiLink(content: string, isEmbed: boolean): InlineLink {
-  // In a table the pipe is escaped.
-  const [reference, ...aliasParts] = content.split(/\\?\|/);
-  const target = reference.split('#')[0].trim();
-  const label = aliasParts.join(' ') || reference.replace(/#\^?/g, ' ');
-  const isAttachment = isEmbed && FILE_EXTENSION_PATTERN.test(target);
-  return { syntax: 'wiki', target, label: isAttachment ? '' : label.trim() };
-}
-
-function decodePath(path: string): string {
-  try {
-    return decodeURIComponent(path);
-  } catch {
-    // A path such as "100%.md" is not percent-encoded.
-    return path;
-  }
-}
-
-/** `destination` is a URL, optionally in angle brackets and followed by a quoted title. */
-function parseUrlLink(destination: string, label: string): InlineLink {
-  const url =
-    /^<([^>]*)>/.exec(destination)?.[1] ?? destination.split(/\s["']/)[0];
-  const target = decodePath(unescapeMarks(url).split('#')[0].trim());
-  return { syntax: 'url', target, label };
-}
 
 /** Replaces each link in the output of `escapeCode` with the result of `getReplacement`. */
 export function replaceInlineLinks(

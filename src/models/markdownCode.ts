@@ -70,8 +70,3 @@ export function escapeCode(markdown: string): string {
   }
   return lines.join('\n');
 }
-
-/** Removes the backslash before each escaped ASCII punctuation character. */
-export function unescapeMarks(markdown: string): string {
-  return markdown.replace(/\\([!-/:-@[-`{-~])/g, '$1');
-}

@@ -1,5 +1,6 @@
 import { replaceInlineLinks } from './inlineLinks';
-import { escapeCode, unescapeMarks } from './markdownCode';
+import { unescapeMarks } from './linkSyntax';
+import { escapeCode } from './markdownCode';
 
 // A horizontal rule, a heading's underline or a table's delimiter row.
 const RULE_PATTERN = /^[-=*_|: \t]+$/gm;

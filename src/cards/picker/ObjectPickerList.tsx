@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import {
   ActionRow,
   EmptyPlaceholder,
@@ -28,6 +28,7 @@ export interface CreateAction {
 }
 
 interface ObjectPickerListProps extends ObjectPickerFilter {
+  searchRef?: Ref<TextInput>;
   indicator: SelectionIndicator;
   selectedIds: readonly string[];
   createAction?: CreateAction;
@@ -37,6 +38,7 @@ interface ObjectPickerListProps extends ObjectPickerFilter {
 
 /** The search field and results of a picker. It fills a tall sheet that does not scroll. */
 export function ObjectPickerList({
+  searchRef,
   indicator,
   selectedIds,
   createAction,
@@ -95,6 +97,7 @@ export function ObjectPickerList({
     <>
       <View style={styles.controls}>
         <SearchField
+          ref={searchRef}
           label={t('objectPicker.search')}
           value={searchText}
           onChangeText={text => {

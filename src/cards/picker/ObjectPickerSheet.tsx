@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import {
   BottomSheet,
   Button,
@@ -15,6 +16,8 @@ interface ObjectPickerSheetProps extends ModalProps, ObjectPickerFilter {
   subtitle?: string;
   /** Adds checkboxes and a button. Otherwise a tap picks one object. */
   isMultiple?: boolean;
+  /** Opens the keyboard, for a picker that interrupts typing. */
+  isSearchFocused?: boolean;
   /** Runs after the sheet has hidden, so it may open another modal. */
   createAction?: CreateAction;
   /** Receives the objects in the order that they were selected. `onClose` follows. */
@@ -25,12 +28,15 @@ export function ObjectPickerSheet({
   typeId,
   excludedIds,
   isMultiple = false,
+  isSearchFocused = false,
   createAction,
   onPick,
+  onShown,
   onHidden,
   ...sheetProps
 }: ObjectPickerSheetProps): ReactElement {
   const { t } = useTranslation();
+  const searchRef = useRef<TextInput>(null);
   const [selection, setSelection] = useState<ObjectHeader[]>([]);
   const { deferAction, runDeferredAction } = useDeferredAction();
   const selectedIds = selection.map(object => object.id);
@@ -53,6 +59,13 @@ export function ObjectPickerSheet({
     sheetProps.onClose();
   }
 
+  function handleShown(): void {
+    if (isSearchFocused) {
+      searchRef.current?.focus();
+    }
+    onShown?.();
+  }
+
   function handleHidden(): void {
     setSelection([]);
     runDeferredAction();
@@ -64,6 +77,7 @@ export function ObjectPickerSheet({
       {...sheetProps}
       isTall
       isScrollable={false}
+      onShown={handleShown}
       onHidden={handleHidden}
       footer={
         isMultiple && (
@@ -76,6 +90,7 @@ export function ObjectPickerSheet({
       }
     >
       <ObjectPickerList
+        searchRef={searchRef}
         typeId={typeId}
         excludedIds={excludedIds}
         indicator={isMultiple ? 'checkbox' : 'none'}

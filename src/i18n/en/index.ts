@@ -10,6 +10,7 @@ export { fileImport } from './fileImport';
 export { history } from './history';
 export { links } from './links';
 export { members } from './members';
+export { notes } from './notes';
 export { objectList } from './objectList';
 export { objectPicker } from './objectPicker';
 export { objects } from './objects';

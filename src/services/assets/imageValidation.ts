@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js';
 import { UserFacingError } from '../../models/errors';
 
 const MAX_IMAGE_BYTES = 20 * 1024 * 1024;
@@ -24,16 +25,28 @@ export function assertImageSize(byteCount: number): void {
 }
 
 /** Only raster formats are valid, because an SVG file can hold scripts. */
-export function assertValidImage(bytes: Uint8Array): void {
-  assertImageSize(bytes.length);
+function getImageFormat(bytes: Uint8Array): string {
   const signature = Array.from(bytes.subarray(0, SIGNATURE_LENGTH), byte =>
     byte.toString(16).padStart(2, '0'),
   ).join('');
-  const patterns = Object.values(RASTER_SIGNATURES);
-  if (!patterns.some(pattern => pattern.test(signature))) {
+  const [format] =
+    Object.entries(RASTER_SIGNATURES).find(([, pattern]) =>
+      pattern.test(signature),
+    ) ?? [];
+  if (format === undefined) {
     throw new UserFacingError(
       `Image format is not supported: byteCount=${bytes.length}`,
       'assets.unsupportedImage',
     );
   }
+  return format;
+}
+
+export function assertValidImage(bytes: Uint8Array): void {
+  assertImageSize(bytes.length);
+  getImageFormat(bytes);
+}
+
+export function createImageDataUrl(bytes: Uint8Array): string {
+  return `data:image/${getImageFormat(bytes)};base64,${fromByteArray(bytes)}`;
 }

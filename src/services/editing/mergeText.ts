@@ -10,7 +10,7 @@ interface TextEdit {
   replacement: string;
 }
 
-function listEdits(base: string, changed: string): TextEdit[] {
+export function listEdits(base: string, changed: string): TextEdit[] {
   const parts = diffWordsWithSpace(base, changed, {
     maxEditLength: MAX_EDIT_LENGTH,
   });
