@@ -9,12 +9,14 @@ interface CompletionCheckboxProps {
   object: ObjectHeader;
   completion: Completion;
   label: string;
+  onChange?: (isDone: boolean) => void;
 }
 
 export function CompletionCheckbox({
   object,
   completion,
   label,
+  onChange,
 }: CompletionCheckboxProps): ReactElement {
   const { objectService } = useServices();
   const runAction = useActionRunner();
@@ -32,7 +34,7 @@ export function CompletionCheckbox({
       shape="round"
       label={label}
       isChecked={completion.isDone(object)}
-      onChange={saveCompletion}
+      onChange={onChange ?? saveCompletion}
     />
   );
 }

@@ -6,7 +6,7 @@ import { CompletionCheckbox } from './CompletionCheckbox';
 import { DuePill } from './DuePill';
 import { joinDetails } from './joinDetails';
 import { LinkCount } from './LinkCount';
-import { getRowDefinition } from './rows';
+import { getRowDefinition, isObjectDone } from './rows';
 import { createStyles } from './styles/ObjectRow.styles';
 import { TypeTile } from './TypeTile';
 import { useObjectSummary } from './useObjectSummary';
@@ -15,6 +15,8 @@ interface ObjectRowProps {
   object: ObjectHeader;
   /** Replaces the tile with a checkbox, if the type can be ticked off. */
   hasCheckbox?: boolean;
+  /** Replaces the checkbox's own write, as in an editor that can undo it. */
+  onChangeDone?: (isDone: boolean) => void;
   hasSummary?: boolean;
   /** Shown beside the summary, such as the time of the last edit. */
   detail?: string;
@@ -28,6 +30,7 @@ interface ObjectRowProps {
 export function ObjectRow({
   object,
   hasCheckbox = false,
+  onChangeDone,
   hasSummary = true,
   detail,
   universeName,
@@ -43,10 +46,15 @@ export function ObjectRow({
     object.typeId,
   );
   const title = object.title || t('objects.untitled');
-  const isDone = completion?.isDone(object) ?? false;
+  const isDone = isObjectDone(object);
   const due = isDone ? null : getDueDate?.(object);
   const checkbox = hasCheckbox && completion && (
-    <CompletionCheckbox object={object} completion={completion} label={title} />
+    <CompletionCheckbox
+      object={object}
+      completion={completion}
+      label={title}
+      onChange={onChangeDone}
+    />
   );
 
   return (

@@ -5,8 +5,11 @@ import {
   type BuiltInTypeId,
 } from '../models/objectTypes';
 import type { TextBody } from '../models/objectTypes/textBody';
+import { BoardEditor } from './Board/BoardEditor';
 import { ChecklistEditor } from './Checklist/ChecklistEditor';
 import type { EditorProps } from './EditorProps';
+import { GridEditor } from './Grid/GridEditor';
+import { ListEditor } from './List/ListEditor';
 import { RecordEditor } from './Record/RecordEditor';
 import { TaskEditor } from './Task/TaskEditor';
 import { TextEditor } from './Text/TextEditor';
@@ -28,7 +31,10 @@ const EDITORS: EditorRegistry = {
   text: () => TextEditor,
   task: () => TaskEditor,
   checklist: () => ChecklistEditor,
+  list: () => ListEditor,
+  board: () => BoardEditor,
   record: () => RecordEditor,
+  grid: () => GridEditor,
   custom: () => RecordEditor,
 };
 

@@ -4,8 +4,11 @@ import {
   type BUILT_IN_TYPES,
   type BuiltInTypeId,
 } from '../../models/objectTypes';
+import { BoardPreview } from './BoardPreview';
 import { ChecklistPreview } from './ChecklistPreview';
 import { FieldsPreview } from './FieldsPreview';
+import { GridPreview } from './GridPreview';
+import { ListPreview } from './ListPreview';
 import { NotePreview } from './NotePreview';
 import type { PreviewProps } from './PreviewProps';
 import { TaskPreview } from './TaskPreview';
@@ -18,7 +21,10 @@ type PreviewRegistry = {
 };
 
 const PREVIEWS: PreviewRegistry = {
+  board: BoardPreview,
   checklist: ChecklistPreview,
+  grid: GridPreview,
+  list: ListPreview,
   markdown: NotePreview,
   note: NotePreview,
   record: FieldsPreview,

@@ -1,4 +1,5 @@
 import { isBuiltInTypeId, type BuiltInTypeId } from '../../models/objectTypes';
+import type { ObjectHeader } from '../../models/records';
 import { checklistRow } from './checklistRow';
 import { excerptRow } from './excerptRow';
 import { fieldValuesRow } from './fieldValuesRow';
@@ -6,7 +7,10 @@ import type { RowDefinition } from './RowDefinition';
 import { taskRow } from './taskRow';
 
 const ROW_DEFINITIONS: Record<BuiltInTypeId, RowDefinition> = {
+  board: excerptRow,
   checklist: checklistRow,
+  grid: excerptRow,
+  list: excerptRow,
   markdown: excerptRow,
   note: excerptRow,
   record: fieldValuesRow,
@@ -16,4 +20,8 @@ const ROW_DEFINITIONS: Record<BuiltInTypeId, RowDefinition> = {
 
 export function getRowDefinition(typeId: string): RowDefinition {
   return isBuiltInTypeId(typeId) ? ROW_DEFINITIONS[typeId] : fieldValuesRow;
+}
+
+export function isObjectDone(object: ObjectHeader): boolean {
+  return getRowDefinition(object.typeId).completion?.isDone(object) ?? false;
 }

@@ -1,5 +1,6 @@
 export { assets } from './assets';
 export { automations } from './automations';
+export { board } from './board';
 export { cards } from './cards';
 export { checklist } from './checklist';
 export { common } from './common';
@@ -7,8 +8,10 @@ export { drag } from './drag';
 export { editor } from './editor';
 export { fields } from './fields';
 export { fileImport } from './fileImport';
+export { grid } from './grid';
 export { history } from './history';
 export { links } from './links';
+export { list } from './list';
 export { members } from './members';
 export { notes } from './notes';
 export { objectList } from './objectList';

@@ -7,5 +7,5 @@ export const members = {
   moveTo: 'Move to…',
   actions: 'Actions for {{title}}',
   removeDescription: 'The object itself is not deleted',
-  showMore: 'Show {{count, number}} more',
+  showMore: 'Show more ({{hiddenCount, number}})',
 } as const;

@@ -69,4 +69,34 @@ export const objectTypes = {
     description:
       'A record keeps facts in fields that you name, such as a price or a date.',
   },
+  list: {
+    name: 'List',
+    pluralName: 'Lists',
+    count_one: '{{count, number}} list',
+    count_other: '{{count, number}} lists',
+    create: 'New list',
+    emptyTitle: 'No lists in {{universeName}} yet',
+    description:
+      'A list keeps objects of any type in the order that you choose.',
+  },
+  board: {
+    name: 'Board',
+    pluralName: 'Boards',
+    count_one: '{{count, number}} board',
+    count_other: '{{count, number}} boards',
+    create: 'New board',
+    emptyTitle: 'No boards in {{universeName}} yet',
+    description:
+      'A board arranges cards in columns, such as To do, Doing and Done.',
+  },
+  grid: {
+    name: 'Grid',
+    pluralName: 'Grids',
+    count_one: '{{count, number}} grid',
+    count_other: '{{count, number}} grids',
+    create: 'New grid',
+    emptyTitle: 'No grids in {{universeName}} yet',
+    description:
+      'A grid places objects, headers and images in rows and columns.',
+  },
 } as const satisfies Record<BuiltInTypeId, TypeStrings>;

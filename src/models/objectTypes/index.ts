@@ -1,4 +1,7 @@
+import { boardType } from './board';
 import { checklistType } from './checklist';
+import { gridType } from './grid';
+import { listType } from './list';
 import { markdownType } from './markdown';
 import { noteType } from './note';
 import type {
@@ -17,7 +20,10 @@ export const BUILT_IN_TYPES = {
   text: textType,
   task: taskType,
   checklist: checklistType,
+  list: listType,
+  board: boardType,
   record: recordType,
+  grid: gridType,
 } satisfies Record<string, ObjectTypeDefinition>;
 
 export type BuiltInTypeId = keyof typeof BUILT_IN_TYPES;

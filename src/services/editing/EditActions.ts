@@ -36,6 +36,10 @@ export interface EditActions<Body = unknown> {
   /**
    * Runs `operation` in one transaction, after the pending edits. The objects
    * that it saves are undone as one step. If it rejects, nothing has changed.
+   * `coalesceKey` joins the steps of operations that each save one object.
    */
-  runTransaction(operation: EditorOperation<Body>): Promise<void>;
+  runTransaction(
+    operation: EditorOperation<Body>,
+    options?: EditOptions,
+  ): Promise<void>;
 }

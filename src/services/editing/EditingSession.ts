@@ -95,15 +95,7 @@ export class EditingSession implements EditActions {
     if (after === before) {
       return;
     }
-    if (coalesceKey === undefined) {
-      this.undoStack.recordChanges([{ before, after }]);
-    } else {
-      this.undoStack.recordTyping(
-        { before, after },
-        coalesceKey,
-        this.clock.getTime(),
-      );
-    }
+    this.recordUndoStep([{ before, after }], coalesceKey);
     this.setState({ object: after, isDirty: true });
     this.scheduler.scheduleSave(coalesceKey);
   }
@@ -137,7 +129,10 @@ export class EditingSession implements EditActions {
     return this.enqueueTask(() => this.commitDraft());
   }
 
-  runTransaction(operation: EditorOperation<unknown>): Promise<void> {
+  runTransaction(
+    operation: EditorOperation<unknown>,
+    { coalesceKey }: EditOptions = {},
+  ): Promise<void> {
     return this.enqueueTask(async () => {
       let changes: ObjectChange[] = [];
       await this.commitDraft(async transaction => {
@@ -147,7 +142,7 @@ export class EditingSession implements EditActions {
         );
       });
       if (changes.length > 0) {
-        this.undoStack.recordChanges(changes);
+        this.recordUndoStep(changes, coalesceKey);
         this.setState({});
       }
     });
@@ -180,6 +175,18 @@ export class EditingSession implements EditActions {
       isDirty: false,
       error: null,
     });
+  }
+
+  private recordUndoStep(changes: ObjectChange[], coalesceKey?: string): void {
+    if (coalesceKey !== undefined && changes.length === 1) {
+      this.undoStack.recordTyping(
+        changes[0],
+        coalesceKey,
+        this.clock.getTime(),
+      );
+    } else {
+      this.undoStack.recordChanges(changes);
+    }
   }
 
   private async saveDraft(): Promise<boolean> {

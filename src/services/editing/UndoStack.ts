@@ -1,3 +1,4 @@
+import { isJsonEqual } from '../../models/json';
 import type { DataObject } from '../../models/records';
 import { invertChange, type ObjectChange } from './objectChanges';
 
@@ -18,7 +19,9 @@ interface LastEdit extends ObjectChange {
 /** A save changes only `updatedAt`. Any other difference is an external write, which no step may include. */
 function isSameDraft(left: DataObject, right: DataObject): boolean {
   const keys = Object.keys(left) as (keyof DataObject)[];
-  return keys.every(key => key === 'updatedAt' || left[key] === right[key]);
+  return keys.every(
+    key => key === 'updatedAt' || isJsonEqual(left[key], right[key]),
+  );
 }
 
 export class UndoStack {

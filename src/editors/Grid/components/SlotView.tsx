@@ -1,0 +1,120 @@
+import { memo, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { AssetImage } from '../../../cards/images/AssetImage';
+import { ObjectPreview } from '../../../cards/ObjectCard';
+import { TypeTile } from '../../../cards/TypeTile';
+import { AppText, Card, Icon, Touchable, useStyles } from '../../../components';
+import { DropCell } from '../../../components/drag';
+import { isJsonEqual } from '../../../models/json';
+import { createStyles } from '../styles/SlotView.styles';
+import type { GridSlot } from '../viewmodel/gridSlots';
+import type { FieldEditing } from '../viewmodel/useFieldEditing';
+import { useSlotLabels } from '../viewmodel/useSlotLabels';
+import { CardFieldRow } from './CardFieldRow';
+
+interface SlotViewProps {
+  slot: GridSlot;
+  width: number;
+  /** Set only on the card that is being typed in. */
+  activeFieldId: string | undefined;
+  onOpenMenu: (slot: GridSlot) => void;
+  onActivateField: FieldEditing['setActiveField'];
+  onChangeField: FieldEditing['saveValue'];
+}
+
+function SlotContent({
+  slot,
+  activeFieldId,
+  onOpenMenu,
+  onActivateField,
+  onChangeField,
+}: SlotViewProps): ReactElement {
+  const { cell } = slot;
+  const styles = useStyles(createStyles);
+  const { formatContent, formatLabel } = useSlotLabels();
+  const buttonProps = {
+    'aria-label': formatLabel(slot),
+    onPress: (): void => onOpenMenu(slot),
+  };
+
+  switch (cell?.kind) {
+    case 'header':
+      return (
+        <Touchable {...buttonProps} style={styles.header}>
+          <AppText variant="bodyStrong" numberOfLines={3} style={styles.text}>
+            {cell.text}
+          </AppText>
+          {cell.detail ? (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+              style={styles.text}
+            >
+              {cell.detail}
+            </AppText>
+          ) : null}
+        </Touchable>
+      );
+    case 'image':
+      return (
+        <Touchable {...buttonProps} feedback="fade" style={styles.fill}>
+          <AssetImage assetKey={cell.ref} style={styles.image} />
+        </Touchable>
+      );
+    case 'object':
+      return (
+        <Card style={styles.card}>
+          <Touchable {...buttonProps} feedback="fade" style={styles.cardTitle}>
+            <TypeTile typeId={cell.object.typeId} size="small" />
+            <AppText
+              variant="secondaryStrong"
+              numberOfLines={3}
+              style={styles.text}
+            >
+              {formatContent(slot)}
+            </AppText>
+          </Touchable>
+          {cell.definitions.length === 0 && (
+            <ObjectPreview object={cell.object} style={styles.preview} />
+          )}
+          {cell.shownFields.map(field => (
+            <CardFieldRow
+              key={field.id}
+              field={field}
+              isActive={field.id === activeFieldId}
+              onActivate={() => onActivateField(field)}
+              onChange={(value, isTyping) =>
+                onChangeField(field, value, isTyping)
+              }
+            />
+          ))}
+        </Card>
+      );
+    default:
+      return (
+        <Touchable {...buttonProps} style={styles.empty}>
+          <Icon name="plus" color="controlOutline" />
+        </Touchable>
+      );
+  }
+}
+
+function Slot(props: SlotViewProps): ReactElement {
+  const { slot, width, activeFieldId } = props;
+  // A long press in an input selects text, so that card does not drag.
+  const itemId = slot.cell && !activeFieldId ? slot.cell.id : null;
+
+  return (
+    <DropCell id={slot.id} itemId={itemId} style={{ width }}>
+      <SlotContent {...props} />
+    </DropCell>
+  );
+}
+
+/** Slots are rebuilt on each render and compared by value, so a keystroke renders one card. */
+export const SlotView = memo(
+  Slot,
+  ({ slot: previousSlot, ...previous }, { slot: nextSlot, ...next }) =>
+    shallowEqual(previous, next) && isJsonEqual(previousSlot, nextSlot),
+);

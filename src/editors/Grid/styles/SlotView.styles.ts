@@ -1,0 +1,79 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../../theme';
+
+const MIN_IMAGE_HEIGHT = 112;
+const MIN_CONTENT_HEIGHT = 64;
+const FOCUS_BORDER_WIDTH = 2;
+
+export const createStyles = ({
+  colors,
+  radius,
+  sizes,
+  spacing,
+  typeColors,
+}: Theme) =>
+  StyleSheet.create({
+    fill: { flexGrow: 1 },
+    text: { flexShrink: 1 },
+    header: {
+      flexGrow: 1,
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      alignContent: 'center',
+      justifyContent: 'space-between',
+      columnGap: spacing.sm,
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
+      borderRadius: radius.md,
+      backgroundColor: typeColors.violet.tile,
+    },
+    image: {
+      flexGrow: 1,
+      minHeight: MIN_IMAGE_HEIGHT,
+      borderRadius: radius.lg,
+      pointerEvents: 'none',
+    },
+    empty: {
+      flexGrow: 1,
+      minHeight: MIN_CONTENT_HEIGHT,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: sizes.hairline,
+      borderStyle: 'dashed',
+      borderColor: colors.iconMuted,
+      borderRadius: radius.lg,
+    },
+    card: { flexGrow: 1, padding: 0 },
+    cardTitle: {
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
+    },
+    preview: { minHeight: MIN_CONTENT_HEIGHT, marginBottom: spacing.sm },
+    field: {
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.md,
+    },
+    fieldLabel: { maxWidth: '45%' },
+    fieldValue: { flex: 1 },
+    fieldText: { flex: 1, textAlign: 'right' },
+    focusFrame: {
+      position: 'absolute',
+      top: spacing.xs,
+      bottom: spacing.xs,
+      left: -spacing.xxs,
+      right: -spacing.sm,
+      borderWidth: FOCUS_BORDER_WIDTH,
+      borderColor: colors.primary,
+      borderRadius: radius.md,
+    },
+  });

@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { usePickImage } from '../../../cards/images/usePickImage';
+import { useSnackbar, type ModalProps } from '../../../components';
+import { usePlatform } from '../../../hooks/usePlatform';
+import {
+  MAX_GRID_SIZE,
+  type GridAxis,
+  type GridBody,
+  type GridPosition,
+} from '../../../models/objectTypes/grid';
+import type { MemberSource } from '../../../services/containers/members';
+import {
+  moveCell,
+  normalizeGrid,
+  removeCell,
+  setCardFieldKeys,
+  setCell,
+} from '../../../services/grids/gridCells';
+import {
+  canInsertTrack,
+  deleteTrack,
+  insertTrack,
+} from '../../../services/grids/gridTracks';
+import type { EditorProps } from '../../EditorProps';
+import { useAddMembers } from '../../shared/members/useAddMembers';
+import type { GridSlot } from './gridSlots';
+
+export interface GridActions {
+  addObject: (slot: GridSlot, source: MemberSource) => Promise<boolean>;
+  saveHeader: (slot: GridSlot, text: string, detail: string) => void;
+  pickImage: (slot: GridSlot) => Promise<void>;
+  accessDialog: ModalProps;
+  /** Every cell that is dragged or moved by menu goes through here. */
+  moveCell: (cellId: string, target: GridPosition) => void;
+  removeCell: (cellId: string) => void;
+  setFieldKeys: (objectIds: string[], fieldKeys: string[]) => void;
+  insertTrack: (axis: GridAxis, index: number) => void;
+  deleteTrack: (axis: GridAxis, index: number) => void;
+}
+
+export function useGridActions(props: EditorProps<GridBody>): GridActions {
+  const { object, session } = props;
+  const { t } = useTranslation();
+  const { idGenerator } = usePlatform();
+  const { showSnackbar } = useSnackbar();
+  const { pickImage, accessDialog } = usePickImage();
+  const addMembers = useAddMembers(props);
+
+  function updateGrid(applyUpdate: (body: GridBody) => GridBody): void {
+    session.updateBody(body => applyUpdate(normalizeGrid(body)));
+  }
+
+  function createBaseCell({
+    cell,
+    position,
+  }: GridSlot): GridPosition & { id: string } {
+    return { ...position, id: cell?.id ?? idGenerator.createId() };
+  }
+
+  return {
+    addObject: (slot, source) =>
+      addMembers(source, (body, [ref]) =>
+        setCell(body, { ...createBaseCell(slot), kind: 'object', ref }),
+      ),
+    saveHeader: (slot, text, detail) =>
+      updateGrid(body =>
+        setCell(body, {
+          ...createBaseCell(slot),
+          kind: 'header',
+          text,
+          detail,
+        }),
+      ),
+    pickImage: slot =>
+      pickImage(({ assetKey }) =>
+        session.runTransaction((transaction, grid) => {
+          const body = setCell(grid.body, {
+            ...createBaseCell(slot),
+            kind: 'image',
+            ref: assetKey,
+          });
+          return transaction.saveObjects([{ ...grid, body }]);
+        }),
+      ),
+    accessDialog,
+    moveCell: (cellId, target) =>
+      updateGrid(body => moveCell(body, cellId, target)),
+    removeCell: cellId => updateGrid(body => removeCell(body, cellId)),
+    setFieldKeys: (objectIds, fieldKeys) =>
+      updateGrid(body => setCardFieldKeys(body, objectIds, fieldKeys)),
+    insertTrack: (axis, index) => {
+      if (canInsertTrack(object.body, axis)) {
+        updateGrid(body => insertTrack(body, axis, index));
+      } else {
+        showSnackbar({
+          message: t(`grid.${axis}.limit`, { limit: MAX_GRID_SIZE[axis] }),
+        });
+      }
+    },
+    deleteTrack: (axis, index) =>
+      updateGrid(body => deleteTrack(body, axis, index)),
+  };
+}

@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../../theme';
+
+export const createStyles = ({ sizes, spacing }: Theme) =>
+  StyleSheet.create({
+    summary: {
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+    },
+    editButton: { marginRight: -spacing.sm },
+    card: { padding: 0 },
+    row: { flexDirection: 'row', alignItems: 'center' },
+    fill: { flex: 1 },
+    divider: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+    entryIcon: { width: sizes.rowTile + 2 * spacing.md, alignItems: 'center' },
+    entryInput: { flex: 1, minWidth: 0, minHeight: sizes.row },
+  });

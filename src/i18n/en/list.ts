@@ -1,0 +1,10 @@
+export const list = {
+  add: 'Add to list',
+  addTask: 'Add a task',
+  addObject: 'Add any object',
+  empty: 'Type a task below, or add objects of any type.',
+  itemCount_one: '{{count, number}} item',
+  itemCount_other: '{{count, number}} items',
+  doneCount: '{{doneCount, number}} done',
+  remove: 'Remove {{title}} from list',
+} as const;
