@@ -3,6 +3,7 @@ import type { Services } from '../../src/services/createServices';
 import type { WriteTransaction } from '../../src/services/objects/WriteTransaction';
 import { addChecklists } from './checklists';
 import { addClients } from './clients';
+import { addContainers } from './containers';
 import { addLinks } from './links';
 import { addNotes } from './notes';
 import { addRecords } from './records';
@@ -17,6 +18,7 @@ const AREA_LOADERS = [
   addChecklists,
   addRecords,
   addNotes,
+  addContainers,
   addLinks,
   addSavedQueries,
 ];

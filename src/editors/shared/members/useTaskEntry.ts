@@ -30,7 +30,6 @@ export function useTaskEntry(
     inputProps: {
       value: text,
       enterKeyHint: 'next',
-      submitBehavior: 'submit',
       blurOnSubmit: false,
       onChangeText: setText,
       onSubmitEditing: submitTitle,
