@@ -10,6 +10,7 @@ import { ChecklistEditor } from './Checklist/ChecklistEditor';
 import type { EditorProps } from './EditorProps';
 import { GridEditor } from './Grid/GridEditor';
 import { ListEditor } from './List/ListEditor';
+import { MarkdownEditor, NoteEditor } from './Markdown/MarkdownEditor';
 import { RecordEditor } from './Record/RecordEditor';
 import { TaskEditor } from './Task/TaskEditor';
 import { TextEditor } from './Text/TextEditor';
@@ -26,8 +27,8 @@ type EditorRegistry = { [Id in BuiltInTypeId]: EditorLoader<BodyOf<Id>> } & {
 };
 
 const EDITORS: EditorRegistry = {
-  note: () => TextEditor,
-  markdown: () => TextEditor,
+  note: () => NoteEditor,
+  markdown: () => MarkdownEditor,
   text: () => TextEditor,
   task: () => TaskEditor,
   checklist: () => ChecklistEditor,

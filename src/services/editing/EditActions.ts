@@ -1,6 +1,7 @@
 import type { FieldValue } from '../../models/fields';
 import type { DataObject } from '../../models/records';
 import type { WriteTransaction } from '../objects/WriteTransaction';
+import type { UndoDirection } from './UndoStack';
 
 export interface EditOptions {
   /**
@@ -29,6 +30,7 @@ export interface EditActions<Body = unknown> {
   ): void;
   updateBody(applyUpdate: (body: Body) => Body, options?: EditOptions): void;
   setField(key: string, value: FieldValue, options?: EditOptions): void;
+  applyUndoStep(direction: UndoDirection): Promise<void>;
   /** Saves pending edits now. Resolves to whether that succeeded, and never rejects. */
   flushDraft(): Promise<boolean>;
   /** Saves pending edits, and stores a new object even if it is untouched. */
