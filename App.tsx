@@ -10,6 +10,7 @@ import { useSystemColorScheme } from './src/hooks/useSystemColorScheme';
 import { AppProviders } from './src/navigation/AppProviders';
 import { PurgeScheduler } from './src/navigation/PurgeScheduler';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { SyncScheduler } from './src/navigation/SyncScheduler';
 import type { Platform } from './src/platform/Platform';
 import { RecoveryScreen } from './src/screens/Startup/RecoveryScreen';
 import { StartupScreen } from './src/screens/Startup/StartupScreen';
@@ -35,6 +36,7 @@ function AppContent({ platform, loadServices }: AppProps): ReactElement {
       >
         <RootNavigator />
         <PurgeScheduler />
+        <SyncScheduler />
       </AppProviders>
     );
   }

@@ -1,10 +1,10 @@
 import { AppRegistry } from 'react-native';
 import { App } from './App';
-import { name as appName } from './app.json';
+import { name as appName, serverUrl } from './app.json';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
 import { createServices } from './src/services/createServices';
 
-const platform = createNativePlatform();
+const platform = createNativePlatform(serverUrl);
 
 function loadServices() {
   return createServices(platform);

@@ -36,6 +36,7 @@ export default defineConfig(({ mode }) => ({
   root: 'dev',
   cacheDir: path.join(cacheDirectory, 'vite'),
   clearScreen: false,
+  envPrefix: 'API_PORT',
   plugins: [workletsPlugin, react()],
   define: {
     global: 'globalThis',

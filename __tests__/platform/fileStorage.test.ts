@@ -39,6 +39,17 @@ describe.each([
     expect(Buffer.compare(storedBytes, bytes)).toBe(0);
   });
 
+  test('moves a file to a new directory', async () => {
+    await fileStorage.writeFile('cache/file', Uint8Array.of(1));
+
+    await fileStorage.moveFile('cache/file', 'documents/a/file');
+
+    expect(await fileStorage.readFile('documents/a/file')).toEqual(
+      Uint8Array.of(1),
+    );
+    expect(await fileStorage.hasFile('cache/file')).toBe(false);
+  });
+
   test('reads an empty file', async () => {
     await fileStorage.writeFile('cache/file', new Uint8Array());
 

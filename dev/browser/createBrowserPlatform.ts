@@ -1,14 +1,17 @@
 import { v7 as createUuidV7 } from 'uuid';
 import type { Platform } from '../../src/platform/Platform';
+import { createServerConnection } from '../../src/platform/ServerConnection';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDeepLinks } from './browserDeepLinks';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserImagePicker } from './browserImagePicker';
+import { browserNetworkStatus } from './browserNetworkStatus';
 import type { BrowserStorage } from './browserStorage';
 import { BrowserWebView } from './BrowserWebView';
 import { createBrowserClipboard } from './createBrowserClipboard';
 import { createBrowserFileStorage } from './createBrowserFileStorage';
 import { createBrowserSqlDriver } from './createBrowserSqlDriver';
+import { getServerUrl } from './getServerUrl';
 
 export function createBrowserPlatform(storage: BrowserStorage): Platform {
   return {
@@ -33,6 +36,7 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
           appearance === 'system' ? 'light dark' : appearance;
       },
     },
+    networkStatus: browserNetworkStatus,
     secureStorage: {
       getItem: async key => (await storage.get('secrets', key)) ?? null,
       async setItem(key, value) {
@@ -40,6 +44,7 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
       },
       deleteItem: key => storage.delete('secrets', key),
     },
+    serverConnection: createServerConnection(getServerUrl()),
     sqlDriver: createBrowserSqlDriver(storage),
     WebView: BrowserWebView,
   };

@@ -7,7 +7,9 @@ import { MemoryDeepLinks } from '../shared/MemoryDeepLinks';
 import { createMemoryFileStorage } from './createMemoryFileStorage';
 import { MemoryDocumentPicker } from './MemoryDocumentPicker';
 import { MemoryImagePicker } from './MemoryImagePicker';
+import { MemoryNetworkStatus } from './MemoryNetworkStatus';
 import { NodeDatePicker } from './NodeDatePicker';
+import { unreachableServer } from './unreachableServer';
 import { NodeWebView } from './NodeWebView';
 
 function createMemorySecureStorage(): SecureStorage {
@@ -39,7 +41,9 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
     idGenerator: { createId: () => createUuidV7() },
     imagePicker: new MemoryImagePicker(),
     nativeAppearance: { setAppearance: () => {} },
+    networkStatus: new MemoryNetworkStatus(),
     secureStorage: createMemorySecureStorage(),
+    serverConnection: unreachableServer,
     sqlDriver,
     WebView: NodeWebView,
   };

@@ -47,6 +47,11 @@ export class KeyValueFileStorage implements FileStorage {
     await this.store.set(path, combinedBytes);
   }
 
+  async moveFile(sourcePath: FilePath, targetPath: FilePath): Promise<void> {
+    await this.writeFile(targetPath, await this.getBytes(sourcePath));
+    await this.deleteFile(sourcePath);
+  }
+
   async hasFile(path: FilePath): Promise<boolean> {
     return (await this.findBytes(path)) !== undefined;
   }

@@ -1,4 +1,6 @@
+import { BUILT_IN_TYPE_IDS } from './objectTypes';
 import type { RecordKind } from './records';
+import type { SyncList } from './sync';
 
 /** What one committed transaction changed. Caches invalidate by it. */
 export interface ChangeSet {
@@ -14,6 +16,9 @@ export interface ChangeSet {
   relatedObjectIds: Set<string>;
   /** The preferences that were written. */
   preferenceKeys: Set<string>;
+  /** The images that were downloaded. */
+  assetKeys: Set<string>;
+  syncLists: Set<SyncList>;
 }
 
 export function createChangeSet(): ChangeSet {
@@ -24,5 +29,16 @@ export function createChangeSet(): ChangeSet {
     universeIds: new Set(),
     relatedObjectIds: new Set(),
     preferenceKeys: new Set(),
+    assetKeys: new Set(),
+    syncLists: new Set(),
   };
+}
+
+/** As a member of a set, it stands for every id. */
+export const WILDCARD_ID = '*';
+
+export function markAllChanged(changes: ChangeSet): void {
+  Object.values(changes).forEach(ids => ids.add(WILDCARD_ID));
+  // Services that follow one type look for its id.
+  BUILT_IN_TYPE_IDS.forEach(typeId => changes.typeIds.add(typeId));
 }

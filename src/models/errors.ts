@@ -47,3 +47,12 @@ export class RecordNotFoundError extends UserFacingError {
     super(`Record not found: kind=${kind}, id=${id}`, 'storage.notFound');
   }
 }
+
+export class UnsupportedRecordError extends UserFacingError {
+  constructor(id: string) {
+    super(
+      `Record is invalid or has a newer format: id=${id}`,
+      'storage.unsupportedRecord',
+    );
+  }
+}

@@ -18,6 +18,8 @@ export interface FileStorage {
   writeFile(path: FilePath, bytes: Uint8Array): Promise<void>;
   /** Creates the file and its directories if needed. */
   appendFile(path: FilePath, bytes: Uint8Array): Promise<void>;
+  /** Replaces `targetPath`, and creates its directories if needed. */
+  moveFile(sourcePath: FilePath, targetPath: FilePath): Promise<void>;
   hasFile(path: FilePath): Promise<boolean>;
   /** Returns the size in bytes. */
   getFileSize(path: FilePath): Promise<number>;

@@ -8,7 +8,9 @@ import type { FileStorage } from './FileStorage';
 import type { IdGenerator } from './IdGenerator';
 import type { ImagePicker } from './ImagePicker';
 import type { NativeAppearance } from './NativeAppearance';
+import type { NetworkStatus } from './NetworkStatus';
 import type { SecureStorage } from './SecureStorage';
+import type { ServerConnection } from './ServerConnection';
 import type { SqlDriver } from './SqlDriver';
 import type { WebView } from './WebView';
 
@@ -24,7 +26,9 @@ export interface Platform {
   idGenerator: IdGenerator;
   imagePicker: ImagePicker;
   nativeAppearance: NativeAppearance;
+  networkStatus: NetworkStatus;
   secureStorage: SecureStorage;
+  serverConnection: ServerConnection;
   sqlDriver: SqlDriver;
   WebView: WebView;
 }

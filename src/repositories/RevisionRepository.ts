@@ -1,10 +1,9 @@
-import type { RecordKind } from '../models/records';
-import type { RecordRevision } from '../models/revisions';
+import type { RecordRevision, StoredRevision } from '../models/revisions';
 import { Repository } from './Repository';
 
 interface RevisionRow {
   id: string;
-  kind: RecordKind;
+  kind: RecordRevision['kind'];
   revision_id: string;
   device_id: string;
   version_vector: string;
@@ -12,9 +11,13 @@ interface RevisionRow {
   deleted_at: number | null;
   deletion_stored_at: number | null;
   dirty: number;
+  is_unsupported: number;
 }
 
-function parseRevisionRow(row: RevisionRow): RecordRevision {
+const SELECT_REVISIONS = `SELECT *, id IN (SELECT id FROM unsupported_records) AS is_unsupported
+  FROM record_revisions`;
+
+function parseRevisionRow(row: RevisionRow): StoredRevision {
   return {
     id: row.id,
     kind: row.kind,
@@ -25,14 +28,33 @@ function parseRevisionRow(row: RevisionRow): RecordRevision {
     deletedAt: row.deleted_at,
     deletionStoredAt: row.deletion_stored_at,
     isDirty: row.dirty === 1,
+    isUnsupported: row.is_unsupported === 1,
   };
 }
 
 export class RevisionRepository extends Repository {
-  async findByIds(recordIds: readonly string[]): Promise<RecordRevision[]> {
+  async findByIds(recordIds: readonly string[]): Promise<StoredRevision[]> {
     const rows = await this.sql.executeForKeys<RevisionRow>(
       recordIds,
-      keys => `SELECT * FROM record_revisions WHERE id IN (${keys})`,
+      keys => `${SELECT_REVISIONS} WHERE id IN (${keys})`,
+    );
+    return rows.map(parseRevisionRow);
+  }
+
+  /** Lists the dirty revisions that are not rejected. */
+  async listWaiting(limit: number): Promise<StoredRevision[]> {
+    const rows = await this.sql.selectRows<RevisionRow>(
+      `${SELECT_REVISIONS} INDEXED BY record_revisions_dirty
+       WHERE dirty = 1 AND rejection_reason IS NULL ORDER BY id LIMIT ?`,
+      [limit],
+    );
+    return rows.map(parseRevisionRow);
+  }
+
+  /** Lists the revisions of the universes that hold live objects and have no row. */
+  async listMissingUniverses(): Promise<StoredRevision[]> {
+    const rows = await this.sql.selectRows<RevisionRow>(
+      `${SELECT_REVISIONS} WHERE id IN (SELECT universe_id FROM type_counts EXCEPT SELECT id FROM universes)`,
     );
     return rows.map(parseRevisionRow);
   }

@@ -2,8 +2,8 @@ import type { FieldValues } from '../models/fields';
 import type { DataObject } from '../models/records';
 import type {
   ObjectContent,
+  SnapshotReason,
   VersionKey,
-  VersionReason,
 } from '../models/versions';
 import { serializeAssetKeys } from './ObjectRepository';
 import { Repository } from './Repository';
@@ -11,7 +11,7 @@ import { Repository } from './Repository';
 /** A version without its body. */
 export interface VersionHeader {
   updatedAt: number;
-  reason: VersionReason;
+  reason: SnapshotReason;
   title: string;
   fields: FieldValues;
   /** Whether the next version, or else the current object, has a different body. */
@@ -21,7 +21,7 @@ export interface VersionHeader {
 type ContentRow = { title: string; fields: string; body: string };
 type HeaderRow = Omit<ContentRow, 'body'> & {
   updated_at: number;
-  reason: VersionReason;
+  reason: SnapshotReason;
   is_body_replaced: number;
 };
 
@@ -29,7 +29,7 @@ export class VersionRepository extends Repository {
   /** A version that is already stored keeps its first reason. */
   insertVersions(
     objects: readonly DataObject[],
-    reason: VersionReason,
+    reason: SnapshotReason,
     replacedAt: number,
   ): Promise<void> {
     return this.sql.insertRows(

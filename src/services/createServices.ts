@@ -1,7 +1,8 @@
+import { ApiClient } from '../api/ApiClient';
 import { openDatabase } from '../database/Database';
 import type { Platform } from '../platform/Platform';
+import { AccountService } from './account/AccountService';
 import { AssetService } from './assets/AssetService';
-import { loadDeviceId } from './deviceId';
 import { ImportService } from './import/ImportService';
 import { LinkService } from './links/LinkService';
 import { EditingService } from './editing/EditingService';
@@ -15,11 +16,16 @@ import { SavedQueryService } from './query/SavedQueryService';
 import { ObjectTransferService } from './transfer/ObjectTransferService';
 import { TrashService } from './trash/TrashService';
 import { SearchService } from './search/SearchService';
+import { ConflictService } from './sync/ConflictService';
+import { DeviceIdentity } from './sync/DeviceIdentity';
+import { SyncService } from './sync/SyncService';
 import { CustomTypeService } from './types/CustomTypeService';
 import { UniverseService } from './universes/UniverseService';
 
 export interface Services {
+  accountService: AccountService;
   assetService: AssetService;
+  conflictService: ConflictService;
   customTypeService: CustomTypeService;
   dataStore: DataStore;
   editingService: EditingService;
@@ -33,6 +39,7 @@ export interface Services {
   queryService: QueryService;
   savedQueryService: SavedQueryService;
   searchService: SearchService;
+  syncService: SyncService;
   trashService: TrashService;
   universeService: UniverseService;
 }
@@ -40,17 +47,38 @@ export interface Services {
 /** Opens and migrates the database, and passes each service its dependencies. */
 export async function createServices(platform: Platform): Promise<Services> {
   const { clock, fileStorage, idGenerator } = platform;
-  const [database, deviceId] = await Promise.all([
-    openDatabase(platform.sqlDriver),
-    loadDeviceId(platform.secureStorage, idGenerator),
-  ]);
+  const database = await openDatabase(platform.sqlDriver);
+  const deviceIdentity = new DeviceIdentity(database, platform);
+  const deviceId = await deviceIdentity.loadDeviceId();
   const dataStore = new DataStore({ database, clock, idGenerator, deviceId });
   const assetService = new AssetService(dataStore, fileStorage, idGenerator);
-  return {
+  const editingService = new EditingService(dataStore, clock, idGenerator);
+  const apiClient = new ApiClient(platform.serverConnection);
+  const accountService = new AccountService({
+    apiClient,
     assetService,
+    clock,
+    dataStore,
+    secureStorage: platform.secureStorage,
+  });
+  await accountService.loadState();
+  const syncService = new SyncService({
+    accountService,
+    apiClient,
+    assetService,
+    dataStore,
+    deviceIdentity,
+    editingService,
+    networkStatus: platform.networkStatus,
+  });
+  await syncService.loadState();
+  return {
+    accountService,
+    assetService,
+    conflictService: new ConflictService(dataStore),
     customTypeService: new CustomTypeService(dataStore, platform.deviceLocale),
     dataStore,
-    editingService: new EditingService(dataStore, clock, idGenerator),
+    editingService,
     historyService: new HistoryService(dataStore),
     importService: new ImportService(dataStore, assetService, clock),
     linkService: new LinkService(dataStore),
@@ -61,6 +89,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     queryService: new QueryService(dataStore, clock),
     savedQueryService: new SavedQueryService(dataStore),
     searchService: new SearchService(dataStore),
+    syncService,
     trashService: new TrashService(dataStore, assetService),
     universeService: new UniverseService(dataStore),
   };

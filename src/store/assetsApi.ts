@@ -1,6 +1,7 @@
 import { FileNotFoundError } from '../platform/FileStorage';
 import { api } from './api';
 import { defineQuery } from './defineQuery';
+import { tags } from './tags';
 
 export const { useGetAssetUriQuery } = api.injectEndpoints({
   endpoints: build => ({
@@ -13,8 +14,7 @@ export const { useGetAssetUriQuery } = api.injectEndpoints({
           }
           throw error;
         }),
-      // An asset never changes.
-      getTags: () => [],
+      getTags: assetKey => [tags.asset(assetKey)],
     }),
   }),
 });

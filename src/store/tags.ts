@@ -1,5 +1,10 @@
-import { createChangeSet, type ChangeSet } from '../models/ChangeSet';
+import {
+  createChangeSet,
+  WILDCARD_ID,
+  type ChangeSet,
+} from '../models/ChangeSet';
 import type { RecordKind } from '../models/records';
+import type { SyncList } from '../models/sync';
 
 export type TagType = keyof ChangeSet;
 
@@ -22,12 +27,15 @@ export const tags = {
   universe: (id: string): Tag => ({ type: 'universeIds', id }),
   relationsOf: (id: string): Tag => ({ type: 'relatedObjectIds', id }),
   preference: (id: string): Tag => ({ type: 'preferenceKeys', id }),
+  asset: (id: string): Tag => ({ type: 'assetKeys', id }),
+  syncList: (id: SyncList): Tag => ({ type: 'syncLists', id }),
 };
 
 export function listChangedTags(changes: ChangeSet): Tag[] {
-  return TAG_TYPES.flatMap((type): Tag[] =>
-    changes[type].size > MAX_IDS_PER_TAG_TYPE
+  return TAG_TYPES.flatMap((type): Tag[] => {
+    const ids: Set<string> = changes[type];
+    return ids.size > MAX_IDS_PER_TAG_TYPE || ids.has(WILDCARD_ID)
       ? [{ type }]
-      : [...changes[type]].map(id => ({ type, id })),
-  );
+      : [...ids].map(id => ({ type, id }));
+  });
 }

@@ -22,7 +22,7 @@ export const stat = path => fs.stat(stripScheme(path));
 export const unlink = path => fs.rm(stripScheme(path), { recursive: true });
 export const mkdir = path => fs.mkdir(path, { recursive: true });
 export const readDir = path => fs.readdir(path, { withFileTypes: true });
-export const { appendFile, writeFile } = fs;
+export const { appendFile, rename: moveFile, writeFile } = fs;
 
 export async function read(path, length, position) {
   const bytes = await fs.readFile(stripScheme(path));

@@ -19,7 +19,7 @@ export const recordsMigration: Migration = [
     deletion_stored_at INTEGER,
     dirty INTEGER NOT NULL
   ) WITHOUT ROWID`,
-  'CREATE INDEX record_revisions_dirty ON record_revisions (id) WHERE dirty = 1',
+  'CREATE INDEX record_revisions_dirty ON record_revisions (dirty, id) WHERE dirty = 1',
   `CREATE INDEX record_revisions_by_deletion ON record_revisions (deletion_stored_at)
     WHERE deletion_stored_at IS NOT NULL`,
 

@@ -2,10 +2,12 @@ import type { Migration } from '../applyMigrations';
 import { recordsMigration } from './001_records';
 import { derivedTablesMigration } from './002_derivedTables';
 import { objectVersionsMigration } from './003_objectVersions';
+import { syncMigration } from './004_sync';
 
 /** Append only. A released migration never changes. */
 export const MIGRATIONS: readonly Migration[] = [
   recordsMigration,
   derivedTablesMigration,
   objectVersionsMigration,
+  syncMigration,
 ];

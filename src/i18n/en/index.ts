@@ -1,3 +1,4 @@
+export { api } from './api';
 export { assets } from './assets';
 export { automations } from './automations';
 export { board } from './board';

@@ -13,4 +13,6 @@ export const storage = {
     'An object can hold up to 1 MB. Move some of its content to another object.',
   titleTooLong: 'A title can have up to {{limit}} characters.',
   universeNameLength: 'Enter a name of 1 to {{limit}} characters.',
+  unsupportedRecord:
+    'This item was changed by a newer version of Asterism. Update the app to edit it.',
 } as const;

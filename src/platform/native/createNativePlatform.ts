@@ -4,7 +4,9 @@ import { Appearance, Platform as OperatingSystem } from 'react-native';
 import { getLocales, uses24HourClock } from 'react-native-localize';
 import { v7 as createUuidV7 } from 'uuid';
 import type { Platform } from '../Platform';
+import { createServerConnection } from '../ServerConnection';
 import { AndroidDatePicker } from './AndroidDatePicker';
+import { createNativeNetworkStatus } from './createNativeNetworkStatus';
 import { IosDatePicker } from './IosDatePicker';
 import { KeychainStorage } from './KeychainStorage';
 import { nativeClipboard } from './nativeClipboard';
@@ -15,7 +17,7 @@ import { nativeImagePicker } from './nativeImagePicker';
 import { nativeSqlDriver } from './nativeSqlDriver';
 import { NativeWebView } from './NativeWebView';
 
-export function createNativePlatform(): Platform {
+export function createNativePlatform(serverUrl: string): Platform {
   return {
     clipboard: nativeClipboard,
     clock: { getTime: () => Date.now() },
@@ -36,7 +38,9 @@ export function createNativePlatform(): Platform {
           appearance === 'system' ? 'unspecified' : appearance,
         ),
     },
+    networkStatus: createNativeNetworkStatus(),
     secureStorage: new KeychainStorage(nativeFileStorage),
+    serverConnection: createServerConnection(serverUrl),
     sqlDriver: nativeSqlDriver,
     WebView: NativeWebView,
   };

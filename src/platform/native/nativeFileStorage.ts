@@ -3,6 +3,7 @@ import {
   DocumentDirectoryPath,
   exists,
   mkdir,
+  moveFile,
   readDir,
   stat,
   unlink,
@@ -37,6 +38,15 @@ export const nativeFileStorage: FileStorage = {
       await createEmptyFile(absolutePath);
     }
     await appendBytes(absolutePath, bytes);
+  },
+
+  async moveFile(sourcePath, targetPath) {
+    const absoluteSourcePath = await resolveExistingPath(sourcePath);
+    const absoluteTargetPath = resolvePath(targetPath);
+    // iOS does not replace an existing file.
+    await nativeFileStorage.deleteFile(targetPath);
+    await createParentDirectory(absoluteTargetPath);
+    await moveFile(absoluteSourcePath, absoluteTargetPath);
   },
 
   async hasFile(path) {
@@ -90,7 +100,11 @@ async function resolveExistingPath(path: FilePath): Promise<string> {
   return absolutePath;
 }
 
+function createParentDirectory(absolutePath: string): Promise<void> {
+  return mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
+}
+
 async function createEmptyFile(absolutePath: string): Promise<void> {
-  await mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
+  await createParentDirectory(absolutePath);
   await writeFile(absolutePath, '', 'base64');
 }

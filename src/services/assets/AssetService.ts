@@ -49,6 +49,27 @@ export class AssetService {
       .map(fileName => fileName.slice(0, -ASSET_EXTENSION.length));
   }
 
+  /** Lists the images that records use and this device lacks. */
+  async listMissingKeys(): Promise<string[]> {
+    const usedKeys = await this.listUsedKeys();
+    const storedKeys = new Set(await this.listStoredKeys());
+    return [...usedKeys].filter(key => !storedKeys.has(key));
+  }
+
+  /** Announces the image in a change set. An interrupted write leaves it missing, not truncated. */
+  async storeDownloadedAsset(
+    assetKey: string,
+    bytes: Uint8Array,
+  ): Promise<void> {
+    assertValidImage(bytes);
+    const temporaryPath: FilePath = `cache/sync/${assetKey}`;
+    await this.fileStorage.writeFile(temporaryPath, bytes);
+    await this.fileStorage.moveFile(temporaryPath, getAssetPath(assetKey));
+    await this.dataStore.runWrite(async ({ changes }) => {
+      changes.assetKeys.add(assetKey);
+    });
+  }
+
   /** `operation` stores images, then saves the objects that use them. If it throws, its images are deleted. */
   async runWithNewAssets<Result>(
     operation: (storeImage: StoreImage) => Promise<Result>,
@@ -76,10 +97,14 @@ export class AssetService {
     const storedKeys = await this.listStoredKeys();
     // Filtered before the read: an operation may commit between the read and the deletion.
     const committedKeys = storedKeys.filter(key => !this.pendingKeys.has(key));
-    const usedKeys = await this.dataStore.runRead(sql =>
+    const usedKeys = await this.listUsedKeys();
+    await this.deleteAssets(committedKeys.filter(key => !usedKeys.has(key)));
+  }
+
+  private listUsedKeys(): Promise<Set<string>> {
+    return this.dataStore.runRead(sql =>
       new AssetUsageRepository(sql).listUsedAssetKeys(),
     );
-    await this.deleteAssets(committedKeys.filter(key => !usedKeys.has(key)));
   }
 
   private async deleteAssets(assetKeys: readonly string[]): Promise<void> {

@@ -1,10 +1,12 @@
 import { RecordNotFoundError } from '../../models/errors';
 import { getBodyDefinition } from '../../models/objectTypes';
+import type { Conflict } from '../../models/sync';
 import type {
   ObjectContent,
   VersionKey,
   VersionReason,
 } from '../../models/versions';
+import { ConflictRepository } from '../../repositories/ConflictRepository';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
 import {
   VersionRepository,
@@ -29,8 +31,9 @@ export interface VersionChange {
 export interface HistoryEntry {
   updatedAt: number;
   isCurrent: boolean;
-  /** Null for the earliest version. */
+  /** Null for the earliest version, and for a conflict. */
   change: VersionChange | null;
+  conflict?: Conflict;
 }
 
 export interface ObjectHistory {
@@ -44,11 +47,28 @@ function describeChange(
   next: Omit<ObjectContent, 'body'>,
 ): VersionChange {
   return {
-    reason: previous.reason,
+    reason: previous.reason === 'conflict' ? 'sync' : previous.reason,
     isTitleChanged: previous.title !== next.title,
     fieldKeys: listChangedFieldKeys(previous.fields, next.fields),
     isBodyChanged: previous.isBodyReplaced,
   };
+}
+
+function mergeConflicts(
+  entries: readonly HistoryEntry[],
+  conflicts: readonly Conflict[],
+): HistoryEntry[] {
+  const conflictEntries = conflicts.map(conflict => ({
+    updatedAt: conflict.updatedAt,
+    isCurrent: false,
+    change: null,
+    conflict,
+  }));
+  return [...entries, ...conflictEntries].sort(
+    (left, right) =>
+      Number(right.isCurrent) - Number(left.isCurrent) ||
+      right.updatedAt - left.updatedAt,
+  );
 }
 
 export class HistoryService {
@@ -58,7 +78,7 @@ export class HistoryService {
     this.dataStore = dataStore;
   }
 
-  /** An object that is not stored has no entries. */
+  /** An object that is not stored has no entries. Conflicts do not count towards `limit`. */
   getHistory(objectId: string, limit: number): Promise<ObjectHistory> {
     return this.dataStore.runRead(async sql => {
       const currentHeaders = await new ObjectRepository(sql).findHeadersByIds([
@@ -78,7 +98,19 @@ export class HistoryService {
               ? describeChange(versions[index], header)
               : null,
         }));
-      return { entries, hasMoreEntries: versions.length === limit };
+      const conflicts = await new ConflictRepository(sql).listBySourceId(
+        objectId,
+      );
+      const loserTimes = versions
+        .filter(version => version.reason === 'conflict')
+        .map(version => version.updatedAt);
+      return {
+        entries: mergeConflicts(
+          entries.filter(entry => !loserTimes.includes(entry.updatedAt)),
+          conflicts,
+        ),
+        hasMoreEntries: versions.length === limit,
+      };
     });
   }
 

@@ -3,17 +3,18 @@ import { RecordNotFoundError } from '../../models/errors';
 import type { DataObject } from '../../models/records';
 import type {
   ObjectContent,
+  SnapshotReason,
   VersionKey,
-  VersionReason,
 } from '../../models/versions';
 import { VersionRepository } from '../../repositories/VersionRepository';
 import type { WriteTransaction } from '../objects/WriteTransaction';
+import { getConflictContent } from '../sync/conflicts';
 
 /** Adds `objects` to History. Pass them as they were stored before `transaction` replaced them. */
 export function snapshotVersions(
   transaction: WriteTransaction,
   objects: readonly DataObject[],
-  reason: VersionReason,
+  reason: SnapshotReason,
 ): Promise<void> {
   return new VersionRepository(transaction.sql).insertVersions(
     objects,
@@ -26,6 +27,11 @@ export async function getVersionContent(
   sql: SqlExecutor,
   key: VersionKey,
 ): Promise<ObjectContent> {
+  if (key.conflictId !== undefined) {
+    const { model } = await getConflictContent(sql, key.conflictId);
+    const { title, fields, body } = model as DataObject;
+    return { title, fields, body };
+  }
   const content = await new VersionRepository(sql).findContent(key);
   if (content === null) {
     throw new RecordNotFoundError(

@@ -1,7 +1,10 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import { indexById } from '../../models/arrays';
 import { createChangeSet, type ChangeSet } from '../../models/ChangeSet';
-import { RecordNotFoundError } from '../../models/errors';
+import {
+  RecordNotFoundError,
+  UnsupportedRecordError,
+} from '../../models/errors';
 import type { Preference } from '../../models/preferences';
 import type {
   BaseRecord,
@@ -12,7 +15,11 @@ import type {
   SavedQuery,
   Universe,
 } from '../../models/records';
-import type { RecordRevision } from '../../models/revisions';
+import {
+  getDeletionStoredAt,
+  type RecordRevision,
+  type StoredRevision,
+} from '../../models/revisions';
 import type { IdGenerator } from '../../platform/IdGenerator';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
 import { PreferenceRepository } from '../../repositories/PreferenceRepository';
@@ -47,6 +54,7 @@ export class WriteTransaction {
   /** For repositories that read, or that write tables which do not sync. */
   readonly sql: SqlExecutor;
   readonly currentTime: number;
+  readonly deviceId: string;
   readonly changes: ChangeSet = createChangeSet();
 
   private readonly context: WriteContext;
@@ -59,6 +67,7 @@ export class WriteTransaction {
     this.context = context;
     this.sql = context.sql;
     this.currentTime = context.currentTime;
+    this.deviceId = context.deviceId;
     this.recordWriter = new RecordWriter(context.sql, this.changes);
   }
 
@@ -140,6 +149,27 @@ export class WriteTransaction {
     return records;
   }
 
+  /**
+   * Gives purged records new revisions, so that other devices purge them too. Each
+   * barely outranks the deletion, and so loses to a restore that has not synced yet.
+   */
+  saveTombstones(revisions: readonly RecordRevision[]): Promise<void> {
+    const { deviceId } = this;
+    return new RevisionRepository(this.sql).storeRevisions(
+      revisions.map(revision => {
+        const updatedAt = revision.updatedAt + 1;
+        return {
+          ...revision,
+          revisionId: this.createId(),
+          deviceId,
+          versionVector: { ...revision.versionVector, [deviceId]: updatedAt },
+          updatedAt,
+          isDirty: true,
+        };
+      }),
+    );
+  }
+
   async savePreference<Value>(
     preference: Preference<Value>,
     value: Value,
@@ -192,9 +222,16 @@ export class WriteTransaction {
   private createRevision(
     kind: RecordKind,
     record: BaseRecord,
-    previous: RecordRevision | undefined,
+    previous: StoredRevision | undefined,
   ): RecordRevision {
-    const { deviceId } = this.context;
+    const { deviceId } = this;
+    // Deleting and restoring are allowed, because `deletedAt` is not part of the payload.
+    if (
+      previous?.isUnsupported &&
+      (record.deletedAt === null) === (previous.deletedAt === null)
+    ) {
+      throw new UnsupportedRecordError(record.id);
+    }
     // A write must outrank the version that it replaces, even when this device's clock is behind.
     const updatedAt = Math.max(
       this.currentTime,
@@ -208,11 +245,7 @@ export class WriteTransaction {
       versionVector: { ...previous?.versionVector, [deviceId]: updatedAt },
       updatedAt,
       deletedAt: record.deletedAt,
-      // An edit of a record in Trash does not postpone its purge.
-      deletionStoredAt:
-        record.deletedAt === null
-          ? null
-          : previous?.deletionStoredAt ?? this.currentTime,
+      deletionStoredAt: getDeletionStoredAt(record, previous, this.currentTime),
       isDirty: true,
     };
   }

@@ -23,7 +23,7 @@ import { countCharacters, removeNulCharacters } from '../../models/text';
 
 // Each function returns the record in the form that is stored, or throws.
 
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+export const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 export function validateUniverseName(input: string): string {
   const name = removeNulCharacters(input).trim();

@@ -1,10 +1,13 @@
 import { MILLISECONDS_PER_DAY } from '../../models/dates';
 import { RETENTION_DAYS } from '../../models/limits';
 import type { TrashCursor, TrashEntry, TrashPage } from '../../models/trash';
+import { ConflictRepository } from '../../repositories/ConflictRepository';
 import { TrashRepository } from '../../repositories/TrashRepository';
 import { VersionRepository } from '../../repositories/VersionRepository';
 import type { AssetService } from '../assets/AssetService';
 import type { DataStore } from '../objects/DataStore';
+import { deleteConflicts } from '../sync/conflicts';
+import { getPurgeTime } from '../sync/tombstones';
 import { restoreUniverse } from '../universes/universeDeletion';
 import {
   deleteObjects,
@@ -69,14 +72,14 @@ export class TrashService {
     await this.dataStore.runWrite(transaction =>
       kind === 'universe'
         ? purgeUniverse(transaction, id)
-        : purgeRecords(transaction, kind, [id]),
+        : purgeRecords(transaction, kind, [id], 'allDevices'),
     );
     await this.assetService.deleteUnusedAssets();
   }
 
   async emptyTrash(): Promise<void> {
     await this.dataStore.runWrite(transaction =>
-      purgeExpiredRecords(transaction, Number.MAX_SAFE_INTEGER),
+      purgeExpiredRecords(transaction, Number.MAX_SAFE_INTEGER, 'allDevices'),
     );
     await this.assetService.deleteUnusedAssets();
   }
@@ -85,19 +88,24 @@ export class TrashService {
   async purgeExpiredData(): Promise<void> {
     let hasMore = true;
     while (hasMore) {
-      hasMore = await this.dataStore.runWrite(transaction =>
+      hasMore = await this.dataStore.runWrite(async transaction =>
         purgeExpiredRecords(
           transaction,
-          transaction.currentTime - RETENTION_MILLISECONDS,
+          (await getPurgeTime(transaction)) - RETENTION_MILLISECONDS,
+          'thisDevice',
           PURGE_BATCH_SIZE,
         ),
       );
     }
-    await this.dataStore.runWrite(({ sql, currentTime }) =>
-      new VersionRepository(sql).deleteOlderThan(
-        currentTime - RETENTION_MILLISECONDS,
-      ),
-    );
+    await this.dataStore.runWrite(async transaction => {
+      const { sql, currentTime } = transaction;
+      const cutoffTime = currentTime - RETENTION_MILLISECONDS;
+      await new VersionRepository(sql).deleteOlderThan(cutoffTime);
+      await deleteConflicts(
+        transaction,
+        await new ConflictRepository(sql).listExpiredIds(cutoffTime),
+      );
+    });
     await this.assetService.deleteUnusedAssets();
   }
 }

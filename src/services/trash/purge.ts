@@ -1,21 +1,24 @@
 import type { RecordKind } from '../../models/records';
 import { LinkRepository } from '../../repositories/LinkRepository';
-import { ObjectRepository } from '../../repositories/ObjectRepository';
 import {
   PURGE_ORDER,
   PurgeRepository,
 } from '../../repositories/PurgeRepository';
+import { RevisionRepository } from '../../repositories/RevisionRepository';
 import { UniverseRepository } from '../../repositories/UniverseRepository';
 import { VersionRepository } from '../../repositories/VersionRepository';
 import type { WriteTransaction } from '../objects/WriteTransaction';
+import { finalizeTombstones, type PurgeScope } from '../sync/tombstones';
 
 async function deleteRecords(
   transaction: WriteTransaction,
   kind: RecordKind,
   ids: readonly string[],
+  scope: PurgeScope,
 ): Promise<void> {
   if (ids.length > 0) {
     await new PurgeRepository(transaction.sql).deleteRecords(kind, ids);
+    await finalizeTombstones(transaction, ids, scope);
     transaction.changes.recordKinds.add(kind);
   }
 }
@@ -33,22 +36,23 @@ async function purgeLinksOfObjects(
       .filter(link => link.deletedAt === null)
       .map(link => ({ ...link, deletedAt: currentTime })),
   );
-  await deleteRecords(transaction, 'link', linkIds);
+  await deleteRecords(transaction, 'link', linkIds, 'thisDevice');
 }
 
 async function purgeObjects(
   transaction: WriteTransaction,
   objectIds: readonly string[],
+  scope: PurgeScope,
 ): Promise<void> {
   const { sql, changes } = transaction;
-  const headers = await new ObjectRepository(sql).findHeadersByIds(objectIds);
-  const deletedIds = headers
-    .filter(header => header.deletedAt !== null)
-    .map(header => header.id);
+  const revisions = await new RevisionRepository(sql).findByIds(objectIds);
+  const deletedIds = revisions
+    .filter(revision => revision.deletedAt !== null)
+    .map(revision => revision.id);
   await purgeLinksOfObjects(transaction, deletedIds);
   await new VersionRepository(sql).deleteByObjectIds(deletedIds);
   await new PurgeRepository(sql).deleteObjectBodies(deletedIds);
-  await deleteRecords(transaction, 'object', deletedIds);
+  await deleteRecords(transaction, 'object', deletedIds, scope);
   deletedIds.forEach(id => changes.objectIds.add(id));
 }
 
@@ -57,10 +61,11 @@ export function purgeRecords(
   transaction: WriteTransaction,
   kind: RecordKind,
   ids: readonly string[],
+  scope: PurgeScope,
 ): Promise<void> {
   return kind === 'object'
-    ? purgeObjects(transaction, ids)
-    : deleteRecords(transaction, kind, ids);
+    ? purgeObjects(transaction, ids, scope)
+    : deleteRecords(transaction, kind, ids, scope);
 }
 
 /** Includes records that were deleted before the universe, which could not be restored without it. */
@@ -77,9 +82,9 @@ export async function purgeUniverse(
   const repository = new PurgeRepository(transaction.sql);
   for (const kind of PURGE_ORDER) {
     const ids = await repository.listDeletedIdsInUniverse(kind, universeId);
-    await purgeRecords(transaction, kind, ids);
+    await purgeRecords(transaction, kind, ids, 'allDevices');
   }
-  await purgeRecords(transaction, 'universe', [universeId]);
+  await purgeRecords(transaction, 'universe', [universeId], 'allDevices');
 }
 
 /**
@@ -89,13 +94,14 @@ export async function purgeUniverse(
 export async function purgeExpiredRecords(
   transaction: WriteTransaction,
   cutoffTime: number,
+  scope: PurgeScope,
   maxObjectCount?: number,
 ): Promise<boolean> {
   const repository = new PurgeRepository(transaction.sql);
   for (const kind of PURGE_ORDER) {
     const limit = kind === 'object' ? maxObjectCount : undefined;
     const ids = await repository.listExpiredIds(kind, cutoffTime, limit);
-    await purgeRecords(transaction, kind, ids);
+    await purgeRecords(transaction, kind, ids, scope);
     if (ids.length === limit) {
       return true;
     }
