@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { concurrently, type Command } from 'concurrently';
-import { DEV_SERVERS, type DevServer } from './devServers';
+import { DEV_SERVERS, MEMORY_SERVERS, type DevServer } from './devServers';
 import { isPortAvailable, LOOPBACK_HOST, readPort } from './ports';
 
 const STARTUP_TIMEOUT_MS = 120_000;
@@ -56,11 +56,14 @@ async function main(): Promise<void> {
   if (existsSync('.env')) {
     process.loadEnvFile('.env');
   }
-  const results = await Promise.allSettled(DEV_SERVERS.map(startServer));
+  const servers = process.argv.includes('--memory')
+    ? MEMORY_SERVERS
+    : DEV_SERVERS;
+  const results = await Promise.allSettled(servers.map(startServer));
 
   console.log();
   results.forEach((result, index) => {
-    const { name, failureSummary } = DEV_SERVERS[index];
+    const { name, failureSummary } = servers[index];
     if (result.status === 'fulfilled') {
       console.log(`${name.padEnd(8)} ${result.value}`);
     } else {

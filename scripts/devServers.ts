@@ -34,15 +34,17 @@ function prepareDatabase(): void {
   }
 }
 
+const PREVIEW_SERVER: DevServer = {
+  name: 'Preview',
+  command: `vite --host ${LOOPBACK_HOST} --strictPort --logLevel warn`,
+  portVariable: 'PREVIEW_PORT',
+  defaultPort: 5173,
+  healthPath: '/',
+  failureSummary: 'The browser preview did not start.',
+};
+
 export const DEV_SERVERS: DevServer[] = [
-  {
-    name: 'Preview',
-    command: `vite --host ${LOOPBACK_HOST} --strictPort --logLevel warn`,
-    portVariable: 'PREVIEW_PORT',
-    defaultPort: 5173,
-    healthPath: '/',
-    failureSummary: 'The browser preview did not start.',
-  },
+  PREVIEW_SERVER,
   {
     name: 'Metro',
     command: 'react-native start --no-interactive',
@@ -60,5 +62,18 @@ export const DEV_SERVERS: DevServer[] = [
     healthPath: '/health',
     failureSummary: 'The API did not start, so the app runs local-only.',
     prepare: prepareDatabase,
+  },
+];
+
+export const MEMORY_SERVERS: DevServer[] = [
+  PREVIEW_SERVER,
+  {
+    name: 'API',
+    command: 'tsx dev/memoryServer/main.ts',
+    portVariable: 'API_PORT',
+    defaultPort: 8000,
+    healthPath: '/health',
+    failureSummary:
+      'The in-memory server did not start, so the app runs local-only.',
   },
 ];

@@ -5,9 +5,6 @@ import { AppText, Icon, useStyles, type IconName } from '../../components';
 import { useGetAssetUriQuery } from '../../store/assetsApi';
 import { createStyles } from './styles/AssetImage.styles';
 
-/** A download writes a file and no record, so no cache tag reports it. */
-const DOWNLOAD_POLL_INTERVAL_MS = 3000;
-
 interface AssetImageProps {
   assetKey: string;
   /** Omit it when an enclosing control names the image. */
@@ -35,9 +32,8 @@ function ImageStatus({
   );
 }
 
-function PendingDownload({ assetKey }: { assetKey: string }): ReactElement {
+function PendingDownload(): ReactElement {
   const { t } = useTranslation();
-  useGetAssetUriQuery(assetKey, { pollingInterval: DOWNLOAD_POLL_INTERVAL_MS });
   return (
     <ImageStatus
       icon="cloud-download-outline"
@@ -67,7 +63,7 @@ export function AssetImage({
           message={t('assets.loadFailed')}
         />
       )}
-      {!hasFailed && uri === null && <PendingDownload assetKey={assetKey} />}
+      {!hasFailed && uri === null && <PendingDownload />}
       {!hasFailed && uri ? (
         <Image
           accessible={label !== undefined}
