@@ -1,34 +1,31 @@
 """The connection pool, the per-request session and the base class of the models."""
 
 from asyncio import Semaphore
-from collections.abc import AsyncIterator, Callable, Iterable
+from collections.abc import AsyncIterator, Callable
 from datetime import datetime
 from typing import Annotated, Concatenate, ParamSpec, TypeVar
-from uuid import UUID
 
+import psycopg
 from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
+from pydantic_core import to_json
 from sqlalchemy import (
-    ARRAY,
-    ColumnElement,
     DateTime,
     Engine,
     MetaData,
     Text,
-    Uuid,
-    any_,
     create_engine,
     event,
-    literal,
     make_url,
 )
-from sqlalchemy.orm import DeclarativeBase, Mapped, Session, registry
+from sqlalchemy.orm import DeclarativeBase, Session, registry
 
 from asterism.log_redaction import redact_database_error
 
 POOL_SIZE = 20
 CONNECT_TIMEOUT_SECONDS = 5
+LOCK_TIMEOUT = "15s"
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -48,9 +45,10 @@ class Base(DeclarativeBase):
     )
 
 
-def match_any(column: Mapped[UUID], values: Iterable[UUID]) -> ColumnElement[bool]:
-    """Like `column.in_(values)`, but with one array parameter for any number of values."""
-    return column == any_(literal(list(values), ARRAY(Uuid)))
+def set_lock_timeout(connection: psycopg.Connection, _pool_entry: object) -> None:
+    """Otherwise the retries that wait for a hung replica's lock would occupy every connection."""
+    connection.execute("SELECT set_config('lock_timeout', %s, false)", [LOCK_TIMEOUT])
+    connection.commit()
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -58,12 +56,15 @@ def create_database_engine(database_url: str) -> Engine:
     engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        # Unlike `json.dumps`, it accepts UUID keys.
+        json_serializer=to_json,
         pool_size=POOL_SIZE,
         # Replaces the connections that a PostgreSQL restart closed.
         pool_pre_ping=True,
         # Keeps users' data out of logged exceptions.
         hide_parameters=True,
     )
+    event.listen(engine, "connect", set_lock_timeout)
     event.listen(engine, "handle_error", redact_database_error)
     return engine
 

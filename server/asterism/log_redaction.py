@@ -29,10 +29,14 @@ def install_log_filters() -> None:
     logging.getLogger("uvicorn.error").addFilter(exclude_websocket_frames)
 
 
-def redact_database_error(context: ExceptionContext) -> None:
+def redact_driver_error(error: BaseException) -> None:
     """Replace the messages in which PostgreSQL quotes the rejected value or row."""
-    error = context.original_exception
     if isinstance(error, psycopg.DataError | psycopg.IntegrityError):
         error.args = (f"sqlstate={error.sqlstate}, constraint={error.diag.constraint_name}",)
-        if context.sqlalchemy_exception is not None:
-            context.sqlalchemy_exception.args = error.args
+
+
+def redact_database_error(context: ExceptionContext) -> None:
+    """SQLAlchemy's exception holds a copy of the driver's message."""
+    redact_driver_error(context.original_exception)
+    if context.sqlalchemy_exception is not None:
+        context.sqlalchemy_exception.args = (str(context.original_exception),)

@@ -1,11 +1,15 @@
+import traceback
 from concurrent.futures import ThreadPoolExecutor
 
 import psycopg
+import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from sqlalchemy import text
+from sqlalchemy.exc import DataError
 
 from asterism.database import Base, DatabaseSession
+from tests.support.devices import create_record, get_error
 
 
 def test_migrations_match_the_models(client):
@@ -48,3 +52,26 @@ def test_serves_more_concurrent_requests_than_connections_and_threads(app, clien
         responses = list(executor.map(client.get, ["/slow-query"] * 200))
 
     assert {response.status_code for response in responses} == {200}
+
+
+def test_responds_with_503_when_a_lock_is_not_released(app, device, connection, monkeypatch):
+    monkeypatch.setattr("asterism.database.LOCK_TIMEOUT", "1ms")
+    app.state.database.engine.dispose()
+
+    with connection.transaction():
+        connection.execute("SELECT 1 FROM users FOR UPDATE")
+        response = device.post_sync([create_record()])
+
+    assert get_error(response) == (503, "database_unavailable")
+
+
+def test_omits_parameter_values_from_a_database_error(client):
+    parameters = {"value": "private text"}
+
+    with (
+        client.app.state.database.create_session() as session,
+        pytest.raises(DataError) as error_info,
+    ):
+        session.execute(text("SELECT CAST(:value AS integer)"), parameters)
+
+    assert "private text" not in "".join(traceback.format_exception(error_info.value))

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import Select, Uuid, delete, func, literal_column, select, update
 from sqlalchemy.orm import Session
 
-from asterism.database import match_any
+from asterism.bulk import match_any
 from asterism.media.models import Asset
 from asterism.media.storage import MediaStorage
 from asterism.sync.models import Record

@@ -44,6 +44,7 @@ class PageWriter:
         self.rejected_records: list[RejectedRecord] = []
         # The records whose current revision is the pushed one.
         self.current_ids: list[UUID] = []
+        self.has_conflicts = False
 
     def write_page(self, records: list[SyncRecord]) -> None:
         # Pushed conflicts go first, because resolving another record can derive the same conflict.
@@ -55,7 +56,9 @@ class PageWriter:
         for batch in split_into_batches(records, stored_sizes):
             stored_ids = [record.id for record in batch if record.id in stored_sizes]
             stored_records = repository.get_records(self._session, self._user.id, stored_ids)
-            self._save_changes(self._plan_changes(batch, stored_records))
+            if changes := self._plan_changes(batch, stored_records):
+                replaced_ids = [record.id for record in changes if record.id in stored_records]
+                self._save_changes(changes, replaced_ids)
 
     def _get_stored_sizes(self, records: list[SyncRecord]) -> dict[UUID, int]:
         ids = [record.id for record in records]
@@ -69,6 +72,7 @@ class PageWriter:
             resolve_conflict(stored_records.get(record.id), record) for record in records
         ]
         conflicts = [conflict for _, conflict in resolutions if conflict]
+        self.has_conflicts |= bool(conflicts)
         used_ids = {*self._get_stored_sizes(conflicts), *(record.id for record in records)}
 
         changes: list[SyncRecord] = []
@@ -100,10 +104,10 @@ class PageWriter:
             return "quota_exceeded"
         return None
 
-    def _save_changes(self, changes: list[SyncRecord]) -> None:
-        if not changes:
-            return
-        repository.save_records(self._session, self._user.id, changes, self.last_sequence + 1)
+    def _save_changes(self, changes: list[SyncRecord], replaced_ids: list[UUID]) -> None:
+        # COPY inserts twice as fast as an upsert, but it cannot replace a row.
+        repository.delete_records(self._session, self._user.id, replaced_ids)
+        repository.insert_records(self._session, self._user.id, changes, self.last_sequence + 1)
         self.last_sequence += len(changes)
         if asset_keys := {key for record in changes for key in record.asset_keys or ()}:
             mark_assets_used(self._session, self._user.id, asset_keys)

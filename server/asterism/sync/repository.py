@@ -1,16 +1,15 @@
 """Reads and writes of pages of records. They bypass ORM instances, which cost more than the SQL."""
 
 from collections.abc import Collection, Iterable
+from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from pydantic_core import to_json
-from sqlalchemy import Insert, Text, Uuid, bindparam, cast, column, func, select
-from sqlalchemy.dialects.postgresql import JSONB, insert
+from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
-from asterism.database import match_any
+from asterism.bulk import copy_rows, match_any
 from asterism.sync.models import Record
 from asterism.sync.schemas import MAX_PAGE_PAYLOAD_BYTES, MAX_PAGE_RECORD_COUNT, SyncRecord
 
@@ -62,6 +61,8 @@ def read_page(
     excluded_ids: Collection[UUID],
 ) -> Page:
     """Read the records after `position`, in sequence order, up to the limits of a page."""
+    if position == max_sequence:
+        return Page([], position, has_more=False)
     candidates = (
         select(
             *FIELD_COLUMNS,
@@ -89,32 +90,20 @@ def read_page(
     return Page(convert_rows(rows), max_sequence, has_more=False)
 
 
-def build_upsert() -> Insert:
-    """Build an upsert whose `rows` parameter is a JSON array, so a page is one bound value."""
-    row_columns = [Record.__table__.c.sequence, *FIELD_COLUMNS]
-    names = [row_column.name for row_column in row_columns]
-    rows = (
-        func.jsonb_to_recordset(cast(bindparam("rows", type_=Text), JSONB))
-        .table_valued(*(column(row_column.name, row_column.type) for row_column in row_columns))
-        .render_derived(with_types=True)
-    )
-    statement = insert(Record).from_select(
-        ["user_id", *names], select(bindparam("owner_id", type_=Uuid), rows)
-    )
-    return statement.on_conflict_do_update(
-        index_elements=[Record.user_id, Record.id],
-        set_={name: statement.excluded[name] for name in [*names, "stored_at"] if name != "id"},
-    )
+def delete_records(session: Session, user_id: UUID, ids: Collection[UUID]) -> None:
+    if ids:
+        session.execute(
+            delete(Record).where(Record.user_id == user_id, match_any(Record.id, ids)),
+            execution_options={"synchronize_session": False},
+        )
 
 
-UPSERT = build_upsert()
-
-
-def save_records(
+def insert_records(
     session: Session, user_id: UUID, records: list[SyncRecord], first_sequence: int
 ) -> None:
-    rows = [
-        {**vars(record), "sequence": sequence}
+    get_field_values = attrgetter(*FIELD_NAMES)
+    rows = (
+        (user_id, sequence, *get_field_values(record))
         for sequence, record in enumerate(records, first_sequence)
-    ]
-    session.connection().execute(UPSERT, {"owner_id": user_id, "rows": to_json(rows).decode()})
+    )
+    copy_rows(session, Record, ["user_id", "sequence", *FIELD_NAMES], rows)

@@ -21,6 +21,9 @@ def sync_records(
 
     writer = PageWriter(session, user, head.sequence, quota_bytes)
     writer.write_page(request.records)
+    if position == head.sequence and not writer.has_conflicts:
+        # The client was up to date, and every new row is one that it pushed.
+        position = writer.last_sequence
     if writer.last_sequence > head.sequence:
         head = advance_head(session, user.id, writer.last_sequence)
         notify_subscribers(session, user.id)

@@ -1,5 +1,6 @@
 import pytest
 
+from asterism.settings import MEBIBYTE
 from tests.support.devices import (
     ASSET_KEY,
     create_concurrent_edit,
@@ -8,8 +9,6 @@ from tests.support.devices import (
     create_records,
     list_payloads,
 )
-
-MEBIBYTE = 1024 * 1024
 
 
 @pytest.mark.parametrize(
