@@ -8,6 +8,7 @@ from asterism.errors import ApiError
 from asterism.media.models import Asset
 from asterism.media.storage import MediaStorage
 from asterism.media.uploads import StagedImage
+from asterism.notifications import notify_subscribers
 from asterism.users.service import lock_user
 
 
@@ -49,4 +50,6 @@ def save_asset(
             user_id=user_id, key=asset_key, media_type=image.media_type, byte_count=image.byte_count
         )
     )
+    # Other devices download an image once a sync stops reporting it as missing.
+    notify_subscribers(session, user_id)
     session.commit()

@@ -39,6 +39,13 @@ def test_prompts_a_sync_after_a_commit(server, device, second_device):
         assert receive_message(websocket) == {"type": "sync"}
 
 
+def test_prompts_a_sync_after_an_upload(server, device, second_device):
+    with subscribe_to_updates(server, device.token) as websocket:
+        second_device.upload_asset()
+
+        assert receive_message(websocket) == {"type": "sync"}
+
+
 def test_does_not_prompt_after_the_commit_of_another_user(server, device, other_user_device):
     with (
         subscribe_to_updates(server, device.token) as websocket,
