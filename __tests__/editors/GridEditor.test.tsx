@@ -1,0 +1,103 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { MemoryImagePicker } from '../../dev/node/MemoryImagePicker';
+import { openContainer } from '../support/containers';
+import { createTestContext } from '../support/createTestContext';
+import { PNG_BYTES } from '../support/sampleImage';
+
+async function openGrid(...otherCells: object[]) {
+  const imagePicker = new MemoryImagePicker();
+  const context = await createTestContext({ platform: { imagePicker } });
+  const { id: ref } = await context.createObject('record', 'Cruise', {
+    fields: { Cost: 22, Pier: 'North', Seats: 2 },
+  });
+  const cells = [
+    { id: 'card', row: 0, col: 0, kind: 'object', ref },
+    ...otherCells,
+  ];
+  const editor = await openContainer(context, 'grid', {
+    rowCount: 2,
+    columnCount: 2,
+    cells,
+  });
+  await screen.findByText('Cruise');
+  return { ...editor, imagePicker, recordId: ref };
+}
+
+test('typing in a field is one undo step', async () => {
+  const { user, recordId, pressButtons, expectStored } = await openGrid();
+  await pressButtons('Cost: 22');
+  await user.type(screen.getByLabelText('Cost'), '50');
+  await expectStored(recordId, { fields: { Cost: 2250 } });
+
+  await pressButtons('Undo');
+
+  await expectStored(recordId, { fields: { Cost: 22 } });
+  await waitFor(() =>
+    expect(screen.getByLabelText('Cost')).toHaveDisplayValue('22'),
+  );
+});
+
+test('a card shows the fields that the user chooses', async () => {
+  const { user, pressButtons } = await openGrid();
+
+  await pressButtons(/^Cruise/, 'Choose fields');
+  await user.press(await screen.findByRole('switch', { name: 'Seats' }));
+
+  expect(await screen.findByLabelText('Seats: 2')).toBeOnTheScreen();
+});
+
+test('a header from the toolbar takes the first free cell', async () => {
+  const { user, pressButtons } = await openGrid();
+
+  await pressButtons('Header');
+  await user.paste(await screen.findByLabelText('Header text'), 'Kyoto');
+  await pressButtons('Save');
+
+  expect(
+    await screen.findByLabelText('Kyoto, row 1, column 2'),
+  ).toBeOnTheScreen();
+});
+
+test('"Move to…" moves a card', async () => {
+  const { pressButtons, expectBody } = await openGrid();
+
+  await pressButtons(/^Cruise/, 'Move to…', 'Move to Empty, row 2, column 2');
+
+  await expectBody({ cells: [{ row: 1, col: 1 }] });
+});
+
+test('a row is deleted from the menu of a cell', async () => {
+  const { pressButtons, expectBody } = await openGrid();
+
+  await pressButtons(/^Cruise/, /^Row 1/, /Delete row/);
+
+  await expectBody({ rowCount: 1, cells: [] });
+});
+
+test('a refused photo permission offers the settings', async () => {
+  const { imagePicker, pressButtons } = await openGrid();
+  imagePicker.isAccessGranted = false;
+
+  await pressButtons('Image');
+  await screen.findByText('Allow photo access');
+  await pressButtons('Settings');
+
+  expect(imagePicker.isAccessGranted).toBe(true);
+});
+
+test('an image over 20 MB is refused with a message', async () => {
+  const { imagePicker, pressButtons } = await openGrid();
+  imagePicker.enqueueImage(PNG_BYTES, { size: 21_000_000 });
+
+  await pressButtons('Image');
+
+  expect(
+    await screen.findByText('An image can be up to 20 MB.'),
+  ).toBeOnTheScreen();
+});
+
+test('an image whose file is missing says that it is not downloaded', async () => {
+  await openGrid({ id: 'photo', row: 1, col: 0, kind: 'image', ref: 'key' });
+
+  expect(await screen.findByText('Not downloaded yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { openContainer } from '../support/containers';
+import { createTestContext } from '../support/createTestContext';
+
+async function openList() {
+  const context = await createTestContext();
+  const task = await context.createObject('task', 'Buy tickets');
+  const note = await context.createObject('note', 'Museum hours');
+  const editor = await openContainer(context, 'list', { itemIds: [task.id] });
+  await screen.findByText('Buy tickets');
+  return { ...editor, task, note };
+}
+
+test('ticking a task is a step that the list can undo', async () => {
+  const { user, task, pressButtons, expectStored } = await openList();
+  await user.press(screen.getByRole('checkbox', { name: 'Buy tickets' }));
+  await expectStored(task.id, { fields: { status: 'done' } });
+
+  await pressButtons('Undo');
+
+  await expectStored(task.id, { fields: { status: 'open' } });
+});
+
+test('a typed title becomes a task', async () => {
+  const { user, pressButtons } = await openList();
+
+  await user.paste(screen.getByLabelText('Add a task'), 'Pack');
+  await pressButtons('Add');
+
+  expect(
+    await screen.findByRole('checkbox', { name: 'Pack' }),
+  ).not.toBeChecked();
+});
+
+test('an existing object is added at the end', async () => {
+  const { user, task, note, pressButtons, expectBody } = await openList();
+
+  await pressButtons('Add any object', /Add existing/);
+  await user.press(await screen.findByText('Museum hours'));
+  await pressButtons(/1 object/);
+
+  await expectBody({ itemIds: [task.id, note.id] });
+});
+
+test('a new object of another type is added with its name', async () => {
+  const { user, pressButtons } = await openList();
+
+  await pressButtons('Add any object', 'Checklist');
+  await user.paste(await screen.findByLabelText('Name'), 'Packing');
+  await pressButtons('Add');
+
+  expect(await screen.findByText('No items')).toBeOnTheScreen();
+});
+
+test('Edit shows the buttons that remove items', async () => {
+  const { pressButtons, expectBody } = await openList();
+
+  await pressButtons('Edit', 'Remove Buy tickets from list');
+
+  await expectBody({ itemIds: [] });
+});

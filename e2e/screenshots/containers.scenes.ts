@@ -1,0 +1,87 @@
+import {
+  dropItem,
+  liftItem,
+  openSample,
+  pickImage,
+  tapButtons,
+} from '../support/containers';
+import { openRecentObject, seedObject } from '../support/objectEditor';
+import { defineScene } from './defineScene';
+
+defineScene('board', async ({ app, page, touch, captureScreen }) => {
+  await app.loadSampleData();
+  await openSample(app, 'Studio', 'Client work');
+  await captureScreen('board');
+
+  await liftItem(
+    touch,
+    page.getByRole('group').getByText('Kiln colour palette'),
+  );
+  await touch.moveTo({ x: 260, y: 360 });
+  await captureScreen('board-dragging');
+  await dropItem(touch, page);
+
+  await tapButtons(page, 'Actions for Order box');
+  await captureScreen('board-card-menu');
+
+  await tapButtons(page, 'Close', 'Actions for Doing');
+  await captureScreen('board-column-menu');
+
+  await tapButtons(page, 'Close', 'Filter');
+  await page.getByRole('searchbox').fill('book');
+  await captureScreen('board-filter');
+
+  await tapButtons(page, 'Add card to Doing');
+  await page.keyboard.type(
+    'Ask the printer about uncoated stock for the gift boxes\nCall',
+  );
+  await captureScreen('board-entry');
+
+  await tapButtons(page, 'Another type');
+  await captureScreen('add-member');
+});
+
+defineScene('list', async ({ app, page, captureScreen }) => {
+  await app.loadSampleData();
+  await openSample(app, 'Japan trip', 'Before we go');
+  await captureScreen('list');
+
+  await tapButtons(page, 'Edit');
+  await captureScreen('list-editing');
+});
+
+defineScene('grid', async ({ app, page, captureScreen }) => {
+  await app.loadSampleData();
+  await openSample(app, 'Japan trip', 'Trip at a glance');
+  await tapButtons(page, 'Hakone', 'Row 1', 'Insert row below');
+  await pickImage(page, 'Empty, row 2, column 1', 'Add image');
+  await page.getByRole('button', { name: 'Image, row 2' }).waitFor();
+  await captureScreen('grid');
+
+  await tapButtons(page, 'Cost: 4500');
+  await captureScreen('grid-editing');
+
+  await tapButtons(page, 'Lake cruise');
+  await captureScreen('grid-cell-menu');
+
+  await tapButtons(page, 'Choose fields');
+  await page.getByRole('switch', { name: 'Cost' }).waitFor();
+  await captureScreen('grid-fields');
+
+  await tapButtons(page, 'Close', 'Lake cruise', 'Move to…');
+  await page.getByRole('button', { name: 'Move to Hakone' }).waitFor();
+  await captureScreen('grid-move');
+
+  await app.evaluate(handle => handle.setPhotoAccess(false));
+  await tapButtons(page, 'Close', 'Image$');
+  await page.getByText('Allow photo access').waitFor();
+  await captureScreen('photo-access');
+});
+
+for (const typeId of ['board', 'list', 'grid']) {
+  defineScene(`empty ${typeId}`, async ({ app, captureScreen }) => {
+    await seedObject(app, { typeId });
+    await openRecentObject(app, 'Untitled');
+    await captureScreen(`${typeId}-empty`);
+  });
+}
