@@ -1,5 +1,7 @@
 import {
   CachesDirectoryPath,
+  ExternalCachesDirectoryPath,
+  ExternalDirectoryPath,
   TemporaryDirectoryPath,
 } from '@dr.pogodin/react-native-fs';
 import { Linking } from 'react-native';
@@ -11,6 +13,14 @@ import {
   type PickedImage,
 } from '../ImagePicker';
 import { deleteFileIfExists, readBytes } from './binaryFiles';
+
+/** The app's own directories that the library writes to. The external ones exist only on Android. */
+const OUTPUT_DIRECTORIES = [
+  CachesDirectoryPath,
+  ExternalCachesDirectoryPath,
+  ExternalDirectoryPath,
+  TemporaryDirectoryPath,
+];
 
 export const nativeImagePicker: ImagePicker = {
   pickImage: () =>
@@ -54,8 +64,9 @@ function isTemporaryFile(path: string): boolean {
   // iOS reports the temporary directory with or without its `/private` prefix.
   const normalizePath = (value: string): string =>
     value.replace(/^(file:\/\/)?(\/private)?/, '');
-  return [CachesDirectoryPath, TemporaryDirectoryPath].some(directory =>
-    normalizePath(path).startsWith(normalizePath(directory)),
+  return OUTPUT_DIRECTORIES.some(
+    directory =>
+      directory && normalizePath(path).startsWith(normalizePath(directory)),
   );
 }
 
