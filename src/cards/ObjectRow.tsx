@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText, ListRow, useStyles } from '../components';
 import type { ObjectHeader } from '../models/records';
 import { CompletionCheckbox } from './CompletionCheckbox';
@@ -17,6 +18,8 @@ interface ObjectRowProps {
   hasCheckbox?: boolean;
   /** Replaces the checkbox's own write, as in an editor that can undo it. */
   onChangeDone?: (isDone: boolean) => void;
+  /** Gives the checkbox a tile's width, so that titles align in a list of mixed types. */
+  isAmongTiles?: boolean;
   hasSummary?: boolean;
   /** Shown beside the summary, such as the time of the last edit. */
   detail?: string;
@@ -31,6 +34,7 @@ export function ObjectRow({
   object,
   hasCheckbox = false,
   onChangeDone,
+  isAmongTiles = false,
   hasSummary = true,
   detail,
   universeName,
@@ -59,7 +63,11 @@ export function ObjectRow({
 
   return (
     <ListRow
-      leadingControl={checkbox}
+      leadingControl={
+        checkbox && (
+          <View style={isAmongTiles && styles.tileSlot}>{checkbox}</View>
+        )
+      }
       leading={!checkbox && <TypeTile typeId={object.typeId} />}
       title={
         isDone ? (

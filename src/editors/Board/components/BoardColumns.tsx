@@ -17,7 +17,7 @@ export function BoardColumns({
 }: {
   board: BoardViewModel;
 }): ReactElement {
-  const { columns, selectedColumn, isEntryOpen } = board;
+  const { columns, selectedColumn, filter, isEntryOpen } = board;
   const styles = useStyles(createStyles);
   const { spacing } = useTheme();
   const { width, fontScale } = useWindowDimensions();
@@ -27,15 +27,16 @@ export function BoardColumns({
     Math.min(width / VISIBLE_COLUMN_COUNT, MAX_COLUMN_WIDTH),
   );
   const columnWidth = Math.min(preferredWidth, width - 2 * spacing.xl);
-  const selectedIndex = columns.findIndex(
-    ({ id }) => id === selectedColumn?.id,
+  // A filter brings its first match into view.
+  const centeredIndex = columns.findIndex(({ id, cards }) =>
+    filter ? cards.length > 0 : id === selectedColumn?.id,
   );
-  const selectedCenter =
-    spacing.md + selectedIndex * (columnWidth + spacing.sm) + columnWidth / 2;
+  const centerX =
+    spacing.md + centeredIndex * (columnWidth + spacing.sm) + columnWidth / 2;
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - width / 2) });
-  }, [selectedCenter, width, isEntryOpen]);
+    scrollRef.current?.scrollTo({ x: Math.max(0, centerX - width / 2) });
+  }, [centerX, width, isEntryOpen]);
 
   return (
     <DragArea style={styles.fill} onDrop={board.dropCard}>

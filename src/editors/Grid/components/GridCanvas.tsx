@@ -39,6 +39,7 @@ export function GridCanvas({ grid }: { grid: GridViewModel }): ReactElement {
   const isTrackEmpty = (slots: GridSlot[]): boolean =>
     slots.every(slot => !slot.cell);
 
+  /** The toolbar may have filled the first cell of the new row. */
   function revealAppendedRow(): void {
     if (
       rowCount > previousSize.current.rowCount &&

@@ -25,6 +25,7 @@ export function ListItems({ list }: { list: ListViewModel }): ReactElement {
             <ObjectRow
               object={item}
               hasCheckbox
+              isAmongTiles
               onChangeDone={isDone => list.setItemDone(item.id, isDone)}
               onPress={() => list.openItem(item.id)}
             />
