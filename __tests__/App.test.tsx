@@ -10,9 +10,15 @@ jest.useFakeTimers();
 
 afterEach(() => jest.restoreAllMocks());
 
+async function createSkippedContext() {
+  const context = await createTestContext();
+  await context.accountService.skipSignIn();
+  return context;
+}
+
 async function renderAfterFailedStart() {
   jest.spyOn(console, 'error').mockImplementation();
-  const { platform, services } = await createTestContext();
+  const { platform, services } = await createSkippedContext();
   const loadServices = jest
     .fn()
     .mockRejectedValueOnce(new Error('database or disk is full'))
@@ -20,8 +26,8 @@ async function renderAfterFailedStart() {
   render(<App platform={platform} loadServices={loadServices} />);
 }
 
-test('opens on the Universes tab', async () => {
-  const { platform, services } = await createTestContext();
+test('opens on the Universes tab once sign-in was skipped', async () => {
+  const { platform, services } = await createSkippedContext();
 
   render(<App platform={platform} loadServices={async () => services} />);
 
@@ -31,7 +37,7 @@ test('opens on the Universes tab', async () => {
 });
 
 test('uses the stored appearance from the first render of a screen', async () => {
-  const { platform, services } = await createTestContext();
+  const { platform, services } = await createSkippedContext();
   await services.preferenceService.setPreference(appearancePreference, 'dark');
   const renderedSchemes = new Set();
   replaceScreen('Universes', function ThemeProbe() {

@@ -52,7 +52,7 @@ test.describe('in a wide window', () => {
   test('shows the app at phone size', async ({ page }) => {
     const appBody = page.frameLocator('iframe').locator('body');
 
-    await expect(appBody.getByRole('tab', { name: 'Universes' })).toBeVisible();
+    await expect(appBody.getByText('Sign in to sync')).toBeVisible();
     expect(await appBody.boundingBox()).toMatchObject({
       width: 390,
       height: 844,

@@ -34,6 +34,8 @@ const lightColors = {
   inverseSurface: '#111827',
   onInverseSurface: '#f9fafb',
   inversePrimary: '#a5b4fc',
+  statusBanner: '#1f2937',
+  onStatusBanner: '#f9fafb',
   brand: '#6366f1',
   /** A large brand area. `onBrand` text has 4.5:1 contrast on it. */
   brandSurface: '#5f62ef',
@@ -72,6 +74,8 @@ const darkColors: Colors = {
   inverseSurface: '#e5e7eb',
   onInverseSurface: '#111827',
   inversePrimary: '#4338ca',
+  statusBanner: '#2a3245',
+  onStatusBanner: '#f3f4f6',
   brand: '#6366f1',
   brandSurface: '#312e81',
   onBrand: '#ffffff',

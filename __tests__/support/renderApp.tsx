@@ -9,8 +9,8 @@ import type {
 import type { TestContext } from './createTestContext';
 import { renderWithProviders } from './renderWithProviders';
 
-/** Renders the whole app over `context`, at its first screen. */
-export async function renderApp(context: TestContext) {
+/** Renders the whole app over `context`, at the screen that its account state selects. */
+export async function launchApp(context: TestContext) {
   const navigation = createNavigationContainerRef<RootStackParamList>();
   await renderWithProviders(context, <RootNavigator ref={navigation} />);
 
@@ -26,6 +26,12 @@ export async function renderApp(context: TestContext) {
         ),
       ),
   };
+}
+
+/** Renders the whole app over `context`, at Universes. A context with no session skips sign-in. */
+export async function renderApp(context: TestContext) {
+  await context.services.accountService.skipSignIn();
+  return launchApp(context);
 }
 
 /** Renders the whole app over `context`, and opens the given screen. */

@@ -12,9 +12,17 @@ export class AppDriver {
     private handle: JSHandle<PreviewHandle>,
   ) {}
 
-  static async openApp(page: Page): Promise<AppDriver> {
-    await page.goto('/');
+  /** Starts the app. With empty storage it shows sign-in. */
+  static async launchApp(page: Page, url = '/'): Promise<AppDriver> {
+    await page.goto(url);
     return new AppDriver(page, await waitForHandle(page));
+  }
+
+  /** Starts a new installation and skips sign-in. */
+  static async openApp(page: Page): Promise<AppDriver> {
+    const app = await AppDriver.launchApp(page);
+    await app.skipSignIn();
+    return app;
   }
 
   /**
@@ -29,6 +37,11 @@ export class AppDriver {
   async reload(): Promise<void> {
     await this.page.reload();
     this.handle = await waitForHandle(this.page);
+  }
+
+  async skipSignIn(): Promise<void> {
+    await this.page.getByRole('button', { name: /^Continue without/ }).tap();
+    await this.page.getByRole('tab', { name: 'Universes' }).waitFor();
   }
 
   async setEntitlement(entitlement: Entitlement): Promise<void> {

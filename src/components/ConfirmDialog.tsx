@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { Dialog, type DialogProps } from './Dialog';
 import { DialogButtons } from './DialogButtons';
 import { Notice } from './Notice';
@@ -42,10 +42,12 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   onConfirm,
+  children,
   ...dialogProps
-}: DialogProps & ConfirmFormProps): ReactElement {
+}: PropsWithChildren<DialogProps & ConfirmFormProps>): ReactElement {
   return (
     <Dialog {...dialogProps}>
+      {children}
       <ConfirmForm
         confirmLabel={confirmLabel}
         cancelLabel={cancelLabel}

@@ -12,7 +12,7 @@ import { useIsScreenFocused } from './useIsScreenFocused';
 interface TopBarProps {
   statusBarStyle: StatusBarStyle;
   style: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Extends under the status bar, and styles it while this screen is the focused one. */

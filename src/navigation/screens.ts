@@ -1,11 +1,16 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { AutomationsScreen } from '../screens/Automations/AutomationsScreen';
+import { ConflictsScreen } from '../screens/Conflicts/ConflictsScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
 import { ObjectEditorScreen } from '../screens/ObjectEditor/ObjectEditorScreen';
 import { ObjectListScreen } from '../screens/ObjectList/ObjectListScreen';
+import { RejectionsScreen } from '../screens/Rejections/RejectionsScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { SignInCodeScreen } from '../screens/SignIn/SignInCodeScreen';
+import { SignInLinkScreen } from '../screens/SignIn/SignInLinkScreen';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { TrashScreen } from '../screens/Trash/TrashScreen';
 import { TypeEditorScreen } from '../screens/TypeEditor/TypeEditorScreen';
 import { UniverseHomeScreen } from '../screens/UniverseHome/UniverseHomeScreen';
@@ -23,11 +28,19 @@ type ScreenRegistry = {
 
 export const screens: ScreenRegistry = {
   Automations: { getComponent: () => AutomationsScreen },
+  Conflicts: { getComponent: () => ConflictsScreen },
   Import: { getComponent: () => ImportScreen },
   ObjectEditor: { getComponent: () => ObjectEditorScreen },
   ObjectList: { getComponent: () => ObjectListScreen },
+  Rejections: { getComponent: () => RejectionsScreen },
   Search: { getComponent: () => SearchScreen },
   Settings: { getComponent: () => SettingsScreen },
+  SignIn: {
+    getComponent: () => SignInScreen,
+    options: { animation: 'slide_from_bottom' },
+  },
+  SignInCode: { getComponent: () => SignInCodeScreen },
+  SignInLink: { getComponent: () => SignInLinkScreen },
   Trash: { getComponent: () => TrashScreen },
   TypeEditor: { getComponent: () => TypeEditorScreen },
   UniverseHome: { getComponent: () => UniverseHomeScreen },

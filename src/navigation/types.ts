@@ -20,12 +20,20 @@ export type TabStackParamList = {
   Automations: undefined;
   Settings: undefined;
   Trash: undefined;
+  Conflicts: undefined;
+  Rejections: undefined;
   Import: undefined;
 };
 
 /** The screens that cover the tab bar. */
 export type FullScreenParamList = {
-  ObjectEditor: { objectId: string } | { newObject: NewObjectParams };
+  /** `conflictId` opens History at that snapshot. */
+  ObjectEditor:
+    | { objectId: string; conflictId?: string }
+    | { newObject: NewObjectParams };
+  SignIn: undefined;
+  SignInCode: { email: string };
+  SignInLink: { linkToken: string };
   TypeEditor: { universeId: string; typeId?: string };
   Upgrade: { violation?: FreeLimitViolation } | undefined;
 };
@@ -45,6 +53,8 @@ export const TAB_BY_SCREEN: Record<TabScreenName, TabName> = {
   Automations: 'AutomationsTab',
   Settings: 'SettingsTab',
   Trash: 'SettingsTab',
+  Conflicts: 'SettingsTab',
+  Rejections: 'SettingsTab',
   Import: 'SettingsTab',
 };
 

@@ -7,9 +7,11 @@ import {
 } from '@reduxjs/toolkit';
 import type { Services } from '../services/createServices';
 import { api } from './api';
+import { sessionSlice } from './sessionSlice';
+import { syncStatusSlice } from './syncStatusSlice';
 import { listChangedTags } from './tags';
 
-const rootReducer = combineSlices(api);
+const rootReducer = combineSlices(api, sessionSlice, syncStatusSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
@@ -17,8 +19,13 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 /** The store stays subscribed to `services` for as long as they exist. */
 export function createStore(services: Services): AppStore {
+  const { accountService, syncService } = services;
   const store = configureStore({
     reducer: rootReducer,
+    preloadedState: {
+      session: accountService.getState(),
+      syncStatus: syncService.getStatus(),
+    },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
@@ -29,6 +36,14 @@ export function createStore(services: Services): AppStore {
   });
   services.dataStore.subscribeToChanges(changes => {
     store.dispatch(api.util.invalidateTags(listChangedTags(changes)));
+  });
+  accountService.subscribeToState(() => {
+    store.dispatch(sessionSlice.actions.setSession(accountService.getState()));
+  });
+  syncService.subscribeToStatus(() => {
+    store.dispatch(
+      syncStatusSlice.actions.setSyncStatus(syncService.getStatus()),
+    );
   });
   return store;
 }

@@ -7,6 +7,7 @@ export const shell = {
     settings: 'Settings',
   },
   unexpectedError: 'Something went wrong. Please try again.',
+  unknownLink: 'Asterism can’t open that link.',
   screenError: {
     title: 'This screen stopped working',
     message: 'What you saved is still on this device. Try loading it again.',

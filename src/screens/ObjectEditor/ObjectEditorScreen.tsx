@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { EditorHeader } from './components/EditorHeader';
 import { EditorMenu } from './components/EditorMenu';
 import { EditorPlaceholder } from './components/EditorPlaceholder';
+import { ReadOnlyObject } from './components/ReadOnlyObject';
 import {
   useObjectEditorViewModel,
   type ObjectEditorViewModel,
@@ -29,6 +30,14 @@ function EditorContent({
     );
   }
 
+  if (viewModel.isReadOnly) {
+    return (
+      <Screen isScrollable header={header}>
+        <ReadOnlyObject object={object} />
+      </Screen>
+    );
+  }
+
   const Editor = getEditor(object.typeId);
   return (
     <EditorHeaderContext value={header}>
@@ -38,6 +47,7 @@ function EditorContent({
         object={object}
         session={session}
         canRedo={viewModel.state.canRedo}
+        initialConflictId={viewModel.initialConflictId}
         onClose={viewModel.closeMenu}
       />
     </EditorHeaderContext>

@@ -12,6 +12,7 @@ import {
   useStyles,
 } from '../../components';
 import { FreePlanSection } from './components/FreePlanSection';
+import { SyncIndicator } from './components/SyncIndicator';
 import { UniverseCard } from './components/UniverseCard';
 import { UniverseIllustration } from './components/UniverseIllustration';
 import { UniversesSkeleton } from './components/UniversesSkeleton';
@@ -28,7 +29,14 @@ export function UniversesScreen(): ReactElement {
   };
 
   return (
-    <Screen header={<AppBar title={t('shell.tabs.universes')} />}>
+    <Screen
+      header={
+        <AppBar
+          title={t('shell.tabs.universes')}
+          trailing={<SyncIndicator />}
+        />
+      }
+    >
       <QueryBoundary
         query={viewModel.universesQuery}
         skeleton={<UniversesSkeleton />}

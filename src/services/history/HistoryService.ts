@@ -16,6 +16,7 @@ import type { DataStore } from '../objects/DataStore';
 import {
   compareVersions,
   listChangedFieldKeys,
+  type ContentExcerpt,
   type VersionComparison,
 } from './compareVersions';
 import { getVersionContent } from './versions';
@@ -115,12 +116,25 @@ export class HistoryService {
   }
 
   compareWithCurrent(key: VersionKey): Promise<VersionComparison> {
+    return this.readComparison(key.objectId, key);
+  }
+
+  /** The object's whole content, in the form that History shows. */
+  async getCurrentExcerpt(objectId: string): Promise<ContentExcerpt> {
+    return (await this.readComparison(objectId, null)).wholeVersion;
+  }
+
+  /** A null `key` selects the current version. */
+  private readComparison(
+    objectId: string,
+    key: VersionKey | null,
+  ): Promise<VersionComparison> {
     return this.dataStore.runRead(async sql => {
-      const current = await new ObjectRepository(sql).findById(key.objectId);
+      const current = await new ObjectRepository(sql).findById(objectId);
       if (current === null) {
-        throw new RecordNotFoundError('object', key.objectId);
+        throw new RecordNotFoundError('object', objectId);
       }
-      const version = await getVersionContent(sql, key);
+      const version = key ? await getVersionContent(sql, key) : current;
       const definition = getBodyDefinition(current.typeId);
       const headers = await new ObjectRepository(sql).findHeadersByIds(
         [version, current].flatMap(

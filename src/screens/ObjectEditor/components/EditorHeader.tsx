@@ -13,7 +13,7 @@ export function EditorHeader({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { state, type, errorMessage } = viewModel;
-  const isEditable = state.object?.deletedAt === null;
+  const isEditable = state.object?.deletedAt === null && !viewModel.isReadOnly;
   const actions: IconAction[] = [
     {
       icon: 'arrow-u-left-top',

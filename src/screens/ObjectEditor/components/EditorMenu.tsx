@@ -43,6 +43,7 @@ export function EditorMenu({
       />
       <HistorySheet
         isVisible={visibleSheet === 'history'}
+        initialConflictId={input.initialConflictId}
         object={object}
         session={session}
         onClose={closeSheet}

@@ -9,7 +9,7 @@ import {
 } from '../../../services/history/compareVersions';
 import type { ColorName } from '../../../theme';
 import { createStyles } from '../styles/History.styles';
-import type { GetFieldLabel } from '../viewmodel/useHistoryViewModel';
+import type { GetFieldLabel } from '../viewmodel/useFieldLabels';
 
 const INITIAL_LINE_LIMIT = 12;
 const LINE_PAGE_SIZE = 100;

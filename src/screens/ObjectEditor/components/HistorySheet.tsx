@@ -24,7 +24,7 @@ function VersionList(input: HistoryInput): ReactElement {
   const {
     history,
     sections,
-    expandedUpdatedAt,
+    expandedRowId,
     toggleVersion,
     loadMoreVersions,
     getFieldLabel,
@@ -41,15 +41,16 @@ function VersionList(input: HistoryInput): ReactElement {
               <RowGroup>
                 {rows.map(row => (
                   <VersionRow
-                    key={row.updatedAt}
+                    key={row.id}
                     row={row}
-                    isExpanded={row.updatedAt === expandedUpdatedAt}
-                    onToggle={() => toggleVersion(row.updatedAt)}
+                    isExpanded={row.id === expandedRowId}
+                    onToggle={() => toggleVersion(row)}
                   >
                     <VersionDetails
                       versionKey={{
                         objectId: input.object.id,
                         updatedAt: row.updatedAt,
+                        conflictId: row.conflict?.id,
                       }}
                       getFieldLabel={getFieldLabel}
                       onRestore={restoreVersion}

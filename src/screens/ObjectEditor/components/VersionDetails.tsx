@@ -14,16 +14,18 @@ import {
   type VersionComparison,
 } from '../../../services/history/compareVersions';
 import { useCompareVersionQuery } from '../../../store/historyApi';
-import type { GetFieldLabel } from '../viewmodel/useHistoryViewModel';
+import type { GetFieldLabel } from '../viewmodel/useFieldLabels';
 import { ExcerptView } from './ExcerptView';
 
 interface DifferencesProps {
   comparison: VersionComparison;
+  versionLabel: string;
   getFieldLabel: GetFieldLabel;
 }
 
 function Differences({
   comparison,
+  versionLabel,
   getFieldLabel,
 }: DifferencesProps): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +41,7 @@ function Differences({
   return (
     <RowGroup inset="none">
       <ExcerptView
-        label={t('history.thisVersion')}
+        label={versionLabel}
         excerpt={onlyInVersion}
         color="warning"
         getFieldLabel={getFieldLabel}
@@ -68,15 +70,24 @@ export function VersionDetails({
   const query = useCompareVersionQuery(versionKey);
   const { isSubmitting, errorMessage, submitAction } = useSubmission();
   const [isWholeVersionVisible, setIsWholeVersionVisible] = useState(false);
+  const isConflict = versionKey.conflictId !== undefined;
+  const versionLabel = t(
+    isConflict ? 'conflicts.thisSnapshot' : 'history.thisVersion',
+  );
 
   return (
     <QueryBoundary query={query}>
       {comparison => (
         <>
+          {isConflict && (
+            <AppText variant="secondary" color="textSecondary">
+              {t('conflicts.explanation')}
+            </AppText>
+          )}
           {isWholeVersionVisible ? (
             <RowGroup>
               <ExcerptView
-                label={t('history.thisVersion')}
+                label={versionLabel}
                 excerpt={comparison.wholeVersion}
                 getFieldLabel={getFieldLabel}
               />
@@ -84,6 +95,7 @@ export function VersionDetails({
           ) : (
             <Differences
               comparison={comparison}
+              versionLabel={versionLabel}
               getFieldLabel={getFieldLabel}
             />
           )}

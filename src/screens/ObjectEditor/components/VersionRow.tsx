@@ -28,13 +28,44 @@ interface VersionRowProps {
   children: ReactNode;
 }
 
+function VersionTile({ row }: Pick<VersionRowProps, 'row'>): ReactElement {
+  if (row.conflict) {
+    return <IconTile icon="source-branch" color="warning" />;
+  }
+  return (
+    <IconTile
+      icon={row.change ? REASON_ICONS[row.change.reason] : 'flag-outline'}
+      color="neutral"
+    />
+  );
+}
+
+function VersionBadge({
+  row,
+  isExpanded,
+}: Pick<VersionRowProps, 'row' | 'isExpanded'>): ReactElement {
+  const { t } = useTranslation();
+  if (row.isCurrent) {
+    return <Pill label={t('history.current')} tone="success" />;
+  }
+  if (row.conflict) {
+    return <Pill label={t('conflicts.label')} tone="warning" />;
+  }
+  return (
+    <Icon
+      name={isExpanded ? 'chevron-up' : 'chevron-down'}
+      size={20}
+      color="iconMuted"
+    />
+  );
+}
+
 export function VersionRow({
   row,
   isExpanded,
   onToggle,
   children,
 }: VersionRowProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
   return (
@@ -42,23 +73,8 @@ export function VersionRow({
       <ListRow
         title={row.timeLabel}
         subtitle={row.summary}
-        leading={
-          <IconTile
-            icon={row.change ? REASON_ICONS[row.change.reason] : 'flag-outline'}
-            color="neutral"
-          />
-        }
-        trailing={
-          row.isCurrent ? (
-            <Pill label={t('history.current')} tone="success" />
-          ) : (
-            <Icon
-              name={isExpanded ? 'chevron-up' : 'chevron-down'}
-              size={20}
-              color="iconMuted"
-            />
-          )
-        }
+        leading={<VersionTile row={row} />}
+        trailing={<VersionBadge row={row} isExpanded={isExpanded} />}
         onPress={row.isCurrent ? undefined : onToggle}
       />
       {isExpanded && <View style={styles.details}>{children}</View>}

@@ -16,6 +16,8 @@ export interface EditorMenuInput {
   object: DataObject;
   session: EditingSession;
   canRedo: boolean;
+  /** Opens History at once, with this conflict expanded. */
+  initialConflictId?: string;
 }
 
 type MenuSheet = 'move' | 'history' | null;
@@ -31,6 +33,7 @@ export function useEditorMenuViewModel({
   object,
   session,
   canRedo,
+  initialConflictId,
 }: EditorMenuInput): EditorMenuViewModel {
   const { t } = useTranslation();
   const { objectTransferService } = useServices();
@@ -39,7 +42,9 @@ export function useEditorMenuViewModel({
   const { data: universes = [] } = useListUniversesQuery();
   const runAction = useActionRunner();
   const deleteObject = useDeleteObject();
-  const [visibleSheet, setVisibleSheet] = useState<MenuSheet>(null);
+  const [visibleSheet, setVisibleSheet] = useState<MenuSheet>(
+    initialConflictId === undefined ? null : 'history',
+  );
   const hasOtherUniverse = universes.length > 1;
 
   function togglePinned(): void {

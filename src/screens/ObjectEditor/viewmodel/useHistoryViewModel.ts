@@ -5,9 +5,9 @@ import { joinDetails } from '../../../cards/joinDetails';
 import { useSnackbar } from '../../../components';
 import type { QueryResult } from '../../../components/QueryBoundary';
 import type { EditorProps } from '../../../editors/EditorProps';
+import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useObjectTypes } from '../../../hooks/useObjectTypes';
-import { isGeneratedFieldKey } from '../../../models/fields';
+import { useServices } from '../../../hooks/useServices';
 import type { VersionKey } from '../../../models/versions';
 import type {
   HistoryEntry,
@@ -16,26 +16,26 @@ import type {
 } from '../../../services/history/HistoryService';
 import { restoreVersion } from '../../../services/history/versions';
 import { useGetHistoryQuery } from '../../../store/historyApi';
+import { useFieldLabels, type GetFieldLabel } from './useFieldLabels';
 
 const PAGE_SIZE = 30;
 
 export interface HistoryInput extends EditorProps {
+  initialConflictId?: string;
   onClose: () => void;
 }
 
 export interface HistoryRow extends HistoryEntry {
+  id: string;
   timeLabel: string;
   summary: string;
 }
 
-/** Returns null for a field that its type no longer defines. */
-export type GetFieldLabel = (key: string) => string | null;
-
 interface HistoryViewModel {
   history: QueryResult<ObjectHistory>;
   sections: { label: string; rows: HistoryRow[] }[];
-  expandedUpdatedAt: number | null;
-  toggleVersion: (updatedAt: number) => void;
+  expandedRowId: string | undefined;
+  toggleVersion: (row: HistoryRow) => void;
   loadMoreVersions: () => void;
   getFieldLabel: GetFieldLabel;
   restoreVersion: (key: VersionKey) => Promise<void>;
@@ -44,25 +44,19 @@ interface HistoryViewModel {
 export function useHistoryViewModel({
   object,
   session,
+  initialConflictId,
   onClose,
 }: HistoryInput): HistoryViewModel {
   const { t } = useTranslation();
   const { showSnackbar } = useSnackbar();
   const { now, formatTime, formatRelativeDayAndTime } = useFormatters();
-  const { fields } = useObjectTypes().getType(object.typeId);
+  const { conflictService } = useServices();
+  const runAction = useActionRunner();
+  const getFieldLabel = useFieldLabels(object.typeId);
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const [expandedUpdatedAt, setExpandedUpdatedAt] = useState<number | null>(
-    null,
-  );
+  const [expandedRowId, setExpandedRowId] = useState(initialConflictId);
   const history = useGetHistoryQuery({ objectId: object.id, limit });
   const entries = history.data?.entries ?? [];
-
-  function getFieldLabel(key: string): string | null {
-    return (
-      fields.find(field => field.key === key)?.label ??
-      (isGeneratedFieldKey(key) ? null : key)
-    );
-  }
 
   function summarizeChange({
     reason,
@@ -83,6 +77,23 @@ export function useHistoryViewModel({
     ]);
   }
 
+  function summarizeEntry({ change, conflict }: HistoryEntry): string {
+    if (conflict) {
+      return joinDetails([
+        t(`history.sources.${conflict.isFromThisDevice ? 'edit' : 'sync'}`),
+        t('conflicts.summary'),
+      ]);
+    }
+    return change ? summarizeChange(change) : t('history.earliest');
+  }
+
+  function toggleVersion({ id, conflict }: HistoryRow): void {
+    setExpandedRowId(id === expandedRowId ? undefined : id);
+    if (conflict && !conflict.isSeen) {
+      runAction(() => conflictService.markConflictsSeen([conflict.id]));
+    }
+  }
+
   function isToday(entry: HistoryEntry): boolean {
     return moment(entry.updatedAt).isSameOrAfter(now, 'day');
   }
@@ -91,10 +102,9 @@ export function useHistoryViewModel({
     const formatDate = isToday(entry) ? formatTime : formatRelativeDayAndTime;
     return {
       ...entry,
+      id: entry.conflict?.id ?? String(entry.updatedAt),
       timeLabel: formatDate(entry.updatedAt),
-      summary: entry.change
-        ? summarizeChange(entry.change)
-        : t('history.earliest'),
+      summary: summarizeEntry(entry),
     };
   }
 
@@ -107,9 +117,8 @@ export function useHistoryViewModel({
         rows: entries.filter(entry => !isToday(entry)).map(createRow),
       },
     ].filter(section => section.rows.length > 0),
-    expandedUpdatedAt,
-    toggleVersion: updatedAt =>
-      setExpandedUpdatedAt(updatedAt === expandedUpdatedAt ? null : updatedAt),
+    expandedRowId,
+    toggleVersion,
     loadMoreVersions: () => setLimit(limit + PAGE_SIZE),
     getFieldLabel,
     restoreVersion: async key => {

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -14,6 +15,7 @@ import type {
   SessionState,
 } from '../../../services/editing/EditingSession';
 import { describeError } from '../../../store/describeError';
+import { useIsRecordUnsupportedQuery } from '../../../store/syncApi';
 import { useEditingSession } from './useEditingSession';
 import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
 
@@ -23,6 +25,9 @@ export interface ObjectEditorViewModel {
   type: ObjectTypeInfo | undefined;
   errorMessage: string | undefined;
   leaveGuard: LeaveGuard;
+  /** A newer app wrote the object's latest version. Unsaved text keeps the editor open. */
+  isReadOnly: boolean;
+  initialConflictId: string | undefined;
   isMenuVisible: boolean;
   openMenu: () => void;
   closeMenu: () => void;
@@ -33,7 +38,7 @@ export interface ObjectEditorViewModel {
 }
 
 export function useObjectEditorViewModel(
-  target: SessionTarget,
+  target: SessionTarget & { conflictId?: string },
 ): ObjectEditorViewModel {
   const { t } = useTranslation();
   const restoreObject = useRestoreObject();
@@ -42,6 +47,9 @@ export function useObjectEditorViewModel(
   const runAction = useActionRunner();
   const { session, state } = useEditingSession(target);
   const leaveGuard = useLeaveGuard(session, state.isDirty);
+  const { data: isUnsupported = false } = useIsRecordUnsupportedQuery(
+    state.object?.id ?? skipToken,
+  );
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const error = useMemo(
     () => (state.error === null ? undefined : describeError(state.error)),
@@ -54,6 +62,8 @@ export function useObjectEditorViewModel(
     type: state.object ? getType(state.object.typeId) : undefined,
     errorMessage: error && t(error.messageKey, error.messageValues),
     leaveGuard,
+    isReadOnly: isUnsupported && !state.isDirty,
+    initialConflictId: target.conflictId,
     isMenuVisible,
     openMenu: () => {
       Keyboard.dismiss();

@@ -1,0 +1,35 @@
+export const account = {
+  section: 'Account',
+  signedOut: 'Not signed in',
+  signIn: 'Sign in',
+  plans: {
+    free: 'Free plan · <action>Upgrade</action>',
+    full: 'Full version',
+  },
+  unsyncedCount_one: '{{count, number}} change hasn’t synced',
+  unsyncedCount_other: '{{count, number}} changes haven’t synced',
+  unsyncedUnknown: 'Some changes may not have synced',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your data stays on this phone, and stops syncing.',
+    unsyncedHint:
+      'Your other devices stay out of date until you sign in here again.',
+  },
+  switch: {
+    title: 'Remove the previous account’s data?',
+    message:
+      'This phone holds the data of {{previousEmail}}. To sign in as {{nextEmail}}, remove it first. It is never added to another account.',
+    unsyncedHint:
+      'Anything that hasn’t synced is lost for good. To keep it, cancel and sign in to the previous account first.',
+    confirm: 'Remove data',
+  },
+  delete: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'Your account and everything it holds in the cloud are erased for good. What is on this phone stays here.',
+    prompt: 'Type {{email}} to confirm',
+    done: 'Account deleted',
+  },
+} as const;

@@ -1,0 +1,22 @@
+export const conflicts = {
+  title: 'Conflicts',
+  earlier: 'Earlier conflicts',
+  description:
+    'When two devices change the same thing, the newer edit is kept and the other is saved here.',
+  emptyTitle: 'No conflicts',
+  unseen: 'New',
+  unseenCount: '{{count, number}} new',
+  markAllSeen: 'Mark all as seen',
+  label: 'Conflict',
+  summary: 'edited before syncing',
+  explanation:
+    'The newer edit was kept. This one is saved here in case you want it back.',
+  thisSnapshot: 'This snapshot',
+  restore: {
+    title: 'Restore “{{title}}”?',
+    replaceMessage:
+      'This version replaces the newer edit, which is then saved in this list.',
+    deletedMessage:
+      'It was deleted after this edit. Restoring brings it back, with the edit.',
+  },
+} as const;

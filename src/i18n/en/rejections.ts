@@ -1,0 +1,23 @@
+export const rejections = {
+  title: 'Not synced',
+  itemCount_one: '{{count, number}} item',
+  itemCount_other: '{{count, number}} items',
+  description_one: '{{count, number}} item is only on this phone.',
+  description_other: '{{count, number}} items are only on this phone.',
+  emptyTitle: 'Nothing was turned down',
+  emptyMessage: 'Anything the cloud can’t accept is listed here.',
+  kinds: {
+    universe: 'Universe',
+    objectType: 'Custom type',
+    object: 'Untitled',
+    link: 'Link',
+    savedQuery: 'Saved query',
+    conflict: 'Conflict snapshot',
+    image: 'Image',
+  },
+  reasons: {
+    tooLarge: 'Too large to upload. Make it smaller.',
+    quotaExceeded: 'Your cloud storage is full. Delete what you don’t need.',
+    invalid: 'The cloud didn’t accept it. Try updating the app.',
+  },
+} as const;

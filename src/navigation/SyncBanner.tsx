@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Icon, ProgressBar, useStyles } from '../components';
+import { useSyncStatus } from '../hooks/useSyncStatus';
+import { createStyles } from './styles/SyncBanner.styles';
+
+/** The offline bar, or the progress of a sync of several pages. */
+export function SyncBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { state, progress, waitingCount } = useSyncStatus();
+
+  if (state === 'offline') {
+    return (
+      <View accessible role="status" style={[styles.bar, styles.offline]}>
+        <Icon name="wifi-off" size={16} color="onStatusBanner" />
+        <AppText variant="caption" color="onStatusBanner" style={styles.label}>
+          {t('syncStatus.offlineBar')}
+        </AppText>
+      </View>
+    );
+  }
+  if (progress === null) {
+    return null;
+  }
+
+  const { uploadedCount, downloadedCount } = progress;
+  const isUploading = uploadedCount > 0 && waitingCount > 0;
+  const totalCount = uploadedCount + waitingCount;
+  const label = isUploading
+    ? t('syncStatus.uploading', { uploadedCount, totalCount })
+    : t('syncStatus.downloading', { downloadedCount });
+  return (
+    <View style={[styles.bar, styles.progress]}>
+      <Icon
+        name={isUploading ? 'cloud-upload-outline' : 'cloud-download-outline'}
+        size={16}
+        color="primaryStrong"
+      />
+      <AppText
+        variant="captionMedium"
+        color="primaryStrong"
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      {isUploading && (
+        <View style={styles.track}>
+          <ProgressBar label={label} value={uploadedCount} max={totalCount} />
+        </View>
+      )}
+    </View>
+  );
+}
