@@ -8,7 +8,9 @@ import {
 import { ThemeProvider } from './src/components';
 import { useSystemColorScheme } from './src/hooks/useSystemColorScheme';
 import { AppProviders } from './src/navigation/AppProviders';
+import { CalendarImportScheduler } from './src/navigation/CalendarImportScheduler';
 import { PurgeScheduler } from './src/navigation/PurgeScheduler';
+import { ReminderScheduler } from './src/navigation/ReminderScheduler';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { SyncScheduler } from './src/navigation/SyncScheduler';
 import type { Platform } from './src/platform/Platform';
@@ -36,6 +38,8 @@ function AppContent({ platform, loadServices }: AppProps): ReactElement {
       >
         <RootNavigator />
         <PurgeScheduler />
+        <ReminderScheduler />
+        <CalendarImportScheduler />
         <SyncScheduler />
       </AppProviders>
     );

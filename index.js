@@ -1,14 +1,28 @@
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName, serverUrl } from './app.json';
+import { reconcileReminders } from './src/navigation/reconcileReminders';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
 import { createServices } from './src/services/createServices';
+import { REMINDER_CATEGORY } from './src/services/reminders/ReminderService';
 
 const platform = createNativePlatform(serverUrl);
 
+let servicesPromise = null;
+
+// The app and Android's headless task can run in one process, and must share one database connection.
 function loadServices() {
-  return createServices(platform);
+  servicesPromise ??= createServices(platform).catch(error => {
+    servicesPromise = null;
+    throw error;
+  });
+  return servicesPromise;
 }
+
+// Only the nearest reminders are scheduled, so each delivery makes room for another.
+platform.notifications.subscribeToDeliveries(REMINDER_CATEGORY, async () =>
+  reconcileReminders(await loadServices(), platform),
+);
 
 function Root() {
   return <App platform={platform} loadServices={loadServices} />;

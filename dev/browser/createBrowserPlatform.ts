@@ -3,9 +3,11 @@ import type { Platform } from '../../src/platform/Platform';
 import { createServerConnection } from '../../src/platform/ServerConnection';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDeepLinks } from './browserDeepLinks';
+import { browserDeviceCalendar } from './browserDeviceCalendar';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserImagePicker } from './browserImagePicker';
 import { browserNetworkStatus } from './browserNetworkStatus';
+import { browserNotifications } from './browserNotifications';
 import type { BrowserStorage } from './browserStorage';
 import { BrowserWebView } from './BrowserWebView';
 import { createBrowserClipboard } from './createBrowserClipboard';
@@ -19,6 +21,7 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
     clock: { getTime: () => Date.now() },
     DatePicker: BrowserDatePicker,
     deepLinks: browserDeepLinks,
+    deviceCalendar: browserDeviceCalendar,
     deviceLocale: {
       getLanguageTag: () => navigator.language,
       uses24HourClock: () =>
@@ -37,6 +40,7 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
       },
     },
     networkStatus: browserNetworkStatus,
+    notifications: browserNotifications,
     secureStorage: {
       getItem: async key => (await storage.get('secrets', key)) ?? null,
       async setItem(key, value) {

@@ -4,6 +4,8 @@ import type { SecureStorage } from '../../src/platform/SecureStorage';
 import type { SqlDriver } from '../../src/platform/SqlDriver';
 import { createMemoryClipboard } from '../shared/createMemoryClipboard';
 import { MemoryDeepLinks } from '../shared/MemoryDeepLinks';
+import { MemoryDeviceCalendar } from '../shared/MemoryDeviceCalendar';
+import { MemoryNotifications } from '../shared/MemoryNotifications';
 import { createMemoryFileStorage } from './createMemoryFileStorage';
 import { MemoryDocumentPicker } from './MemoryDocumentPicker';
 import { MemoryImagePicker } from './MemoryImagePicker';
@@ -32,6 +34,7 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
     clock: { getTime: () => Date.now() },
     DatePicker: NodeDatePicker,
     deepLinks: new MemoryDeepLinks(),
+    deviceCalendar: new MemoryDeviceCalendar(),
     deviceLocale: {
       getLanguageTag: () => 'en-GB',
       uses24HourClock: () => true,
@@ -42,6 +45,7 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
     imagePicker: new MemoryImagePicker(),
     nativeAppearance: { setAppearance: () => {} },
     networkStatus: new MemoryNetworkStatus(),
+    notifications: new MemoryNotifications(),
     secureStorage: createMemorySecureStorage(),
     serverConnection: unreachableServer,
     sqlDriver,

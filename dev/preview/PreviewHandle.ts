@@ -2,11 +2,15 @@ import type { Entitlement } from '../../src/models/limits';
 import type { Platform } from '../../src/platform/Platform';
 import type { Services } from '../../src/services/createServices';
 import type { SampleIds } from '../sampleData/SampleWriter';
+import type { MemoryDeviceCalendar } from '../shared/MemoryDeviceCalendar';
+import type { MemoryNotifications } from '../shared/MemoryNotifications';
 
 /** The panel's and the browser tests' access to the running app. */
 export interface PreviewHandle {
   platform: Platform;
   services: Services;
+  deviceCalendar: MemoryDeviceCalendar;
+  notifications: MemoryNotifications;
   loadSampleData(): Promise<SampleIds>;
   hasPhotoAccess(): boolean;
   setPhotoAccess(isGranted: boolean): void;

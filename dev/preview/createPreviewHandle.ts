@@ -1,7 +1,9 @@
 import { entitlementPreference } from '../../src/models/preferences';
 import type { Platform } from '../../src/platform/Platform';
 import type { Services } from '../../src/services/createServices';
+import { browserDeviceCalendar } from '../browser/browserDeviceCalendar';
 import { hasPhotoAccess, setPhotoAccess } from '../browser/browserImagePicker';
+import { browserNotifications } from '../browser/browserNotifications';
 import { loadSampleData } from '../sampleData/loadSampleData';
 import type { PreviewHandle } from './PreviewHandle';
 
@@ -13,6 +15,8 @@ export function createPreviewHandle(
   return {
     platform,
     services,
+    deviceCalendar: browserDeviceCalendar,
+    notifications: browserNotifications,
     loadSampleData: () => loadSampleData(services),
     hasPhotoAccess,
     setPhotoAccess,

@@ -50,3 +50,24 @@ input,
 textarea {
   caret-color: #6366f1;
 }
+
+/* In a browser, Gesture Handler blocks scrolling from the first touch. */
+[data-testid='month-pager'] {
+  touch-action: pan-y !important;
+}
+
+.system-banner {
+  position: fixed;
+  top: 8px;
+  left: 8px;
+  z-index: 10000;
+  width: calc(100% - 16px);
+  display: grid;
+  padding: 12px 16px;
+  border: 0;
+  border-radius: 16px;
+  background: #374151;
+  color: #ffffff;
+  font: 14px/20px Roboto, sans-serif;
+  text-align: left;
+}

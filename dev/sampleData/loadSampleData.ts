@@ -1,6 +1,7 @@
 import { currentUniversePreference } from '../../src/models/preferences';
 import type { Services } from '../../src/services/createServices';
 import type { WriteTransaction } from '../../src/services/objects/WriteTransaction';
+import { addCalendars } from './calendars';
 import { addChecklists } from './checklists';
 import { addClients } from './clients';
 import { addContainers } from './containers';
@@ -19,6 +20,7 @@ const AREA_LOADERS = [
   addRecords,
   addNotes,
   addContainers,
+  addCalendars,
   addLinks,
   addSavedQueries,
 ];

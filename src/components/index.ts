@@ -14,6 +14,7 @@ export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { ConfirmDialog } from './ConfirmDialog';
+export { CountsCard } from './CountsCard';
 export { Dialog } from './Dialog';
 export { DialogButtons } from './DialogButtons';
 export { Divider } from './Divider';

@@ -6,8 +6,10 @@ import {
 } from '../models/objectTypes';
 import type { TextBody } from '../models/objectTypes/textBody';
 import { BoardEditor } from './Board/BoardEditor';
+import { CalendarEditor } from './Calendar/CalendarEditor';
 import { ChecklistEditor } from './Checklist/ChecklistEditor';
 import type { EditorProps } from './EditorProps';
+import { EventEditor } from './Event/EventEditor';
 import { GridEditor } from './Grid/GridEditor';
 import { ListEditor } from './List/ListEditor';
 import { MarkdownEditor, NoteEditor } from './Markdown/MarkdownEditor';
@@ -35,6 +37,8 @@ const EDITORS: EditorRegistry = {
   list: () => ListEditor,
   board: () => BoardEditor,
   record: () => RecordEditor,
+  calendar: () => CalendarEditor,
+  event: () => EventEditor,
   grid: () => GridEditor,
   custom: () => RecordEditor,
 };

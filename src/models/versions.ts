@@ -5,7 +5,12 @@ import type { DataObject } from './records';
 export type ObjectContent = Pick<DataObject, 'title' | 'fields' | 'body'>;
 
 /** What replaced a version. */
-export type VersionReason = 'edit' | 'restore' | 'sync' | 'automation';
+export type VersionReason =
+  | 'edit'
+  | 'restore'
+  | 'sync'
+  | 'automation'
+  | 'calendarImport';
 
 /** A version that lost a conflict was replaced by sync, and History lists it as that conflict. */
 export type SnapshotReason = VersionReason | 'conflict';

@@ -7,6 +7,7 @@ import { Icon, useStyles, useTheme, type IconName } from '../components';
 import { StackNavigator } from './StackNavigator';
 import { createStyles, TAB_BAR_HEIGHT } from './styles/TabNavigator.styles';
 import type { TabName, TabParamList, TabScreenName } from './types';
+import { useReminderPresses } from './useReminderPresses';
 
 interface TabDefinition {
   name: TabName;
@@ -59,6 +60,7 @@ export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  useReminderPresses();
 
   return (
     <Tab.Navigator

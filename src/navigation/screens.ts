@@ -1,6 +1,7 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { AutomationsScreen } from '../screens/Automations/AutomationsScreen';
+import { CalendarImportScreen } from '../screens/CalendarImport/CalendarImportScreen';
 import { ConflictsScreen } from '../screens/Conflicts/ConflictsScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
 import { ObjectEditorScreen } from '../screens/ObjectEditor/ObjectEditorScreen';
@@ -28,6 +29,7 @@ type ScreenRegistry = {
 
 export const screens: ScreenRegistry = {
   Automations: { getComponent: () => AutomationsScreen },
+  CalendarImport: { getComponent: () => CalendarImportScreen },
   Conflicts: { getComponent: () => ConflictsScreen },
   Import: { getComponent: () => ImportScreen },
   ObjectEditor: { getComponent: () => ObjectEditorScreen },

@@ -27,6 +27,8 @@ export type TabStackParamList = {
 
 /** The screens that cover the tab bar. */
 export type FullScreenParamList = {
+  /** `calendarId` is the target to offer while none is chosen. */
+  CalendarImport: { calendarId?: string } | undefined;
   /** `conflictId` opens History at that snapshot. */
   ObjectEditor:
     | { objectId: string; conflictId?: string }

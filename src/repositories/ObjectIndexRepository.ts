@@ -1,5 +1,9 @@
 import type { IndexedValue } from '../models/indexedValues';
+import type { IndexedRange } from '../models/objectDates';
 import type { ObjectReference } from '../models/objectReferences';
+import type { ReminderTrigger } from '../models/reminders';
+import { EventRepository } from './EventRepository';
+import { ReminderRepository } from './ReminderRepository';
 import { Repository } from './Repository';
 
 export interface FieldValueEntry extends IndexedValue {
@@ -12,6 +16,8 @@ export interface ObjectIndexEntry {
   rowId: number;
   fieldValues: FieldValueEntry[];
   references: ObjectReference[];
+  range: IndexedRange | null;
+  trigger: ReminderTrigger | null;
   titleTokens: string[];
   bodyTokens: string[];
 }
@@ -19,6 +25,8 @@ export interface ObjectIndexEntry {
 const ROW_ID_COLUMN_BY_TABLE = {
   field_values: 'object_row_id',
   object_references: 'object_row_id',
+  event_ranges: 'object_row_id',
+  reminder_triggers: 'object_row_id',
   title_search: 'docid',
   body_search: 'docid',
 };
@@ -49,6 +57,8 @@ export class ObjectIndexRepository extends Repository {
         ]),
       ),
     );
+    await new EventRepository(this.sql).insertRanges(entries);
+    await new ReminderRepository(this.sql).insertTriggers(entries);
     // FTS4 writes a new index segment whenever a docid is lower than the previous one.
     const orderedEntries = [...entries].sort(
       (left, right) => left.rowId - right.rowId,

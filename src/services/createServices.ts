@@ -3,6 +3,8 @@ import { openDatabase } from '../database/Database';
 import type { Platform } from '../platform/Platform';
 import { AccountService } from './account/AccountService';
 import { AssetService } from './assets/AssetService';
+import { CalendarImportService } from './calendar/CalendarImportService';
+import { CalendarService } from './calendar/CalendarService';
 import { ImportService } from './import/ImportService';
 import { LinkService } from './links/LinkService';
 import { EditingService } from './editing/EditingService';
@@ -13,6 +15,7 @@ import { ObjectService } from './objects/ObjectService';
 import { PreferenceService } from './preferences/PreferenceService';
 import { QueryService } from './query/QueryService';
 import { SavedQueryService } from './query/SavedQueryService';
+import { ReminderService } from './reminders/ReminderService';
 import { ObjectTransferService } from './transfer/ObjectTransferService';
 import { TrashService } from './trash/TrashService';
 import { SearchService } from './search/SearchService';
@@ -26,6 +29,8 @@ export interface Services {
   accountService: AccountService;
   assetService: AssetService;
   conflictService: ConflictService;
+  calendarImportService: CalendarImportService;
+  calendarService: CalendarService;
   customTypeService: CustomTypeService;
   dataStore: DataStore;
   editingService: EditingService;
@@ -37,6 +42,7 @@ export interface Services {
   objectTransferService: ObjectTransferService;
   preferenceService: PreferenceService;
   queryService: QueryService;
+  reminderService: ReminderService;
   savedQueryService: SavedQueryService;
   searchService: SearchService;
   syncService: SyncService;
@@ -76,6 +82,12 @@ export async function createServices(platform: Platform): Promise<Services> {
     accountService,
     assetService,
     conflictService: new ConflictService(dataStore),
+    calendarImportService: new CalendarImportService(
+      dataStore,
+      platform.deviceCalendar,
+      clock,
+    ),
+    calendarService: new CalendarService(dataStore),
     customTypeService: new CustomTypeService(dataStore, platform.deviceLocale),
     dataStore,
     editingService,
@@ -87,6 +99,11 @@ export async function createServices(platform: Platform): Promise<Services> {
     objectTransferService: new ObjectTransferService(dataStore),
     preferenceService: new PreferenceService(dataStore),
     queryService: new QueryService(dataStore, clock),
+    reminderService: new ReminderService(
+      dataStore,
+      platform.notifications,
+      clock,
+    ),
     savedQueryService: new SavedQueryService(dataStore),
     searchService: new SearchService(dataStore),
     syncService,

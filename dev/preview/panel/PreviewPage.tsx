@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import iconUrl from '../icon.svg?url';
 import type { PreviewHandle } from '../PreviewHandle';
+import { CalendarSection } from './sections/CalendarSection';
 import { EntitlementSection } from './sections/EntitlementSection';
 import { PhotosSection } from './sections/PhotosSection';
 import { SampleDataSection } from './sections/SampleDataSection';
@@ -42,6 +43,7 @@ export function PreviewPage(): ReactElement {
         {handle && <EntitlementSection handle={handle} />}
         {handle && <PhotosSection handle={handle} />}
         {handle && <SampleDataSection handle={handle} />}
+        {handle && <CalendarSection handle={handle} />}
         <StorageSection onErased={reloadApp} />
       </aside>
     </main>

@@ -5,7 +5,9 @@ import {
   type BuiltInTypeId,
 } from '../../models/objectTypes';
 import { BoardPreview } from './BoardPreview';
+import { CalendarPreview } from './CalendarPreview';
 import { ChecklistPreview } from './ChecklistPreview';
+import { EventPreview } from './EventPreview';
 import { FieldsPreview } from './FieldsPreview';
 import { GridPreview } from './GridPreview';
 import { ListPreview } from './ListPreview';
@@ -22,7 +24,9 @@ type PreviewRegistry = {
 
 const PREVIEWS: PreviewRegistry = {
   board: BoardPreview,
+  calendar: CalendarPreview,
   checklist: ChecklistPreview,
+  event: EventPreview,
   grid: GridPreview,
   list: ListPreview,
   markdown: NotePreview,

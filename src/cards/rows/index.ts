@@ -1,6 +1,7 @@
 import { isBuiltInTypeId, type BuiltInTypeId } from '../../models/objectTypes';
 import type { ObjectHeader } from '../../models/records';
 import { checklistRow } from './checklistRow';
+import { eventRow } from './eventRow';
 import { excerptRow } from './excerptRow';
 import { fieldValuesRow } from './fieldValuesRow';
 import type { RowDefinition } from './RowDefinition';
@@ -8,7 +9,9 @@ import { taskRow } from './taskRow';
 
 const ROW_DEFINITIONS: Record<BuiltInTypeId, RowDefinition> = {
   board: excerptRow,
+  calendar: excerptRow,
   checklist: checklistRow,
+  event: eventRow,
   grid: excerptRow,
   list: excerptRow,
   markdown: excerptRow,

@@ -3,6 +3,7 @@ import { recordsMigration } from './001_records';
 import { derivedTablesMigration } from './002_derivedTables';
 import { objectVersionsMigration } from './003_objectVersions';
 import { syncMigration } from './004_sync';
+import { calendarMigration } from './005_calendar';
 
 /** Append only. A released migration never changes. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -10,4 +11,5 @@ export const MIGRATIONS: readonly Migration[] = [
   derivedTablesMigration,
   objectVersionsMigration,
   syncMigration,
+  calendarMigration,
 ];

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Checkbox } from '../../components';
+import { getDateText } from '../../models/eventRange';
 import type { TextBody } from '../../models/objectTypes/textBody';
 import type { EditorProps } from '../EditorProps';
 import { DocumentLayout } from '../shared/DocumentLayout';
@@ -33,7 +34,13 @@ export function TaskEditor(props: EditorProps<TextBody>): ReactElement {
     >
       <FieldsCard
         {...fieldsBinding}
-        renderRow={rowProps => <TaskFieldRow {...rowProps} isDone={isDone} />}
+        renderRow={rowProps => (
+          <TaskFieldRow
+            {...rowProps}
+            isDone={isDone}
+            due={getDateText(object.fields.due)}
+          />
+        )}
       />
       <NotesInput {...props} />
     </DocumentLayout>

@@ -9,6 +9,7 @@ export const history = {
     restore: 'Restored',
     sync: 'Another device',
     automation: 'Automation',
+    calendarImport: 'Calendar import',
   },
   parts: { title: 'title', body: 'content' },
   changed: 'changed {{parts}}',

@@ -89,6 +89,26 @@ export const objectTypes = {
     description:
       'A board arranges cards in columns, such as To do, Doing and Done.',
   },
+  calendar: {
+    name: 'Calendar',
+    pluralName: 'Calendars',
+    count_one: '{{count, number}} calendar',
+    count_other: '{{count, number}} calendars',
+    create: 'New calendar',
+    emptyTitle: 'No calendars in {{universeName}} yet',
+    description:
+      'A calendar shows its events by month, and can import those on your phone.',
+  },
+  event: {
+    name: 'Event',
+    pluralName: 'Events',
+    count_one: '{{count, number}} event',
+    count_other: '{{count, number}} events',
+    create: 'New event',
+    emptyTitle: 'No events in {{universeName}} yet',
+    description:
+      'An event has a start, an end and a place, such as a meeting or a trip.',
+  },
   grid: {
     name: 'Grid',
     pluralName: 'Grids',

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { EventRange } from '../eventRange';
 import type { FieldDefinition, FieldValues } from '../fields';
 import type { BodySummary, TypeColor } from '../records';
 
@@ -32,12 +33,27 @@ export interface BodyDefinition<Body = unknown> {
   remapIds?(body: Body, mapId: IdMapper): Body;
   /** The referenced objects are members: each shows a backlink, and the container lists no link. */
   isContainer?: boolean;
+  /** The object can move to another universe alone, which clears its `containerId`. */
+  canLeaveContainer?: boolean;
   /** Define this when the body uses images. */
   getAssetKeys?(body: Body): string[];
 }
 
+/** The rules of a type whose fields have a meaning for the app. */
+export interface FieldRules {
+  /** Adds the values of a new object that depend on when it is created. */
+  completeNewFields?(fields: FieldValues, currentTime: number): FieldValues;
+  /** Throws a `UserFacingError` to reject a local write. */
+  assertValidFields?(fields: FieldValues): void;
+  /** The dates by which the object's container lists it. */
+  getDateRange?(fields: FieldValues): EventRange | null;
+  /** The date that the `reminder` field counts back from, or null for no reminder. */
+  getReminderDate?(fields: FieldValues): string | null;
+}
+
 export interface ObjectTypeDefinition<Body = unknown>
-  extends BodyDefinition<Body> {
+  extends BodyDefinition<Body>,
+    FieldRules {
   group: TypeGroup;
   /** A Material Design Icons name. */
   icon: string;

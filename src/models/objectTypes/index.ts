@@ -1,11 +1,14 @@
 import { boardType } from './board';
+import { calendarType } from './calendar';
 import { checklistType } from './checklist';
+import { eventType } from './event';
 import { gridType } from './grid';
 import { listType } from './list';
 import { markdownType } from './markdown';
 import { noteType } from './note';
 import type {
   BodyDefinition,
+  FieldRules,
   ObjectTypeDefinition,
 } from './ObjectTypeDefinition';
 import { recordType } from './record';
@@ -23,6 +26,8 @@ export const BUILT_IN_TYPES = {
   list: listType,
   board: boardType,
   record: recordType,
+  calendar: calendarType,
+  event: eventType,
   grid: gridType,
 } satisfies Record<string, ObjectTypeDefinition>;
 
@@ -37,4 +42,8 @@ export function isBuiltInTypeId(typeId: string): typeId is BuiltInTypeId {
 /** An object of a custom type has plain-text notes as its body. */
 export function getBodyDefinition(typeId: string): BodyDefinition {
   return isBuiltInTypeId(typeId) ? BUILT_IN_TYPES[typeId] : textBodyDefinition;
+}
+
+export function getFieldRules(typeId: string): FieldRules {
+  return isBuiltInTypeId(typeId) ? BUILT_IN_TYPES[typeId] : {};
 }

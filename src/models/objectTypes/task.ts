@@ -1,3 +1,5 @@
+import { getDateText } from '../eventRange';
+import { reminderField } from '../reminders';
 import type { ObjectTypeDefinition } from './ObjectTypeDefinition';
 import { textBodyDefinition, type TextBody } from './textBody';
 
@@ -17,6 +19,9 @@ export const taskType: ObjectTypeDefinition<TextBody> = {
       options: [...TASK_STATUSES],
     },
     { key: 'due', label: 'Due', kind: 'date', options: [] },
+    reminderField,
   ],
   defaultFieldValues: { status: 'open' },
+  getReminderDate: ({ status, due }) =>
+    status === 'done' ? null : getDateText(due),
 };

@@ -11,11 +11,13 @@ import { IosDatePicker } from './IosDatePicker';
 import { KeychainStorage } from './KeychainStorage';
 import { nativeClipboard } from './nativeClipboard';
 import { nativeDeepLinks } from './nativeDeepLinks';
+import { nativeDeviceCalendar } from './nativeDeviceCalendar';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeFileStorage } from './nativeFileStorage';
 import { nativeImagePicker } from './nativeImagePicker';
 import { nativeSqlDriver } from './nativeSqlDriver';
 import { NativeWebView } from './NativeWebView';
+import { NotifeeNotifications } from './NotifeeNotifications';
 
 export function createNativePlatform(serverUrl: string): Platform {
   return {
@@ -24,6 +26,7 @@ export function createNativePlatform(serverUrl: string): Platform {
     DatePicker:
       OperatingSystem.OS === 'android' ? AndroidDatePicker : IosDatePicker,
     deepLinks: nativeDeepLinks,
+    deviceCalendar: nativeDeviceCalendar,
     deviceLocale: {
       getLanguageTag: () => getLocales()[0].languageTag,
       uses24HourClock,
@@ -39,6 +42,7 @@ export function createNativePlatform(serverUrl: string): Platform {
         ),
     },
     networkStatus: createNativeNetworkStatus(),
+    notifications: new NotifeeNotifications(),
     secureStorage: new KeychainStorage(nativeFileStorage),
     serverConnection: createServerConnection(serverUrl),
     sqlDriver: nativeSqlDriver,

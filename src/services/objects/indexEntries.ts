@@ -1,5 +1,6 @@
 import { listScalarValues, type FieldValues } from '../../models/fields';
 import { convertToIndexedValue } from '../../models/indexedValues';
+import { getIndexedRange, getObjectReminder } from '../../models/objectDates';
 import { listObjectReferences } from '../../models/objectReferences';
 import type {
   FieldValueEntry,
@@ -34,6 +35,8 @@ export function buildIndexEntry({
     rowId,
     fieldValues: buildFieldValueEntries(object.fields),
     references: listObjectReferences(object),
+    range: getIndexedRange(object),
+    trigger: getObjectReminder(object)?.trigger ?? null,
     titleTokens,
     bodyTokens: Array.from(new Set(bodyTokens)),
   };

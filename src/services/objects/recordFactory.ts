@@ -2,6 +2,7 @@ import type { FieldValues } from '../../models/fields';
 import {
   BUILT_IN_TYPES,
   getBodyDefinition,
+  getFieldRules,
   isBuiltInTypeId,
 } from '../../models/objectTypes';
 import type { BaseRecord, DataObject } from '../../models/records';
@@ -33,6 +34,7 @@ export function buildObject(
   const defaultFieldValues = isBuiltInTypeId(typeId)
     ? BUILT_IN_TYPES[typeId].defaultFieldValues
     : {};
+  const fields = { ...defaultFieldValues, ...input.fields };
   return {
     ...baseRecord,
     universeId,
@@ -40,7 +42,9 @@ export function buildObject(
     containerId: input.containerId ?? null,
     title: input.title ?? '',
     isPinned: false,
-    fields: { ...defaultFieldValues, ...input.fields },
+    fields:
+      getFieldRules(typeId).completeNewFields?.(fields, baseRecord.createdAt) ??
+      fields,
     body: input.body ?? getBodyDefinition(typeId).createBody(),
   };
 }

@@ -6,7 +6,11 @@ import {
   MAX_TITLE_LENGTH,
   MAX_UNIVERSE_NAME_LENGTH,
 } from '../../models/limits';
-import { getBodyDefinition, isBuiltInTypeId } from '../../models/objectTypes';
+import {
+  getBodyDefinition,
+  getFieldRules,
+  isBuiltInTypeId,
+} from '../../models/objectTypes';
 import {
   customTypeSchema,
   dataObjectSchema,
@@ -77,9 +81,10 @@ export function validateObject(input: DataObject): DataObject {
   }
   object.title = validateTitle(object.title);
   object.body = getBodyDefinition(object.typeId).bodySchema.parse(object.body);
-  // A deletion adds a timestamp, which must not push the object past the limit.
+  // A deletion always succeeds, although its timestamp adds bytes and synced fields may be invalid.
   if (object.deletedAt === null) {
     assertObjectSize(object);
+    getFieldRules(object.typeId).assertValidFields?.(object.fields);
   }
   return object;
 }

@@ -1,6 +1,6 @@
 import { RecordNotFoundError, UserFacingError } from '../../models/errors';
 import { isJsonEqual } from '../../models/json';
-import { isBuiltInTypeId } from '../../models/objectTypes';
+import { getBodyDefinition, isBuiltInTypeId } from '../../models/objectTypes';
 import type { CustomType } from '../../models/records';
 import { foldText } from '../../models/text';
 import { ContainerRepository } from '../../repositories/ContainerRepository';
@@ -68,7 +68,10 @@ export async function moveObject(
   if (object.universeId === universeId) {
     return;
   }
-  if (object.containerId !== null) {
+  if (
+    object.containerId !== null &&
+    !getBodyDefinition(object.typeId).canLeaveContainer
+  ) {
     throw new UserFacingError(
       `A contained object cannot move alone: objectId=${objectId}, containerId=${object.containerId}`,
       'editor.containedMove',
@@ -82,7 +85,7 @@ export async function moveObject(
   }
 
   const objects = [
-    object,
+    { ...object, containerId: null },
     ...(await new ContainerRepository(transaction.sql).listContainedObjects(
       objectId,
     )),

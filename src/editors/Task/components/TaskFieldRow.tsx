@@ -8,6 +8,7 @@ import { matchesFieldKind, type FieldValue } from '../../../models/fields';
 import { TASK_STATUSES } from '../../../models/objectTypes/task';
 import type { ColorName } from '../../../theme';
 import { FieldRow, type FieldRowProps } from '../../shared/fields/FieldRow';
+import { ReminderRow } from '../../shared/reminders/ReminderRow';
 
 function getDueColor(due: FieldValue, today: string): ColorName {
   if (typeof due !== 'string' || !isDateText(due) || getLocalDay(due) > today) {
@@ -43,8 +44,9 @@ function StatusRow({ field, value, onChange }: FieldRowProps): ReactElement {
 
 export function TaskFieldRow({
   isDone,
+  due,
   ...rowProps
-}: FieldRowProps & { isDone: boolean }): ReactElement {
+}: FieldRowProps & { isDone: boolean; due: string | null }): ReactElement {
   const { field, value } = rowProps;
   const { t } = useTranslation();
   const { now } = useFormatters();
@@ -60,6 +62,8 @@ export function TaskFieldRow({
           valueColor={isDone ? 'text' : getDueColor(value, getLocalDay(now))}
         />
       );
+    case 'reminder':
+      return <ReminderRow {...rowProps} dateText={due} />;
     default:
       return <FieldRow {...rowProps} />;
   }

@@ -7,6 +7,7 @@ import {
   Icon,
   Touchable,
   useStyles,
+  type IconName,
 } from '../../../components';
 import { STACKED_FONT_SCALE } from '../../../components/ListRowContent';
 import {
@@ -24,6 +25,8 @@ const MAX_INLINE_ELEMENT_COUNT = 2;
 
 export interface FieldRowProps extends Omit<ValueInputProps, 'align'> {
   field: FieldDefinition;
+  /** Replaces the icon of the field's kind. */
+  icon?: IconName;
   /** Makes the label a button. */
   onOpenMenu?: () => void;
 }
@@ -43,6 +46,7 @@ function isMismatch(field: FieldDefinition, value: FieldValue): boolean {
 }
 
 export function FieldRow({
+  icon,
   onOpenMenu,
   ...inputProps
 }: FieldRowProps): ReactElement {
@@ -59,7 +63,7 @@ export function FieldRow({
           name={
             Array.isArray(value)
               ? 'format-list-bulleted'
-              : FIELD_KIND_ICONS[field.kind]
+              : icon ?? FIELD_KIND_ICONS[field.kind]
           }
         />
       </View>

@@ -16,8 +16,6 @@ export const createStyles = ({ spacing }: Theme) =>
     headingTitle: { textAlign: 'center', marginTop: spacing.sm },
     hint: { textAlign: 'center', padding: spacing.lg },
     progress: { flex: 1, justifyContent: 'center', padding: spacing.gutter },
-    counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-    count: { flexGrow: 1, alignItems: 'center' },
     nameField: { padding: spacing.lg, paddingTop: spacing.md },
     nextGroup: { paddingTop: spacing.md },
     reason: {

@@ -18,6 +18,7 @@ const REASON_ICONS: Record<VersionReason, IconName> = {
   restore: 'restore',
   sync: 'sync',
   automation: 'lightning-bolt-outline',
+  calendarImport: 'calendar-import-outline',
 };
 
 interface VersionRowProps {

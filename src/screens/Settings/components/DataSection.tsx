@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup, SectionHeader } from '../../../components';
+import { CalendarImportRow } from './CalendarImportRow';
 import { ImportRow } from './ImportRow';
 import { TrashRow } from './TrashRow';
 
@@ -11,6 +12,7 @@ export function DataSection(): ReactElement {
     <>
       <SectionHeader label={t('settings.dataSection')} />
       <RowGroup inset="icon">
+        <CalendarImportRow />
         <ImportRow />
         <TrashRow />
       </RowGroup>

@@ -1,0 +1,39 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import type { SimulatedPermission } from '../../shared/SimulatedPermission';
+import { PanelSwitchRow } from './PanelSwitchRow';
+
+// The simulated system settings can also change the permission.
+const POLL_INTERVAL_MS = 500;
+
+interface PermissionSwitchRowProps {
+  title: string;
+  permission: SimulatedPermission;
+}
+
+export function PermissionSwitchRow({
+  title,
+  permission,
+}: PermissionSwitchRowProps): ReactElement {
+  const [isAllowed, setIsAllowed] = useState(true);
+
+  useEffect(() => {
+    const timer = setInterval(async () => {
+      setIsAllowed((await permission.getPermission()) !== 'denied');
+    }, POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [permission]);
+
+  function changePermission(isChecked: boolean): void {
+    permission.setStatus(isChecked ? 'granted' : 'denied');
+    setIsAllowed(isChecked);
+  }
+
+  return (
+    <PanelSwitchRow
+      title={title}
+      description="Off denies the permission"
+      isChecked={isAllowed}
+      onChange={changePermission}
+    />
+  );
+}

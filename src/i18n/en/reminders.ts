@@ -1,0 +1,26 @@
+export const reminders = {
+  title: 'Reminder',
+  categoryName: 'Reminders',
+  none: 'None',
+  needsDate: 'Set a date first',
+  onTime: 'On time',
+  onTheDay: 'On the day',
+  minutes_one: '{{count}} minute before',
+  minutes_other: '{{count}} minutes before',
+  hours_one: '{{count}} hour before',
+  hours_other: '{{count}} hours before',
+  days_one: '{{count}} day before',
+  days_other: '{{count}} days before',
+  weeks_one: '{{count}} week before',
+  weeks_other: '{{count}} weeks before',
+  passed: 'That time has passed',
+  due: 'Due {{date}}',
+  starts: 'Starts {{date}}',
+  denied: {
+    title: 'Notifications are off',
+    message:
+      'This reminder is saved, but won’t appear on this phone until you allow notifications for Asterism.',
+    allow: 'Allow notifications',
+    openSettings: 'Open settings',
+  },
+} as const;
