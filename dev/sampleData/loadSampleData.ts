@@ -5,12 +5,16 @@ import { addCalendars } from './calendars';
 import { addChecklists } from './checklists';
 import { addClients } from './clients';
 import { addContainers } from './containers';
+import { addHierarchies } from './hierarchies';
+import { addKeyValues } from './keyValues';
 import { addLinks } from './links';
 import { addNotes } from './notes';
 import { addRecords } from './records';
 import { SampleWriter, type SampleIds } from './SampleWriter';
 import { addSavedQueries } from './savedQueries';
 import { addTasks } from './tasks';
+import { addTimelines } from './timelines';
+import { addTimelogs } from './timelogs';
 
 /** An area may refer to the objects of the areas before it. */
 const AREA_LOADERS = [
@@ -21,6 +25,10 @@ const AREA_LOADERS = [
   addNotes,
   addContainers,
   addCalendars,
+  addTimelogs,
+  addTimelines,
+  addKeyValues,
+  addHierarchies,
   addLinks,
   addSavedQueries,
 ];

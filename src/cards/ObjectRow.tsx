@@ -9,6 +9,7 @@ import { joinDetails } from './joinDetails';
 import { LinkCount } from './LinkCount';
 import { getRowDefinition, isObjectDone } from './rows';
 import { createStyles } from './styles/ObjectRow.styles';
+import { RunningLabel } from './timer/RunningLabel';
 import { TypeTile } from './TypeTile';
 import { useObjectSummary } from './useObjectSummary';
 
@@ -46,12 +47,18 @@ export function ObjectRow({
   const styles = useStyles(createStyles);
   const objectSummary = useObjectSummary(object);
   const summary = hasSummary ? objectSummary : '';
-  const { completion, getDueDate, hasLongSummary } = getRowDefinition(
+  const { completion, getDueDate, hasLongSummary, Control } = getRowDefinition(
     object.typeId,
   );
   const title = object.title || t('objects.untitled');
   const isDone = isObjectDone(object);
   const due = isDone ? null : getDueDate?.(object);
+  const { runningSince } = object.summary;
+  const details = joinDetails(
+    hasLongSummary
+      ? [universeName, detail, summary]
+      : [summary, universeName, detail],
+  );
   const checkbox = hasCheckbox && completion && (
     <CompletionCheckbox
       object={object}
@@ -78,11 +85,13 @@ export function ObjectRow({
           title
         )
       }
-      subtitle={joinDetails(
-        hasLongSummary
-          ? [universeName, detail, summary]
-          : [summary, universeName, detail],
-      )}
+      subtitle={
+        runningSince === undefined ? (
+          details
+        ) : (
+          <RunningLabel startTime={runningSince} universeName={universeName} />
+        )
+      }
       trailing={
         (due || linkCount > 0) && (
           <>
@@ -91,6 +100,7 @@ export function ObjectRow({
           </>
         )
       }
+      trailingControl={Control && <Control object={object} />}
       onPress={onPress}
       onLongPress={onLongPress}
     />

@@ -15,6 +15,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** A padded bar that stays above the keyboard, for the screen's main button. */
   footer?: ReactNode;
+  /** Floats over scrolling content, such as an `AddButton`. */
+  overlay?: ReactNode;
   background?: 'background' | 'surface';
   /** Puts the children in a ScrollView with the page gutter. */
   isScrollable?: boolean;
@@ -27,6 +29,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
+  overlay,
   background = 'background',
   isScrollable,
   isFullWidth,
@@ -64,6 +67,7 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
+        {overlay}
       </View>
       {footer ? (
         <BottomBar>

@@ -11,11 +11,15 @@ import { ChecklistEditor } from './Checklist/ChecklistEditor';
 import type { EditorProps } from './EditorProps';
 import { EventEditor } from './Event/EventEditor';
 import { GridEditor } from './Grid/GridEditor';
+import { HierarchyEditor } from './Hierarchy/HierarchyEditor';
+import { KeyValueEditor } from './KeyValue/KeyValueEditor';
 import { ListEditor } from './List/ListEditor';
 import { MarkdownEditor, NoteEditor } from './Markdown/MarkdownEditor';
 import { RecordEditor } from './Record/RecordEditor';
 import { TaskEditor } from './Task/TaskEditor';
 import { TextEditor } from './Text/TextEditor';
+import { TimelineEditor } from './Timeline/TimelineEditor';
+import { TimelogEditor } from './Timelog/TimelogEditor';
 
 /** Metro inlines imports, so an editor's modules load on the first call. */
 type EditorLoader<Body> = () => ComponentType<EditorProps<Body>>;
@@ -37,8 +41,12 @@ const EDITORS: EditorRegistry = {
   list: () => ListEditor,
   board: () => BoardEditor,
   record: () => RecordEditor,
+  keyvalue: () => KeyValueEditor,
+  hierarchy: () => HierarchyEditor,
   calendar: () => CalendarEditor,
   event: () => EventEditor,
+  timeline: () => TimelineEditor,
+  timelog: () => TimelogEditor,
   grid: () => GridEditor,
   custom: () => RecordEditor,
 };

@@ -14,3 +14,13 @@ export function indexById<Item extends { id: string }>(
 ): Map<string, Item> {
   return new Map(items.map(item => [item.id, item]));
 }
+
+/** Replaces the item that has the same id, or appends `item`. */
+export function upsertById<Item extends { id: string }>(
+  items: readonly Item[],
+  item: Item,
+): Item[] {
+  return items.some(({ id }) => id === item.id)
+    ? items.map(current => (current.id === item.id ? item : current))
+    : [...items, item];
+}

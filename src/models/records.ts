@@ -77,6 +77,10 @@ export interface BodySummary {
   excerpt?: string;
   itemCount?: number;
   doneCount?: number;
+  /** The total of a timelog's closed sessions. */
+  durationMs?: number;
+  /** The start of a timelog's open session. */
+  runningSince?: number;
 }
 
 /** An object without its body, as lists read it. */

@@ -14,17 +14,19 @@ const IS_DEPENDENCY = `links.kind = '${DEPENDENCY_KIND}' AND links.deleted_at IS
 export class LinkRepository extends RecordRepository<Link, LinkRow> {
   protected readonly tableName = 'links';
 
-  /** Whether `fromId` depends on `toId`, directly or through other live objects. */
+  /** Whether `fromId` depends on `toId`, directly or through other live objects. Links and bodies both count. */
   async hasDependencyPath(fromId: string, toId: string): Promise<boolean> {
     // UNION visits each object once, so the recursion also ends on a cycle that two devices made.
     const row = await this.sql.selectFirstRow(
       `WITH RECURSIVE reachable (id) AS (
          SELECT ?
          UNION
-         SELECT links.to_id FROM reachable
-         CROSS JOIN links ON links.from_id = reachable.id
-         CROSS JOIN objects ON objects.id = links.to_id
-         WHERE ${IS_DEPENDENCY} AND objects.deleted_at IS NULL
+         SELECT objects.id FROM reachable
+         CROSS JOIN objects ON objects.id IN (
+           SELECT to_id FROM links WHERE from_id = reachable.id AND ${IS_DEPENDENCY}
+           UNION ALL
+           SELECT to_id FROM body_dependencies WHERE from_id = reachable.id)
+         WHERE objects.deleted_at IS NULL
        )
        SELECT id FROM reachable WHERE id = ? LIMIT 1`,
       [fromId, toId],

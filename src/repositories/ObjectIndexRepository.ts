@@ -1,6 +1,7 @@
 import type { IndexedValue } from '../models/indexedValues';
 import type { IndexedRange } from '../models/objectDates';
 import type { ObjectReference } from '../models/objectReferences';
+import type { Dependency } from '../models/objectTypes/ObjectTypeDefinition';
 import type { ReminderTrigger } from '../models/reminders';
 import { EventRepository } from './EventRepository';
 import { ReminderRepository } from './ReminderRepository';
@@ -16,6 +17,7 @@ export interface ObjectIndexEntry {
   rowId: number;
   fieldValues: FieldValueEntry[];
   references: ObjectReference[];
+  dependencies: Dependency[];
   range: IndexedRange | null;
   trigger: ReminderTrigger | null;
   titleTokens: string[];
@@ -27,6 +29,7 @@ const ROW_ID_COLUMN_BY_TABLE = {
   object_references: 'object_row_id',
   event_ranges: 'object_row_id',
   reminder_triggers: 'object_row_id',
+  body_dependencies: 'object_row_id',
   title_search: 'docid',
   body_search: 'docid',
 };
@@ -59,6 +62,12 @@ export class ObjectIndexRepository extends Repository {
     );
     await new EventRepository(this.sql).insertRanges(entries);
     await new ReminderRepository(this.sql).insertTriggers(entries);
+    await this.sql.insertRows(
+      'INSERT INTO body_dependencies (object_row_id, from_id, to_id)',
+      entries.flatMap(({ rowId, dependencies }) =>
+        dependencies.map(({ fromId, toId }) => [rowId, fromId, toId]),
+      ),
+    );
     // FTS4 writes a new index segment whenever a docid is lower than the previous one.
     const orderedEntries = [...entries].sort(
       (left, right) => left.rowId - right.rowId,

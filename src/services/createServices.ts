@@ -16,6 +16,7 @@ import { PreferenceService } from './preferences/PreferenceService';
 import { QueryService } from './query/QueryService';
 import { SavedQueryService } from './query/SavedQueryService';
 import { ReminderService } from './reminders/ReminderService';
+import { TimelogService } from './timelogs/TimelogService';
 import { ObjectTransferService } from './transfer/ObjectTransferService';
 import { TrashService } from './trash/TrashService';
 import { SearchService } from './search/SearchService';
@@ -46,6 +47,7 @@ export interface Services {
   savedQueryService: SavedQueryService;
   searchService: SearchService;
   syncService: SyncService;
+  timelogService: TimelogService;
   trashService: TrashService;
   universeService: UniverseService;
 }
@@ -108,6 +110,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     searchService: new SearchService(dataStore),
     syncService,
     trashService: new TrashService(dataStore, assetService),
+    timelogService: new TimelogService(dataStore),
     universeService: new UniverseService(dataStore),
   };
 }

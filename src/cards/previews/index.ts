@@ -10,11 +10,15 @@ import { ChecklistPreview } from './ChecklistPreview';
 import { EventPreview } from './EventPreview';
 import { FieldsPreview } from './FieldsPreview';
 import { GridPreview } from './GridPreview';
+import { HierarchyPreview } from './HierarchyPreview';
+import { KeyValuePreview } from './KeyValuePreview';
 import { ListPreview } from './ListPreview';
 import { NotePreview } from './NotePreview';
 import type { PreviewProps } from './PreviewProps';
 import { TaskPreview } from './TaskPreview';
 import { TextPreview } from './TextPreview';
+import { TimelinePreview } from './TimelinePreview';
+import { TimelogPreview } from './TimelogPreview';
 
 type PreviewRegistry = {
   [Id in BuiltInTypeId]: ComponentType<
@@ -28,12 +32,16 @@ const PREVIEWS: PreviewRegistry = {
   checklist: ChecklistPreview,
   event: EventPreview,
   grid: GridPreview,
+  hierarchy: HierarchyPreview,
+  keyvalue: KeyValuePreview,
   list: ListPreview,
   markdown: NotePreview,
   note: NotePreview,
   record: FieldsPreview,
   task: TaskPreview,
   text: TextPreview,
+  timeline: TimelinePreview,
+  timelog: TimelogPreview,
 };
 
 /** The write path guarantees that an object's body matches its `typeId`. */

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { ComponentType } from 'react';
 import type { ObjectTypeInfo } from '../../hooks/useObjectTypes';
 import type { FieldValue } from '../../models/fields';
 import type { DataObject, ObjectHeader } from '../../models/records';
@@ -24,4 +25,6 @@ export interface RowDefinition {
   getDueDate?(object: ObjectHeader): string | null;
   /** Define this when the user can tick the object off. */
   completion?: Completion;
+  /** A button at the end of the row. */
+  Control?: ComponentType<{ object: ObjectHeader }>;
 }

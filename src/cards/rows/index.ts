@@ -4,8 +4,12 @@ import { checklistRow } from './checklistRow';
 import { eventRow } from './eventRow';
 import { excerptRow } from './excerptRow';
 import { fieldValuesRow } from './fieldValuesRow';
+import { hierarchyRow } from './hierarchyRow';
+import { keyValueRow } from './keyValueRow';
 import type { RowDefinition } from './RowDefinition';
 import { taskRow } from './taskRow';
+import { timelineRow } from './timelineRow';
+import { timelogRow } from './timelogRow';
 
 const ROW_DEFINITIONS: Record<BuiltInTypeId, RowDefinition> = {
   board: excerptRow,
@@ -13,12 +17,16 @@ const ROW_DEFINITIONS: Record<BuiltInTypeId, RowDefinition> = {
   checklist: checklistRow,
   event: eventRow,
   grid: excerptRow,
+  hierarchy: hierarchyRow,
+  keyvalue: keyValueRow,
   list: excerptRow,
   markdown: excerptRow,
   note: excerptRow,
   record: fieldValuesRow,
   task: taskRow,
   text: excerptRow,
+  timeline: timelineRow,
+  timelog: timelogRow,
 };
 
 export function getRowDefinition(typeId: string): RowDefinition {

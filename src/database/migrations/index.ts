@@ -4,6 +4,7 @@ import { derivedTablesMigration } from './002_derivedTables';
 import { objectVersionsMigration } from './003_objectVersions';
 import { syncMigration } from './004_sync';
 import { calendarMigration } from './005_calendar';
+import { bodyDependenciesMigration } from './006_bodyDependencies';
 
 /** Append only. A released migration never changes. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -12,4 +13,5 @@ export const MIGRATIONS: readonly Migration[] = [
   objectVersionsMigration,
   syncMigration,
   calendarMigration,
+  bodyDependenciesMigration,
 ];

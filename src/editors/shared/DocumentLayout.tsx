@@ -1,6 +1,11 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Screen, useStyles } from '../../components';
+import {
+  AddButton,
+  Screen,
+  useStyles,
+  type ButtonAction,
+} from '../../components';
 import type { EditorProps } from '../EditorProps';
 import { EditorHeaderContext } from './EditorHeaderContext';
 import { LinksPanel } from './links/LinksPanel';
@@ -13,6 +18,10 @@ interface DocumentLayoutProps extends EditorProps {
   /** Precedes the title, such as a task's checkbox. */
   titleControl?: ReactNode;
   hasSubtitle?: boolean;
+  /** Replaces the time of the last edit, such as "6 pairs". */
+  subtitleDetail?: string;
+  /** Shows the round add button. */
+  addAction?: ButtonAction;
   /** False when the editor shows the extra fields itself. */
   hasExtraFields?: boolean;
   /** Called when Return is pressed in the title. */
@@ -26,6 +35,8 @@ export function DocumentLayout({
   session,
   titleControl,
   hasSubtitle = true,
+  subtitleDetail,
+  addAction,
   hasExtraFields = true,
   onSubmitTitle,
   children,
@@ -34,7 +45,11 @@ export function DocumentLayout({
   const header = useContext(EditorHeaderContext);
 
   return (
-    <Screen header={header} isScrollable>
+    <Screen
+      header={header}
+      isScrollable
+      overlay={addAction && <AddButton {...addAction} />}
+    >
       <View style={styles.titleRow}>
         {titleControl ? (
           <View style={styles.titleControl}>{titleControl}</View>
@@ -48,7 +63,7 @@ export function DocumentLayout({
       {hasSubtitle && (
         <View style={styles.subtitle}>
           <View style={styles.fill}>
-            <ObjectSubtitle object={object} />
+            <ObjectSubtitle object={object} detail={subtitleDetail} />
           </View>
           {hasExtraFields && (
             <ObjectFieldsButton
@@ -66,6 +81,7 @@ export function DocumentLayout({
         )}
       </View>
       <LinksPanel object={object} ensureStored={() => session.ensureStored()} />
+      {addAction && <View style={styles.addButtonClearance} />}
     </Screen>
   );
 }

@@ -8,8 +8,10 @@ import { useListUniversesQuery } from '../../store/universesApi';
 
 export function ObjectSubtitle({
   object,
+  detail,
 }: {
   object: DataObject;
+  detail?: string;
 }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
@@ -20,7 +22,8 @@ export function ObjectSubtitle({
     <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
       {joinDetails([
         universe?.name,
-        t('editor.edited', { time: formatRelativeTime(object.updatedAt) }),
+        detail ??
+          t('editor.edited', { time: formatRelativeTime(object.updatedAt) }),
       ])}
     </AppText>
   );

@@ -59,16 +59,6 @@ export const objectTypes = {
     emptyTitle: 'No checklists in {{universeName}} yet',
     description: 'A checklist holds steps to tick off, such as a packing list.',
   },
-  record: {
-    name: 'Record',
-    pluralName: 'Records',
-    count_one: '{{count, number}} record',
-    count_other: '{{count, number}} records',
-    create: 'New record',
-    emptyTitle: 'No records in {{universeName}} yet',
-    description:
-      'A record keeps facts in fields that you name, such as a price or a date.',
-  },
   list: {
     name: 'List',
     pluralName: 'Lists',
@@ -89,6 +79,36 @@ export const objectTypes = {
     description:
       'A board arranges cards in columns, such as To do, Doing and Done.',
   },
+  record: {
+    name: 'Record',
+    pluralName: 'Records',
+    count_one: '{{count, number}} record',
+    count_other: '{{count, number}} records',
+    create: 'New record',
+    emptyTitle: 'No records in {{universeName}} yet',
+    description:
+      'A record keeps facts in fields that you name, such as a price or a date.',
+  },
+  keyvalue: {
+    name: 'Key/value',
+    pluralName: 'Key/value lists',
+    count_one: '{{count, number}} key/value list',
+    count_other: '{{count, number}} key/value lists',
+    create: 'New key/value list',
+    emptyTitle: 'No key/value lists in {{universeName}} yet',
+    description:
+      'A key/value list keeps facts to look up and copy, such as booking codes.',
+  },
+  hierarchy: {
+    name: 'Hierarchy',
+    pluralName: 'Hierarchies',
+    count_one: '{{count, number}} hierarchy',
+    count_other: '{{count, number}} hierarchies',
+    create: 'New hierarchy',
+    emptyTitle: 'No hierarchies in {{universeName}} yet',
+    description:
+      'A hierarchy arranges your objects in a tree of children, peers and dependencies.',
+  },
   calendar: {
     name: 'Calendar',
     pluralName: 'Calendars',
@@ -108,6 +128,25 @@ export const objectTypes = {
     emptyTitle: 'No events in {{universeName}} yet',
     description:
       'An event has a start, an end and a place, such as a meeting or a trip.',
+  },
+  timeline: {
+    name: 'Timeline',
+    pluralName: 'Timelines',
+    count_one: '{{count, number}} timeline',
+    count_other: '{{count, number}} timelines',
+    create: 'New timeline',
+    emptyTitle: 'No timelines in {{universeName}} yet',
+    description: 'A timeline records what happened and when, month by month.',
+  },
+  timelog: {
+    name: 'Timelog',
+    pluralName: 'Timelogs',
+    count_one: '{{count, number}} timelog',
+    count_other: '{{count, number}} timelogs',
+    create: 'New timelog',
+    emptyTitle: 'No timelogs in {{universeName}} yet',
+    description:
+      'A timelog times your work, and adds it up by day, week and month.',
   },
   grid: {
     name: 'Grid',

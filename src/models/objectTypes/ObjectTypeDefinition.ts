@@ -21,6 +21,12 @@ export type IdMapper = (id: string) => string;
 /** The titles of the live objects that a body refers to. */
 export type TitlesById = ReadonlyMap<string, string>;
 
+/** The object with `fromId` depends on the one with `toId`. */
+export interface Dependency {
+  fromId: string;
+  toId: string;
+}
+
 /** Everything that storage, search, copying and export know about one kind of body. */
 export interface BodyDefinition<Body = unknown> {
   bodySchema: z.ZodType<Body>;
@@ -35,6 +41,9 @@ export interface BodyDefinition<Body = unknown> {
   isContainer?: boolean;
   /** The object can move to another universe alone, which clears its `containerId`. */
   canLeaveContainer?: boolean;
+  /** Define this and `removeDependency` when the body has dependencies. They share the cycle check of links. */
+  getDependencies?(body: Body): Dependency[];
+  removeDependency?(body: Body, dependency: Dependency): Body;
   /** Define this when the body uses images. */
   getAssetKeys?(body: Body): string[];
 }

@@ -3,6 +3,8 @@ import { calendarType } from './calendar';
 import { checklistType } from './checklist';
 import { eventType } from './event';
 import { gridType } from './grid';
+import { hierarchyType } from './hierarchy';
+import { keyValueType } from './keyValue';
 import { listType } from './list';
 import { markdownType } from './markdown';
 import { noteType } from './note';
@@ -15,6 +17,8 @@ import { recordType } from './record';
 import { taskType } from './task';
 import { textType } from './text';
 import { textBodyDefinition } from './textBody';
+import { timelineType } from './timeline';
+import { timelogType } from './timelog';
 
 /** The built-in types by id, in the order that screens list them. */
 export const BUILT_IN_TYPES = {
@@ -26,8 +30,12 @@ export const BUILT_IN_TYPES = {
   list: listType,
   board: boardType,
   record: recordType,
+  keyvalue: keyValueType,
+  hierarchy: hierarchyType,
   calendar: calendarType,
   event: eventType,
+  timeline: timelineType,
+  timelog: timelogType,
   grid: gridType,
 } satisfies Record<string, ObjectTypeDefinition>;
 

@@ -15,6 +15,7 @@ import { FirstObjectCard } from './components/FirstObjectCard';
 import { NewObjectSheet } from './components/NewObjectSheet';
 import { PinnedSection } from './components/PinnedSection';
 import { RecentSection } from './components/RecentSection';
+import { RunningSection } from './components/RunningSection';
 import { TypeSections } from './components/TypeSections';
 import { UniverseHeader } from './components/UniverseHeader';
 import { createStyles } from './styles/UniverseHomeScreen.styles';
@@ -60,6 +61,10 @@ export function UniverseHomeScreen({
                 {overview.universe.objectCount === 0 && (
                   <FirstObjectCard onSelectType={viewModel.openNewObject} />
                 )}
+                <RunningSection
+                  timelogs={viewModel.runningTimelogs}
+                  onOpenObject={viewModel.openObject}
+                />
                 <PinnedSection
                   objects={overview.pinnedObjects}
                   onOpenObject={viewModel.openObject}

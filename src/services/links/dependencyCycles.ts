@@ -1,47 +1,86 @@
 import type { Link } from '../../models/records';
+import {
+  BodyDependencyRepository,
+  type BodyDependency,
+} from '../../repositories/BodyDependencyRepository';
 import { LinkRepository } from '../../repositories/LinkRepository';
 import type { WriteTransaction } from '../objects/WriteTransaction';
+import { removeBodyDependency } from './bodyDependencies';
 import { findCyclicEdges } from './findCyclicEdges';
 
-/** Takes the first link that touches `objectIds` and lies on a cycle, until none is left. */
-function selectLinksToDrop(
-  dependencies: readonly Link[],
+type StoredDependency = Link | BodyDependency;
+
+function isBodyDependency(
+  dependency: StoredDependency,
+): dependency is BodyDependency {
+  return 'ownerId' in dependency;
+}
+
+function involvesAnyObject(
+  dependency: StoredDependency,
   objectIds: ReadonlySet<string>,
-): Link[] {
-  const selectedLinks: Link[] = [];
-  let cyclicLinks = findCyclicEdges(dependencies);
+): boolean {
+  return (
+    objectIds.has(dependency.fromId) ||
+    objectIds.has(dependency.toId) ||
+    (isBodyDependency(dependency) && objectIds.has(dependency.ownerId))
+  );
+}
+
+/** Takes the first dependency that involves `objectIds` and lies on a cycle, until none is left. */
+function selectDependenciesToDrop(
+  dependencies: readonly StoredDependency[],
+  objectIds: ReadonlySet<string>,
+): StoredDependency[] {
+  const selectedDependencies: StoredDependency[] = [];
+  let cyclicDependencies = findCyclicEdges(dependencies);
   while (true) {
-    const selectedLink = cyclicLinks.find(
-      link => objectIds.has(link.fromId) || objectIds.has(link.toId),
+    const selected = cyclicDependencies.find(dependency =>
+      involvesAnyObject(dependency, objectIds),
     );
-    if (selectedLink === undefined) {
-      return selectedLinks;
+    if (selected === undefined) {
+      return selectedDependencies;
     }
-    selectedLinks.push(selectedLink);
-    cyclicLinks = findCyclicEdges(
-      cyclicLinks.filter(link => link !== selectedLink),
+    selectedDependencies.push(selected);
+    cyclicDependencies = findCyclicEdges(
+      cyclicDependencies.filter(dependency => dependency !== selected),
     );
   }
 }
 
 /**
- * Deletes the dependencies of restored objects that close a cycle, newest first,
- * and returns their count. Call it after the objects have been saved as live.
+ * Drops the dependencies of restored objects that close a cycle, and returns their count.
+ * Those in bodies go first, because their objects stay related, and then the newest links.
+ * Call it after the objects have been saved as live.
  */
 export async function dropCyclicDependencies(
   transaction: WriteTransaction,
   restoredObjectIds: readonly string[],
 ): Promise<number> {
-  const repository = new LinkRepository(transaction.sql);
-  if (!(await repository.hasDependencyFrom(restoredObjectIds))) {
+  const objectIds = new Set(restoredObjectIds);
+  const linkRepository = new LinkRepository(transaction.sql);
+  const bodyDependencies = await new BodyDependencyRepository(
+    transaction.sql,
+  ).listLiveDependencies();
+  const hasDependencies =
+    bodyDependencies.some(dependency =>
+      involvesAnyObject(dependency, objectIds),
+    ) || (await linkRepository.hasDependencyFrom(restoredObjectIds));
+  if (!hasDependencies) {
     return 0;
   }
-  const links = selectLinksToDrop(
-    await repository.listLiveDependencies(),
-    new Set(restoredObjectIds),
+  const dependencies = selectDependenciesToDrop(
+    [...bodyDependencies, ...(await linkRepository.listLiveDependencies())],
+    objectIds,
   );
-  await transaction.saveLinks(
-    links.map(link => ({ ...link, deletedAt: transaction.currentTime })),
-  );
-  return links.length;
+  for (const dependency of dependencies) {
+    if (isBodyDependency(dependency)) {
+      await removeBodyDependency(transaction, dependency);
+    } else {
+      await transaction.saveLinks([
+        { ...dependency, deletedAt: transaction.currentTime },
+      ]);
+    }
+  }
+  return dependencies.length;
 }

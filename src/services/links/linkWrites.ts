@@ -18,7 +18,7 @@ import {
   SelfLinkError,
 } from './linkErrors';
 
-function validateLinkKind(input: string): string {
+export function validateLinkKind(input: string): string {
   const kind = normalizeLinkKind(input);
   const length = countCharacters(kind);
   if (length === 0 || length > MAX_LINK_KIND_LENGTH) {

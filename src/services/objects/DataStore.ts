@@ -2,6 +2,7 @@ import type { Database, SqlOperation } from '../../database/Database';
 import type { ChangeSet } from '../../models/ChangeSet';
 import type { Clock } from '../../platform/Clock';
 import type { IdGenerator } from '../../platform/IdGenerator';
+import { trackAddedDependencies } from '../links/bodyDependencies';
 import { WriteTransaction } from './WriteTransaction';
 
 export type ChangeListener = (changes: ChangeSet) => void;
@@ -29,7 +30,7 @@ export class DataStore {
     return this.dependencies.database.runExclusive(operation);
   }
 
-  /** Commits all of the operation's writes, or none if it throws or passes a free limit. */
+  /** Commits all of the operation's writes, or none if it throws, closes a dependency cycle or passes a free limit. */
   async runWrite<Result>(
     operation: (transaction: WriteTransaction) => Promise<Result>,
   ): Promise<Result> {
@@ -41,7 +42,9 @@ export class DataStore {
         deviceId,
         currentTime: clock.getTime(),
       });
+      const assertNoNewCycles = trackAddedDependencies(transaction);
       const result = await operation(transaction);
+      await assertNoNewCycles();
       await transaction.assertFreeLimits();
       return { result, changes: transaction.changes };
     });

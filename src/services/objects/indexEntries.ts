@@ -7,6 +7,7 @@ import type {
   ObjectIndexEntry,
 } from '../../repositories/ObjectIndexRepository';
 import type { StoredObject } from '../../repositories/ObjectRepository';
+import { listBodyDependencies } from '../links/bodyDependencies';
 import { getSearchableText } from '../search/searchableText';
 import { createFilterTokens, tokenizeText } from '../search/tokenizer';
 
@@ -37,6 +38,7 @@ export function buildIndexEntry({
     references: listObjectReferences(object),
     range: getIndexedRange(object),
     trigger: getObjectReminder(object)?.trigger ?? null,
+    dependencies: listBodyDependencies(object),
     titleTokens,
     bodyTokens: Array.from(new Set(bodyTokens)),
   };

@@ -16,6 +16,7 @@ export const createStyles = ({ sizes, spacing }: Theme) =>
       marginTop: -spacing.xs,
       marginBottom: spacing.xs,
     },
+    addButtonClearance: { height: sizes.addButton },
     fill: { flex: 1 },
     fieldsButton: { marginVertical: -spacing.sm, marginRight: -spacing.md },
     content: { gap: spacing.md, marginTop: spacing.xs },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RunningLabel } from '../../../cards/timer/RunningLabel';
 import { useObjectSummary } from '../../../cards/useObjectSummary';
 import {
   AppText,
@@ -26,6 +27,7 @@ function PinnedCard({ object, onPress }: PinnedCardProps): ReactElement {
   const styles = useStyles(createStyles);
   const type = useObjectTypes().getType(object.typeId);
   const summary = useObjectSummary(object);
+  const { runningSince } = object.summary;
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -35,7 +37,11 @@ function PinnedCard({ object, onPress }: PinnedCardProps): ReactElement {
           {object.title || t('objects.untitled')}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {summary || type.name}
+          {runningSince === undefined ? (
+            summary || type.name
+          ) : (
+            <RunningLabel startTime={runningSince} />
+          )}
         </AppText>
       </View>
     </Card>

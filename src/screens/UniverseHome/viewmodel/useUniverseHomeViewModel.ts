@@ -6,7 +6,9 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useOpenNewObject } from '../../../hooks/useOpenNewObject';
 import { useServices } from '../../../hooks/useServices';
 import { currentUniversePreference } from '../../../models/preferences';
+import type { ObjectHeader } from '../../../models/records';
 import type { UniverseOverview } from '../../../models/universes';
+import { useListRunningTimelogsQuery } from '../../../store/timelogsApi';
 import { useGetUniverseOverviewQuery } from '../../../store/universesApi';
 
 type SheetName = 'menu' | 'newObject';
@@ -14,6 +16,7 @@ type SheetName = 'menu' | 'newObject';
 interface UniverseHomeViewModel {
   /** Its data is null when the universe was deleted. */
   overviewQuery: QueryResult<UniverseOverview | null>;
+  runningTimelogs: ObjectHeader[];
   visibleSheet: SheetName | null;
   openSheet: (sheetName: SheetName) => void;
   closeSheet: () => void;
@@ -38,6 +41,8 @@ export function useUniverseHomeViewModel(
   // Unlike `data`, `currentData` never belongs to the screen's previous params.
   const { currentData, error, refetch } =
     useGetUniverseOverviewQuery(universeId);
+  const { currentData: runningTimelogs = [] } =
+    useListRunningTimelogsQuery(universeId);
 
   useFocusEffect(
     useCallback(() => {
@@ -49,6 +54,7 @@ export function useUniverseHomeViewModel(
 
   return {
     overviewQuery: { data: currentData, error, refetch },
+    runningTimelogs,
     visibleSheet,
     openSheet: setVisibleSheet,
     closeSheet: () => setVisibleSheet(null),

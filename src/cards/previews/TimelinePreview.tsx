@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../components';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useMembers } from '../../hooks/useMembers';
+import {
+  isEntryVisible,
+  listEntryObjectIds,
+  listOrderedEntries,
+  type TimelineBody,
+} from '../../models/objectTypes/timeline';
+import { createExcerpt } from '../../models/text';
+import { joinDetails } from '../joinDetails';
+import {
+  PreviewContent,
+  PreviewLine,
+  PreviewPlaceholder,
+} from './PreviewParts';
+import { MAX_PREVIEW_LINES, type PreviewProps } from './PreviewProps';
+
+export function TimelinePreview({
+  object: { body },
+}: PreviewProps<TimelineBody>): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const entries = listOrderedEntries(body).slice(0, MAX_PREVIEW_LINES);
+  const { data: membersById } = useMembers(listEntryObjectIds(entries));
+
+  if (entries.length === 0) {
+    return (
+      <PreviewPlaceholder message={t('timeline.entryCount', { count: 0 })} />
+    );
+  }
+  return (
+    <PreviewContent>
+      {entries
+        .filter(entry => isEntryVisible(entry, membersById))
+        .map(({ id, date, title, text, objectId }) => (
+          <PreviewLine
+            key={id}
+            leading={<Icon name="circle-outline" size={10} color="orange" />}
+            label={joinDetails([
+              formatDay(date),
+              title ||
+                createExcerpt(text) ||
+                (objectId && membersById?.get(objectId)?.title) ||
+                t('objects.untitled'),
+            ])}
+          />
+        ))}
+    </PreviewContent>
+  );
+}

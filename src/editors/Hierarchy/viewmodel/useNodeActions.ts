@@ -1,0 +1,113 @@
+import { useTranslation } from 'react-i18next';
+import type { SheetAction } from '../../../components';
+import { useMoveActions } from '../../../components/drag';
+import { useActionRunner } from '../../../hooks/useActionRunner';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type { HierarchyBody } from '../../../models/outline';
+import type { EditActions } from '../../../services/editing/EditActions';
+import {
+  indentNode,
+  outdentNode,
+  removeNode,
+  reorderNode,
+  setAllCollapsed,
+  setEdgeKind,
+} from '../../../services/hierarchies/hierarchyNodes';
+import { useUndoableUpdate } from '../../shared/items/useUndoableUpdate';
+import type { NodeRowData } from './useNodeRows';
+
+/** An action is undefined when it does not apply to the selected row. */
+export interface NodeActions {
+  openObject?: () => void;
+  indentRow?: () => void;
+  outdentRow?: () => void;
+  /** Rejects with `DependencyCycleError` or `LinkKindLengthError`. */
+  saveEdgeKind?: (kind: string) => Promise<void>;
+  menuActions: SheetAction[];
+}
+
+export function useNodeActions(
+  session: EditActions<HierarchyBody>,
+  rows: readonly NodeRowData[],
+  row: NodeRowData | undefined,
+): NodeActions {
+  const { t } = useTranslation();
+  const { openScreen } = useAppNavigation();
+  const runAction = useActionRunner();
+  const updateWithUndo = useUndoableUpdate(session);
+  const siblings = rows.filter(({ parentId }) => parentId === row?.parentId);
+  const listMoveActions = useMoveActions(
+    siblings.length,
+    (fromIndex, toIndex) =>
+      session.updateBody(body =>
+        reorderNode(body, siblings[fromIndex].id, siblings[toIndex].id),
+      ),
+  );
+
+  /** A changed edge can close a dependency cycle, so the draft changes only after the commit. */
+  function commitEdges(
+    applyUpdate: (body: HierarchyBody) => HierarchyBody,
+  ): Promise<void> {
+    return session.runTransaction((transaction, hierarchy) =>
+      transaction.saveObjects([
+        { ...hierarchy, body: applyUpdate(hierarchy.body) },
+      ]),
+    );
+  }
+
+  if (row === undefined) {
+    return { menuActions: [] };
+  }
+  const { id } = row;
+  const index = siblings.indexOf(row);
+  const isLive = row.typeId !== null;
+  const isNested = row.parentId !== null;
+  const hasCollapsedRows = rows.some(
+    ({ isCollapsed, descendantCount }) => isCollapsed && descendantCount > 0,
+  );
+  const openObject = (): void => openScreen('ObjectEditor', { objectId: id });
+
+  return {
+    openObject: isLive ? openObject : undefined,
+    indentRow:
+      index > 0
+        ? () =>
+            runAction(() =>
+              commitEdges(body => indentNode(body, id, siblings[index - 1].id)),
+            )
+        : undefined,
+    outdentRow: isNested
+      ? () => runAction(() => commitEdges(body => outdentNode(body, id)))
+      : undefined,
+    saveEdgeKind: isNested
+      ? kind => commitEdges(body => setEdgeKind(body, id, kind))
+      : undefined,
+    menuActions: [
+      {
+        icon: 'open-in-new',
+        label: t('members.open'),
+        disabled: !isLive,
+        onPress: openObject,
+      },
+      ...listMoveActions(index),
+      {
+        icon: hasCollapsedRows
+          ? 'unfold-more-horizontal'
+          : 'unfold-less-horizontal',
+        label: t(
+          hasCollapsedRows ? 'hierarchy.expandAll' : 'hierarchy.collapseAll',
+        ),
+        onPress: () =>
+          session.updateBody(body => setAllCollapsed(body, !hasCollapsedRows)),
+      },
+      {
+        icon: 'minus-circle-outline',
+        label: t('hierarchy.remove'),
+        description: isLive ? t('members.removeDescription') : undefined,
+        isDestructive: true,
+        onPress: () =>
+          updateWithUndo(body => removeNode(body, id), t('hierarchy.removed')),
+      },
+    ],
+  };
+}

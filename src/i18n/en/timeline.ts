@@ -1,0 +1,24 @@
+export const timeline = {
+  entryCount_zero: 'No entries',
+  entryCount_one: '{{count, number}} entry',
+  entryCount_other: '{{count, number}} entries',
+  entriesSince_one: '{{count, number}} entry',
+  entriesSince_other: '{{count, number}} entries since {{month}}',
+  order: { newest: 'Newest first', oldest: 'Oldest first' },
+  empty: {
+    title: 'No entries yet',
+    message: 'Record what happened and when, in words or with an object.',
+    action: 'Add the first entry',
+  },
+  addEntry: 'Add entry',
+  editEntry: 'Edit entry',
+  deleted: 'Entry deleted',
+  openObject: 'Open {{title}}',
+  emptyEntryError: 'Add a title, some details or an object',
+  form: {
+    title: 'What happened',
+    text: 'Details',
+    chooseObject: 'Choose an object',
+    removeObject: 'Remove object',
+  },
+} as const;
