@@ -54,7 +54,11 @@ export function listChildren(node: SyntaxNode): SyntaxNode[] {
 
 /** Returns `node` and its ancestors, innermost first. */
 export function listAncestors(node: SyntaxNode | null): SyntaxNode[] {
-  return node === null ? [] : [node, ...listAncestors(node.parent)];
+  const ancestors: SyntaxNode[] = [];
+  for (let ancestor = node; ancestor; ancestor = ancestor.parent) {
+    ancestors.push(ancestor);
+  }
+  return ancestors;
 }
 
 export function isInCode(state: EditorState, offset: number): boolean {

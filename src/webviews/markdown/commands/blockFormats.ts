@@ -11,11 +11,14 @@ import {
   type ParsedLine,
 } from './lines';
 
-const LIST_MARKERS: Record<ListFormat, string> = {
-  bulletList: '- ',
-  numberedList: '1. ',
-  task: '- [ ] ',
-};
+function createListMarker(format: ListFormat, index: number): string {
+  const markers = {
+    bulletList: '- ',
+    numberedList: `${index + 1}. `,
+    task: '- [ ] ',
+  };
+  return markers[format];
+}
 
 function isInList({ isListItem, indent }: ParsedLine): boolean {
   return isListItem || indent !== '';
@@ -90,10 +93,10 @@ export function toggleList(
     state,
     otherLines.length === 0
       ? lines.map(line => replacePrefix(line, ''))
-      : otherLines.map(({ markerFrom, contentFrom }) => ({
+      : otherLines.map(({ markerFrom, contentFrom }, index) => ({
           from: markerFrom,
           to: contentFrom,
-          insert: LIST_MARKERS[format],
+          insert: createListMarker(format, index),
         })),
   );
 }

@@ -18,7 +18,8 @@ const SYNTAX_BY_FORMAT = {
 export type InlineFormat = keyof typeof SYNTAX_BY_FORMAT;
 export const INLINE_FORMATS = Object.keys(SYNTAX_BY_FORMAT) as InlineFormat[];
 
-const CLOSING_MARKS_PATTERN = /^[*~`]+(?![*~`\p{L}\p{N}])/u;
+// Two backticks start a code fence.
+const CLOSING_MARKS_PATTERN = /^(?!``)[*~`]+(?![*~`\p{L}\p{N}])/u;
 
 function findSpan(
   state: EditorState,
@@ -42,9 +43,10 @@ export function readClosingMarks(state: EditorState): string {
   const [marks = ''] =
     CLOSING_MARKS_PATTERN.exec(state.sliceDoc(head, line.to)) ?? [];
   const textBefore = state.sliceDoc(line.from, head);
-  const openingIndex = textBefore.lastIndexOf([...marks].reverse().join(''));
-  const isOpened =
-    openingIndex >= 0 && textBefore[openingIndex + marks.length] !== ' ';
+  const isOpened = textBefore
+    .split(marks[0])
+    .slice(1)
+    .some(textAfterMark => !textAfterMark.startsWith(' '));
   const isInsideMark =
     syntaxTree(state).resolveInner(head).name === 'EmphasisMark';
   return empty && isOpened && !isInsideMark ? marks : '';
@@ -64,7 +66,9 @@ export function closeSpan(state: EditorState, marks: string): TransactionSpec {
   const { head } = state.selection.main;
   const textBefore = state.sliceDoc(state.doc.lineAt(head).from, head);
   const to = head + marks.length;
-  if (textBefore.endsWith([...marks].reverse().join(''))) {
+  const isAfterInnerSpan =
+    syntaxTree(state).resolveInner(head, -1).name === 'EmphasisMark';
+  if (textBefore.endsWith([...marks].reverse().join('')) && !isAfterInnerSpan) {
     return { changes: { from: head - marks.length, to } };
   }
   const spaces = textBefore.slice(textBefore.trimEnd().length);
