@@ -187,3 +187,17 @@ test('HTML and script links are text, and web images are not loaded', async ({
   await expect(article.getByRole('paragraph')).toHaveText([markup, 'Remote']);
   await expect(article.locator('img, script')).toHaveCount(0);
 });
+
+test('the reading view shows the text of a very deeply nested quote', async ({
+  app,
+}) => {
+  const note = await NoteDriver.openNote(
+    app,
+    `${'>'.repeat(3000)} end`,
+    'markdown',
+  );
+
+  await note.selectView('Read');
+
+  await expect(note.frame.getByRole('article')).toContainText('> end');
+});

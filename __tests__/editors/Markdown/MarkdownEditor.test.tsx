@@ -3,6 +3,7 @@ import { AppState, Linking } from 'react-native';
 import { connectTestPage } from '../../support/connectTestPage';
 import { createTestContext } from '../../support/createTestContext';
 import { renderScreen } from '../../support/renderApp';
+import { PNG_BYTES } from '../../support/sampleImage';
 
 async function openNote() {
   const context = await createTestContext();
@@ -109,6 +110,19 @@ test('a name that is not bound can become a new note', async () => {
       target: 'Ideas',
       object: { title: 'Ideas' },
     }),
+  );
+});
+
+test('an image reaches the page once sync has fetched it', async () => {
+  const { context, page } = await openNote();
+  await page.sendMessage({ type: 'requestImage', assetKey: 'key' });
+
+  await act(() => context.assetService.storeDownloadedAsset('key', PNG_BYTES));
+
+  await waitFor(() =>
+    expect(page.findLastMessage('setImage').dataUrl).toContain(
+      'data:image/png;base64,iVBORw0KGgo',
+    ),
   );
 });
 

@@ -40,6 +40,7 @@ test.each([
     '[x](https://example.test/a%20b#c)',
     { url: 'https://example.test/a%20b#c' },
   ],
+  ['[http://a.test](http://b.test)', { url: 'http://b.test' }],
   ['www.example.test', { url: 'https://www.example.test' }],
   ['ana@example.test', { url: 'mailto:ana@example.test' }],
 ])('resolves %s', (source, expected) => {

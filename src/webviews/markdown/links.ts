@@ -12,7 +12,7 @@ import {
   type LinkBinding,
   type PageOptions,
 } from './protocol';
-import { readRange, type TextRange } from './syntax';
+import { listAncestors, readRange, type TextRange } from './syntax';
 
 export interface ObjectLink {
   kind: 'object';
@@ -54,10 +54,13 @@ export class LinkResolver {
       return this.resolveWikiLink(readRange(doc, node));
     }
     if (node.name === 'URL') {
-      return resolveBareUrl(readRange(doc, node));
+      // An address in a link's label must not replace the link's destination.
+      const isInLink = listAncestors(node).some(({ name }) => name === 'Link');
+      return isInLink ? null : resolveBareUrl(readRange(doc, node));
     }
-    const urlNode = node.getChild('URL');
-    return urlNode && this.resolveDestination(doc, node, urlNode);
+    const labelEnd = getLabelRange(node).to;
+    const urlNode = node.getChildren('URL').find(({ from }) => from > labelEnd);
+    return urlNode ? this.resolveDestination(doc, node, urlNode) : null;
   }
 
   /** `node` is a link or an image. `urlNode` is its own URL, or that of its definition. */

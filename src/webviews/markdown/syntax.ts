@@ -11,6 +11,7 @@ export interface TextRange {
   to: number;
 }
 
+const MAX_NESTING_DEPTH = 64;
 const LEADING_WIKI_LINK_PATTERN = new RegExp(`^${WIKI_LINK.source}`);
 
 const wikiLinks: MarkdownConfig = {
@@ -59,6 +60,11 @@ export function listAncestors(node: SyntaxNode | null): SyntaxNode[] {
     ancestors.push(ancestor);
   }
   return ancestors;
+}
+
+/** The reading view shows such a node as source, because its rendering is recursive. */
+export function isNestedTooDeeply(node: SyntaxNode): boolean {
+  return listAncestors(node).length > MAX_NESTING_DEPTH;
 }
 
 export function isInCode(state: EditorState, offset: number): boolean {

@@ -49,9 +49,8 @@ export function decorateInline(
     case 'WikiLink':
     case 'Link':
     case 'Image':
-      return decorateLink(builder, node);
     case 'URL':
-      return node.matchContext(['Link']) || decorateLink(builder, node);
+      return decorateLink(builder, node);
     case 'EmphasisMark':
     case 'StrikethroughMark':
       builder.hideMark(node);

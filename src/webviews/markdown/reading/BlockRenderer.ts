@@ -1,7 +1,12 @@
 import type { Text } from '@codemirror/state';
 import type { SyntaxNode } from '@lezer/common';
 import { createCheckbox, createElement, type RenderContext } from '../elements';
-import { listChildren, markdownSupport, readRange } from '../syntax';
+import {
+  isNestedTooDeeply,
+  listChildren,
+  markdownSupport,
+  readRange,
+} from '../syntax';
 import { InlineRenderer } from './InlineRenderer';
 import { listAlignments, listCells } from './tables';
 
@@ -24,6 +29,9 @@ export class BlockRenderer {
   }
 
   private renderBlock(node: SyntaxNode): HTMLElement | null {
+    if (isNestedTooDeeply(node)) {
+      return this.renderSource(node);
+    }
     if (/Heading\d$/.test(node.name)) {
       return this.renderText(`h${node.name.slice(-1)}`, node);
     }
@@ -62,11 +70,15 @@ export class BlockRenderer {
       case 'LinkReference':
         // A one-word footnote has the form of a link definition.
         return readRange(this.doc, node).startsWith('[^')
-          ? createElement('p', {}, [readRange(this.doc, node)])
+          ? this.renderSource(node)
           : null;
       default:
         return null;
     }
+  }
+
+  private renderSource(node: SyntaxNode): HTMLElement {
+    return createElement('p', {}, [readRange(this.doc, node)]);
   }
 
   private renderText(

@@ -7,7 +7,12 @@ import {
   type RenderContext,
 } from '../elements';
 import { getLabelRange, type ResolvedLink } from '../links';
-import { listChildren, readRange, type TextRange } from '../syntax';
+import {
+  isNestedTooDeeply,
+  listChildren,
+  readRange,
+  type TextRange,
+} from '../syntax';
 
 type Content = (Node | string)[];
 
@@ -60,6 +65,9 @@ export class InlineRenderer {
 
   private renderNode(node: SyntaxNode): Content {
     const source = readRange(this.doc, node);
+    if (isNestedTooDeeply(node)) {
+      return [source];
+    }
     if (node.name in TAG_NAMES) {
       return [
         createElement(TAG_NAMES[node.name], {}, this.renderContent(node)),

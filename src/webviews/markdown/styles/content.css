@@ -13,6 +13,16 @@ body {
   overflow-wrap: anywhere;
 }
 
+/* A hairline parts scrolled text from the title. At the top, the first layer covers it. */
+article,
+.cm-scroller {
+  background-image: linear-gradient(var(--color-surface) 0 100%),
+    linear-gradient(var(--color-border) 0 100%);
+  background-attachment: local, scroll;
+  background-repeat: no-repeat;
+  background-size: 100% var(--spacing-xs), 100% var(--size-hairline);
+}
+
 h1,
 .heading-1 {
   font-size: 1.3125rem;
