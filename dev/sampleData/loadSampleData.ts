@@ -12,6 +12,7 @@ import { addNotes } from './notes';
 import { addRecords } from './records';
 import { SampleWriter, type SampleIds } from './SampleWriter';
 import { addSavedQueries } from './savedQueries';
+import { addTables } from './tables';
 import { addTasks } from './tasks';
 import { addTimelines } from './timelines';
 import { addTimelogs } from './timelogs';
@@ -22,6 +23,7 @@ const AREA_LOADERS = [
   addTasks,
   addChecklists,
   addRecords,
+  addTables,
   addNotes,
   addContainers,
   addCalendars,

@@ -16,6 +16,7 @@ import { KeyValueEditor } from './KeyValue/KeyValueEditor';
 import { ListEditor } from './List/ListEditor';
 import { MarkdownEditor, NoteEditor } from './Markdown/MarkdownEditor';
 import { RecordEditor } from './Record/RecordEditor';
+import { TableEditor } from './Table/TableEditor';
 import { TaskEditor } from './Task/TaskEditor';
 import { TextEditor } from './Text/TextEditor';
 import { TimelineEditor } from './Timeline/TimelineEditor';
@@ -40,6 +41,7 @@ const EDITORS: EditorRegistry = {
   checklist: () => ChecklistEditor,
   list: () => ListEditor,
   board: () => BoardEditor,
+  table: () => TableEditor,
   record: () => RecordEditor,
   keyvalue: () => KeyValueEditor,
   hierarchy: () => HierarchyEditor,

@@ -36,9 +36,12 @@ const ROW_ID_COLUMN_BY_TABLE = {
 
 /** Writes the derived tables that have rows per object. */
 export class ObjectIndexRepository extends Repository {
-  async insertEntries(entries: readonly ObjectIndexEntry[]): Promise<void> {
+  /** Replaces on conflict, because a rebuild reaches a row's cells through its table and again by itself. */
+  async storeFieldValues(
+    entries: readonly Pick<ObjectIndexEntry, 'rowId' | 'fieldValues'>[],
+  ): Promise<void> {
     await this.sql.insertRows(
-      'INSERT INTO field_values (object_row_id, field_key, element_index, value_kind, value)',
+      'INSERT OR REPLACE INTO field_values (object_row_id, field_key, element_index, value_kind, value)',
       entries.flatMap(({ rowId, fieldValues }) =>
         fieldValues.map(({ fieldKey, elementIndex, kind, value }) => [
           rowId,
@@ -49,6 +52,10 @@ export class ObjectIndexRepository extends Repository {
         ]),
       ),
     );
+  }
+
+  async insertEntries(entries: readonly ObjectIndexEntry[]): Promise<void> {
+    await this.storeFieldValues(entries);
     await this.sql.insertRows(
       'INSERT OR IGNORE INTO object_references (object_row_id, target_id, origin, field_key)',
       entries.flatMap(({ rowId, references }) =>

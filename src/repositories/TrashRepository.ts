@@ -31,15 +31,21 @@ const UNIVERSE_ENTRIES = `
   WHERE universes.deleted_at IS NOT NULL
     AND (NOT EXISTS (SELECT 1 FROM type_counts WHERE universe_id = universes.id) OR objectCount > 0)`;
 
+const NOT_DELETED_WITH_CONTAINER = `NOT EXISTS (
+  SELECT 1 FROM objects AS container
+  WHERE container.id = objects.container_id AND container.deleted_at = objects.deleted_at)`;
+
 // The index ranges on each side of a universe's deleted_at skip its contents without reading them.
 const OBJECT_ENTRY_KEYS = `
   SELECT objects.row_id AS row_id, objects.deleted_at AS deleted_at
   FROM universes CROSS JOIN objects
     ON objects.universe_id = universes.id AND objects.deleted_at > coalesce(universes.deleted_at, -1)
+  WHERE ${NOT_DELETED_WITH_CONTAINER}
   UNION ALL
   SELECT objects.row_id, objects.deleted_at
   FROM universes CROSS JOIN objects
-    ON objects.universe_id = universes.id AND objects.deleted_at < universes.deleted_at`;
+    ON objects.universe_id = universes.id AND objects.deleted_at < universes.deleted_at
+  WHERE ${NOT_DELETED_WITH_CONTAINER}`;
 
 function parseObjectEntryRow(row: ObjectEntryRow): ObjectTrashEntry {
   return {

@@ -16,6 +16,7 @@ import { PreferenceService } from './preferences/PreferenceService';
 import { QueryService } from './query/QueryService';
 import { SavedQueryService } from './query/SavedQueryService';
 import { ReminderService } from './reminders/ReminderService';
+import { TableService } from './tables/TableService';
 import { TimelogService } from './timelogs/TimelogService';
 import { ObjectTransferService } from './transfer/ObjectTransferService';
 import { TrashService } from './trash/TrashService';
@@ -48,6 +49,7 @@ export interface Services {
   searchService: SearchService;
   syncService: SyncService;
   timelogService: TimelogService;
+  tableService: TableService;
   trashService: TrashService;
   universeService: UniverseService;
 }
@@ -108,6 +110,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     ),
     savedQueryService: new SavedQueryService(dataStore),
     searchService: new SearchService(dataStore),
+    tableService: new TableService(dataStore, clock),
     syncService,
     trashService: new TrashService(dataStore, assetService),
     timelogService: new TimelogService(dataStore),

@@ -15,6 +15,7 @@ import { KeyValuePreview } from './KeyValuePreview';
 import { ListPreview } from './ListPreview';
 import { NotePreview } from './NotePreview';
 import type { PreviewProps } from './PreviewProps';
+import { TablePreview } from './TablePreview';
 import { TaskPreview } from './TaskPreview';
 import { TextPreview } from './TextPreview';
 import { TimelinePreview } from './TimelinePreview';
@@ -38,6 +39,7 @@ const PREVIEWS: PreviewRegistry = {
   markdown: NotePreview,
   note: NotePreview,
   record: FieldsPreview,
+  table: TablePreview,
   task: TaskPreview,
   text: TextPreview,
   timeline: TimelinePreview,

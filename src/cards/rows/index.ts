@@ -7,6 +7,7 @@ import { fieldValuesRow } from './fieldValuesRow';
 import { hierarchyRow } from './hierarchyRow';
 import { keyValueRow } from './keyValueRow';
 import type { RowDefinition } from './RowDefinition';
+import { tableRow } from './tableRow';
 import { taskRow } from './taskRow';
 import { timelineRow } from './timelineRow';
 import { timelogRow } from './timelogRow';
@@ -23,6 +24,7 @@ const ROW_DEFINITIONS: Record<BuiltInTypeId, RowDefinition> = {
   markdown: excerptRow,
   note: excerptRow,
   record: fieldValuesRow,
+  table: tableRow,
   task: taskRow,
   text: excerptRow,
   timeline: timelineRow,

@@ -30,6 +30,16 @@ export const derivedTablesMigration: Migration = [
     PRIMARY KEY (type_id, universe_id, field_key, shape)
   ) WITHOUT ROWID`,
 
+  // Describes the cells that each table's rows have in field_values.
+  `CREATE TABLE table_indexes (
+    table_id TEXT NOT NULL UNIQUE,
+    universe_id TEXT NOT NULL,
+    uses_today INTEGER NOT NULL,
+    computed_day TEXT NOT NULL,
+    columns TEXT NOT NULL,
+    shapes TEXT NOT NULL
+  )`,
+
   `CREATE TABLE object_references (
     object_row_id INTEGER NOT NULL,
     target_id TEXT NOT NULL,

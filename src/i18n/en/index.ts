@@ -36,6 +36,7 @@ export { shell } from './shell';
 export { signIn } from './signIn';
 export { storage } from './storage';
 export { syncStatus } from './syncStatus';
+export { table } from './table';
 export { time } from './time';
 export { timeline } from './timeline';
 export { timelog } from './timelog';

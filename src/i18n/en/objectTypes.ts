@@ -79,6 +79,16 @@ export const objectTypes = {
     description:
       'A board arranges cards in columns, such as To do, Doing and Done.',
   },
+  table: {
+    name: 'Table',
+    pluralName: 'Tables',
+    count_one: '{{count, number}} table',
+    count_other: '{{count, number}} tables',
+    create: 'New table',
+    emptyTitle: 'No tables in {{universeName}} yet',
+    description:
+      'A table is a spreadsheet with formulas, whose rows you can open and link.',
+  },
   record: {
     name: 'Record',
     pluralName: 'Records',

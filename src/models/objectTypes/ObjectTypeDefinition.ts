@@ -39,6 +39,8 @@ export interface BodyDefinition<Body = unknown> {
   remapIds?(body: Body, mapId: IdMapper): Body;
   /** The referenced objects are members: each shows a backlink, and the container lists no link. */
   isContainer?: boolean;
+  /** The objects that have this one as their `containerId` are deleted and restored with it. */
+  ownsContainedObjects?: boolean;
   /** The object can move to another universe alone, which clears its `containerId`. */
   canLeaveContainer?: boolean;
   /** Define this and `removeDependency` when the body has dependencies. They share the cycle check of links. */

@@ -14,6 +14,7 @@ import type {
   ObjectTypeDefinition,
 } from './ObjectTypeDefinition';
 import { recordType } from './record';
+import { tableType } from './table';
 import { taskType } from './task';
 import { textType } from './text';
 import { textBodyDefinition } from './textBody';
@@ -29,6 +30,7 @@ export const BUILT_IN_TYPES = {
   checklist: checklistType,
   list: listType,
   board: boardType,
+  table: tableType,
   record: recordType,
   keyvalue: keyValueType,
   hierarchy: hierarchyType,

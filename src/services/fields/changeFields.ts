@@ -20,7 +20,7 @@ import type { NumberSymbols } from './numberText';
 import { validateFieldLabel, validateName } from './validateName';
 
 const PAGE_SIZE = 200;
-const MAX_DERIVED_OPTION_COUNT = 100;
+export const MAX_DERIVED_OPTION_COUNT = 100;
 
 export interface FieldChangeContext {
   transaction: WriteTransaction;

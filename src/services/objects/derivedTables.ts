@@ -6,10 +6,12 @@ import {
   ObjectRepository,
   type StoredObject,
 } from '../../repositories/ObjectRepository';
+import { TableIndexRepository } from '../../repositories/TableIndexRepository';
 import {
   TypeCountRepository,
   type TypeCount,
 } from '../../repositories/TypeCountRepository';
+import { updateCellIndexes } from '../tables/cellIndex';
 import { updateFieldCounts } from './fieldCounts';
 import { buildIndexEntry } from './indexEntries';
 
@@ -67,6 +69,7 @@ export async function updateDerivedTables(
   await indexRepository.deleteEntries(indexedRowIds);
   await indexRepository.insertEntries(entries);
   await updateFieldCounts(sql, writes);
+  await updateCellIndexes(sql, writes);
 
   const countDeltas = computeCountDeltas(writes);
   for (const delta of countDeltas) {
@@ -84,6 +87,7 @@ export async function rebuildDerivedTables(sql: SqlExecutor): Promise<void> {
   await new ObjectIndexRepository(sql).deleteAllEntries();
   await new TypeCountRepository(sql).deleteAllEntries();
   await new FieldCountRepository(sql).deleteAllEntries();
+  await new TableIndexRepository(sql).deleteAllEntries();
 
   const objectRepository = new ObjectRepository(sql);
   let page = await objectRepository.listObjectsAfter(0, REBUILD_PAGE_SIZE);

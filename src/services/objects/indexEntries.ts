@@ -1,7 +1,13 @@
-import { listScalarValues, type FieldValues } from '../../models/fields';
+import {
+  isGeneratedFieldKey,
+  listScalarValues,
+  type FieldValues,
+} from '../../models/fields';
 import { convertToIndexedValue } from '../../models/indexedValues';
 import { getIndexedRange, getObjectReminder } from '../../models/objectDates';
 import { listObjectReferences } from '../../models/objectReferences';
+import { getTableId } from '../../models/objectTypes/table';
+import type { DataObject } from '../../models/records';
 import type {
   FieldValueEntry,
   ObjectIndexEntry,
@@ -11,13 +17,24 @@ import { listBodyDependencies } from '../links/bodyDependencies';
 import { getSearchableText } from '../search/searchableText';
 import { createFilterTokens, tokenizeText } from '../search/tokenizer';
 
-function buildFieldValueEntries(fields: FieldValues): FieldValueEntry[] {
+export function buildFieldValueEntries(fields: FieldValues): FieldValueEntry[] {
   return Object.entries(fields).flatMap(([fieldKey, fieldValue]) =>
     listScalarValues(fieldValue).map((element, elementIndex) => {
       const { kind, value } = convertToIndexedValue(element);
       return { fieldKey, elementIndex, kind, value };
     }),
   );
+}
+
+/** Omits the cells of a table's row, which `updateCellIndexes` indexes. */
+function getOwnFields(object: DataObject): FieldValues {
+  return getTableId(object) === null
+    ? object.fields
+    : Object.fromEntries(
+        Object.entries(object.fields).filter(
+          ([key]) => !isGeneratedFieldKey(key),
+        ),
+      );
 }
 
 /** The entry depends on the object alone, so the order in which records sync cannot change it. */
@@ -34,7 +51,7 @@ export function buildIndexEntry({
   );
   return {
     rowId,
-    fieldValues: buildFieldValueEntries(object.fields),
+    fieldValues: buildFieldValueEntries(getOwnFields(object)),
     references: listObjectReferences(object),
     range: getIndexedRange(object),
     trigger: getObjectReminder(object)?.trigger ?? null,

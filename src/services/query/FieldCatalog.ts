@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import { isGeneratedFieldKey, type FieldDefinition } from '../../models/fields';
 import { INDEXED_VALUE_KINDS } from '../../models/indexedValues';
+import { convertToField, ROW_TYPE_ID } from '../../models/objectTypes/table';
 import { foldText } from '../../models/text';
 import {
   FieldCountRepository,
@@ -12,6 +13,8 @@ import type {
   ResolvedField,
   UserField,
 } from '../../repositories/query/resolvedQuery';
+import { TableIndexRepository } from '../../repositories/TableIndexRepository';
+import { getCellKey } from '../tables/cellIndex';
 import { formatName, isQuotedName, quoteName, type Token } from './tokenizer';
 import type { CatalogType } from './TypeCatalog';
 
@@ -135,11 +138,29 @@ export class FieldCatalog {
   }
 }
 
+async function listColumnEntries(
+  sql: SqlExecutor,
+  universeId: string | null,
+): Promise<FieldEntry[]> {
+  const indexes = await new TableIndexRepository(sql).listInUniverse(
+    universeId,
+  );
+  return indexes.flatMap(({ columns, shapesByKey }) =>
+    columns.map(column => ({
+      typeId: ROW_TYPE_ID,
+      fieldKey: getCellKey(column),
+      definition: convertToField(column),
+      shapes: shapesByKey[getCellKey(column)] ?? [],
+    })),
+  );
+}
+
 /** Joins the definitions of `types` with the keys in use. A key without a definition is an extra field. */
 export async function loadFieldCatalog(
   sql: SqlExecutor,
   types: readonly CatalogType[],
   scope: QueryScope,
+  scopeUniverseId: string | null,
 ): Promise<FieldCatalog> {
   const entries = new Map<string, FieldEntry>();
 
@@ -168,5 +189,8 @@ export async function loadFieldCatalog(
       getEntry(typeId, fieldKey).shapes.push(shape);
     }
   }
-  return new FieldCatalog(Array.from(entries.values()));
+  const columnEntries = types.some(type => type.id === ROW_TYPE_ID)
+    ? await listColumnEntries(sql, scopeUniverseId)
+    : [];
+  return new FieldCatalog([...entries.values(), ...columnEntries]);
 }

@@ -3,6 +3,7 @@ import type { ObjectHeader } from '../../models/records';
 import type { Clock } from '../../platform/Clock';
 import type { ResolvedQuery } from '../../repositories/query/resolvedQuery';
 import type { DataStore } from '../objects/DataStore';
+import { addIndexedCells } from '../tables/cellIndex';
 import {
   countMatches,
   listQueryMatches,
@@ -67,9 +68,12 @@ export class QueryService {
           pageSize,
         );
         const fields = listMentionedFields(query);
-        const rows = headers.map(header => ({
+        const sources = await addIndexedCells(sql, headers);
+        const rows = headers.map((header, index) => ({
           header,
-          fields: fields.flatMap(field => readResultField(header, field) ?? []),
+          fields: fields.flatMap(
+            field => readResultField(sources[index], field) ?? [],
+          ),
         }));
         return { rows, nextCursor, error: null };
       },

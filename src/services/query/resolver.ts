@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import { addDays, getLocalDay } from '../../models/dates';
+import { ROW_TYPE_ID } from '../../models/objectTypes/table';
 import { createExcerpt } from '../../models/text';
 import type {
   Comparison,
@@ -9,6 +10,7 @@ import type {
   ValueOperator,
   ValueTest,
 } from '../../repositories/query/resolvedQuery';
+import { refreshCellIndexes } from '../tables/cellIndex';
 import {
   loadFieldCatalog,
   TITLE_FIELD,
@@ -200,10 +202,14 @@ export async function resolveQuery(
   const typeCatalog = await loadTypeCatalog(sql, universeId);
   const types = type && resolveTypes(text, typeCatalog, type);
   const scope = typeCatalog.createScope(types);
+  if (scope.types.some(({ id }) => id === ROW_TYPE_ID)) {
+    await refreshCellIndexes(sql, getLocalDay(currentTime));
+  }
   const fieldCatalog = await loadFieldCatalog(
     sql,
     types ?? typeCatalog.types,
     scope,
+    universeId,
   );
   const context = { text, typeCatalog, fieldCatalog, currentTime };
   return {

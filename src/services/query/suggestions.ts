@@ -49,6 +49,7 @@ async function listLabels(
     sql,
     types ?? typeCatalog.types,
     scope,
+    universeId,
   );
   if (expectation.kind !== 'value') {
     return fieldCatalog.listNames();

@@ -12,6 +12,7 @@ import type {
   ResolvedField,
   ResolvedQuery,
 } from '../../repositories/query/resolvedQuery';
+import { addIndexedCells } from '../tables/cellIndex';
 import { readPage } from './execution';
 import { TITLE_FIELD, TYPE_FIELD, UPDATED_AT_FIELD } from './FieldCatalog';
 import { readResultField } from './resultFields';
@@ -75,7 +76,8 @@ async function listStoredValues(
   if (field === TITLE_FIELD) {
     return formatTitles(headers);
   }
-  const values = headers.flatMap(header =>
+  const sources = await addIndexedCells(sql, headers);
+  const values = sources.flatMap(header =>
     listScalarValues(readResultField(header, field)?.value ?? null),
   );
   const linkedHeaders = await new ObjectRepository(sql).findHeadersByIds(

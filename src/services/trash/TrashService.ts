@@ -14,6 +14,7 @@ import {
   restoreObjects,
   type RestoreResult,
 } from './objectDeletion';
+import { listIdsToPurge } from './ownedObjects';
 import { purgeExpiredRecords, purgeRecords, purgeUniverse } from './purge';
 
 const PAGE_SIZE = 50;
@@ -69,10 +70,15 @@ export class TrashService {
   }
 
   async purgeEntry({ kind, id }: EntryKey): Promise<void> {
-    await this.dataStore.runWrite(transaction =>
+    await this.dataStore.runWrite(async transaction =>
       kind === 'universe'
         ? purgeUniverse(transaction, id)
-        : purgeRecords(transaction, kind, [id], 'allDevices'),
+        : purgeRecords(
+            transaction,
+            kind,
+            await listIdsToPurge(transaction.sql, id),
+            'allDevices',
+          ),
     );
     await this.assetService.deleteUnusedAssets();
   }

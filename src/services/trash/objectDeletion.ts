@@ -5,13 +5,14 @@ import { dropCyclicDependencies } from '../links/dependencyCycles';
 import type { WriteTransaction } from '../objects/WriteTransaction';
 import { restoreCustomTypes } from '../types/restoreCustomTypes';
 import { restoreUniverse } from '../universes/universeDeletion';
+import { buildDeletions, listObjectsToRestore } from './ownedObjects';
 
 export interface RestoreResult {
   /** The number of dependency links that were dropped because they would close a cycle. */
   droppedDependencyCount: number;
 }
 
-/** Moves the objects to Trash. Ignores ids that are missing or already deleted. */
+/** Moves the objects to Trash with those that they own. Ignores ids that are missing or already deleted. */
 export async function deleteObjects(
   transaction: WriteTransaction,
   objectIds: readonly string[],
@@ -19,14 +20,11 @@ export async function deleteObjects(
   const objects = await new ObjectRepository(transaction.sql).findByIds(
     objectIds,
   );
-  await transaction.saveObjects(
-    objects
-      .filter(object => object.deletedAt === null)
-      .map(object => ({ ...object, deletedAt: transaction.currentTime })),
-  );
+  const liveObjects = objects.filter(object => object.deletedAt === null);
+  await transaction.saveObjects(await buildDeletions(transaction, liveObjects));
 }
 
-/** Also restores each deleted universe and custom type that the objects belong to. */
+/** Also restores each deleted universe, custom type and owner that the objects belong to. */
 export async function restoreObjects(
   transaction: WriteTransaction,
   objectIds: readonly string[],
@@ -40,7 +38,10 @@ export async function restoreObjects(
     throw new RecordNotFoundError('object', missingId);
   }
 
-  const deletedObjects = objects.filter(object => object.deletedAt !== null);
+  const deletedObjects = await listObjectsToRestore(
+    transaction.sql,
+    objects.filter(object => object.deletedAt !== null),
+  );
   const universeIds = new Set(deletedObjects.map(object => object.universeId));
   let droppedDependencyCount = 0;
   for (const universeId of universeIds) {

@@ -10,7 +10,7 @@ import {
 } from '../../../components';
 import { FIELD_KIND_ICONS } from '../../../editors/shared/fields/fieldKinds';
 import type { FieldDefinition } from '../../../models/fields';
-import { createStyles } from '../styles/SortableRows.styles';
+import { createStyles } from '../../../editors/shared/fields/styles/SortableRows.styles';
 
 interface FieldDefinitionRowProps {
   field: FieldDefinition;

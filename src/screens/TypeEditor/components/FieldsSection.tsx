@@ -14,11 +14,11 @@ import { SortableList } from '../../../components/drag';
 import { DEFINED_FIELD_KINDS } from '../../../editors/shared/fields/fieldKinds';
 import { FieldMenu } from '../../../editors/shared/fields/FieldMenu';
 import { NewFieldDialog } from '../../../editors/shared/fields/NewFieldDialog';
-import { createStyles } from '../styles/SortableRows.styles';
+import { createStyles } from '../../../editors/shared/fields/styles/SortableRows.styles';
 import type { TypeDraft } from '../viewmodel/useTypeDraft';
 import { useTypeFieldsViewModel } from '../viewmodel/useTypeFieldsViewModel';
 import { FieldDefinitionRow } from './FieldDefinitionRow';
-import { SelectOptionsSheet } from './SelectOptionsSheet';
+import { SelectOptionsSheet } from '../../../editors/shared/fields/SelectOptionsSheet';
 
 export function FieldsSection({ draft }: { draft: TypeDraft }): ReactElement {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { useNumberSymbols } from '../useNumberSymbols';
 import type { ScalarInputProps } from './ValueInputProps';
 
 // The numeric keypads of iOS have no minus sign.
-const KEYBOARD_TYPE =
+export const NUMBER_KEYBOARD_TYPE =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** Text that is not a number is stored as it was typed. */
@@ -50,7 +50,7 @@ export function NumberValueInput({
     <PlainInput
       aria-label={field.label}
       placeholder={t('fields.empty')}
-      keyboardType={KEYBOARD_TYPE}
+      keyboardType={NUMBER_KEYBOARD_TYPE}
       enterKeyHint="done"
       autoFocus={autoFocus}
       autoCorrect={false}

@@ -17,7 +17,7 @@ import {
 import { SortableList } from '../../../components/drag';
 import type { SortableItemInfo } from '../../../components/drag/SortableList';
 import type { OptionChange } from '../../../services/fields/FieldChange';
-import { createStyles } from '../styles/SortableRows.styles';
+import { createStyles } from './styles/SortableRows.styles';
 
 interface SelectOptionsSheetProps
   extends Pick<ModalProps, 'isVisible' | 'onClose'> {

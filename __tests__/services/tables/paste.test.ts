@@ -1,0 +1,105 @@
+import { FreeLimitError } from '../../../src/models/errors';
+import {
+  parseCellBlock,
+  pasteCells,
+} from '../../../src/services/tables/pasteCells';
+import { createTableContext } from './createTableContext';
+
+function pasteText(
+  { changeTable, rowIds, columnIds },
+  text: string,
+  rowIndex: number,
+  label: string,
+) {
+  return changeTable(context =>
+    pasteCells(context, {
+      text,
+      rowIds: rowIds.slice(rowIndex),
+      columnId: columnIds[label],
+      createColumnLabel: position => `Column ${position}`,
+    }),
+  );
+}
+
+test.each([
+  [
+    'a\tb\r\nc\td\r\n',
+    [
+      ['a', 'b'],
+      ['c', 'd'],
+    ],
+  ],
+  ['"two\nlines"\tb', [['two\nlines', 'b']]],
+  [
+    '"Big" box\t5" nail\nc\td',
+    [
+      ['"Big" box', '5" nail'],
+      ['c', 'd'],
+    ],
+  ],
+  ['a, b', [['a, b']]],
+])('parses the block %j', (text, expected) => {
+  expect(parseCellBlock(text)).toEqual(expected);
+});
+
+test('overwrites cells from the selected one, and adds rows for the rest', async () => {
+  const context = await createTableContext();
+
+  await pasteText(context, '1\t€1,000\n2\t50', 2, 'Hours');
+
+  expect((await context.readCells()).slice(2)).toEqual([
+    ['Tags', 1, 1000, 1000],
+    [null, 2, 50, 100],
+  ]);
+});
+
+test('skips a formula cell, and adds columns for the cells beyond it', async () => {
+  const context = await createTableContext();
+
+  await pasteText(context, '7\t12\t00420', 0, 'Amount');
+
+  expect((await context.readCells())[0]).toEqual([
+    'Logo',
+    24,
+    80,
+    1920,
+    12,
+    '00420',
+  ]);
+});
+
+test('adds pasted values to the options of a select column', async () => {
+  const context = await createTableContext({
+    columns: [
+      { label: 'Job' },
+      { label: 'Status', kind: 'select', options: ['Paid'] },
+    ],
+    rows: [],
+  });
+
+  await pasteText(context, 'Late\nPaid', 0, 'Status');
+
+  expect((await context.readStoredTable()).body.columns[1].options).toEqual([
+    'Paid',
+    'Late',
+  ]);
+});
+
+test('changes nothing when the pasted rows would pass the free limit', async () => {
+  const context = await createTableContext();
+  await context.createObjects('note', 45);
+
+  await expect(pasteText(context, 'A\nB\nC', 2, 'Job')).rejects.toThrow(
+    FreeLimitError,
+  );
+
+  expect(await context.readColumn(0)).toEqual(['Logo', 'Site', 'Tags']);
+});
+
+test('rejects an empty clipboard', async () => {
+  const context = await createTableContext();
+
+  await expect(pasteText(context, '', 0, 'Job')).rejects.toMatchObject({
+    messageKey: 'table.errors.clipboardEmpty',
+  });
+});

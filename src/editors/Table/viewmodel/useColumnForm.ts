@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSubmission } from '../../../components';
+import {
+  buildColumn,
+  CURRENCY_CODE_PATTERN,
+  type TableColumn,
+} from '../../../models/objectTypes/table';
+import { createUniqueName } from '../../../services/fields/validateName';
+import type { ColumnSettings } from '../../../services/tables/columnWrites';
+import type { TableViewModel } from './useTableViewModel';
+
+const NEW_COLUMN = buildColumn('new', { label: '' });
+
+interface ColumnForm {
+  isNew: boolean;
+  /** The column with the unsaved edits. */
+  draft: TableColumn;
+  /** Replaces an empty label. */
+  defaultLabel: string;
+  errorMessage: string | undefined;
+  isSubmitting: boolean;
+  isConfirmingDiscard: boolean;
+  updateDraft: (update: Partial<ColumnSettings>) => void;
+  submitForm: () => void;
+  /** Asks first when there is typed text. */
+  requestClose: () => void;
+  cancelDiscard: () => void;
+  resetForm: () => void;
+}
+
+export function useColumnForm(viewModel: TableViewModel): ColumnForm {
+  const { columns, selectedColumn, closeModal } = viewModel;
+  const { t } = useTranslation();
+  const { errorMessage, isSubmitting, setErrorMessage, submitAction } =
+    useSubmission();
+  const [edits, setEdits] = useState<Partial<ColumnSettings>>({});
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const isNew = viewModel.visibleModal === 'newColumn';
+  const column = isNew ? NEW_COLUMN : selectedColumn;
+  const draft = { ...column, ...edits };
+  const defaultLabel = isNew
+    ? createUniqueName(
+        t('table.column.defaultName', { position: columns.length + 1 }),
+        columns.map(({ label }) => label),
+      )
+    : column.label;
+
+  function submitForm(): void {
+    const { kind, formula, format } = draft;
+    const isCurrencyValid = CURRENCY_CODE_PATTERN.test(format.currency);
+    if (format.style === 'currency' && !isCurrencyValid) {
+      setErrorMessage(t('table.format.invalidCurrency'));
+      return;
+    }
+    const saveColumn = isNew ? viewModel.addColumn : viewModel.editColumn;
+    submitAction(async () => {
+      await saveColumn({
+        label: draft.label.trim() || defaultLabel,
+        kind,
+        formula,
+        format: isCurrencyValid
+          ? format
+          : { ...format, currency: column.format.currency },
+      });
+      closeModal();
+    });
+  }
+
+  return {
+    isNew,
+    draft,
+    defaultLabel,
+    errorMessage,
+    isSubmitting,
+    isConfirmingDiscard,
+    submitForm,
+    updateDraft: update => {
+      setEdits(current => ({ ...current, ...update }));
+      setErrorMessage(undefined);
+    },
+    requestClose: () =>
+      draft.label === column.label && draft.formula === column.formula
+        ? closeModal()
+        : setIsConfirmingDiscard(true),
+    cancelDiscard: () => setIsConfirmingDiscard(false),
+    resetForm: () => {
+      setEdits({});
+      setErrorMessage(undefined);
+    },
+  };
+}

@@ -1,0 +1,148 @@
+import Papa from 'papaparse';
+import { RecordNotFoundError, UserFacingError } from '../../models/errors';
+import { isJsonEqual } from '../../models/json';
+import type {
+  ColumnInput,
+  RowContent,
+  TableColumn,
+} from '../../models/objectTypes/table';
+import { MAX_DERIVED_OPTION_COUNT } from '../fields/changeFields';
+import type { NumberSymbols } from '../fields/numberText';
+import { createUniqueName } from '../fields/validateName';
+import {
+  parseCellText,
+  parseFormattedNumber,
+  setCellValue,
+} from './cellValues';
+import {
+  appendColumns,
+  assertColumnCount,
+  type TableWriteContext,
+} from './columnWrites';
+import { insertRows, updateRows } from './rowWrites';
+import { getLiveTable, saveTableBody } from './tableRecords';
+
+export interface PasteRequest {
+  /** Lines of tab-separated cells, as spreadsheets copy them. */
+  text: string;
+  /** The rows that receive the lines, in order. Further lines become new rows. */
+  rowIds: readonly string[];
+  /** The column that receives the first cell of each line. */
+  columnId: string;
+  /** Names a column that is added. `position` counts from 1. */
+  createColumnLabel: (position: number) => string;
+}
+
+export function parseCellBlock(text: string): string[][] {
+  const content = text.replace(/\r?\n$/, '');
+  const { data, errors } = Papa.parse<string[]>(content, { delimiter: '\t' });
+  // Spreadsheets quote only cells with a tab or a line break, so any other quote is part of its cell.
+  return errors.length === 0
+    ? data
+    : Papa.parse<string[]>(content, { delimiter: '\t', fastMode: true }).data;
+}
+
+function listColumnTexts(block: readonly string[][], index: number): string[] {
+  return block
+    .map(line => line[index]?.trim() ?? '')
+    .filter(text => text !== '');
+}
+
+function inferColumn(
+  texts: readonly string[],
+  symbols: NumberSymbols,
+): Partial<ColumnInput> {
+  const isNumeric =
+    texts.length > 0 &&
+    texts.every(text => parseFormattedNumber(text, symbols) !== null);
+  const isPercentage = texts.every(text => text.endsWith('%'));
+  return isNumeric
+    ? { kind: 'number', format: { style: isPercentage ? 'percent' : 'plain' } }
+    : {};
+}
+
+function addOptions(
+  column: TableColumn,
+  texts: readonly string[],
+): TableColumn {
+  if (column.kind !== 'select') {
+    return column;
+  }
+  const limit = Math.max(column.options.length, MAX_DERIVED_OPTION_COUNT);
+  return {
+    ...column,
+    options: [...new Set([...column.options, ...texts])].slice(0, limit),
+  };
+}
+
+/** Adds the rows, columns and select options that the block needs. Formula cells are left as they are. */
+export async function pasteCells(
+  { transaction, tableId, numberSymbols }: TableWriteContext,
+  request: PasteRequest,
+): Promise<void> {
+  const block = parseCellBlock(request.text);
+  if (block.length === 0) {
+    throw new UserFacingError(
+      'Pasted text is empty',
+      'table.errors.clipboardEmpty',
+    );
+  }
+  const table = await getLiveTable(transaction.sql, tableId);
+  const startIndex = table.body.columns.findIndex(
+    ({ id }) => id === request.columnId,
+  );
+  if (startIndex === -1) {
+    throw new RecordNotFoundError('column', request.columnId);
+  }
+
+  const endIndex =
+    startIndex + block.reduce((width, line) => Math.max(width, line.length), 0);
+  assertColumnCount(endIndex);
+  const labels = table.body.columns.map(column => column.label);
+  const newColumns: ColumnInput[] = [];
+  for (let index = labels.length; index < endIndex; index += 1) {
+    newColumns.push({
+      label: createUniqueName(request.createColumnLabel(index + 1), labels),
+      ...inferColumn(listColumnTexts(block, index - startIndex), numberSymbols),
+    });
+  }
+  const columns = appendColumns(
+    transaction,
+    table.body.columns,
+    newColumns,
+  ).map((column, index) =>
+    addOptions(column, listColumnTexts(block, index - startIndex)),
+  );
+  if (!isJsonEqual(columns, table.body.columns)) {
+    await saveTableBody(transaction, table, { columns });
+  }
+
+  function applyLine<Row extends RowContent>(
+    row: Row,
+    line: readonly string[],
+  ): Row {
+    return line.reduce((updatedRow, text, index) => {
+      const column = columns[startIndex + index];
+      return column.kind === 'formula'
+        ? updatedRow
+        : setCellValue(
+            updatedRow,
+            column.id,
+            parseCellText(text, column, numberSymbols),
+          );
+    }, row);
+  }
+
+  const rowIds = request.rowIds.slice(0, block.length);
+  const linesByRowId = new Map(rowIds.map((id, index) => [id, block[index]]));
+  await updateRows(transaction, rowIds, row =>
+    applyLine(row, linesByRowId.get(row.id) ?? []),
+  );
+  await insertRows(
+    transaction,
+    tableId,
+    block
+      .slice(rowIds.length)
+      .map(line => applyLine({ title: '', fields: {} }, line)),
+  );
+}
