@@ -12,6 +12,8 @@ export interface PreviewHandle {
   deviceCalendar: MemoryDeviceCalendar;
   notifications: MemoryNotifications;
   loadSampleData(): Promise<SampleIds>;
+  /** Delivers an `asterism://` link to the running app. */
+  openUrl(url: string): void;
   hasPhotoAccess(): boolean;
   setPhotoAccess(isGranted: boolean): void;
   getEntitlement(): Promise<Entitlement>;

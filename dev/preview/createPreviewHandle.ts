@@ -1,6 +1,7 @@
 import { entitlementPreference } from '../../src/models/preferences';
 import type { Platform } from '../../src/platform/Platform';
 import type { Services } from '../../src/services/createServices';
+import { browserDeepLinks } from '../browser/browserDeepLinks';
 import { browserDeviceCalendar } from '../browser/browserDeviceCalendar';
 import { hasPhotoAccess, setPhotoAccess } from '../browser/browserImagePicker';
 import { browserNotifications } from '../browser/browserNotifications';
@@ -18,6 +19,7 @@ export function createPreviewHandle(
     deviceCalendar: browserDeviceCalendar,
     notifications: browserNotifications,
     loadSampleData: () => loadSampleData(services),
+    openUrl: url => browserDeepLinks.openUrl(url),
     hasPhotoAccess,
     setPhotoAccess,
     getEntitlement: async () =>

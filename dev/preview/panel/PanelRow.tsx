@@ -4,7 +4,7 @@ interface PanelRowProps {
   title: string;
   description: string;
   /** The row's control. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function PanelRow({

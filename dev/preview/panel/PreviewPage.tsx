@@ -3,8 +3,10 @@ import iconUrl from '../icon.svg?url';
 import type { PreviewHandle } from '../PreviewHandle';
 import { CalendarSection } from './sections/CalendarSection';
 import { EntitlementSection } from './sections/EntitlementSection';
+import { NetworkSection } from './sections/NetworkSection';
 import { PhotosSection } from './sections/PhotosSection';
 import { SampleDataSection } from './sections/SampleDataSection';
+import { SignInSection } from './sections/SignInSection';
 import { StorageSection } from './sections/StorageSection';
 
 /** The app at phone size, beside the controls for its stand-ins. */
@@ -40,6 +42,8 @@ export function PreviewPage(): ReactElement {
             <p>The phone app, with browser stand-ins</p>
           </div>
         </header>
+        {handle && <SignInSection handle={handle} />}
+        <NetworkSection />
         {handle && <EntitlementSection handle={handle} />}
         {handle && <PhotosSection handle={handle} />}
         {handle && <SampleDataSection handle={handle} />}
