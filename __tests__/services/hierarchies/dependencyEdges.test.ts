@@ -5,6 +5,7 @@ import {
   setEdgeKind,
 } from '../../../src/services/hierarchies/hierarchyNodes';
 import { DependencyCycleError } from '../../../src/services/links/linkErrors';
+import { openSession } from '../../support/editingSessions';
 import { createLinkTestContext } from '../links/linkTestContext';
 
 /** A hierarchy in which B is the child of A, and C is the child of B. */
@@ -86,6 +87,24 @@ test('rejects a move whose new edge closes a cycle', async () => {
   await expect(updateBody(body => outdentNode(body, taskC.id))).rejects.toThrow(
     DependencyCycleError,
   );
+});
+
+test('an undo that closes a cycle is not stored', async () => {
+  const context = await createHierarchyContext();
+  const { taskA, taskB, hierarchy } = context;
+  await context.setKind(taskB.id, 'depends-on');
+  const { session } = await openSession(context, { objectId: hierarchy.id });
+  session.updateBody(body =>
+    setEdgeKind(body as HierarchyBody, taskB.id, 'peer'),
+  );
+  await session.flushDraft();
+  await context.addDependencyLink(taskB.id, taskA.id);
+
+  await session.applyUndoStep('undo');
+  await session.flushDraft();
+
+  expect(session.getState().error).toBeInstanceOf(DependencyCycleError);
+  expect(await context.listEdgeKinds()).toEqual(['peer', 'child']);
 });
 
 test('an edge that is no longer a dependency blocks no link', async () => {

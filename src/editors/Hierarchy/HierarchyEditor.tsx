@@ -15,7 +15,7 @@ export function HierarchyEditor(
 ): ReactElement {
   const { t } = useTranslation();
   const viewModel = useHierarchyViewModel(props);
-  const { rows, selectedRow, visibleSheet, closeSheet } = viewModel;
+  const { rows, selectedRow, getModalProps } = viewModel;
 
   return (
     <FullScreenLayout
@@ -47,25 +47,22 @@ export function HierarchyEditor(
         }
       </QueryBoundary>
       <AddMemberSheet
-        isVisible={visibleSheet === 'add'}
+        {...getModalProps('add')}
         title={t(`hierarchy.${viewModel.addMode}`)}
         universeId={props.object.universeId}
         excludedIds={viewModel.excludedIds}
         onAdd={viewModel.addNodes}
-        onClose={closeSheet}
       />
       <EdgeSheet
-        isVisible={visibleSheet === 'edge'}
+        {...getModalProps('edge')}
         row={selectedRow}
         parentRow={viewModel.parentRow}
         onSave={viewModel.actions.saveEdgeKind}
-        onClose={closeSheet}
       />
       <ActionSheet
-        isVisible={visibleSheet === 'menu'}
+        {...getModalProps('menu')}
         title={selectedRow?.title ?? ''}
         actions={viewModel.actions.menuActions}
-        onClose={closeSheet}
       />
     </FullScreenLayout>
   );

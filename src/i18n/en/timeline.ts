@@ -14,7 +14,7 @@ export const timeline = {
   editEntry: 'Edit entry',
   deleted: 'Entry deleted',
   openObject: 'Open {{title}}',
-  emptyEntryError: 'Add a title, some details or an object',
+  emptyEntryError: 'Say what happened, or choose an object',
   form: {
     title: 'What happened',
     text: 'Details',

@@ -7,7 +7,7 @@ import {
   hierarchyBodySchema,
   type HierarchyBody,
 } from '../outline';
-import type { ObjectTypeDefinition } from './ObjectTypeDefinition';
+import type { ObjectTypeDefinition, TitlesById } from './ObjectTypeDefinition';
 
 export function listNodeIds(body: HierarchyBody): string[] {
   return body.nodes.map(node => node.id);
@@ -15,7 +15,7 @@ export function listNodeIds(body: HierarchyBody): string[] {
 
 function convertToMarkdown(
   body: HierarchyBody,
-  titlesById: ReadonlyMap<string, string> = new Map(),
+  titlesById: TitlesById = new Map(),
 ): string {
   return buildLiveOutline(body, titlesById)
     .map(({ id, depth, kind }) => {

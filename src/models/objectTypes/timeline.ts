@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { convertToLocalDate, isDateText } from '../dates';
 import { formatListDate, formatListItem } from './markdownList';
-import type { ObjectTypeDefinition } from './ObjectTypeDefinition';
+import type { ObjectTypeDefinition, TitlesById } from './ObjectTypeDefinition';
 
 const timelineEntrySchema = z.object({
   id: z.string(),
@@ -52,7 +52,7 @@ export function listEntryObjectIds(
 
 function convertToMarkdown(
   body: TimelineBody,
-  titlesById?: ReadonlyMap<string, string>,
+  titlesById?: TitlesById,
 ): string {
   return listOrderedEntries(body)
     .filter(entry => isEntryVisible(entry, titlesById))

@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, Notice } from '../../../components';
+import {
+  BottomSheet,
+  Button,
+  Notice,
+  type ModalProps,
+} from '../../../components';
 import { DEFAULT_EDGE_KIND } from '../../../models/outline';
 import { RelationChooser } from '../../shared/links/RelationChooser';
 import { useLinkForm } from '../../shared/links/viewmodel/useLinkForm';
 import type { NodeRowData } from '../viewmodel/useNodeRows';
 
-interface EdgeSheetProps {
-  isVisible: boolean;
+interface EdgeSheetProps extends ModalProps {
   row: NodeRowData | undefined;
   parentRow: NodeRowData | undefined;
   onSave: ((kind: string) => Promise<void>) | undefined;
-  onClose: () => void;
 }
 
 export function EdgeSheet({

@@ -4,7 +4,7 @@ import { Toolbar } from '../../../components';
 import type { HierarchyViewModel } from '../viewmodel/useHierarchyViewModel';
 
 export function HierarchyToolbar({
-  viewModel: { actions, openAddSheet, openSheet },
+  viewModel: { actions, openAddSheet, openModal },
 }: {
   viewModel: HierarchyViewModel;
 }): ReactElement {
@@ -27,7 +27,7 @@ export function HierarchyToolbar({
           icon: 'vector-polyline',
           label: t('links.relation'),
           disabled: !actions.saveEdgeKind,
-          onPress: () => openSheet('edge'),
+          onPress: () => openModal('edge'),
         },
         {
           icon: 'format-indent-decrease',
@@ -44,7 +44,7 @@ export function HierarchyToolbar({
         {
           icon: 'dots-horizontal',
           label: t('hierarchy.more'),
-          onPress: () => openSheet('menu'),
+          onPress: () => openModal('menu'),
         },
       ]}
     />

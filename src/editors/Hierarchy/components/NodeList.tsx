@@ -38,12 +38,12 @@ function List({ rows, selectedId, handlers }: NodeListProps): ReactElement {
     [],
   );
 
-  // An added or moved row can be off screen. Index 0 is also the fallback after a removal, which must not scroll.
+  // An added or moved row can be off screen. No row is viewable before the first layout.
   useEffect(() => {
     const isViewable = viewableTokens.current.some(
       token => token.index === selectedIndex,
     );
-    if (selectedIndex > 0 && !isViewable) {
+    if (viewableTokens.current.length > 0 && !isViewable) {
       listRef.current?.scrollToIndex({
         index: selectedIndex,
         viewPosition: 0.5,

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
 import type { QueryResult } from '../../../components';
 import { useLatestCallback } from '../../../components/drag/useLatestCallback';
 import { useMembers, type MembersById } from '../../../hooks/useMembers';
@@ -13,6 +12,7 @@ import {
 } from '../../../services/hierarchies/hierarchyNodes';
 import type { EditorProps } from '../../EditorProps';
 import { useAddMembers } from '../../shared/members/useAddMembers';
+import { useModalState, type ModalState } from '../../shared/useModalState';
 import { useNodeActions, type NodeActions } from './useNodeActions';
 import { useNodeRows, type NodeRowData } from './useNodeRows';
 
@@ -26,21 +26,18 @@ export interface RowHandlers {
   toggleCollapsed: (row: NodeRowData) => void;
 }
 
-export interface HierarchyViewModel {
+export interface HierarchyViewModel extends ModalState<SheetName> {
   members: QueryResult<MembersById>;
   rows: NodeRowData[];
   /** Undefined only when there are no rows. */
   selectedRow: NodeRowData | undefined;
   parentRow: NodeRowData | undefined;
   excludedIds: string[];
-  visibleSheet: SheetName | null;
   addMode: AddMode;
   actions: NodeActions;
   /** Keeps its identity, so that rows can be memoized. */
   rowHandlers: RowHandlers;
-  openSheet: (sheetName: SheetName) => void;
   openAddSheet: (addMode: AddMode) => void;
-  closeSheet: () => void;
   addNodes: (source: MemberSource) => Promise<void>;
 }
 
@@ -50,18 +47,13 @@ export function useHierarchyViewModel(
   const { object, session } = props;
   const addMembers = useAddMembers(props);
   const [selectedId, setSelectedId] = useState<string>();
-  const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
+  const modals = useModalState<SheetName>();
   const [addMode, setAddMode] = useState<AddMode>('addObject');
   const nodeIds = listNodeIds(object.body);
   const members = useMembers(nodeIds);
   const rows = useNodeRows(object.body, members.data);
   const selectedRow = rows.find(row => row.id === selectedId) ?? rows.at(0);
-  const actions = useNodeActions(session, rows, selectedRow);
-
-  function openSheet(sheetName: SheetName): void {
-    Keyboard.dismiss();
-    setVisibleSheet(sheetName);
-  }
+  const actions = useNodeActions(session, rows, selectedRow, setSelectedId);
 
   async function addNodes(source: MemberSource): Promise<void> {
     let addedId: string | undefined;
@@ -77,48 +69,44 @@ export function useHierarchyViewModel(
   }
 
   const pressRow = useLatestCallback((row: NodeRowData) => {
-    if (row.id === selectedId) {
+    if (row.id === selectedRow?.id) {
       actions.openObject?.();
     } else {
       setSelectedId(row.id);
     }
   });
 
+  const openMenu = useLatestCallback((row: NodeRowData) => {
+    setSelectedId(row.id);
+    modals.openModal('menu');
+  });
+
   const rowHandlers = useMemo<RowHandlers>(
     () => ({
       pressRow,
-      openMenu: ({ id }) => {
-        setSelectedId(id);
-        setVisibleSheet('menu');
-      },
+      openMenu,
       toggleCollapsed: ({ id, isCollapsed }) => {
         setSelectedId(id);
         session.updateBody(body => setCollapsed(body, id, !isCollapsed));
       },
     }),
-    [pressRow, session],
+    [openMenu, pressRow, session],
   );
 
   return {
+    ...modals,
     members,
     rows,
     selectedRow,
     parentRow: rows.find(row => row.id === selectedRow?.parentId),
     excludedIds: [object.id, ...nodeIds],
-    visibleSheet,
     addMode,
     actions,
     rowHandlers,
-    openSheet: sheetName => {
-      // The default selection is the first row, which an action may move.
-      setSelectedId(selectedRow?.id);
-      openSheet(sheetName);
-    },
     openAddSheet: mode => {
       setAddMode(mode);
-      openSheet('add');
+      modals.openModal('add');
     },
-    closeSheet: () => setVisibleSheet(null),
     addNodes,
   };
 }

@@ -30,19 +30,29 @@ export function useNodeActions(
   session: EditActions<HierarchyBody>,
   rows: readonly NodeRowData[],
   row: NodeRowData | undefined,
+  selectNode: (nodeId: string | undefined) => void,
 ): NodeActions {
   const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
   const runAction = useActionRunner();
   const updateWithUndo = useUndoableUpdate(session);
   const siblings = rows.filter(({ parentId }) => parentId === row?.parentId);
-  const listMoveActions = useMoveActions(
-    siblings.length,
-    (fromIndex, toIndex) =>
-      session.updateBody(body =>
-        reorderNode(body, siblings[fromIndex].id, siblings[toIndex].id),
-      ),
-  );
+  const listMoveActions = useMoveActions(siblings.length, moveRow);
+
+  function moveRow(fromIndex: number, toIndex: number): void {
+    const { id } = siblings[fromIndex];
+    session.updateBody(body => reorderNode(body, id, siblings[toIndex].id));
+    // The row may have been selected only because it was the first.
+    selectNode(id);
+  }
+
+  function removeRow(removedRow: NodeRowData): void {
+    updateWithUndo(
+      body => removeNode(body, removedRow.id),
+      t('hierarchy.removed'),
+    );
+    selectNode(rows[rows.indexOf(removedRow) - 1]?.id);
+  }
 
   /** A changed edge can close a dependency cycle, so the draft changes only after the commit. */
   function commitEdges(
@@ -105,8 +115,7 @@ export function useNodeActions(
         label: t('hierarchy.remove'),
         description: isLive ? t('members.removeDescription') : undefined,
         isDestructive: true,
-        onPress: () =>
-          updateWithUndo(body => removeNode(body, id), t('hierarchy.removed')),
+        onPress: () => removeRow(row),
       },
     ],
   };

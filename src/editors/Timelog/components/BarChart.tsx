@@ -46,7 +46,7 @@ export function BarChart({
   const scaleMs = hasWideBars ? maxDurationMs : roundUpScale(maxDurationMs);
   const gridDurations = hasWideBars ? [] : [scaleMs / 2, scaleMs];
   const columnPercent = 100 / bars.length;
-  const hasCurrentBar = bars.some(bar => bar.isCurrent);
+  const hasCurrentBar = bars.some(bar => bar.isCurrent && bar.durationMs > 0);
   const canSelectDay = hasWideBars && totals.bucketUnit === 'day';
 
   function getHeight(durationMs: number): number {

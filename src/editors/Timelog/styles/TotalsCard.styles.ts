@@ -8,6 +8,7 @@ export const createStyles = ({ spacing }: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       marginHorizontal: -spacing.md,
+      marginBottom: spacing.xs,
     },
     period: {
       flex: 1,
