@@ -11,6 +11,10 @@ test.each([
   ['Before we go', 'Buy rail pass'],
   ['Client work', '5 cards'],
   ['Trip at a glance', 'Book ryokan'],
+  ['Practice time', '1 h 20 min'],
+  ['Milestones', /First lesson/],
+  ['Trip essentials', 'QX7R4M'],
+  ['Kiln rebrand', 'Logo handoff'],
 ])('the card of "%s" shows "%s"', async (title, expectedText) => {
   const context = await createEmptyTestContext();
   const { objectIds } = await loadSampleData(context.services);

@@ -26,7 +26,7 @@ export function listDays({ firstDay, lastDay }: DayRange): string[] {
   return Array.from({ length }, (_, index) => addDays(firstDay, index));
 }
 
-function getWeekStart(day: string, firstDayOfWeek: number): string {
+export function getWeekStart(day: string, firstDayOfWeek: number): string {
   const dayOffset = moment.utc(day).day() - firstDayOfWeek + DAYS_PER_WEEK;
   return addDays(day, -(dayOffset % DAYS_PER_WEEK));
 }

@@ -1,20 +1,18 @@
-import moment from 'moment';
 import {
   addDays,
   convertToLocalDate,
   countDaysBetween,
 } from '../../models/dates';
+import type { DayRange } from '../../models/eventRange';
 import { DAYS_PER_WEEK } from '../../models/weeks';
+import { getMonthIndex, getMonthRange, getWeekStart } from '../calendar/months';
 
 export const PERIOD_UNITS = ['day', 'week', 'month', 'range'] as const;
 
 export type PeriodUnit = (typeof PERIOD_UNITS)[number];
 
-/** Includes both calendar days. */
-export interface Period {
+export interface Period extends DayRange {
   unit: PeriodUnit;
-  firstDay: string;
-  lastDay: string;
 }
 
 /** Milliseconds since the epoch. Includes `start` and excludes `end`. */
@@ -32,12 +30,7 @@ function buildPeriod(
 }
 
 function createMonthPeriod(day: string): Period {
-  const date = moment.utc(day);
-  return buildPeriod(
-    'month',
-    addDays(day, 1 - date.date()),
-    date.daysInMonth(),
-  );
+  return { unit: 'month', ...getMonthRange(getMonthIndex(day)) };
 }
 
 /** Returns the period that contains `day`. A range is the 7 days up to it. `firstDayOfWeek` is 0 for Sunday. */
@@ -49,12 +42,12 @@ export function createPeriod(
   switch (unit) {
     case 'day':
       return buildPeriod(unit, day, 1);
-    case 'week': {
-      const dayIndex =
-        (moment.utc(day).day() - firstDayOfWeek + DAYS_PER_WEEK) %
-        DAYS_PER_WEEK;
-      return buildPeriod(unit, addDays(day, -dayIndex), DAYS_PER_WEEK);
-    }
+    case 'week':
+      return buildPeriod(
+        unit,
+        getWeekStart(day, firstDayOfWeek),
+        DAYS_PER_WEEK,
+      );
     case 'month':
       return createMonthPeriod(day);
     case 'range':
