@@ -13,9 +13,9 @@ export const { useListTableColumnsQuery, useReadTableQuery } =
   api.injectEndpoints({
     endpoints: build => ({
       listTableColumns: defineQuery(build, {
-        read: ({ tableService }, tableId: string) =>
-          tableService.listColumns(tableId),
-        getTags: tableId => [tags.object(tableId)],
+        read: ({ tableService }, tableIds: readonly string[]) =>
+          tableService.listColumns(tableIds),
+        getTags: tableIds => tableIds.map(tags.object),
       }),
       readTable: defineQuery(build, {
         read: ({ tableService }, { tableId, rowLimit }: TableRequest) =>

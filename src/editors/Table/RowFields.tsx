@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, QueryBoundary, SectionHeader } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCellFormatter } from '../../hooks/useCellFormatter';
+import { useCellReader } from '../../hooks/useCellReader';
 import {
   convertToField,
   type TableColumn,
@@ -14,7 +15,6 @@ import { FieldRow, type FieldRowProps } from '../shared/fields/FieldRow';
 import { FieldsCard } from '../shared/fields/FieldsCard';
 import { useFieldsBinding } from '../shared/fields/useFieldsBinding';
 import { COLUMN_KIND_ICONS } from './components/columnKinds';
-import { useCellReader } from './viewmodel/useTableRows';
 
 function ColumnsCard({
   columns,
@@ -54,7 +54,7 @@ export function RowFields({
 }: EditorProps<TextBody> & { tableId: string }): ReactElement {
   const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
-  const columnsQuery = useListTableColumnsQuery(tableId);
+  const columnsQuery = useListTableColumnsQuery([tableId]);
 
   return (
     <>
@@ -66,7 +66,9 @@ export function RowFields({
         }}
       />
       <QueryBoundary query={columnsQuery}>
-        {columns => <ColumnsCard {...props} columns={columns} />}
+        {columnsByTableId => (
+          <ColumnsCard {...props} columns={columnsByTableId[tableId] ?? []} />
+        )}
       </QueryBoundary>
     </>
   );

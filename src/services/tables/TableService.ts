@@ -10,7 +10,7 @@ import { createTable, type NewTableInput } from './createTable';
 import { readTable, type TableContent } from './readTable';
 import { RowCache } from './RowCache';
 import { insertRows } from './rowWrites';
-import { findTable } from './tableRecords';
+import { findTables } from './tableRecords';
 
 export class TableService {
   private readonly dataStore: DataStore;
@@ -43,10 +43,14 @@ export class TableService {
     );
   }
 
-  /** A table that has not synced yet has no columns. */
-  async listColumns(tableId: string): Promise<TableColumn[]> {
-    const table = await this.dataStore.runRead(sql => findTable(sql, tableId));
-    return table?.body.columns ?? [];
+  /** By table id. A table that has not synced yet has no entry. */
+  async listColumns(
+    tableIds: readonly string[],
+  ): Promise<Partial<Record<string, TableColumn[]>>> {
+    const tables = await this.dataStore.runRead(sql =>
+      findTables(sql, tableIds),
+    );
+    return Object.fromEntries(tables.map(({ id, body }) => [id, body.columns]));
   }
 
   /** Has no side effects, so a component may call it while rendering. */

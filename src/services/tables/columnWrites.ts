@@ -28,6 +28,7 @@ import { CellReader, parseColumnFormulas } from './CellReader';
 import { omitError, setCellValue } from './cellValues';
 import { updateRows } from './rowWrites';
 import { getLiveTable, saveTableBody } from './tableRecords';
+import { listTotalKinds } from './totals';
 
 export const MIN_COLUMN_WIDTH = 56;
 export const MAX_COLUMN_WIDTH = 480;
@@ -201,7 +202,7 @@ export async function addColumn(
   return columns[columns.length - 1].id;
 }
 
-/** A new kind converts the values. A new label is written into the formulas that use the column. */
+/** A new kind converts the values and drops the column's filters. A new label is written into formulas. */
 export async function editColumn(
   context: TableWriteContext,
   columnId: string,
@@ -222,6 +223,9 @@ export async function editColumn(
       await storeFormulaResults(transaction, table, columnId);
     }
     if (next.kind !== 'formula') {
+      next.total = listTotalKinds(next.kind).includes(next.total)
+        ? next.total
+        : 'none';
       next.options = await changeStoredValues(context, previous, {
         action: 'changeKind',
         kind: next.kind,
@@ -242,7 +246,10 @@ export async function editColumn(
         },
   );
   assertFormulaLimits(columns);
-  await saveTableBody(transaction, table, { columns });
+  const filters = table.body.filters.filter(
+    filter => filter.columnId !== columnId || next.kind === previous.kind,
+  );
+  await saveTableBody(transaction, table, { columns, filters });
 }
 
 export async function changeColumnOptions(

@@ -8,21 +8,21 @@ import {
 import { ObjectRepository } from '../../repositories/ObjectRepository';
 import type { WriteTransaction } from '../objects/WriteTransaction';
 
-/** Includes a table that is in Trash. */
-export async function findTable(
+/** Includes tables that are in Trash. */
+export async function findTables(
   sql: SqlExecutor,
-  tableId: string,
-): Promise<Table | null> {
-  const object = await new ObjectRepository(sql).findById(tableId);
-  return object?.typeId === TABLE_TYPE_ID ? (object as Table) : null;
+  tableIds: readonly string[],
+): Promise<Table[]> {
+  const objects = await new ObjectRepository(sql).findByIds(tableIds);
+  return objects.filter(({ typeId }) => typeId === TABLE_TYPE_ID) as Table[];
 }
 
 export async function getLiveTable(
   sql: SqlExecutor,
   tableId: string,
 ): Promise<Table> {
-  const table = await findTable(sql, tableId);
-  if (table === null || table.deletedAt !== null) {
+  const [table] = await findTables(sql, [tableId]);
+  if (table === undefined || table.deletedAt !== null) {
     throw new RecordNotFoundError('table', tableId);
   }
   return table;

@@ -1,5 +1,6 @@
 import type { MembersById } from '../../../hooks/useMembers';
 import type { ObjectTypes } from '../../../hooks/useObjectTypes';
+import type { GetRowColumns } from '../../../hooks/useRowColumns';
 import {
   getFieldValue,
   listVisibleFields,
@@ -13,6 +14,7 @@ import {
   type GridBody,
   type GridPosition,
 } from '../../../models/objectTypes/grid';
+import { convertToField } from '../../../models/objectTypes/table';
 import type { DataObject } from '../../../models/records';
 
 const DEFAULT_FIELD_COUNT = 2;
@@ -45,14 +47,21 @@ export function listSlotRows(
   body: GridBody,
   objectsById: MembersById<DataObject> | undefined,
   getType: ObjectTypes['getType'],
+  getRowColumns: GetRowColumns,
 ): GridSlot[][] {
   function resolveCard(cell: CellOfKind<'object'>): CardCell | undefined {
     const object = objectsById?.get(cell.ref);
     if (!object) {
       return undefined;
     }
+    const editableColumns = getRowColumns(object)
+      .slice(1)
+      .filter(column => column.kind !== 'formula');
     const definitions = listVisibleFields(
-      getType(object.typeId).fields,
+      [
+        ...getType(object.typeId).fields,
+        ...editableColumns.map(convertToField),
+      ],
       object.fields,
     );
     const shownFields = definitions

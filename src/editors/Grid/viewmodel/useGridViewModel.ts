@@ -5,6 +5,7 @@ import type { DropEvent } from '../../../components/drag';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useMemberObjects } from '../../../hooks/useMembers';
 import { useObjectTypes } from '../../../hooks/useObjectTypes';
+import { useRowColumns } from '../../../hooks/useRowColumns';
 import {
   listObjectIds,
   type GridBody,
@@ -63,7 +64,8 @@ export function useGridViewModel(props: EditorProps<GridBody>): GridViewModel {
 
   const body = useMemo(() => normalizeGrid(object.body), [object.body]);
   const query = useMemberObjects(listObjectIds(body));
-  const rows = listSlotRows(body, query.data, getType);
+  const getRowColumns = useRowColumns([...(query.data?.values() ?? [])]);
+  const rows = listSlotRows(body, query.data, getType, getRowColumns);
   const slots = rows.flat();
   const cards = listCards(slots);
   const editing = useFieldEditing(

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText, useStyles } from '../../../components';
 import { getErrorMessage } from '../../../components/getErrorMessage';
 import { useCellFormatter } from '../../../hooks/useCellFormatter';
+import { useCellReader } from '../../../hooks/useCellReader';
 import type {
   RowContent,
   TableColumn,
@@ -13,7 +14,6 @@ import { isErrorValue } from '../../../services/formulas/values';
 import { parseColumnFormulas } from '../../../services/tables/CellReader';
 import { describeError } from '../../../store/describeError';
 import { createStyles } from '../styles/Controls.styles';
-import { useCellReader } from '../viewmodel/useTableRows';
 
 const EMPTY_ROW: RowContent = { title: '', fields: {} };
 

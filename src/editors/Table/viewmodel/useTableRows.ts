@@ -1,12 +1,11 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useLatestCallback } from '../../../components/drag/useLatestCallback';
 import type { QueryResult } from '../../../components/QueryBoundary';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useCellReader } from '../../../hooks/useCellReader';
 import { useServices } from '../../../hooks/useServices';
-import { getLocalDay } from '../../../models/dates';
-import type { Table, TableColumn } from '../../../models/objectTypes/table';
+import type { Table } from '../../../models/objectTypes/table';
 import type { ObjectHeader } from '../../../models/records';
-import { CellReader } from '../../../services/tables/CellReader';
+import type { CellReader } from '../../../services/tables/CellReader';
 import { matchesAllFilters } from '../../../services/tables/filters';
 import { orderRowIds } from '../../../services/tables/rowOrder';
 import { describeError } from '../../../store/describeError';
@@ -21,12 +20,6 @@ export interface TableRows {
   reader: CellReader;
   rowsQuery: QueryResult<ObjectHeader[]>;
   waitUntilCurrent: () => Promise<void>;
-}
-
-/** Returns a new reader when the day changes. */
-export function useCellReader(columns: readonly TableColumn[]): CellReader {
-  const today = getLocalDay(useFormatters().now);
-  return useMemo(() => new CellReader(columns, today), [columns, today]);
 }
 
 /** The selected row stays visible when an edit makes it fail a filter. */

@@ -1,0 +1,17 @@
+import { getTableId, type TableColumn } from '../models/objectTypes/table';
+import type { DataObject } from '../models/records';
+import { useListTableColumnsQuery } from '../store/tablesApi';
+
+/** Returns the columns of a row's table. Any other object has none, as does a row while they load. */
+export type GetRowColumns = (object: DataObject) => TableColumn[];
+
+/** Loads the tables of all the rows among `objects` in one read. */
+export function useRowColumns(objects: readonly DataObject[]): GetRowColumns {
+  const tableIds = [
+    ...new Set(objects.flatMap(object => getTableId(object) ?? [])),
+  ].sort();
+  const { data } = useListTableColumnsQuery(tableIds, {
+    skip: tableIds.length === 0,
+  });
+  return object => data?.[getTableId(object) ?? ''] ?? [];
+}
