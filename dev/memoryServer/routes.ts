@@ -40,7 +40,7 @@ async function parseFileField({
   const headers = { 'Content-Type': contentType };
   const form = await new Response(new Uint8Array(body), { headers }).formData();
   // React Native's global `FormData` type hides Node's.
-const file = (form as unknown as Map<string, Blob | string>).get('file');
+  const file = (form as unknown as Map<string, Blob | string>).get('file');
   if (!file || typeof file === 'string') {
     throw new HttpError(422, 'invalid_request');
   }

@@ -11,6 +11,7 @@ export type ApiErrorKind =
   | 'tooLarge'
   | 'rateLimited'
   | 'invalidRequest'
+  | 'mailUnavailable'
   | 'server';
 
 const KINDS_BY_STATUS: Partial<Record<number, ApiErrorKind>> = {
@@ -52,8 +53,10 @@ export function convertToApiError({
   if (response === undefined) {
     return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline');
   }
-  return new ApiError(
-    KINDS_BY_STATUS[response.status] ?? 'server',
-    response.data?.code,
-  );
+  const errorCode = response.data?.code;
+  const kind =
+    errorCode === 'mail_unavailable'
+      ? 'mailUnavailable'
+      : KINDS_BY_STATUS[response.status];
+  return new ApiError(kind ?? 'server', errorCode);
 }

@@ -8,6 +8,7 @@ export const api = {
     tooLarge: 'That’s too large to upload.',
     rateLimited: 'Too many attempts. Wait a while, then try again.',
     invalidRequest: 'The server didn’t accept that. Try updating the app.',
+    mailUnavailable: 'The e-mail couldn’t be sent. Try again in a moment.',
     server: 'The server had a problem. Try again in a moment.',
   },
   signIn: {

@@ -1,0 +1,236 @@
+import { randomUUID } from 'node:crypto';
+import { MemoryServer } from '../../dev/memoryServer/MemoryServer';
+import { startHttpServer } from '../../dev/memoryServer/startHttpServer';
+import { PNG_BYTES } from '../support/sampleImage';
+import { waitUntil } from '../support/waitUntil';
+import {
+  createContractClient,
+  createRecord,
+} from './support/createContractClient';
+import { startRealServer } from './support/startRealServer';
+
+const MEBIBYTE = 1024 * 1024;
+
+describe.each([
+  [
+    'the in-memory server',
+    () =>
+      startHttpServer(
+        new MemoryServer(),
+        Number(process.env.CONTRACT_PORT ?? 0),
+      ),
+  ],
+  ['the real server', startRealServer],
+])('%s', (_name, startServer) => {
+  let server;
+  const createClient = () => createContractClient(server.url);
+
+  beforeAll(async () => {
+    server = await startServer();
+  });
+
+  afterAll(() => server?.stopServer());
+
+  describe('sign-in', () => {
+    test('exchanges the link token for a free account', async () => {
+      const { api, email, requestCode } = createClient();
+      const { requestId, linkToken } = await requestCode();
+
+      const { user } = await api.postJson('/auth/verify', {
+        requestId,
+        linkToken,
+      });
+
+      expect(user).toMatchObject({ email, entitlement: 'free' });
+    });
+
+    test('ignores the case of an address', async () => {
+      const { email, signIn } = createClient();
+      const first = await signIn();
+
+      const second = await signIn(email.toUpperCase());
+
+      expect(second.user.id).toBe(first.user.id);
+    });
+
+    test('refuses the link of another request', async () => {
+      const { api, requestCode } = createClient();
+      const { linkToken } = await requestCode();
+      const { requestId } = await requestCode();
+
+      const result = api.postJson('/auth/verify', { requestId, linkToken });
+
+      await expect(result).rejects.toMatchObject({ code: 'invalid_code' });
+    });
+
+    test('refuses a used code', async () => {
+      const { api, requestCode } = createClient();
+      const { requestId, code } = await requestCode();
+      await api.postJson('/auth/verify', { requestId, code });
+
+      const result = api.postJson('/auth/verify', { requestId, code });
+
+      await expect(result).rejects.toMatchObject({ code: 'request_expired' });
+    });
+
+    test.each(['deleteSession', 'deleteUser'])(
+      '%s ends the token and its socket',
+      async method => {
+        const { api, session, openSocket, syncRecords } =
+          await createClient().signIn();
+        const { onClose } = await openSocket();
+
+        await api[method](session);
+
+        await waitUntil(() => onClose.mock.calls.length === 1);
+        await expect(syncRecords()).rejects.toMatchObject({
+          kind: 'unauthorized',
+        });
+      },
+    );
+  });
+
+  describe('records', () => {
+    test('returns a pushed record unchanged', async () => {
+      const { syncRecords } = await createClient().signIn();
+      const record = createRecord({
+        payload: '{ "é😀\\u0000',
+        assetKeys: [randomUUID()],
+      });
+      await syncRecords([record]);
+
+      expect((await syncRecords()).records).toEqual([record]);
+    });
+
+    test('stores nothing for a repeated push', async () => {
+      const { syncRecords } = await createClient().signIn();
+      const record = createRecord();
+      const { cursor } = await syncRecords([record]);
+
+      await syncRecords([record]);
+
+      expect((await syncRecords([], cursor)).records).toEqual([]);
+    });
+
+    test('returns the loser of a conflict as a conflict record', async () => {
+      const { syncRecords } = await createClient().signIn();
+      const loser = createRecord();
+      const { cursor } = await syncRecords([
+        createRecord({ id: loser.id, updatedAt: 200, payload: '"second"' }),
+      ]);
+
+      const { records } = await syncRecords([loser], cursor);
+
+      expect(records).toContainEqual({
+        ...loser,
+        kind: 'conflict',
+        id: loser.revisionId,
+        sourceRecordId: loser.id,
+      });
+    });
+
+    test('pages after 500 records', async () => {
+      const { syncRecords } = await createClient().signIn();
+      const lastRecord = createRecord();
+      await syncRecords(Array.from({ length: 500 }, () => createRecord()));
+      await syncRecords([lastRecord]);
+
+      const { cursor, hasMore } = await syncRecords();
+
+      expect(hasMore).toBe(true);
+      expect(await syncRecords([], cursor)).toMatchObject({
+        records: [lastRecord],
+        hasMore: false,
+      });
+    });
+
+    test('rejects only the oversized record of a page', async () => {
+      const { syncRecords } = await createClient().signIn();
+      const oversized = createRecord({ payload: 'x'.repeat(MEBIBYTE + 1) });
+      const record = createRecord();
+
+      const { rejectedRecords } = await syncRecords([oversized, record]);
+
+      expect(rejectedRecords).toEqual([
+        { kind: 'object', id: oversized.id, code: 'record_too_large' },
+      ]);
+      expect((await syncRecords()).records).toEqual([record]);
+    });
+
+    test.each([
+      ['a NUL', [createRecord({ payload: '\0' })]],
+      ['an id that is no UUID', [createRecord({ id: 'note-1' })]],
+      ['the same id twice', new Array(2).fill(createRecord())],
+    ])('refuses a page with %s', async (_description, records) => {
+      const { syncRecords } = await createClient().signIn();
+
+      await expect(syncRecords(records)).rejects.toMatchObject({
+        kind: 'invalidRequest',
+      });
+    });
+
+    test('resets a cursor that it did not issue to the account', async () => {
+      const owner = await createClient().signIn();
+      const other = await createClient().signIn();
+      const { cursor } = await owner.syncRecords([createRecord()]);
+
+      await expect(other.syncRecords([], cursor)).rejects.toMatchObject({
+        kind: 'conflict',
+        code: 'cursor_reset',
+      });
+    });
+
+    test('sends a socket message after a commit', async () => {
+      const { openSocket, syncRecords } = await createClient().signIn();
+      const { onMessage } = await openSocket();
+
+      await syncRecords([createRecord()]);
+      await waitUntil(() => onMessage.mock.calls.length > 0);
+
+      expect(onMessage).toHaveBeenCalledTimes(1);
+    });
+  });
+
+  describe('media', () => {
+    test('lists the images that records use and it lacks', async () => {
+      const { syncRecords, uploadMedia } = await createClient().signIn();
+      const [uploadedKey, missingKey] = [randomUUID(), randomUUID()];
+      await syncRecords([
+        createRecord({ assetKeys: [uploadedKey, missingKey] }),
+      ]);
+
+      await uploadMedia(uploadedKey, PNG_BYTES);
+
+      expect((await syncRecords()).missingAssetKeys).toEqual([missingKey]);
+    });
+
+    test('keeps the first upload of a key', async () => {
+      const { uploadMedia, downloadMedia } = await createClient().signIn();
+      const assetKey = randomUUID();
+      await uploadMedia(assetKey, PNG_BYTES);
+
+      await uploadMedia(assetKey, Uint8Array.of(...PNG_BYTES, 0));
+
+      expect(await downloadMedia(assetKey)).toEqual([...PNG_BYTES]);
+    });
+
+    test('refuses a file that is no raster image', async () => {
+      const { uploadMedia } = await createClient().signIn();
+
+      await expect(
+        uploadMedia(randomUUID(), Buffer.from('<svg/>')),
+      ).rejects.toMatchObject({ code: 'unsupported_media_type' });
+    });
+
+    test('hides the image of another account', async () => {
+      const owner = await createClient().signIn();
+      const other = await createClient().signIn();
+      const assetKey = randomUUID();
+      await owner.uploadMedia(assetKey, PNG_BYTES);
+
+      await expect(other.downloadMedia(assetKey)).rejects.toMatchObject({
+        kind: 'notFound',
+      });
+    });
+  });
+});

@@ -1,0 +1,84 @@
+import { createSyncContext } from '../../support/createSyncContext';
+import { PNG_BYTES } from '../../support/sampleImage';
+
+/** The phone has added an image to the note, and has not synced. */
+async function createImageContext() {
+  const context = await createSyncContext();
+  const { phone, note } = context;
+  const assetKey = await phone.assetService.runWithNewAssets(
+    async storeImage => {
+      const photo = { assetKey: await storeImage(PNG_BYTES) };
+      await phone.objectService.updateObject(note.id, object => ({
+        ...object,
+        fields: { photo },
+      }));
+      return photo.assetKey;
+    },
+  );
+  return { ...context, assetKey };
+}
+
+async function syncWithImages(device) {
+  await device.syncNow();
+  await device.syncService.transferAssets();
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('an image reaches the other device in the background', async () => {
+  const { phone, tablet, assetKey } = await createImageContext();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+
+  tablet.syncService.startAutomaticSync();
+  phone.syncService.startAutomaticSync();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(await tablet.assetService.readAsset(assetKey)).toEqual(
+    new Uint8Array(PNG_BYTES),
+  );
+});
+
+test('a download is announced in a change set', async () => {
+  const { phone, tablet, assetKey } = await createImageContext();
+  await syncWithImages(phone);
+  const announcedKeys = [];
+  tablet.dataStore.subscribeToChanges(({ assetKeys }) =>
+    announcedKeys.push(...assetKeys),
+  );
+
+  await syncWithImages(tablet);
+
+  expect(announcedKeys).toEqual([assetKey]);
+});
+
+test('a waiting upload survives a restart', async () => {
+  const { phone } = await createImageContext();
+  await phone.syncNow();
+
+  await phone.restartApp();
+
+  expect(phone.syncService.getStatus().waitingCount).toBe(1);
+});
+
+test('an image over the quota is listed as rejected', async () => {
+  const { account, phone, assetKey } = await createImageContext();
+  await phone.syncNow();
+  account.recordStore.isOverQuota = true;
+
+  await phone.syncService.transferAssets();
+
+  expect(await phone.syncService.listRejections()).toEqual([
+    { id: assetKey, kind: 'image', title: '', reason: 'quotaExceeded' },
+  ]);
+});
+
+test('an image that only a conflict uses is downloaded and retained', async () => {
+  const { phone, tablet, note, assetKey } = await createImageContext();
+  await tablet.renameObject(note.id, 'Later');
+  await syncWithImages(phone);
+  await syncWithImages(tablet);
+
+  await tablet.assetService.deleteUnusedAssets();
+
+  expect(await tablet.assetService.listStoredKeys()).toEqual([assetKey]);
+});
