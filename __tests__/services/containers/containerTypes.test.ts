@@ -1,7 +1,7 @@
 import { FreeLimitError } from '../../../src/models/errors';
 import { getBodyDefinition } from '../../../src/models/objectTypes';
 import { addMembers } from '../../../src/services/containers/members';
-import { createTestContext } from '../../support/createTestContext';
+import { createTestContext, START_TIME } from '../../support/createTestContext';
 import { openSession } from '../../support/editingSessions';
 
 const NEW_NOTE = { kind: 'new', typeId: 'note', title: 'Ideas' } as const;
@@ -98,6 +98,18 @@ describe.each([
 
     expect(await readBody()).toEqual(createBody(task.id));
     expect(await objectService.listRecentHeaders(1, 'note')).toEqual([]);
+  });
+
+  test('names an added member in History', async () => {
+    const { id, historyService, addNote } = await createContainer();
+    await addNote();
+
+    const { onlyInCurrent } = await historyService.compareWithCurrent({
+      objectId: id,
+      updatedAt: START_TIME,
+    });
+
+    expect(onlyInCurrent.lines).toEqual([expect.stringContaining('Ideas')]);
   });
 
   test('follows its members into a copy', () => {
