@@ -20,7 +20,7 @@ describe.each([
         Number(process.env.CONTRACT_PORT ?? 0),
       ),
   ],
-  ['the real server', startRealServer],
+  ['the real server', () => startRealServer(process.env.CONTRACT_PORT)],
 ])('%s', (_name, startServer) => {
   let server;
   const createClient = () => createContractClient(server.url);

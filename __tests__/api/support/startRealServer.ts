@@ -12,8 +12,8 @@ async function findUnusedPort() {
 }
 
 /** Starts the Python server on a temporary database of the PostgreSQL at `DATABASE_URL`. */
-export async function startRealServer() {
-  const port = process.env.CONTRACT_PORT ?? String(await findUnusedPort());
+export async function startRealServer(requestedPort?: string) {
+  const port = requestedPort ?? String(await findUnusedPort());
   const child = spawn(
     '.venv/bin/python',
     ['-m', 'dev.temporary_server', '--port', port],
