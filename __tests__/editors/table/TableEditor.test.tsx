@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+import { ObjectCard } from '../../../src/cards/ObjectCard';
+import { createTableContext } from '../../services/tables/createTableContext';
+import { renderScreen } from '../../support/renderApp';
+import { renderWithProviders } from '../../support/renderWithProviders';
+
+async function renderTable(...options: Parameters<typeof createTableContext>) {
+  const context = await createTableContext(...options);
+  const view = await renderScreen(context, 'ObjectEditor', {
+    objectId: context.tableId,
+  });
+  await screen.findByText(/^\d+ rows$/);
+  return { ...context, ...view };
+}
+
+test('mounts only the rows near the viewport', async () => {
+  await renderTable(
+    { columns: [{ label: 'Job' }], rows: new Array(200).fill(['Logo']) },
+    'full',
+  );
+
+  expect(screen.getAllByLabelText(/^Job, row/)).toHaveLength(33);
+});
+
+test('opens Upgrade instead of adding a row at the free limit', async () => {
+  const { user, getCurrentRoute } = await renderTable({
+    columns: [{ label: 'Job' }],
+    rows: new Array(49).fill(['Logo']),
+  });
+
+  await user.press(screen.getByLabelText('Add row'));
+
+  expect(getCurrentRoute()?.name).toBe('Upgrade');
+});
+
+test('skips a formula cell on the way to the next cell', async () => {
+  const { user } = await renderTable();
+  await user.press(screen.getByLabelText('Rate, row 1: 80'));
+  await user.press(screen.getByLabelText('Edit Rate'));
+
+  await user.press(screen.getByLabelText('Next cell'));
+
+  expect(screen.getByDisplayValue('Site')).toBeOnTheScreen();
+});
+
+test('sets a select cell from its option chips', async () => {
+  const { user } = await renderTable({
+    columns: [
+      { label: 'Job' },
+      { label: 'Status', kind: 'select', options: ['Paid'] },
+    ],
+    rows: [['Logo'], ['Site']],
+  });
+  await user.press(screen.getByLabelText('Status, row 2: Empty'));
+
+  await user.press(screen.getByRole('radio', { name: 'Paid' }));
+
+  expect(await screen.findByLabelText('Status, row 2: Paid')).toBeOnTheScreen();
+});
+
+test('shows the chosen total of a formula column', async () => {
+  const { user } = await renderTable();
+  await user.press(screen.getByLabelText('Total of Amount: None'));
+
+  await user.press(await screen.findByRole('radio', { name: 'Sum' }));
+
+  expect(
+    await screen.findByLabelText('Total of Amount: 5290'),
+  ).toBeOnTheScreen();
+});
+
+test.each(['table', 'row'])(
+  'shows a formula result on the card of a %s',
+  async kind => {
+    const context = await createTableContext();
+    const id = { table: context.tableId, row: context.rowIds[0] }[kind];
+    const object = await context.objectService.findObject(id!);
+
+    await renderWithProviders(context, <ObjectCard object={object!} />);
+
+    expect(await screen.findByText('1920')).toBeOnTheScreen();
+  },
+);
