@@ -12,6 +12,8 @@ import {
   LIMIT_ERROR,
   MAX_PROCESSED_TEXT_LENGTH,
   parseDay,
+  removeRoundingError,
+  shiftDecimalPoint,
   type FormulaValue,
   type Operand,
 } from './values';
@@ -69,11 +71,51 @@ function defineExtreme(
   );
 }
 
+/** The library rounds the raw quotient, and 0.3 / 0.1 is just below 3. */
+function roundToMultiple(
+  roundQuotient: (quotient: number) => number,
+  value: number,
+  step: number,
+): number {
+  return step === 0
+    ? 0
+    : roundQuotient(removeRoundingError(value / step)) * step;
+}
+
+function defineStepRounding(
+  roundQuotient: (quotient: number) => number,
+): FunctionDefinition {
+  return defineFunction(
+    (value: number, step: number) =>
+      roundToMultiple(roundQuotient, value, step),
+    ['number', 'number'],
+    [1],
+  );
+}
+
+/** The library misreads a number that prints with an exponent, so it receives only the mantissa. */
+function defineRounding(
+  roundNumber: typeof formulajs.ROUND,
+): FunctionDefinition {
+  return defineFunction(
+    (value: number, decimalCount: number) => {
+      const [mantissa, exponent] = value.toExponential().split('e').map(Number);
+      const rounded = roundNumber(
+        mantissa,
+        Math.trunc(decimalCount) + exponent,
+      );
+      return shiftDecimalPoint(Number(rounded), exponent);
+    },
+    ['number', 'number'],
+    [0],
+  );
+}
+
 /** The library returns the divisor instead of 0 for a negative multiple. */
 function computeRemainder(dividend: number, divisor: number): FormulaValue {
   return divisor === 0
     ? DIVISION_ERROR
-    : sumNumbers([dividend, -divisor * Math.floor(dividend / divisor)]);
+    : sumNumbers([dividend, -roundToMultiple(Math.floor, dividend, divisor)]);
 }
 
 /** This is the only function whose result can be much longer than its arguments. */
@@ -123,7 +165,7 @@ export const FUNCTIONS: Record<string, FunctionDefinition> = {
     [null],
   ),
   SUM: defineAggregate(sumNumbers),
-  ROUND: defineFunction(formulajs.ROUND, ['number', 'number'], [0]),
+  ROUND: defineRounding(formulajs.ROUND),
   TODAY: { computeResult: parseDay, parameters: [], readsToday: true },
   DAYS: defineFunction(countDays, ['date', 'date']),
   CONCAT: defineVariadic(formulajs.CONCAT, ['text']),
@@ -145,10 +187,10 @@ export const FUNCTIONS: Record<string, FunctionDefinition> = {
   ISNUMBER: defineFunction(formulajs.ISNUMBER, ['any']),
 
   ABS: defineFunction(formulajs.ABS, ['number']),
-  CEILING: defineFunction(formulajs.CEILING, ['number', 'number'], [1]),
+  CEILING: defineStepRounding(Math.ceil),
   COUNT: defineAggregate(formulajs.COUNT),
   EXP: defineFunction(formulajs.EXP, ['number']),
-  FLOOR: defineFunction(formulajs.FLOOR, ['number', 'number'], [1]),
+  FLOOR: defineStepRounding(Math.floor),
   INT: defineFunction(formulajs.INT, ['number']),
   LN: defineFunction(formulajs.LN, ['number']),
   LOG: defineFunction(formulajs.LOG, ['number', 'number'], [10]),
@@ -157,8 +199,8 @@ export const FUNCTIONS: Record<string, FunctionDefinition> = {
   PI: defineFunction(formulajs.PI, []),
   POWER: defineFunction(formulajs.POWER, ['number', 'number']),
   PRODUCT: defineAggregate(formulajs.PRODUCT),
-  ROUNDDOWN: defineFunction(formulajs.ROUNDDOWN, ['number', 'number'], [0]),
-  ROUNDUP: defineFunction(formulajs.ROUNDUP, ['number', 'number'], [0]),
+  ROUNDDOWN: defineRounding(formulajs.ROUNDDOWN),
+  ROUNDUP: defineRounding(formulajs.ROUNDUP),
   SIGN: defineFunction(formulajs.SIGN, ['number']),
   SQRT: defineFunction(formulajs.SQRT, ['number']),
 

@@ -52,14 +52,21 @@ export function isDayValue(value: unknown): value is DayValue {
 }
 
 /** Removes floating-point error, so that 0.1 + 0.2 equals 0.3. */
-export function createNumberValue(number: number): number | ErrorValue {
-  if (!Number.isFinite(number)) {
-    return NUMBER_ERROR;
-  }
+export function removeRoundingError(number: number): number {
   // Adding 0 turns -0 into 0.
   return Number.isInteger(number)
     ? number + 0
     : Number(number.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+}
+
+/** Moves the decimal point without the rounding error of a multiplication. */
+export function shiftDecimalPoint(value: number, digitCount: number): number {
+  const [mantissa, exponent] = value.toExponential().split('e');
+  return Number(`${mantissa}e${Number(exponent) + digitCount}`);
+}
+
+export function createNumberValue(number: number): number | ErrorValue {
+  return Number.isFinite(number) ? removeRoundingError(number) : NUMBER_ERROR;
 }
 
 export function createDayValue(dayNumber: number): DayValue | ErrorValue {

@@ -16,7 +16,11 @@ import {
   parseNumberText,
   type NumberSymbols,
 } from '../fields/numberText';
-import { isErrorValue, type CellValue } from '../formulas/values';
+import {
+  isErrorValue,
+  shiftDecimalPoint,
+  type CellValue,
+} from '../formulas/values';
 
 type ColumnFormat = Pick<TableColumn, 'kind' | 'format'>;
 
@@ -31,12 +35,6 @@ const UNAMBIGUOUS_DATE_FORMATS = [
   'MMMM D, YYYY',
 ];
 const UNIT_PATTERN = /\p{Sc}|%$/u;
-
-/** Moves the decimal point without the rounding error of a multiplication. */
-export function shiftDecimalPoint(value: number, digitCount: number): number {
-  const [mantissa, exponent] = value.toExponential().split('e');
-  return Number(`${mantissa}e${Number(exponent) + digitCount}`);
-}
 
 /** Accepts a currency symbol or a percent sign. Returns null for text that is not a number. */
 export function parseFormattedNumber(

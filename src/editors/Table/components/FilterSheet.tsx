@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText, BottomSheet, Button, useStyles } from '../../../components';
 import { isEmptyValue, type FieldValue } from '../../../models/fields';
 import type { TableFilter } from '../../../models/objectTypes/table';
-import { shiftDecimalPoint } from '../../../services/tables/cellValues';
+import { shiftDecimalPoint } from '../../../services/formulas/values';
 import {
   needsValue,
   OPERATORS_BY_KIND,
