@@ -15,4 +15,5 @@ export const calendarType: ObjectTypeDefinition<CalendarBody> = {
   getSearchText: () => '',
   getSummary: () => ({}),
   convertToMarkdown: () => '',
+  ownsContainedObjects: true,
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, OptionSheet, type SheetOption } from '../../../components';
 import type { DataObject } from '../../../models/records';
 import { useListCalendarsQuery } from '../../../store/calendarApi';
+import { ChoiceLabel } from '../../shared/fields/ChoiceLabel';
 
 const NO_CALENDAR = 'none';
 
@@ -38,7 +39,14 @@ export function CalendarRow({
       <ListRow
         icon="calendar-month-outline"
         title={t('calendar.event.calendar')}
-        value={calendars && selectedOption.label}
+        trailing={
+          calendars && (
+            <ChoiceLabel
+              text={selectedOption.label}
+              isSet={selectedOption !== emptyOption}
+            />
+          )
+        }
         hasChevron
         onPress={() => setIsSheetVisible(true)}
       />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ListRow, Notice, OptionSheet, useStyles } from '../../../components';
 import type { PermissionState } from '../../../hooks/usePermission';
+import { ChoiceLabel } from '../fields/ChoiceLabel';
 import { createStyles } from './styles/ReminderRow.styles';
 import {
   useReminderViewModel,
@@ -53,7 +54,7 @@ export function ReminderRow(props: ReminderRowProps): ReactElement {
         icon="bell-outline"
         title={t('reminders.title')}
         subtitle={status === 'passed' && t('reminders.passed')}
-        value={label}
+        trailing={<ChoiceLabel text={label} isSet={status === 'upcoming'} />}
         hasChevron={hasDate}
         onPress={hasDate ? openSheet : undefined}
       />

@@ -7,20 +7,21 @@ import { describeError } from '../../../store/describeError';
 
 type DeviceCalendarsQuery = QueryResult<DeviceCalendarInfo[]>;
 
-/** Requires the calendar permission. Reads again on foreground, when the list may have changed. */
+/** Reads again on foreground, when the list or the permission may have changed. */
 export function useDeviceCalendars(): DeviceCalendarsQuery {
   const { deviceCalendar } = usePlatform();
   const [result, setResult] = useState<Omit<DeviceCalendarsQuery, 'refetch'>>(
     {},
   );
-  const refetch = useCallback(
-    () =>
-      deviceCalendar.listCalendars().then(
-        data => setResult({ data }),
-        error => setResult({ error: describeError(error) }),
-      ),
-    [deviceCalendar],
-  );
+  const refetch = useCallback(async () => {
+    try {
+      if ((await deviceCalendar.getPermission()) === 'granted') {
+        setResult({ data: await deviceCalendar.listCalendars() });
+      }
+    } catch (error) {
+      setResult({ error: describeError(error) });
+    }
+  }, [deviceCalendar]);
 
   useForegroundEffect(refetch);
 
