@@ -26,7 +26,7 @@ async function renderTimeline() {
 test('switches to oldest first', async () => {
   const { user } = await renderTimeline();
 
-  await user.press(screen.getByRole('button', { name: 'Newest first' }));
+  await user.press(screen.getByRole('button', { name: 'Newest' }));
 
   expect(
     screen.getAllByRole('heading', { name: /202\d/ })[0],

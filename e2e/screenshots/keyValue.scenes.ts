@@ -1,4 +1,5 @@
 import { openSample } from '../support/containers';
+import { expect } from '../support/fixtures';
 import { submitSheet } from '../support/itemForm';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';
@@ -13,6 +14,7 @@ defineScene('pairs', async ({ app, page, captureScreen }) => {
   await app.loadSampleData();
   await openSample(app, 'Japan trip', 'Trip essentials');
   await page.getByRole('button', { name: 'Add pair' }).tap();
+  await expect(page.getByRole('textbox', { name: 'Key' })).toBeFocused();
   await page.getByRole('textbox', { name: 'Key' }).fill('rail pass');
   await page
     .getByRole('textbox', { name: 'Value' })

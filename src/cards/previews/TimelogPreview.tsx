@@ -30,7 +30,7 @@ export function TimelogPreview({
   }
   return (
     <PreviewContent>
-      <AppText variant="heading" numberOfLines={1}>
+      <AppText variant="heading">
         {formatDuration(getTotalDuration(body, now))}
       </AppText>
       {openSession && <RunningLabel startTime={openSession.start} />}

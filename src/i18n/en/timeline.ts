@@ -4,7 +4,7 @@ export const timeline = {
   entryCount_other: '{{count, number}} entries',
   entriesSince_one: '{{count, number}} entry',
   entriesSince_other: '{{count, number}} entries since {{month}}',
-  order: { newest: 'Newest first', oldest: 'Oldest first' },
+  order: { newest: 'Newest', oldest: 'Oldest' },
   empty: {
     title: 'No entries yet',
     message: 'Record what happened and when, in words or with an object.',

@@ -16,7 +16,7 @@ import { ChartLabel } from './ChartLabel';
 /** The share of its column's width that a bar fills. */
 const BAR_WIDTH_RATIO = 0.62;
 const MIN_BAR_HEIGHT = 2;
-const MUTED_BAR_OPACITY = 0.45;
+const MUTED_BAR_OPACITY = 0.55;
 
 interface BarChartProps {
   totals: PeriodTotals;
