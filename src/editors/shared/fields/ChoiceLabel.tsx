@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppText, useStyles } from '../../../components';
-import { createStyles } from './styles/ValueInput.styles';
+import { createStyles } from './styles/ChoiceLabel.styles';
 
 interface ChoiceLabelProps {
   text: string;

@@ -38,7 +38,9 @@ export function CalendarImportRow(): ReactElement {
           </AppText>
         )
       }
-      value={isLoading ? undefined : describeSources()}
+      value={
+        isLoading || outcome.status === 'failed' ? undefined : describeSources()
+      }
       hasChevron
       onPress={() => openScreen('CalendarImport')}
     />

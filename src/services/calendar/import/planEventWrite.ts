@@ -102,7 +102,7 @@ function planChange(
   mapping: EventMapping,
   context: PlanContext,
 ): EventWrite | null {
-  const { objectsById, target } = context;
+  const { objectsById } = context;
   const event = objectsById.get(mapping.objectId);
   const isLive = event?.deletedAt === null;
   const isRemovedByImport =
