@@ -1,7 +1,8 @@
 export const conflicts = {
   title: 'Conflicts',
   earlier: 'Earlier conflicts',
-  description:
+  description: 'Edits that a newer edit replaced.',
+  emptyMessage:
     'When two devices change the same thing, the newer edit is kept and the other is saved here.',
   emptyTitle: 'No conflicts',
   unseen: 'New',

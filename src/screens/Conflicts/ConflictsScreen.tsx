@@ -30,7 +30,7 @@ export function ConflictsScreen(): ReactElement {
             <EmptyPlaceholder
               icon="source-branch"
               title={t('conflicts.emptyTitle')}
-              message={t('conflicts.description')}
+              message={t('conflicts.emptyMessage')}
             />
           ) : (
             <RowList
