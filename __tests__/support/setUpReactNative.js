@@ -6,6 +6,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 require('react-native-gesture-handler/jestSetup.js');
+// Skia is slow to load, so only the files that select SkiaEnvironment.js get it.
+if (global.CanvasKit) {
+  require('@shopify/react-native-skia/jestSetup.js');
+} else {
+  jest.doMock('@shopify/react-native-skia', () => ({}));
+}
 require('@shopify/flash-list/jestSetup.js');
 require('react-native-reanimated').setUpTests();
 

@@ -8,6 +8,7 @@ import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserImagePicker } from './browserImagePicker';
 import { browserNetworkStatus } from './browserNetworkStatus';
 import { browserNotifications } from './browserNotifications';
+import { browserShareSheet } from './browserShareSheet';
 import type { BrowserStorage } from './browserStorage';
 import { BrowserWebView } from './BrowserWebView';
 import { createBrowserClipboard } from './createBrowserClipboard';
@@ -49,6 +50,7 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
       deleteItem: key => storage.delete('secrets', key),
     },
     serverConnection: createServerConnection(getServerUrl()),
+    shareSheet: browserShareSheet,
     sqlDriver: createBrowserSqlDriver(storage),
     WebView: BrowserWebView,
   };

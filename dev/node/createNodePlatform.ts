@@ -10,6 +10,7 @@ import { createMemoryFileStorage } from './createMemoryFileStorage';
 import { MemoryDocumentPicker } from './MemoryDocumentPicker';
 import { MemoryImagePicker } from './MemoryImagePicker';
 import { MemoryNetworkStatus } from './MemoryNetworkStatus';
+import { MemoryShareSheet } from './MemoryShareSheet';
 import { NodeDatePicker } from './NodeDatePicker';
 import { unreachableServer } from './unreachableServer';
 import { NodeWebView } from './NodeWebView';
@@ -48,6 +49,7 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
     notifications: new MemoryNotifications(),
     secureStorage: createMemorySecureStorage(),
     serverConnection: unreachableServer,
+    shareSheet: new MemoryShareSheet(),
     sqlDriver,
     WebView: NodeWebView,
   };

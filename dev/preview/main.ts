@@ -1,3 +1,5 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { loadFonts } from './loadFonts';
 
 // Above the widest supported layout (834), there is room for the panel. The panel
@@ -11,6 +13,8 @@ if (wideWindowQuery.matches) {
   const { startPanel } = await import('./panel/startPanel');
   startPanel();
 } else {
+  // Skia reads CanvasKit when its module is evaluated, so the app is imported afterwards.
+  await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
   const { startApp } = await import('./startApp');
   await startApp();
 }

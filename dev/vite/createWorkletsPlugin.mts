@@ -8,7 +8,7 @@ import type { Plugin } from 'vite';
 
 const APP_SOURCE_PATTERN = /^(?!.*\/node_modules\/).*\.tsx?$/;
 const LIBRARY_SOURCE_PATTERN =
-  /\/node_modules\/react-native-(reanimated|worklets|gesture-handler)\/.*\.js$/;
+  /\/node_modules\/(@shopify\/)?react-native-(reanimated|worklets|gesture-handler|skia)\/.*\.js$/;
 const WORKLET_CODE_PATTERN =
   /worklet|react-native-reanimated|react-native-gesture-handler/;
 

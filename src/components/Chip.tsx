@@ -14,6 +14,8 @@ interface ChipProps extends ButtonAction {
   isSelected?: boolean;
   /** `radio` for one choice of several, `checkbox` for an independent filter. */
   role?: 'button' | 'radio' | 'checkbox';
+  /** Replaces the visible text as the accessible name. */
+  'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +26,7 @@ export function Chip({
   count,
   isSelected = false,
   role = 'button',
+  'aria-label': ariaLabel,
   onPress,
   style,
 }: ChipProps): ReactElement {
@@ -39,6 +42,7 @@ export function Chip({
     <Touchable
       feedback="fade"
       role={role}
+      aria-label={ariaLabel}
       {...ariaState}
       onPress={onPress}
       style={[styles.target, style]}

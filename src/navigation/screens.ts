@@ -32,7 +32,11 @@ export const screens: ScreenRegistry = {
   CalendarImport: { getComponent: () => CalendarImportScreen },
   Conflicts: { getComponent: () => ConflictsScreen },
   Import: { getComponent: () => ImportScreen },
-  ObjectEditor: { getComponent: () => ObjectEditorScreen },
+  ObjectEditor: {
+    getComponent: () => ObjectEditorScreen,
+    // From iOS 26 a swipe anywhere goes back by default, which would take drags from a canvas.
+    options: { fullScreenGestureEnabled: false },
+  },
   ObjectList: { getComponent: () => ObjectListScreen },
   Rejections: { getComponent: () => RejectionsScreen },
   Search: { getComponent: () => SearchScreen },

@@ -13,6 +13,7 @@ import type { NetworkStatus } from './NetworkStatus';
 import type { Notifications } from './Notifications';
 import type { SecureStorage } from './SecureStorage';
 import type { ServerConnection } from './ServerConnection';
+import type { ShareSheet } from './ShareSheet';
 import type { SqlDriver } from './SqlDriver';
 import type { WebView } from './WebView';
 
@@ -33,6 +34,7 @@ export interface Platform {
   notifications: Notifications;
   secureStorage: SecureStorage;
   serverConnection: ServerConnection;
+  shareSheet: ShareSheet;
   sqlDriver: SqlDriver;
   WebView: WebView;
 }

@@ -5,6 +5,7 @@ export { automations } from './automations';
 export { board } from './board';
 export { calendar } from './calendar';
 export { calendarImport } from './calendarImport';
+export { canvas } from './canvas';
 export { cards } from './cards';
 export { checklist } from './checklist';
 export { common } from './common';

@@ -15,6 +15,7 @@ import { nativeDeviceCalendar } from './nativeDeviceCalendar';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeFileStorage } from './nativeFileStorage';
 import { nativeImagePicker } from './nativeImagePicker';
+import { nativeShareSheet } from './nativeShareSheet';
 import { nativeSqlDriver } from './nativeSqlDriver';
 import { NativeWebView } from './NativeWebView';
 import { NotifeeNotifications } from './NotifeeNotifications';
@@ -45,6 +46,7 @@ export function createNativePlatform(serverUrl: string): Platform {
     notifications: new NotifeeNotifications(),
     secureStorage: new KeychainStorage(nativeFileStorage),
     serverConnection: createServerConnection(serverUrl),
+    shareSheet: nativeShareSheet,
     sqlDriver: nativeSqlDriver,
     WebView: NativeWebView,
   };

@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, Screen } from '../../components';
+import type { SheetAction } from '../../components/ActionSheet';
 import { getEditor } from '../../editors/registry';
 import { EditorHeaderContext } from '../../editors/shared/EditorHeaderContext';
+import { MenuActionContext } from '../../editors/shared/useMenuAction';
 import type { ScreenProps } from '../../navigation/types';
 import { EditorHeader } from './components/EditorHeader';
 import { EditorMenu } from './components/EditorMenu';
@@ -20,6 +22,7 @@ function EditorContent({
 }): ReactElement {
   const { session } = viewModel;
   const { object } = viewModel.state;
+  const [editorAction, setEditorAction] = useState<SheetAction | null>(null);
   const header = <EditorHeader viewModel={viewModel} />;
 
   if (object === null || object.deletedAt !== null) {
@@ -41,11 +44,14 @@ function EditorContent({
   const Editor = getEditor(object.typeId);
   return (
     <EditorHeaderContext value={header}>
-      <Editor object={object} session={session} />
+      <MenuActionContext value={setEditorAction}>
+        <Editor object={object} session={session} />
+      </MenuActionContext>
       <EditorMenu
         isVisible={viewModel.isMenuVisible}
         object={object}
         session={session}
+        editorAction={editorAction}
         canRedo={viewModel.state.canRedo}
         initialConflictId={viewModel.initialConflictId}
         onClose={viewModel.closeMenu}

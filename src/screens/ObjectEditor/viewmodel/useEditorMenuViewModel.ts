@@ -15,6 +15,8 @@ import { useListUniversesQuery } from '../../../store/universesApi';
 export interface EditorMenuInput {
   object: DataObject;
   session: EditingSession;
+  /** The action that the type's editor adds with `useMenuAction`. */
+  editorAction: SheetAction | null;
   canRedo: boolean;
   /** Opens History at once, with this conflict expanded. */
   initialConflictId?: string;
@@ -32,6 +34,7 @@ interface EditorMenuViewModel {
 export function useEditorMenuViewModel({
   object,
   session,
+  editorAction,
   canRedo,
   initialConflictId,
 }: EditorMenuInput): EditorMenuViewModel {
@@ -122,6 +125,7 @@ export function useEditorMenuViewModel({
         label: t('history.title'),
         onPress: () => setVisibleSheet('history'),
       },
+      ...(editorAction ? [editorAction] : []),
       {
         icon: 'trash-can-outline',
         label: t('common.delete'),

@@ -1,0 +1,91 @@
+import {
+  clampNumber,
+  getCenter,
+  type Frame,
+  type Point,
+  type Size,
+} from '../../models/geometry';
+
+/** screen = canvas * scale + (x, y). Screen coordinates start at the viewport's top left corner. */
+export interface ViewportTransform extends Point {
+  scale: number;
+}
+
+export interface ScaleRange {
+  min: number;
+  max: number;
+}
+
+export const IDENTITY_TRANSFORM: ViewportTransform = { x: 0, y: 0, scale: 1 };
+
+export function convertToCanvas(
+  point: Point,
+  { x, y, scale }: ViewportTransform,
+): Point {
+  'worklet';
+  return { x: (point.x - x) / scale, y: (point.y - y) / scale };
+}
+
+export function convertFrameToScreen(
+  frame: Frame,
+  { x, y, scale }: ViewportTransform,
+): Frame {
+  'worklet';
+  return {
+    x: frame.x * scale + x,
+    y: frame.y * scale + y,
+    w: frame.w * scale,
+    h: frame.h * scale,
+  };
+}
+
+/** Returns the transform that shows `canvasPoint` at `screenPoint`. */
+export function alignPoints(
+  canvasPoint: Point,
+  screenPoint: Point,
+  scale: number,
+): ViewportTransform {
+  'worklet';
+  return {
+    x: screenPoint.x - canvasPoint.x * scale,
+    y: screenPoint.y - canvasPoint.y * scale,
+    scale,
+  };
+}
+
+export function centerOnPoint(
+  canvasPoint: Point,
+  size: Size,
+  scale: number,
+): ViewportTransform {
+  return alignPoints(canvasPoint, { x: size.w / 2, y: size.h / 2 }, scale);
+}
+
+/** Centres `bounds` with at least `padding` screen points around it. It never enlarges. */
+export function fitBounds(
+  bounds: Frame,
+  size: Size,
+  padding: number,
+): ViewportTransform {
+  const scale = Math.min(
+    Math.max(size.w - 2 * padding, 1) / bounds.w,
+    Math.max(size.h - 2 * padding, 1) / bounds.h,
+    1,
+  );
+  return centerOnPoint(getCenter(bounds), size, scale);
+}
+
+/** Pans by the shortest distance that puts `frame` on screen. */
+export function panToFrame(
+  transform: ViewportTransform,
+  frame: Frame,
+  size: Size,
+  padding: number,
+): ViewportTransform {
+  const { x, y, w, h } = convertFrameToScreen(frame, transform);
+  return {
+    x: transform.x + clampNumber(x, padding, size.w - padding - w) - x,
+    y: transform.y + clampNumber(y, padding, size.h - padding - h) - y,
+    scale: transform.scale,
+  };
+}

@@ -1,0 +1,121 @@
+import { useMemo, useState } from 'react';
+import {
+  Easing,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import {
+  getDistance,
+  type Frame,
+  type Point,
+  type Size,
+} from '../../models/geometry';
+import {
+  centerOnPoint,
+  convertToCanvas,
+  fitBounds,
+  IDENTITY_TRANSFORM,
+  panToFrame,
+  type ScaleRange,
+  type ViewportTransform,
+} from './transform';
+
+const TIMING_CONFIG = { duration: 240, easing: Easing.out(Easing.cubic) };
+
+interface ViewportOptions {
+  /** In canvas coordinates, or null for an empty canvas. The first layout fits it. */
+  contentBounds: Frame | null;
+  /** It is lowered when the content needs a smaller scale to fit. */
+  minScale?: number;
+  maxScale?: number;
+  /** Screen points around fitted content. */
+  padding?: number;
+}
+
+type ContentTransform = [
+  { translateX: number },
+  { translateY: number },
+  { scale: number },
+];
+
+export interface ViewportController {
+  transform: SharedValue<ViewportTransform>;
+  /** `transform` in the form that a Skia `Group` takes. */
+  contentTransform: DerivedValue<ContentTransform>;
+  scaleRange: ScaleRange;
+  /** Null before the first layout. */
+  size: Size | null;
+  updateSize: (size: Size) => void;
+  fitToContent: () => void;
+  /** Fits the content, or zooms to 100% when it is already fitted. */
+  toggleZoom: () => void;
+  revealFrame: (frame: Frame) => void;
+  getVisibleCenter: () => Point;
+}
+
+export function useViewport({
+  contentBounds,
+  minScale = 0.25,
+  maxScale = 4,
+  padding = 24,
+}: ViewportOptions): ViewportController {
+  const transform = useSharedValue(IDENTITY_TRANSFORM);
+  const [size, setSize] = useState<Size | null>(null);
+  const contentTransform = useDerivedValue((): ContentTransform => {
+    const { x, y, scale } = transform.get();
+    return [{ translateX: x }, { translateY: y }, { scale }];
+  });
+
+  function getFittedTransform(viewportSize: Size | null): ViewportTransform {
+    return contentBounds && viewportSize
+      ? fitBounds(contentBounds, viewportSize, padding)
+      : IDENTITY_TRANSFORM;
+  }
+
+  const fittedTransform = getFittedTransform(size);
+  const lowestScale = Math.min(minScale, fittedTransform.scale);
+  const scaleRange = useMemo(
+    () => ({ min: lowestScale, max: maxScale }),
+    [lowestScale, maxScale],
+  );
+
+  function animateTransform({ x, y, scale }: ViewportTransform): void {
+    transform.set(withTiming({ x, y, scale }, TIMING_CONFIG));
+  }
+
+  function getVisibleCenter(): Point {
+    const { w, h } = size ?? { w: 0, h: 0 };
+    return convertToCanvas({ x: w / 2, y: h / 2 }, transform.get());
+  }
+
+  return {
+    transform,
+    contentTransform,
+    scaleRange,
+    size,
+    getVisibleCenter,
+    updateSize(nextSize) {
+      if (size === null) {
+        transform.set(getFittedTransform(nextSize));
+      }
+      setSize(nextSize);
+    },
+    fitToContent: () => animateTransform(fittedTransform),
+    toggleZoom() {
+      const isFitted = getDistance(transform.get(), fittedTransform) < 1;
+      animateTransform(
+        isFitted && size
+          ? centerOnPoint(getVisibleCenter(), size, 1)
+          : fittedTransform,
+      );
+    },
+    revealFrame(frame) {
+      if (size) {
+        animateTransform(panToFrame(transform.get(), frame, size, padding));
+      }
+    },
+  };
+}
