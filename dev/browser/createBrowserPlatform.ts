@@ -10,6 +10,7 @@ import { browserNetworkStatus } from './browserNetworkStatus';
 import { browserNotifications } from './browserNotifications';
 import { browserShareSheet } from './browserShareSheet';
 import type { BrowserStorage } from './browserStorage';
+import { browserViewCapture } from './browserViewCapture';
 import { BrowserWebView } from './BrowserWebView';
 import { createBrowserClipboard } from './createBrowserClipboard';
 import { createBrowserFileStorage } from './createBrowserFileStorage';
@@ -52,6 +53,7 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
     serverConnection: createServerConnection(getServerUrl()),
     shareSheet: browserShareSheet,
     sqlDriver: createBrowserSqlDriver(storage),
+    viewCapture: browserViewCapture,
     WebView: BrowserWebView,
   };
 }

@@ -51,6 +51,10 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
     serverConnection: unreachableServer,
     shareSheet: new MemoryShareSheet(),
     sqlDriver,
+    viewCapture: {
+      capturePng: () =>
+        Promise.reject(new Error('View capture is unavailable in Node')),
+    },
     WebView: NodeWebView,
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText, Card, Icon, useStyles } from '../components';
@@ -30,11 +30,22 @@ export function ObjectPreview({
   );
 }
 
-/** A read-only preview of any object, under its type's icon and its title. */
-export function ObjectCard({ object, style }: ObjectCardProps): ReactElement {
+interface ObjectCardFrameProps extends Pick<ObjectCardProps, 'style'> {
+  typeId: string;
+  title: string;
+  children?: ReactNode;
+}
+
+/** An `ObjectCard` without its preview, for an object whose body is not loaded. */
+export function ObjectCardFrame({
+  typeId,
+  title,
+  style,
+  children,
+}: ObjectCardFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { icon, color } = useObjectTypes().getType(object.typeId);
+  const { icon, color } = useObjectTypes().getType(typeId);
 
   return (
     <Card style={[styles.card, style]}>
@@ -45,10 +56,19 @@ export function ObjectCard({ object, style }: ObjectCardProps): ReactElement {
           numberOfLines={1}
           style={styles.title}
         >
-          {object.title || t('objects.untitled')}
+          {title || t('objects.untitled')}
         </AppText>
       </View>
-      <ObjectPreview object={object} />
+      {children}
     </Card>
+  );
+}
+
+/** A read-only preview of any object, under its type's icon and its title. */
+export function ObjectCard({ object, style }: ObjectCardProps): ReactElement {
+  return (
+    <ObjectCardFrame typeId={object.typeId} title={object.title} style={style}>
+      <ObjectPreview object={object} />
+    </ObjectCardFrame>
   );
 }

@@ -12,10 +12,15 @@ export interface ChoiceOption<Value> {
   icon?: IconName;
 }
 
+interface SegmentOption<Value> extends ChoiceOption<Value> {
+  /** Drawn in place of `label`, which screen readers still read. */
+  content?: ReactElement;
+}
+
 interface SegmentedControlProps<Value> {
   /** Read by screen readers only. */
   label: string;
-  options: readonly ChoiceOption<Value>[];
+  options: readonly SegmentOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
@@ -49,13 +54,15 @@ export function SegmentedControl<Value extends string | number>({
               {option.icon && (
                 <Icon name={option.icon} size={18} color={color} />
               )}
-              <AppText
-                variant={isSelected ? 'secondaryStrong' : 'secondaryMedium'}
-                color={color}
-                style={styles.label}
-              >
-                {option.label}
-              </AppText>
+              {option.content ?? (
+                <AppText
+                  variant={isSelected ? 'secondaryStrong' : 'secondaryMedium'}
+                  color={color}
+                  style={styles.label}
+                >
+                  {option.label}
+                </AppText>
+              )}
             </View>
           </Touchable>
         );

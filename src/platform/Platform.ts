@@ -15,6 +15,7 @@ import type { SecureStorage } from './SecureStorage';
 import type { ServerConnection } from './ServerConnection';
 import type { ShareSheet } from './ShareSheet';
 import type { SqlDriver } from './SqlDriver';
+import type { ViewCapture } from './ViewCapture';
 import type { WebView } from './WebView';
 
 /** The device capabilities that the app uses. The entry point passes them in. */
@@ -36,5 +37,6 @@ export interface Platform {
   serverConnection: ServerConnection;
   shareSheet: ShareSheet;
   sqlDriver: SqlDriver;
+  viewCapture: ViewCapture;
   WebView: WebView;
 }

@@ -4,6 +4,7 @@ import { Image, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText, Icon, useStyles, type IconName } from '../../components';
 import { useGetAssetUriQuery } from '../../store/assetsApi';
 import { createStyles } from './styles/AssetImage.styles';
+import { useImageLoadReport } from './useImageLoadReport';
 
 interface AssetImageProps {
   assetKey: string;
@@ -53,7 +54,9 @@ export function AssetImage({
   const styles = useStyles(createStyles);
   const { currentData: uri, isError } = useGetAssetUriQuery(assetKey);
   const [failedKey, setFailedKey] = useState<string | null>(null);
+  const [loadedKey, setLoadedKey] = useState<string | null>(null);
   const hasFailed = isError || failedKey === assetKey;
+  useImageLoadReport(!hasFailed && uri !== null && loadedKey !== assetKey);
 
   return (
     <View style={[styles.frame, style]}>
@@ -70,6 +73,7 @@ export function AssetImage({
           aria-label={label}
           source={{ uri }}
           resizeMode={resizeMode}
+          onLoad={() => setLoadedKey(assetKey)}
           onError={() => setFailedKey(assetKey)}
           style={styles.image}
         />

@@ -17,6 +17,7 @@ import { nativeFileStorage } from './nativeFileStorage';
 import { nativeImagePicker } from './nativeImagePicker';
 import { nativeShareSheet } from './nativeShareSheet';
 import { nativeSqlDriver } from './nativeSqlDriver';
+import { nativeViewCapture } from './nativeViewCapture';
 import { NativeWebView } from './NativeWebView';
 import { NotifeeNotifications } from './NotifeeNotifications';
 
@@ -48,6 +49,7 @@ export function createNativePlatform(serverUrl: string): Platform {
     serverConnection: createServerConnection(serverUrl),
     shareSheet: nativeShareSheet,
     sqlDriver: nativeSqlDriver,
+    viewCapture: nativeViewCapture,
     WebView: NativeWebView,
   };
 }

@@ -30,6 +30,9 @@ export interface EditActions<Body = unknown> {
   ): void;
   updateBody(applyUpdate: (body: Body) => Body, options?: EditOptions): void;
   setField(key: string, value: FieldValue, options?: EditOptions): void;
+  getState(): { canRedo: boolean };
+  /** Returns the function that unsubscribes. */
+  readonly subscribeToState: (listener: () => void) => () => void;
   applyUndoStep(direction: UndoDirection): Promise<void>;
   /** Saves pending edits now. Resolves to whether that succeeded, and never rejects. */
   flushDraft(): Promise<boolean>;
