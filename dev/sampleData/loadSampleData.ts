@@ -5,6 +5,7 @@ import { addCalendars } from './calendars';
 import { addChecklists } from './checklists';
 import { addClients } from './clients';
 import { addContainers } from './containers';
+import { addDiagrams } from './diagrams';
 import { addHierarchies } from './hierarchies';
 import { addKeyValues } from './keyValues';
 import { addLinks } from './links';
@@ -31,6 +32,7 @@ const AREA_LOADERS = [
   addTimelines,
   addKeyValues,
   addHierarchies,
+  addDiagrams,
   addLinks,
   addSavedQueries,
 ];

@@ -8,6 +8,7 @@ import type { TextBody } from '../models/objectTypes/textBody';
 import { BoardEditor } from './Board/BoardEditor';
 import { CalendarEditor } from './Calendar/CalendarEditor';
 import { ChecklistEditor } from './Checklist/ChecklistEditor';
+import { DiagramEditor } from './Diagram/DiagramEditor';
 import type { EditorProps } from './EditorProps';
 import { EventEditor } from './Event/EventEditor';
 import { GridEditor } from './Grid/GridEditor';
@@ -49,6 +50,7 @@ const EDITORS: EditorRegistry = {
   event: () => EventEditor,
   timeline: () => TimelineEditor,
   timelog: () => TimelogEditor,
+  diagram: () => DiagramEditor,
   grid: () => GridEditor,
   custom: () => RecordEditor,
 };

@@ -113,19 +113,19 @@ export function findFrameAt<Item extends Frame>(
   return frames.filter(frame => containsPoint(frame, point)).pop();
 }
 
+export function mergeFrames(a: Frame, b: Frame): Frame {
+  'worklet';
+  const x = Math.min(a.x, b.x);
+  const y = Math.min(a.y, b.y);
+  return {
+    x,
+    y,
+    w: Math.max(a.x + a.w, b.x + b.w) - x,
+    h: Math.max(a.y + a.h, b.y + b.h) - y,
+  };
+}
+
 /** Returns the smallest frame that contains all `frames`, or null when there are none. */
 export function getBounds(frames: readonly Frame[]): Frame | null {
-  if (frames.length === 0) {
-    return null;
-  }
-  return frames.reduce((bounds, frame) => {
-    const x = Math.min(bounds.x, frame.x);
-    const y = Math.min(bounds.y, frame.y);
-    return {
-      x,
-      y,
-      w: Math.max(bounds.x + bounds.w, frame.x + frame.w) - x,
-      h: Math.max(bounds.y + bounds.h, frame.y + frame.h) - y,
-    };
-  }, frames[0]);
+  return frames.length === 0 ? null : frames.reduce(mergeFrames, frames[0]);
 }

@@ -7,6 +7,7 @@ import {
 import { BoardPreview } from './BoardPreview';
 import { CalendarPreview } from './CalendarPreview';
 import { ChecklistPreview } from './ChecklistPreview';
+import { DiagramPreview } from './DiagramPreview';
 import { EventPreview } from './EventPreview';
 import { FieldsPreview } from './FieldsPreview';
 import { GridPreview } from './GridPreview';
@@ -31,6 +32,7 @@ const PREVIEWS: PreviewRegistry = {
   board: BoardPreview,
   calendar: CalendarPreview,
   checklist: ChecklistPreview,
+  diagram: DiagramPreview,
   event: EventPreview,
   grid: GridPreview,
   hierarchy: HierarchyPreview,

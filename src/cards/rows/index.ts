@@ -1,6 +1,7 @@
 import { isBuiltInTypeId, type BuiltInTypeId } from '../../models/objectTypes';
 import type { ObjectHeader } from '../../models/records';
 import { checklistRow } from './checklistRow';
+import { diagramRow } from './diagramRow';
 import { eventRow } from './eventRow';
 import { excerptRow } from './excerptRow';
 import { fieldValuesRow } from './fieldValuesRow';
@@ -16,6 +17,7 @@ const ROW_DEFINITIONS: Record<BuiltInTypeId, RowDefinition> = {
   board: excerptRow,
   calendar: excerptRow,
   checklist: checklistRow,
+  diagram: diagramRow,
   event: eventRow,
   grid: excerptRow,
   hierarchy: hierarchyRow,

@@ -1,5 +1,4 @@
 import {
-  clampNumber,
   getCenter,
   type Frame,
   type Point,
@@ -75,7 +74,7 @@ export function fitBounds(
   return centerOnPoint(getCenter(bounds), size, scale);
 }
 
-/** Pans by the shortest distance that puts `frame` on screen. */
+/** Pans by the shortest distance that shows `frame`, or its top left part when it is too large. */
 export function panToFrame(
   transform: ViewportTransform,
   frame: Frame,
@@ -84,8 +83,8 @@ export function panToFrame(
 ): ViewportTransform {
   const { x, y, w, h } = convertFrameToScreen(frame, transform);
   return {
-    x: transform.x + clampNumber(x, padding, size.w - padding - w) - x,
-    y: transform.y + clampNumber(y, padding, size.h - padding - h) - y,
+    x: transform.x + Math.max(Math.min(x, size.w - padding - w), padding) - x,
+    y: transform.y + Math.max(Math.min(y, size.h - padding - h), padding) - y,
     scale: transform.scale,
   };
 }

@@ -52,7 +52,8 @@ export interface ViewportController {
   fitToContent: () => void;
   /** Fits the content, or zooms to 100% when it is already fitted. */
   toggleZoom: () => void;
-  revealFrame: (frame: Frame) => void;
+  /** Pans until `frame` is within the top `heightFraction` of the viewport. */
+  revealFrame: (frame: Frame, heightFraction?: number) => void;
   getVisibleCenter: () => Point;
 }
 
@@ -112,9 +113,16 @@ export function useViewport({
           : fittedTransform,
       );
     },
-    revealFrame(frame) {
+    revealFrame(frame, heightFraction = 1) {
       if (size) {
-        animateTransform(panToFrame(transform.get(), frame, size, padding));
+        animateTransform(
+          panToFrame(
+            transform.get(),
+            frame,
+            { w: size.w, h: size.h * heightFraction },
+            padding,
+          ),
+        );
       }
     },
   };

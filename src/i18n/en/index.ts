@@ -10,6 +10,7 @@ export { cards } from './cards';
 export { checklist } from './checklist';
 export { common } from './common';
 export { conflicts } from './conflicts';
+export { diagram } from './diagram';
 export { drag } from './drag';
 export { editor } from './editor';
 export { fields } from './fields';

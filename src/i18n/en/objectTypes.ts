@@ -158,6 +158,15 @@ export const objectTypes = {
     description:
       'A timelog times your work, and adds it up by day, week and month.',
   },
+  diagram: {
+    name: 'Diagram',
+    pluralName: 'Diagrams',
+    count_one: '{{count, number}} diagram',
+    count_other: '{{count, number}} diagrams',
+    create: 'New diagram',
+    emptyTitle: 'No diagrams in {{universeName}} yet',
+    description: 'A diagram joins shapes with arrows, for flows and plans.',
+  },
   grid: {
     name: 'Grid',
     pluralName: 'Grids',

@@ -1,6 +1,7 @@
 import { boardType } from './board';
 import { calendarType } from './calendar';
 import { checklistType } from './checklist';
+import { diagramType } from './diagram';
 import { eventType } from './event';
 import { gridType } from './grid';
 import { hierarchyType } from './hierarchy';
@@ -38,6 +39,7 @@ export const BUILT_IN_TYPES = {
   event: eventType,
   timeline: timelineType,
   timelog: timelogType,
+  diagram: diagramType,
   grid: gridType,
 } satisfies Record<string, ObjectTypeDefinition>;
 

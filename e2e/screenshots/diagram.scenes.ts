@@ -1,0 +1,62 @@
+import { tapButtons } from '../support/containers';
+import { DiagramDriver } from '../support/DiagramDriver';
+import { submitSheet } from '../support/itemForm';
+import { openRecentObject, seedObject } from '../support/objectEditor';
+import { defineScene } from './defineScene';
+
+defineScene('new diagram', async ({ app, page, captureScreen }) => {
+  await seedObject(app, { typeId: 'diagram', title: 'Glaze process' });
+  await openRecentObject(app, 'Glaze process');
+  await captureScreen('empty');
+
+  await tapButtons(page, 'Add a shape', /^Shape$/);
+  await captureScreen('shape-palette');
+
+  await tapButtons(page, 'Ellipse', 'Edit text');
+  await page
+    .getByRole('textbox', { name: 'Text' })
+    .fill(
+      'Second firing of the test tiles\nHold at 1,240 °C for twenty minutes, then cool slowly overnight. Обжиг, ψήσιμο.',
+    );
+  await captureScreen('text');
+
+  await submitSheet(page, 'Done');
+  await captureScreen('long-text');
+});
+
+defineScene('project flow', async ({ app, page, touch, captureScreen }) => {
+  const { objectIds } = await app.loadSampleData();
+  const diagram = new DiagramDriver(app, objectIds['Project flow']);
+  await diagram.openEditor();
+  await touch.tap(diagram.getPagePoint(72, 204));
+  await page.getByRole('button', { name: 'Edit text' }).waitFor();
+  await captureScreen('full');
+
+  await touch.press(diagram.getPagePoint(256, 204));
+  await touch.moveTo(diagram.getPagePoint(256, 100));
+  await captureScreen('dragging');
+  await touch.release();
+
+  await touch.tap(diagram.getPagePoint(72, 400));
+  await captureScreen('connector');
+
+  await tapButtons(page, 'Connect');
+  await touch.press(diagram.getPagePoint(72, 460));
+  await touch.moveTo(diagram.getPagePoint(260, 380));
+  await captureScreen('connecting');
+  await touch.release();
+
+  await tapButtons(page, 'Shapes and connectors');
+  await captureScreen('list');
+
+  await tapButtons(page, /^Approved\? Diamond/);
+  await page.getByRole('button', { name: 'Move and resize' }).waitFor();
+  await captureScreen('menu');
+
+  await tapButtons(page, 'Move and resize', 'Wider');
+  await captureScreen('arrange');
+
+  await submitSheet(page, 'Close');
+  await tapButtons(page, 'Style');
+  await captureScreen('style');
+});

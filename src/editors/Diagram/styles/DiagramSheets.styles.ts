@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../../theme';
+
+export const createStyles = ({ radius, sizes, spacing }: Theme) =>
+  StyleSheet.create({
+    form: { gap: spacing.sm },
+    buttonRow: { flexDirection: 'row', flexWrap: 'wrap' },
+    swatchTarget: {
+      width: '20%',
+      height: sizes.touchTarget,
+      padding: spacing.xs,
+    },
+    swatch: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 1.5,
+      borderRadius: radius.md,
+    },
+    selectedSwatch: { borderWidth: 3 },
+  });
