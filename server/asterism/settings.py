@@ -38,8 +38,7 @@ class Settings(DatabaseSettings):
     # uvicorn reads the same variable and applies the forwarded headers.
     forwarded_allow_ips: str | None = None
     hourly_sign_in_limit_per_ip: PositiveInt = 100
-    record_quota_bytes: PositiveInt = 1024 * MEBIBYTE
-    media_quota_bytes: PositiveInt = 5120 * MEBIBYTE
+    storage_quota_bytes: PositiveInt = 5120 * MEBIBYTE
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

@@ -82,7 +82,7 @@ def test_put_media_treats_the_asset_key_of_another_user_as_new(device, other_use
 
 
 def test_put_media_does_not_count_the_assets_of_other_users(device, other_user_device, settings):
-    settings.media_quota_bytes = len(PNG_BYTES)
+    settings.storage_quota_bytes = len(PNG_BYTES)
     device.upload_asset().raise_for_status()
 
     assert other_user_device.upload_asset().status_code == 204

@@ -6,11 +6,13 @@ from asterism.jobs.service import Job, create_scheduler, run_job
 from tests.support.database import advance_time, count_rows
 from tests.support.devices import (
     ASSET_KEY,
+    PNG_BYTES,
     create_concurrent_edit,
     create_edit,
     create_record,
     list_payloads,
     request_code,
+    sign_in,
 )
 
 
@@ -93,7 +95,7 @@ def test_does_not_purge_a_conflict_for_the_deletion_of_another_user(
 
 
 def test_frees_the_quota_of_a_purged_record(device, settings, run_jobs_after):
-    settings.record_quota_bytes = 4
+    settings.storage_quota_bytes = 4
     device.push_records(create_record(payload="1234", deletedAt=100))
 
     run_jobs_after(days=30)
@@ -115,6 +117,16 @@ def test_deletes_an_asset_that_no_record_has_used_for_30_days(
 
     assert count_rows(connection, "assets") == expected_count
     assert len(list(settings.media_directory.rglob(ASSET_KEY))) == expected_count
+
+
+def test_frees_the_quota_of_a_deleted_asset(device, settings, run_jobs_after):
+    settings.storage_quota_bytes = len(PNG_BYTES)
+    device.upload_asset()
+    run_jobs_after(days=1)
+
+    run_jobs_after(days=30)
+
+    assert device.push_records(create_record())["rejectedRecords"] == []
 
 
 def test_retains_an_unused_asset_that_a_record_uses_again(device, run_jobs_after):
@@ -159,6 +171,30 @@ def test_deletes_a_session_after_90_days_without_use(
     run_jobs_after(days=days)
 
     assert count_rows(connection, "user_sessions") == expected_count
+
+
+@pytest.mark.parametrize(("days", "expected_status"), [(89, 200), (90, 409)])
+def test_resets_a_cursor_90_days_after_the_next_commit(
+    device, client, mailer, run_jobs_after, days, expected_status
+):
+    cursor = device.push_records(create_record())["cursor"]
+    run_jobs_after(days=60)
+    device.push_records(create_record())
+
+    run_jobs_after(days=days)
+
+    assert sign_in(client, mailer).post_sync(cursor=cursor).status_code == expected_status
+
+
+def test_retains_the_cursor_of_an_account_without_later_commits(
+    device, client, mailer, other_user_device, run_jobs_after
+):
+    cursor = device.push_records(create_record())["cursor"]
+    other_user_device.push_records(create_record(), create_record())
+
+    run_jobs_after(days=200)
+
+    assert sign_in(client, mailer).post_sync(cursor=cursor).status_code == 200
 
 
 def test_deletes_only_stale_incomplete_uploads(settings, run_jobs_after):

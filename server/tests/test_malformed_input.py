@@ -1,5 +1,6 @@
 import gc
 import json
+from uuid import UUID
 
 import pytest
 
@@ -171,3 +172,17 @@ def test_stops_reading_a_chunked_json_body_after_16_mb(device):
 
     assert get_error(response) == (413, "content_too_large")
     assert body.read_bytes // MEBIBYTE == 16
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("versionVector", {str(UUID(int=index)): 1 for index in range(1001)}),
+        ("assetKeys", [ASSET_KEY] * 30_001),
+    ],
+)
+def test_rejects_a_record_with_an_oversized_collection(device, name, value):
+    response = device.post_sync([create_record(**{name: value})])
+
+    assert response.status_code == 422
+    assert response.json()["message"].startswith(f"body.records.0.{name}")

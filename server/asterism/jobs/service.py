@@ -17,6 +17,7 @@ from asterism.database import Database
 from asterism.locks import LockNamespace, try_acquire_lock
 from asterism.media.storage import MediaStorage
 from asterism.media.usage import delete_unused_assets
+from asterism.sync.cursors import delete_expired_commits
 from asterism.sync.purge import purge_deleted_records
 
 
@@ -39,6 +40,7 @@ def list_jobs(storage: MediaStorage) -> list[Job]:
             lambda session: delete_unused_assets(session, storage),
         ),
         Job("delete_stale_uploads", "45 3 * * *", lambda _session: storage.delete_stale_uploads()),
+        Job("delete_expired_commits", "55 3 * * *", delete_expired_commits),
     ]
 
 

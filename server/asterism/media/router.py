@@ -13,6 +13,7 @@ from asterism.media import service
 from asterism.media.schemas import IMAGE_RESPONSE, UPLOAD_REQUEST_BODY
 from asterism.media.storage import AppStorage
 from asterism.media.uploads import get_minimum_file_size, receive_image
+from asterism.responses import ApiFileResponse
 from asterism.settings import AppSettings
 
 # The app stores the file itself. A copy in the phone's HTTP cache would outlive a sign-out.
@@ -37,10 +38,10 @@ async def upload_asset(
     settings: AppSettings,
 ) -> None:
     """Store a raster image of at most 20 MB. The first upload of a key is final."""
-    quota_bytes = settings.media_quota_bytes
+    quota_bytes = settings.storage_quota_bytes
     user = await database.run_in_session(authenticate_user, claims)
     await database.run_in_session(
-        service.check_quota, user.id, asset_key, get_minimum_file_size(request), quota_bytes
+        service.check_quota, user, asset_key, get_minimum_file_size(request), quota_bytes
     )
     async with receive_image(request, storage) as image:
         await database.run_in_session(
@@ -57,4 +58,4 @@ def download_asset(
     path = storage.get_asset_path(user.id, asset_key)
     if asset is None or not path.is_file():
         raise ApiError(HTTPStatus.NOT_FOUND, "not_found", f"Asset not found: assetKey={asset_key}")
-    return FileResponse(path, media_type=asset.media_type, headers=DOWNLOAD_HEADERS)
+    return ApiFileResponse(path, media_type=asset.media_type, headers=DOWNLOAD_HEADERS)

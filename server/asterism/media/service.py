@@ -1,7 +1,6 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from asterism.errors import ApiError
@@ -9,6 +8,7 @@ from asterism.media.models import Asset
 from asterism.media.storage import MediaStorage
 from asterism.media.uploads import StagedImage
 from asterism.notifications import notify_subscribers
+from asterism.users.models import User
 from asterism.users.service import lock_user
 
 
@@ -17,17 +17,16 @@ def find_asset(session: Session, user_id: UUID, asset_key: UUID) -> Asset | None
 
 
 def check_quota(
-    session: Session, user_id: UUID, asset_key: UUID, byte_count: int, quota_bytes: int
+    session: Session, user: User, asset_key: UUID, byte_count: int, quota_bytes: int
 ) -> None:
     """A repeated upload passes, because it stores nothing."""
-    if find_asset(session, user_id, asset_key):
+    if find_asset(session, user.id, asset_key):
         return
-    used_bytes = session.scalar(select(func.sum(Asset.byte_count)).where(Asset.user_id == user_id))
-    if (used_bytes or 0) + byte_count > quota_bytes:
+    if user.storage_bytes + byte_count > quota_bytes:
         raise ApiError(
             HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
             "quota_exceeded",
-            f"file exceeds the account's media quota: quota_bytes={quota_bytes}",
+            f"file exceeds the account's storage quota: quota_bytes={quota_bytes}",
         )
 
 
@@ -40,10 +39,11 @@ def save_asset(
     quota_bytes: int,
 ) -> None:
     """Store the image, unless `asset_key` already has one."""
-    lock_user(session, user_id)
+    user = lock_user(session, user_id)
     if find_asset(session, user_id, asset_key):
         return
-    check_quota(session, user_id, asset_key, image.byte_count, quota_bytes)
+    check_quota(session, user, asset_key, image.byte_count, quota_bytes)
+    user.storage_bytes += image.byte_count
     storage.commit_upload(image.path, user_id, asset_key)
     session.add(
         Asset(

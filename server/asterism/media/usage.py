@@ -4,13 +4,14 @@ from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, delete, func, literal_column, select, update
+from sqlalchemy import ColumnElement, Select, Uuid, delete, func, literal_column, select, update
 from sqlalchemy.orm import Session
 
 from asterism.bulk import match_any
 from asterism.media.models import Asset
 from asterism.media.storage import MediaStorage
 from asterism.sync.models import Record
+from asterism.users.models import User
 from asterism.users.service import iterate_locked_users
 
 UNUSED_ASSET_RETENTION = timedelta(days=30)
@@ -52,12 +53,20 @@ def mark_unused_assets(session: Session, user_id: UUID) -> None:
     )
 
 
+def delete_asset_rows(session: Session, user: User, *conditions: ColumnElement[bool]) -> list[UUID]:
+    """Release the assets' storage and return their keys. The caller holds the user's lock."""
+    rows = session.execute(
+        delete(Asset)
+        .where(Asset.user_id == user.id, *conditions)
+        .returning(Asset.key, Asset.byte_count)
+    ).all()
+    user.storage_bytes -= sum(row.byte_count for row in rows)
+    return [row.key for row in rows]
+
+
 def delete_unused_assets(session: Session, storage: MediaStorage) -> None:
     is_expired = Asset.unused_since <= func.now() - UNUSED_ASSET_RETENTION
     for user in iterate_locked_users(session, select(Asset.user_id)):
         mark_unused_assets(session, user.id)
-        deleted_keys = session.scalars(
-            delete(Asset).where(Asset.user_id == user.id, is_expired).returning(Asset.key)
-        )
-        for asset_key in deleted_keys:
+        for asset_key in delete_asset_rows(session, user, is_expired):
             storage.get_asset_path(user.id, asset_key).unlink(missing_ok=True)

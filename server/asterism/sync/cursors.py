@@ -7,16 +7,19 @@ data that the client considers stored.
 
 import re
 import secrets
+from datetime import timedelta
 from http import HTTPStatus
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import delete, func, insert, select
 from sqlalchemy.orm import Session
 
 from asterism.errors import ApiError
 from asterism.sync.models import Commit
 
+# A cursor stays valid for at least this long after it was issued.
+COMMIT_RETENTION = timedelta(days=90)
 # 18 digits always fit in a BIGINT.
 CURSOR_PATTERN = re.compile(r"(?P<position>[0-9]{1,18})\.(?P<sequence>[0-9]{1,18})\.(?P<tag>\w+)")
 
@@ -50,6 +53,23 @@ def advance_head(session: Session, user_id: UUID, sequence: int) -> Head:
 def is_known_head(session: Session, user_id: UUID, head: Head) -> bool:
     query = select(Commit.tag).where(Commit.user_id == user_id, Commit.sequence == head.sequence)
     return head == INITIAL_HEAD or session.scalar(query) == head.tag
+
+
+def delete_expired_commits(session: Session) -> None:
+    """Keep each user's newest expired commit, which was still the head at the cutoff time."""
+    oldest_heads = (
+        select(Commit.user_id, func.max(Commit.sequence).label("sequence"))
+        .where(Commit.created_at <= func.now() - COMMIT_RETENTION)
+        .group_by(Commit.user_id)
+        .subquery()
+    )
+    session.execute(
+        delete(Commit).where(
+            Commit.user_id == oldest_heads.c.user_id, Commit.sequence < oldest_heads.c.sequence
+        ),
+        execution_options={"synchronize_session": False},
+    )
+    session.commit()
 
 
 def format_cursor(position: int, head: Head) -> str:

@@ -52,3 +52,4 @@ class Commit(Base):
     sequence: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     # Random, so that a sequence number that is reused after a restore has a different tag.
     tag: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now())

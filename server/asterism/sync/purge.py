@@ -37,5 +37,5 @@ def purge_deleted_records(session: Session) -> None:
     is_purgeable = match_purgeable_records()
     for user in iterate_locked_users(session, select(Record.user_id).where(is_purgeable)):
         condition = and_(Record.user_id == user.id, is_purgeable)
-        user.payload_bytes -= session.scalar(select(func.sum(PAYLOAD_BYTES)).where(condition)) or 0
+        user.storage_bytes -= session.scalar(select(func.sum(PAYLOAD_BYTES)).where(condition)) or 0
         session.execute(update(Record).where(condition).values(payload=None, asset_keys=None))

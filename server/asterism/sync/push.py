@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from asterism.media.usage import mark_assets_used
+from asterism.settings import MEBIBYTE
 from asterism.sync import repository
 from asterism.sync.conflicts import resolve_conflict
 from asterism.sync.schemas import (
@@ -16,6 +17,10 @@ from asterism.sync.schemas import (
     SyncRecord,
 )
 from asterism.users.models import User
+
+# How far deletions may exceed the quota. A deleted record keeps its payload until the purge, so
+# without this bound an account could store any amount as deleted records.
+DELETION_ALLOWANCE_BYTES = 256 * MEBIBYTE
 
 
 def split_into_batches(
@@ -91,7 +96,7 @@ class PageWriter:
                 )
                 continue
             changes.extend(record_changes)
-            self._user.payload_bytes += added_bytes
+            self._user.storage_bytes += added_bytes
             if winner.revision_id == record.revision_id:
                 self.current_ids.append(record.id)
         return changes
@@ -99,8 +104,9 @@ class PageWriter:
     def _find_rejection(self, record: SyncRecord, added_bytes: int) -> RejectionCode | None:
         if record.payload_bytes > MAX_RECORD_PAYLOAD_BYTES:
             return "record_too_large"
-        is_over_quota = self._user.payload_bytes + added_bytes > self._quota_bytes
-        if is_over_quota and added_bytes > 0 and record.deleted_at is None:
+        allowance_bytes = 0 if record.deleted_at is None else DELETION_ALLOWANCE_BYTES
+        is_over_quota = self._user.storage_bytes + added_bytes > self._quota_bytes + allowance_bytes
+        if is_over_quota and added_bytes > 0:
             return "quota_exceeded"
         return None
 

@@ -16,7 +16,7 @@ def sync_records(
     request: SyncRequest, user: CurrentUser, session: DatabaseSession, settings: AppSettings
 ) -> SyncResponse:
     """Store the pushed records, and return a page of the records that follow `cursor`."""
-    return service.sync_records(session, user, request, settings.record_quota_bytes)
+    return service.sync_records(session, user, request, settings.storage_quota_bytes)
 
 
 @router.websocket("/sync/updates")

@@ -11,6 +11,10 @@ from asterism.users.models import Entitlement
 MAX_PAGE_RECORD_COUNT = 500
 MAX_PAGE_PAYLOAD_BYTES = 4 * MEBIBYTE
 MAX_RECORD_PAYLOAD_BYTES = MEBIBYTE
+# The quota counts only payloads, so a record's other collections need their own bounds.
+MAX_VERSION_VECTOR_LENGTH = 1000
+# More keys than fit in a payload of the maximum size.
+MAX_ASSET_KEY_COUNT = 30_000
 # The largest integer that JavaScript represents exactly.
 MAX_SAFE_INTEGER = 2**53 - 1
 
@@ -19,6 +23,7 @@ RecordKind = Literal[
 ]
 RejectionCode = Literal["record_too_large", "quota_exceeded"]
 Timestamp = Annotated[int, Field(strict=True, ge=0, le=MAX_SAFE_INTEGER)]
+AssetKeys = Annotated[list[UUID], Field(max_length=MAX_ASSET_KEY_COUNT)]
 
 
 def is_none(value: object) -> bool:
@@ -37,9 +42,9 @@ class SyncRecord(ApiSchema):
     deleted_at: Timestamp | None
     revision_id: UUID
     device_id: UUID
-    version_vector: dict[UUID, Timestamp]
+    version_vector: dict[UUID, Timestamp] = Field(max_length=MAX_VERSION_VECTOR_LENGTH)
     payload: StorableText | None
-    asset_keys: list[UUID] | SkipJsonSchema[None] = Field(default=None, exclude_if=is_none)
+    asset_keys: AssetKeys | SkipJsonSchema[None] = Field(default=None, exclude_if=is_none)
     source_record_id: UUID | SkipJsonSchema[None] = Field(default=None, exclude_if=is_none)
 
     @property

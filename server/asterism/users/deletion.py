@@ -3,8 +3,8 @@ from sqlalchemy.orm import Session
 
 from asterism.auth.models import SignInRequest
 from asterism.locks import LockNamespace, acquire_lock
-from asterism.media.models import Asset
 from asterism.media.storage import MediaStorage
+from asterism.media.usage import delete_asset_rows
 from asterism.notifications import notify_subscribers
 from asterism.users.models import User
 from asterism.users.service import lock_user
@@ -16,8 +16,7 @@ def delete_user(session: Session, storage: MediaStorage, user: User) -> None:
     The asset rows are committed first. If a later step fails, the account remains consistent:
     its images count as missing, and its devices upload them again.
     """
-    lock_user(session, user.id)
-    session.execute(delete(Asset).where(Asset.user_id == user.id))
+    delete_asset_rows(session, lock_user(session, user.id))
     session.commit()
 
     acquire_lock(session, LockNamespace.EMAIL, user.email)

@@ -54,6 +54,18 @@ def test_rejects_a_file_that_is_not_a_raster_image(device, content):
     assert get_error(device.upload_asset(content)) == (415, "unsupported_media_type")
 
 
+@pytest.mark.parametrize(
+    ("byte_range", "expected_error"),
+    [("bytes=x", (422, "invalid_request")), ("bytes=99-", (416, "range_not_satisfiable"))],
+)
+def test_rejects_an_invalid_range(device, byte_range, expected_error):
+    device.upload_asset()
+
+    response = device.send_request("GET", f"/media/{ASSET_KEY}", {"Range": byte_range})
+
+    assert get_error(response) == expected_error
+
+
 def test_retains_the_first_upload_of_a_key(device):
     device.upload_asset(PNG_BYTES)
 
@@ -97,7 +109,7 @@ def test_refuses_a_declared_oversized_upload_without_reading_it(device):
 
 
 def test_refuses_a_declared_upload_over_the_quota_without_reading_it(device, settings):
-    settings.media_quota_bytes = 1_000_000
+    settings.storage_quota_bytes = 1_000_000
 
     response, read_bytes = stream_upload(device, {"Content-Length": "2000000"})
 
@@ -129,7 +141,7 @@ def test_does_not_hold_an_oversized_upload_in_memory(device):
 
 
 def test_enforces_the_quota_on_concurrent_uploads(device, settings):
-    settings.media_quota_bytes = 3 * len(PNG_BYTES)
+    settings.storage_quota_bytes = 3 * len(PNG_BYTES)
 
     with ThreadPoolExecutor(8) as executor:
         responses = executor.map(lambda _: device.upload_asset(asset_key=uuid4()), range(8))
@@ -137,15 +149,22 @@ def test_enforces_the_quota_on_concurrent_uploads(device, settings):
     assert Counter(response.status_code for response in responses) == {204: 3, 413: 5}
 
 
+def test_counts_records_in_the_quota_of_an_upload(device, settings):
+    settings.storage_quota_bytes = 10
+    device.push_records(create_record(payload="12345"))
+
+    assert get_error(device.upload_asset(b"GIF89a")) == (413, "quota_exceeded")
+
+
 def test_accepts_a_retry_of_the_upload_that_filled_the_quota(device, settings):
-    settings.media_quota_bytes = len(PNG_BYTES)
+    settings.storage_quota_bytes = len(PNG_BYTES)
     device.upload_asset()
 
     assert device.upload_asset().status_code == 204
 
 
 def test_leaves_no_file_after_a_rejected_upload(device, settings):
-    settings.media_quota_bytes = 1
+    settings.storage_quota_bytes = 1
 
     response = device.upload_asset()
 

@@ -7,6 +7,7 @@ from dev.databases import connect_to_maintenance_database, get_database_name
 
 TIME_COLUMNS_BY_TABLE = {
     "assets": "unused_since",
+    "commits": "created_at",
     "records": "stored_at",
     "sign_in_requests": "created_at",
     "user_sessions": "last_used_at",

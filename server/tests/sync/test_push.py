@@ -102,7 +102,7 @@ def test_stores_a_conflict_once_when_the_page_also_contains_it(device, connectio
     )
 
     assert list_payloads(device.pull_records()) == ["older", "newer"]
-    assert connection.execute("SELECT payload_bytes FROM users").fetchone() == (10,)
+    assert connection.execute("SELECT storage_bytes FROM users").fetchone() == (10,)
 
 
 def test_saves_every_loser_when_a_small_page_replaces_large_records(device):
@@ -129,7 +129,7 @@ def test_rejects_an_oversized_record_and_stores_the_rest(device, character_count
 
 
 def test_rejects_a_record_over_the_quota_and_stores_the_rest(device, settings):
-    settings.record_quota_bytes = 10
+    settings.storage_quota_bytes = 10
     records = [create_record(payload=payload) for payload in ["123456", "12345", "1234"]]
 
     response = device.push_records(*records)
@@ -141,7 +141,7 @@ def test_rejects_a_record_over_the_quota_and_stores_the_rest(device, settings):
 
 
 def test_retains_the_stored_revision_when_its_conflict_exceeds_the_quota(device, settings):
-    settings.record_quota_bytes = 9
+    settings.storage_quota_bytes = 9
     stored = create_record(100, payload="older")
     device.push_records(stored)
 
@@ -154,12 +154,30 @@ def test_retains_the_stored_revision_when_its_conflict_exceeds_the_quota(device,
 def test_accepts_a_deletion_or_a_smaller_revision_over_the_quota(device, settings, fields):
     record = create_record(payload="123456")
     device.push_records(record)
-    settings.record_quota_bytes = 1
+    settings.storage_quota_bytes = 1
     edit = create_edit(record, **fields)
 
     device.push_records(edit)
 
     assert device.pull_records() == [edit]
+
+
+def test_rejects_a_new_deleted_record_256_mb_over_the_quota(device, settings, connection):
+    used_bytes = settings.storage_quota_bytes + 256 * MEBIBYTE
+    connection.execute("UPDATE users SET storage_bytes = %s", [used_bytes])
+
+    response = device.push_records(create_record(deletedAt=100))
+
+    assert response["rejectedRecords"][0]["code"] == "quota_exceeded"
+
+
+def test_counts_images_in_the_quota_of_a_record(device, settings):
+    settings.storage_quota_bytes = 10
+    device.upload_asset(b"GIF89a")
+
+    response = device.push_records(create_record(payload="12345"))
+
+    assert response["rejectedRecords"][0]["code"] == "quota_exceeded"
 
 
 def test_does_not_enforce_the_free_limits(device):
