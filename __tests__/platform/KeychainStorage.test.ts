@@ -1,5 +1,6 @@
 import {
   getAllGenericPasswordServices,
+  getGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
 import { createMemoryFileStorage } from '../../dev/node/createMemoryFileStorage';
@@ -9,12 +10,14 @@ const mockCredentials = new Map();
 
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this-device-only' },
+  ERROR_CODE: { INTERNAL_ERROR: 'E_INTERNAL_ERROR' },
   STORAGE_TYPE: { AES_GCM_NO_AUTH: 'no-auth' },
   getAllGenericPasswordServices: jest.fn(async () => [
     ...mockCredentials.keys(),
   ]),
-  getGenericPassword: async ({ service }) =>
-    mockCredentials.get(service) ?? false,
+  getGenericPassword: jest.fn(
+    async ({ service }) => mockCredentials.get(service) ?? false,
+  ),
   resetGenericPassword: async ({ service }) => mockCredentials.delete(service),
   setGenericPassword: jest.fn(async (username, password, { service }) => {
     mockCredentials.set(service, { username, password });
@@ -51,6 +54,20 @@ test('discards an item from a previous install', async () => {
   const reinstalledStorage = new KeychainStorage(createMemoryFileStorage());
 
   expect(await reinstalledStorage.getItem('token')).toBeNull();
+});
+
+test('returns null for an item that cannot be decrypted', async () => {
+  getGenericPassword.mockRejectedValueOnce({ code: 'E_INTERNAL_ERROR' });
+
+  expect(await storage.getItem('token')).toBeNull();
+});
+
+test('rejects when the storage cannot be accessed', async () => {
+  getGenericPassword.mockRejectedValueOnce({ code: 'E_STORAGE_ACCESS_ERROR' });
+
+  await expect(storage.getItem('token')).rejects.toEqual({
+    code: 'E_STORAGE_ACCESS_ERROR',
+  });
 });
 
 test('deletes an item', async () => {

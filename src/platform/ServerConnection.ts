@@ -29,7 +29,14 @@ export function createServerConnection(url: string): ServerConnection {
       socket.onopen = onOpen;
       socket.onmessage = onMessage;
       socket.onclose = onClose;
-      return socket;
+      return {
+        send: message => socket.send(message),
+        close() {
+          // React Native on Android ignores `close` while the socket connects.
+          socket.onopen = () => socket.close();
+          socket.close();
+        },
+      };
     },
   };
 }

@@ -1,5 +1,6 @@
 import {
   ACCESSIBLE,
+  ERROR_CODE,
   getAllGenericPasswordServices,
   getGenericPassword,
   resetGenericPassword,
@@ -22,6 +23,12 @@ export class KeychainStorage implements SecureStorage {
     await this.initializeKeychain();
     const credentials = await getGenericPassword({
       service: SERVICE_PREFIX + key,
+    }).catch(error => {
+      // Android's transfer to a new phone copies the items, but not the key that decrypts them.
+      if (error.code === ERROR_CODE.INTERNAL_ERROR) {
+        return null;
+      }
+      throw error;
     });
     return credentials ? credentials.password : null;
   }
