@@ -1,6 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { App } from './App';
-import { name as appName, serverUrl } from './app.json';
+import { name as appName } from './app.json';
+import { serverUrl } from './buildSettings.json';
 import { reconcileReminders } from './src/navigation/reconcileReminders';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
 import { createServices } from './src/services/createServices';
