@@ -15,8 +15,8 @@ const DATA_LAYERS = [
   ['repositories', 'api'],
   ['database'],
 ];
-const SHARED_MODULES = ['models', 'platform'];
-const UI_MODULES = ['theme.ts', 'i18n', 'navigation/types.ts', 'webviews'];
+const SHARED_MODULES = ['models', 'platform', 'i18n'];
+const UI_MODULES = ['theme.ts', 'navigation/types.ts', 'webviews'];
 
 /** Limits what `src/<modulePath>` imports from `src/` to itself, the shared modules and `allowedPaths`. */
 function createZone(modulePath, allowedPaths) {

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { MemoryServer } from '../../dev/memoryServer/MemoryServer';
 import { startHttpServer } from '../../dev/memoryServer/startHttpServer';
+import { MAX_OBJECT_BYTES } from '../../src/models/limits';
+import {
+  buildObject,
+  createBaseRecord,
+} from '../../src/services/objects/recordFactory';
+import { serializePayload } from '../../src/services/sync/payloads';
 import { PNG_BYTES } from '../support/sampleImage';
 import { waitUntil } from '../support/waitUntil';
 import {
@@ -142,6 +148,20 @@ describe.each([
         records: [lastRecord],
         hasMore: false,
       });
+    });
+
+    test('accepts the largest object that the app stores', async () => {
+      const { syncRecords } = await createClient().signIn();
+      const object = buildObject(createBaseRecord(randomUUID(), 100), {
+        universeId: randomUUID(),
+        typeId: 'text',
+      });
+      const text = 'x'.repeat(MAX_OBJECT_BYTES - JSON.stringify(object).length);
+      const payload = serializePayload('object', { ...object, body: { text } });
+
+      const { rejectedRecords } = await syncRecords([createRecord(payload)]);
+
+      expect(rejectedRecords).toEqual([]);
     });
 
     test('rejects only the oversized record of a page', async () => {

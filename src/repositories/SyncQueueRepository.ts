@@ -80,6 +80,13 @@ export class SyncQueueRepository extends Repository {
     );
   }
 
+  async listUploads(): Promise<string[]> {
+    const rows = await this.sql.selectRows<{ asset_key: string }>(
+      'SELECT asset_key FROM asset_uploads',
+    );
+    return rows.map(row => row.asset_key);
+  }
+
   async listWaitingUploads(): Promise<string[]> {
     const rows = await this.sql.selectRows<{ asset_key: string }>(
       'SELECT asset_key FROM asset_uploads WHERE rejection_reason IS NULL',
@@ -87,10 +94,10 @@ export class SyncQueueRepository extends Repository {
     return rows.map(row => row.asset_key);
   }
 
-  deleteUpload(assetKey: string): Promise<void> {
-    return this.sql.executeStatement(
-      'DELETE FROM asset_uploads WHERE asset_key = ?',
-      [assetKey],
+  async deleteUploads(assetKeys: readonly string[]): Promise<void> {
+    await this.sql.executeForKeys(
+      assetKeys,
+      keys => `DELETE FROM asset_uploads WHERE asset_key IN (${keys})`,
     );
   }
 }

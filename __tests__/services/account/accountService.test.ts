@@ -220,6 +220,14 @@ describe('a different account', () => {
   });
 });
 
+test('every record counts as unsynced after the account is deleted', async () => {
+  const { phone } = await createSyncContext();
+
+  await phone.accountService.deleteAccount();
+
+  expect(await phone.syncService.countUnsyncedChanges()).toBe(2);
+});
+
 test('the data joins an account that was deleted and created again', async () => {
   const { phone, note, addDevice } = await createSyncContext();
   await phone.accountService.deleteAccount();

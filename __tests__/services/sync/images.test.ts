@@ -72,6 +72,22 @@ test('an image over the quota is listed as rejected', async () => {
   ]);
 });
 
+test('a rejected image is no longer listed once its object drops it', async () => {
+  const { account, phone, note } = await createImageContext();
+  await phone.syncNow();
+  account.recordStore.isOverQuota = true;
+  await phone.syncService.transferAssets();
+  account.recordStore.isOverQuota = false;
+
+  await phone.objectService.updateObject(note.id, object => ({
+    ...object,
+    fields: {},
+  }));
+  await phone.syncNow();
+
+  expect(await phone.syncService.countUnsyncedChanges()).toBe(0);
+});
+
 test('an image that only a conflict uses is downloaded and retained', async () => {
   const { phone, tablet, note, assetKey } = await createImageContext();
   await tablet.renameObject(note.id, 'Later');

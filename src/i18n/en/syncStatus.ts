@@ -38,4 +38,5 @@ export const syncStatus = {
       'A newer version of Asterism changed this. Update the app to see the changes and edit it.',
     versionLabel: 'Last version this phone can read',
   },
+  recoveredUniverseName: 'Recovered',
 } as const;

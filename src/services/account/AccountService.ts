@@ -13,6 +13,7 @@ import { lastSyncedAtPreference } from '../../models/sync';
 import { PreferenceRepository } from '../../repositories/PreferenceRepository';
 import type { AssetService } from '../assets/AssetService';
 import type { DataStore } from '../objects/DataStore';
+import { resetSyncState } from '../sync/pushResults';
 import { isDifferentAccount, transferOwnership } from './ownership';
 import { SecureItem } from './SecureItem';
 import { SignInFlow, type SignInFlowDependencies } from './SignInFlow';
@@ -128,7 +129,7 @@ export class AccountService {
     this.revokeToken(token);
   }
 
-  /** Erases the account on the server. The data on this device stays. */
+  /** Erases the account on the server. The data on this device stays, and counts as unsynced. */
   async deleteAccount(): Promise<void> {
     const session = this.getSession();
     if (session === null) {
@@ -136,6 +137,7 @@ export class AccountService {
     }
     await this.dependencies.apiClient.deleteUser(session);
     await this.endSession('signedOut');
+    await this.dependencies.dataStore.runWrite(resetSyncState);
   }
 
   private createSession(token: string): Session {

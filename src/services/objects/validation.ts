@@ -74,16 +74,25 @@ function assertObjectSize(object: DataObject): void {
   }
 }
 
-export function validateObject(input: DataObject): DataObject {
+/** Omits the rules of the type's fields, whose result can differ between time zones. */
+export function validateSyncedObject(input: DataObject): DataObject {
   const object = dataObjectSchema.parse(input);
   if (!isBuiltInTypeId(object.typeId) && !isUuid(object.typeId)) {
     throw new Error(`Unknown object type: typeId=${object.typeId}`);
   }
   object.title = validateTitle(object.title);
   object.body = getBodyDefinition(object.typeId).bodySchema.parse(object.body);
-  // A deletion always succeeds, although its timestamp adds bytes and synced fields may be invalid.
+  // A deletion always succeeds, although its timestamp adds bytes.
   if (object.deletedAt === null) {
     assertObjectSize(object);
+  }
+  return object;
+}
+
+export function validateObject(input: DataObject): DataObject {
+  const object = validateSyncedObject(input);
+  // A deletion always succeeds, although synced fields may be invalid.
+  if (object.deletedAt === null) {
     getFieldRules(object.typeId).assertValidFields?.(object.fields);
   }
   return object;

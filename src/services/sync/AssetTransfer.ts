@@ -64,7 +64,7 @@ export class AssetTransfer {
         throw error;
       }
     }
-    await this.updateQueue(queue => queue.deleteUpload(assetKey));
+    await this.updateQueue(queue => queue.deleteUploads([assetKey]));
   }
 
   private updateQueue(

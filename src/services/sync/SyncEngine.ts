@@ -9,7 +9,6 @@ import {
 } from '../../models/sync';
 import { PreferenceRepository } from '../../repositories/PreferenceRepository';
 import { RevisionRepository } from '../../repositories/RevisionRepository';
-import { SyncQueueRepository } from '../../repositories/SyncQueueRepository';
 import { applyAccountEntitlement } from '../account/entitlement';
 import type { AssetService } from '../assets/AssetService';
 import type { EditingService } from '../editing/EditingService';
@@ -21,6 +20,7 @@ import { applyPulledRecords } from './pulledRecords';
 import {
   findRejectionReason,
   getRejectionReason,
+  replaceUploads,
   resetSyncState,
   storePushResults,
 } from './pushResults';
@@ -84,7 +84,7 @@ export class SyncEngine {
     const hasMore = await this.runWrite(async transaction => {
       await storePushResults(transaction, pushedRecords, reasonsByRejectedId);
       await applyPulledRecords(transaction, pulledRecords);
-      await new SyncQueueRepository(transaction.sql).insertUploads(uploadKeys);
+      await replaceUploads(transaction, uploadKeys);
       return storePageState(transaction, page);
     });
     const hasAssets =

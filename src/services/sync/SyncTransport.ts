@@ -1,6 +1,9 @@
 import type { SyncRequest, SyncResponse } from '../../api/types';
 
-/** Only a transport with an account knows the entitlement. */
+/**
+ * Every page's `missingAssetKeys` is the complete list, because it replaces the upload queue.
+ * Only a transport with an account knows the entitlement.
+ */
 export type SyncPage = Omit<SyncResponse, 'entitlement'> &
   Partial<Pick<SyncResponse, 'entitlement'>>;
 

@@ -62,6 +62,21 @@ export async function storePushResults(
   await queue.markClean(acceptedIds);
 }
 
+/** Makes `assetKeys` the upload queue. A key that was already queued keeps its rejection. */
+export async function replaceUploads(
+  { sql, changes }: WriteTransaction,
+  assetKeys: readonly string[],
+): Promise<void> {
+  const queue = new SyncQueueRepository(sql);
+  const obsoleteKeys = new Set(await queue.listUploads());
+  assetKeys.forEach(key => obsoleteKeys.delete(key));
+  if (obsoleteKeys.size > 0) {
+    await queue.deleteUploads([...obsoleteKeys]);
+    changes.syncLists.add('rejections');
+  }
+  await queue.insertUploads(assetKeys);
+}
+
 /** The next run pushes everything, and pulls from the start. */
 export async function resetSyncState(
   transaction: WriteTransaction,

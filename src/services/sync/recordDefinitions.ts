@@ -10,8 +10,8 @@ import type { RecordWriter } from '../objects/RecordWriter';
 import {
   validateCustomType,
   validateLink,
-  validateObject,
   validateSavedQuery,
+  validateSyncedObject,
   validateUniverse,
 } from '../objects/validation';
 import type { WriteTransaction } from '../objects/WriteTransaction';
@@ -58,7 +58,7 @@ export const RECORD_DEFINITIONS: Record<RecordKind, RecordDefinition> = {
   }),
   object: defineRecord({
     formatVersion: 1,
-    validateRecord: validateObject,
+    validateRecord: validateSyncedObject,
     findRecords: (sql, ids) => new ObjectRepository(sql).findByIds(ids),
     storeRecords: (writer, records) => writer.storeObjects(records),
     saveRecords: (transaction, records) => transaction.saveObjects(records),

@@ -1,3 +1,4 @@
+import { i18n } from '../../i18n';
 import { EXPIRED_DELETION_TIME } from '../../models/revisions';
 import { lastSyncedAtPreference } from '../../models/sync';
 import { ConflictRepository } from '../../repositories/ConflictRepository';
@@ -10,8 +11,6 @@ import { deleteConflicts } from './conflicts';
 
 /** Each device purges expired records by itself. Only a purge that the user asks for syncs. */
 export type PurgeScope = 'thisDevice' | 'allDevices';
-
-const PLACEHOLDER_UNIVERSE_NAME = 'Recovered';
 
 /**
  * Removes what sync holds for those of `recordIds` whose rows were purged.
@@ -69,7 +68,7 @@ export async function storePlaceholderUniverses({
       createdAt: updatedAt,
       updatedAt,
       deletedAt,
-      name: PLACEHOLDER_UNIVERSE_NAME,
+      name: i18n.t('syncStatus.recoveredUniverseName'),
       hideUnusedTypes: false,
     })),
   );
