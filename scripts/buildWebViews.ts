@@ -7,6 +7,7 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { createMapData, createWorldOutline } from './createMapData';
 
 const PAGES_DIRECTORY = path.join(__dirname, '../src/webviews');
 const OUTPUT_DIRECTORY = path.join(PAGES_DIRECTORY, 'generated');
@@ -47,17 +48,24 @@ async function bundlePage(pageName: string): Promise<string> {
 }
 
 /** The output is JSON, which Metro, Vite, Jest and TypeScript all import without a plugin. */
-async function buildPage(pageName: string): Promise<void> {
-  const outputPath = path.join(OUTPUT_DIRECTORY, `${pageName}.json`);
-  const json = JSON.stringify({ html: await bundlePage(pageName) });
+function writeOutput(name: string, content: object): void {
+  const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.json`);
+  const json = JSON.stringify(content);
   // Rewriting an unchanged file would make a running bundler reload the app.
   if (!existsSync(outputPath) || readFileSync(outputPath, 'utf8') !== json) {
     writeFileSync(outputPath, json);
   }
 }
 
+async function buildPage(pageName: string): Promise<void> {
+  writeOutput(pageName, { html: await bundlePage(pageName) });
+}
+
 async function main(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  // As one string, the data is cheaper for TypeScript to check and for the page to parse.
+  writeOutput('mapData', { json: JSON.stringify(createMapData()) });
+  writeOutput('worldOutline', { path: createWorldOutline() });
   const pageNames = readdirSync(PAGES_DIRECTORY).filter(name =>
     existsSync(getEntryPath(name)),
   );

@@ -42,6 +42,16 @@ const lightColors = {
   onBrand: '#ffffff',
   pressedOverlay: '#11182712',
   backdrop: '#11182773',
+  imageBackdrop: '#0b0f19',
+  onImageBackdrop: '#d1d5db',
+  mapWater: '#d3e8ef',
+  mapLand: '#fcfcf8',
+  mapCoast: '#a4c4d0',
+  mapBorder: '#b4b0bd',
+  mapGraticule: '#1118271a',
+  /** Has 4.5:1 contrast on both `mapLand` and `mapWater`. */
+  mapLabel: '#5a6370',
+  mapPin: '#0891b2',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -81,6 +91,15 @@ const darkColors: Colors = {
   onBrand: '#ffffff',
   pressedOverlay: '#f3f4f614',
   backdrop: '#000000a6',
+  imageBackdrop: '#05070c',
+  onImageBackdrop: '#d1d5db',
+  mapWater: '#0c1a28',
+  mapLand: '#212839',
+  mapCoast: '#34506a',
+  mapBorder: '#596277',
+  mapGraticule: '#f3f4f61a',
+  mapLabel: '#9ca3af',
+  mapPin: '#22d3ee',
 };
 
 export interface TypePalette {

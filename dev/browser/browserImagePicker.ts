@@ -5,6 +5,7 @@ import {
   type PickedImage,
 } from '../../src/platform/ImagePicker';
 import { chooseFiles } from './chooseFiles';
+import { showCropDialog } from './showCropDialog';
 
 let isPhotoAccessGranted = true;
 
@@ -25,22 +26,21 @@ export const browserImagePicker: ImagePicker = {
     return file ? createPickedImage(file) : null;
   },
 
-  /** A browser has no crop screen, so this takes the largest centred area. */
-  async cropImage(uri, { width, height }) {
+  async cropImage(uri, options) {
     const source = new Image();
     source.src = uri;
     await source.decode();
-    const scale = Math.max(width / source.width, height / source.height);
-    const canvas = new OffscreenCanvas(width, height);
+    const frame = await showCropDialog(source, options);
+    if (frame === null) {
+      return null;
+    }
+    const canvas = new OffscreenCanvas(
+      Math.max(1, Math.round(frame.w)),
+      Math.max(1, Math.round(frame.h)),
+    );
     canvas
       .getContext('2d')
-      ?.drawImage(
-        source,
-        (width - source.width * scale) / 2,
-        (height - source.height * scale) / 2,
-        source.width * scale,
-        source.height * scale,
-      );
+      ?.drawImage(source, -Math.floor(frame.x), -Math.floor(frame.y));
     return createPickedImage(
       await canvas.convertToBlob({ type: 'image/jpeg' }),
     );

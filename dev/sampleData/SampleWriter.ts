@@ -1,6 +1,7 @@
 import { addDays, getLocalDay } from '../../src/models/dates';
 import type { MarkdownBody } from '../../src/models/objectTypes/markdownBody';
 import { listInlineLinks } from '../../src/models/inlineLinks';
+import type { StoreImage } from '../../src/services/assets/AssetService';
 import {
   buildObject,
   type NewObjectInput,
@@ -24,11 +25,14 @@ interface SampleObject extends Omit<NewObjectInput, 'universeId' | 'typeId'> {
 export class SampleWriter {
   readonly transaction: WriteTransaction;
   readonly ids: SampleIds;
+  readonly storeImage: StoreImage;
 
   constructor(
     transaction: WriteTransaction,
     universeIds: SampleIds['universeIds'],
+    storeImage: StoreImage,
   ) {
+    this.storeImage = storeImage;
     this.transaction = transaction;
     this.ids = { universeIds, objectIds: {} };
   }

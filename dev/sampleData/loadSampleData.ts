@@ -7,9 +7,11 @@ import { addClients } from './clients';
 import { addContainers } from './containers';
 import { addDiagrams } from './diagrams';
 import { addHierarchies } from './hierarchies';
+import { addImages } from './images';
 import { addKeyValues } from './keyValues';
 import { addLinks } from './links';
 import { addNotes } from './notes';
+import { addPlaces } from './places';
 import { addRecords } from './records';
 import { SampleWriter, type SampleIds } from './SampleWriter';
 import { addSavedQueries } from './savedQueries';
@@ -27,6 +29,8 @@ const AREA_LOADERS = [
   addTables,
   addNotes,
   addContainers,
+  addImages,
+  addPlaces,
   addCalendars,
   addTimelogs,
   addTimelines,
@@ -59,15 +63,21 @@ async function addUniverses(
 }
 
 /** Adds three universes, all or nothing. They fit the free limits of an empty database. */
-export function loadSampleData({ dataStore }: Services): Promise<SampleIds> {
-  return dataStore.runWrite(async transaction => {
-    const writer = new SampleWriter(
-      transaction,
-      await addUniverses(transaction),
-    );
-    for (const loadArea of AREA_LOADERS) {
-      await loadArea(writer);
-    }
-    return writer.ids;
-  });
+export function loadSampleData({
+  assetService,
+  dataStore,
+}: Services): Promise<SampleIds> {
+  return assetService.runWithNewAssets(storeImage =>
+    dataStore.runWrite(async transaction => {
+      const writer = new SampleWriter(
+        transaction,
+        await addUniverses(transaction),
+        storeImage,
+      );
+      for (const loadArea of AREA_LOADERS) {
+        await loadArea(writer);
+      }
+      return writer.ids;
+    }),
+  );
 }

@@ -5,6 +5,7 @@ import { AppText, ListRow, useStyles } from '../components';
 import type { ObjectHeader } from '../models/records';
 import { CompletionCheckbox } from './CompletionCheckbox';
 import { DuePill } from './DuePill';
+import { AssetImage } from './images/AssetImage';
 import { joinDetails } from './joinDetails';
 import { LinkCount } from './LinkCount';
 import { getRowDefinition, isObjectDone } from './rows';
@@ -53,7 +54,16 @@ export function ObjectRow({
   const title = object.title || t('objects.untitled');
   const isDone = isObjectDone(object);
   const due = isDone ? null : getDueDate?.(object);
-  const { runningSince } = object.summary;
+  const { runningSince, image } = object.summary;
+  const tile = image ? (
+    <AssetImage
+      isThumbnail
+      assetKey={image.assetKey}
+      style={styles.thumbnail}
+    />
+  ) : (
+    <TypeTile typeId={object.typeId} />
+  );
   const details = joinDetails(
     hasLongSummary
       ? [universeName, detail, summary]
@@ -75,7 +85,7 @@ export function ObjectRow({
           <View style={isAmongTiles && styles.tileSlot}>{checkbox}</View>
         )
       }
-      leading={!checkbox && <TypeTile typeId={object.typeId} />}
+      leading={!checkbox && tile}
       title={
         isDone ? (
           <AppText color="textSecondary" style={styles.doneTitle}>

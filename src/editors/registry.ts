@@ -13,8 +13,11 @@ import type { EditorProps } from './EditorProps';
 import { EventEditor } from './Event/EventEditor';
 import { GridEditor } from './Grid/GridEditor';
 import { HierarchyEditor } from './Hierarchy/HierarchyEditor';
+import { ImageEditor } from './Image/ImageEditor';
 import { KeyValueEditor } from './KeyValue/KeyValueEditor';
 import { ListEditor } from './List/ListEditor';
+import { LocationEditor } from './Location/LocationEditor';
+import { MapEditor } from './Map/MapEditor';
 import { MarkdownEditor, NoteEditor } from './Markdown/MarkdownEditor';
 import { RecordEditor } from './Record/RecordEditor';
 import { TableEditor } from './Table/TableEditor';
@@ -52,6 +55,9 @@ const EDITORS: EditorRegistry = {
   timelog: () => TimelogEditor,
   diagram: () => DiagramEditor,
   grid: () => GridEditor,
+  image: () => ImageEditor,
+  map: () => MapEditor,
+  location: () => LocationEditor,
   custom: () => RecordEditor,
 };
 

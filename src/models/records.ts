@@ -81,6 +81,8 @@ export interface BodySummary {
   durationMs?: number;
   /** The start of a timelog's open session. */
   runningSince?: number;
+  /** Replaces the type's tile. Its size is in pixels. */
+  image?: { assetKey: string; width: number; height: number };
 }
 
 /** An object without its body, as lists read it. */

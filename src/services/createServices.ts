@@ -61,8 +61,13 @@ export async function createServices(platform: Platform): Promise<Services> {
   const deviceIdentity = new DeviceIdentity(database, platform);
   const deviceId = await deviceIdentity.loadDeviceId();
   const dataStore = new DataStore({ database, clock, idGenerator, deviceId });
-  const assetService = new AssetService(dataStore, fileStorage, idGenerator);
   const editingService = new EditingService(dataStore, clock, idGenerator);
+  const assetService = new AssetService(
+    dataStore,
+    fileStorage,
+    idGenerator,
+    editingService,
+  );
   const apiClient = new ApiClient(platform.serverConnection);
   const accountService = new AccountService({
     apiClient,

@@ -11,6 +11,8 @@ interface AssetImageProps {
   /** Omit it when an enclosing control names the image. */
   label?: string;
   resizeMode?: 'cover' | 'contain';
+  /** For a frame that has room for a status icon but not for its message. */
+  isThumbnail?: boolean;
   /** Sizes the frame, which the image fills. */
   style?: StyleProp<ViewStyle>;
 }
@@ -18,11 +20,16 @@ interface AssetImageProps {
 function ImageStatus({
   icon,
   message,
+  isThumbnail,
 }: {
   icon: IconName;
   message: string;
+  isThumbnail: boolean;
 }): ReactElement {
   const styles = useStyles(createStyles);
+  if (isThumbnail) {
+    return <Icon name={icon} size={18} color="textSecondary" />;
+  }
   return (
     <>
       <Icon name={icon} color="textSecondary" />
@@ -33,21 +40,12 @@ function ImageStatus({
   );
 }
 
-function PendingDownload(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ImageStatus
-      icon="cloud-download-outline"
-      message={t('assets.notDownloaded')}
-    />
-  );
-}
-
 /** Shows a stored image. Its frame is an empty tile while the image loads. */
 export function AssetImage({
   assetKey,
   label,
   resizeMode = 'cover',
+  isThumbnail = false,
   style,
 }: AssetImageProps): ReactElement {
   const { t } = useTranslation();
@@ -64,9 +62,16 @@ export function AssetImage({
         <ImageStatus
           icon="image-off-outline"
           message={t('assets.loadFailed')}
+          isThumbnail={isThumbnail}
         />
       )}
-      {!hasFailed && uri === null && <PendingDownload />}
+      {!hasFailed && uri === null && (
+        <ImageStatus
+          icon="cloud-download-outline"
+          message={t('assets.notDownloaded')}
+          isThumbnail={isThumbnail}
+        />
+      )}
       {!hasFailed && uri ? (
         <Image
           accessible={label !== undefined}

@@ -13,7 +13,6 @@ import {
   type SaveImage,
 } from '../../services/assets/storePickedImage';
 
-/** Neither function rejects: a failure shows in a snackbar. */
 export interface ImagePicking {
   pickImage: (saveImage: SaveImage) => Promise<void>;
   /** The result is a new asset. */
@@ -27,7 +26,8 @@ export interface ImagePicking {
   accessDialog: ModalProps;
 }
 
-export function usePickImage(): ImagePicking {
+/** A failure shows in a snackbar, unless `shouldReject` leaves it to the caller. */
+export function usePickImage({ shouldReject = false } = {}): ImagePicking {
   const { imagePicker } = usePlatform();
   const { assetService } = useServices();
   const runAction = useActionRunner();
@@ -38,8 +38,8 @@ export function usePickImage(): ImagePicking {
     requestImage: () => Promise<PickedImage | null>,
     saveImage: SaveImage,
   ): Promise<void> {
-    setIsPicking(true);
-    await runAction(async () => {
+    async function storeImage(): Promise<void> {
+      setIsPicking(true);
       try {
         const image = await requestImage();
         if (image !== null) {
@@ -50,9 +50,12 @@ export function usePickImage(): ImagePicking {
           throw error;
         }
         setIsAccessDenied(true);
+      } finally {
+        setIsPicking(false);
       }
-    });
-    setIsPicking(false);
+    }
+
+    await (shouldReject ? storeImage() : runAction(storeImage));
   }
 
   return {

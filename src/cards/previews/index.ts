@@ -12,8 +12,11 @@ import { EventPreview } from './EventPreview';
 import { FieldsPreview } from './FieldsPreview';
 import { GridPreview } from './GridPreview';
 import { HierarchyPreview } from './HierarchyPreview';
+import { ImagePreview } from './ImagePreview';
 import { KeyValuePreview } from './KeyValuePreview';
 import { ListPreview } from './ListPreview';
+import { LocationPreview } from './LocationPreview';
+import { MapPreview } from './MapPreview';
 import { NotePreview } from './NotePreview';
 import type { PreviewProps } from './PreviewProps';
 import { TablePreview } from './TablePreview';
@@ -36,8 +39,11 @@ const PREVIEWS: PreviewRegistry = {
   event: EventPreview,
   grid: GridPreview,
   hierarchy: HierarchyPreview,
+  image: ImagePreview,
   keyvalue: KeyValuePreview,
   list: ListPreview,
+  location: LocationPreview,
+  map: MapPreview,
   markdown: NotePreview,
   note: NotePreview,
   record: FieldsPreview,

@@ -6,7 +6,9 @@ import { eventRow } from './eventRow';
 import { excerptRow } from './excerptRow';
 import { fieldValuesRow } from './fieldValuesRow';
 import { hierarchyRow } from './hierarchyRow';
+import { imageRow } from './imageRow';
 import { keyValueRow } from './keyValueRow';
+import { locationRow } from './locationRow';
 import type { RowDefinition } from './RowDefinition';
 import { tableRow } from './tableRow';
 import { taskRow } from './taskRow';
@@ -21,8 +23,11 @@ const ROW_DEFINITIONS: Record<BuiltInTypeId, RowDefinition> = {
   event: eventRow,
   grid: excerptRow,
   hierarchy: hierarchyRow,
+  image: imageRow,
   keyvalue: keyValueRow,
   list: excerptRow,
+  location: locationRow,
+  map: excerptRow,
   markdown: excerptRow,
   note: excerptRow,
   record: fieldValuesRow,

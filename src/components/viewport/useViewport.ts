@@ -33,6 +33,8 @@ interface ViewportOptions {
   maxScale?: number;
   /** Screen points around fitted content. */
   padding?: number;
+  /** Must be memoised. Gestures keep content of this size, at the canvas origin, on screen. */
+  confinedSize?: Size;
 }
 
 type ContentTransform = [
@@ -46,6 +48,7 @@ export interface ViewportController {
   /** `transform` in the form that a Skia `Group` takes. */
   contentTransform: DerivedValue<ContentTransform>;
   scaleRange: ScaleRange;
+  confinedSize: Size | undefined;
   /** Null before the first layout. */
   size: Size | null;
   updateSize: (size: Size) => void;
@@ -62,6 +65,7 @@ export function useViewport({
   minScale = 0.25,
   maxScale = 4,
   padding = 24,
+  confinedSize,
 }: ViewportOptions): ViewportController {
   const transform = useSharedValue(IDENTITY_TRANSFORM);
   const [size, setSize] = useState<Size | null>(null);
@@ -96,6 +100,7 @@ export function useViewport({
     transform,
     contentTransform,
     scaleRange,
+    confinedSize,
     size,
     getVisibleCenter,
     updateSize(nextSize) {

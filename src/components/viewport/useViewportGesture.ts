@@ -10,6 +10,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '../../models/geometry';
 import { useLatestCallback } from '../drag/useLatestCallback';
+import { confineTransform } from './confineTransform';
 import {
   followPointers,
   IDLE_TOUCH_STATE,
@@ -22,7 +23,7 @@ import type { ViewportController } from './useViewport';
 
 /** One recogniser tracks all fingers, so that a second finger can turn a tool's drag into a pinch. */
 export function useViewportGesture(
-  { transform, scaleRange }: ViewportController,
+  { transform, scaleRange, confinedSize, size }: ViewportController,
   tool: ViewportTool | undefined,
   onTap: (point: Point) => void,
 ): ManualGesture {
@@ -58,13 +59,16 @@ export function useViewportGesture(
         );
         touchState.set(state);
         if (state.phase === 'navigating') {
+          const next = followPointers(
+            transform.get(),
+            previousState.pointers,
+            allTouches,
+            scaleRange,
+          );
           transform.set(
-            followPointers(
-              transform.get(),
-              previousState.pointers,
-              allTouches,
-              scaleRange,
-            ),
+            confinedSize && size
+              ? confineTransform(next, confinedSize, size)
+              : next,
           );
         }
         const isDragging =
@@ -99,7 +103,7 @@ export function useViewportGesture(
         endTouch(true);
       },
     };
-  }, [reportTap, scaleRange, tool, touchState, transform]);
+  }, [confinedSize, reportTap, scaleRange, size, tool, touchState, transform]);
 
   return useManualGesture(config);
 }

@@ -177,4 +177,34 @@ export const objectTypes = {
     description:
       'A grid places objects, headers and images in rows and columns.',
   },
+  image: {
+    name: 'Image',
+    pluralName: 'Images',
+    count_one: '{{count, number}} image',
+    count_other: '{{count, number}} images',
+    create: 'New image',
+    emptyTitle: 'No images in {{universeName}} yet',
+    description:
+      'An image keeps a photo that you can crop, share and link to anything.',
+  },
+  map: {
+    name: 'Map',
+    pluralName: 'Maps',
+    count_one: '{{count, number}} map',
+    count_other: '{{count, number}} maps',
+    create: 'New map',
+    emptyTitle: 'No maps in {{universeName}} yet',
+    description:
+      'A map shows your places as pins, and works without a connection.',
+  },
+  location: {
+    name: 'Location',
+    pluralName: 'Locations',
+    count_one: '{{count, number}} location',
+    count_other: '{{count, number}} locations',
+    create: 'New location',
+    emptyTitle: 'No locations in {{universeName}} yet',
+    description:
+      'A location is a place with coordinates and an address, to link or to pin on a map.',
+  },
 } as const satisfies Record<BuiltInTypeId, TypeStrings>;

@@ -5,8 +5,11 @@ import { diagramType } from './diagram';
 import { eventType } from './event';
 import { gridType } from './grid';
 import { hierarchyType } from './hierarchy';
+import { imageType } from './image';
 import { keyValueType } from './keyValue';
 import { listType } from './list';
+import { locationType } from './location';
+import { mapType } from './map';
 import { markdownType } from './markdown';
 import { noteType } from './note';
 import type {
@@ -41,6 +44,9 @@ export const BUILT_IN_TYPES = {
   timelog: timelogType,
   diagram: diagramType,
   grid: gridType,
+  image: imageType,
+  map: mapType,
+  location: locationType,
 } satisfies Record<string, ObjectTypeDefinition>;
 
 export type BuiltInTypeId = keyof typeof BUILT_IN_TYPES;

@@ -1,6 +1,7 @@
 import type { FilePath, FileStorage } from '../../platform/FileStorage';
 import type { IdGenerator } from '../../platform/IdGenerator';
 import { AssetUsageRepository } from '../../repositories/AssetUsageRepository';
+import type { EditingService } from '../editing/EditingService';
 import type { DataStore } from '../objects/DataStore';
 import { assertValidImage } from './imageValidation';
 
@@ -21,6 +22,7 @@ export class AssetService {
   private readonly dataStore: DataStore;
   private readonly fileStorage: FileStorage;
   private readonly idGenerator: IdGenerator;
+  private readonly editingService: EditingService;
   /** The assets of running operations, whose objects are not committed yet. */
   private readonly pendingKeys = new Set<string>();
 
@@ -28,10 +30,12 @@ export class AssetService {
     dataStore: DataStore,
     fileStorage: FileStorage,
     idGenerator: IdGenerator,
+    editingService: EditingService,
   ) {
     this.dataStore = dataStore;
     this.fileStorage = fileStorage;
     this.idGenerator = idGenerator;
+    this.editingService = editingService;
   }
 
   readAsset(assetKey: string): Promise<Uint8Array> {
@@ -98,6 +102,9 @@ export class AssetService {
     // Filtered before the read: an operation may commit between the read and the deletion.
     const committedKeys = storedKeys.filter(key => !this.pendingKeys.has(key));
     const usedKeys = await this.listUsedKeys();
+    for (const assetKey of await this.editingService.listAssetKeys()) {
+      usedKeys.add(assetKey);
+    }
     await this.deleteAssets(committedKeys.filter(key => !usedKeys.has(key)));
   }
 

@@ -25,7 +25,7 @@ export function assertImageSize(byteCount: number): void {
 }
 
 /** Only raster formats are valid, because an SVG file can hold scripts. */
-function getImageFormat(bytes: Uint8Array): string {
+export function getImageFormat(bytes: Uint8Array): string {
   const signature = Array.from(bytes.subarray(0, SIGNATURE_LENGTH), byte =>
     byte.toString(16).padStart(2, '0'),
   ).join('');

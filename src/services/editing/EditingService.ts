@@ -54,6 +54,14 @@ export class EditingService {
     );
   }
 
+  /** The images that open sessions can still store. It must be called outside a transaction. */
+  async listAssetKeys(): Promise<string[]> {
+    const keysBySession = await Promise.all(
+      [...this.openEntries].map(({ session }) => session.listAssetKeys()),
+    );
+    return keysBySession.flat();
+  }
+
   private openSession(
     session: EditingSession,
     writer: DraftWriter,

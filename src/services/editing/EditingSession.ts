@@ -1,5 +1,6 @@
 import { setFieldValue, type FieldValue } from '../../models/fields';
 import { getOwnValue, isJsonEqual } from '../../models/json';
+import { listAssetKeys } from '../../models/objectAssets';
 import type { DataObject } from '../../models/records';
 import type { Clock } from '../../platform/Clock';
 import type { DraftWriter, WriteOperation } from './DraftWriter';
@@ -166,6 +167,15 @@ export class EditingSession implements EditActions {
       this.undoStack.completeStep(direction, step);
       this.setState({});
     });
+  }
+
+  /** The images of the draft and of the undo history, including those of queued edits. */
+  async listAssetKeys(): Promise<string[]> {
+    await this.queueTail;
+    return this.undoStack
+      .listObjects()
+      .concat(this.state.object ?? [])
+      .flatMap(listAssetKeys);
   }
 
   /** Abandons the edits that are not stored. */

@@ -35,6 +35,13 @@ export class UndoStack {
     return this.steps[direction].at(-1);
   }
 
+  /** Every version of an object that undoing or redoing can restore. */
+  listObjects(): DataObject[] {
+    return [...this.steps.undo, ...this.steps.redo]
+      .flat()
+      .flatMap(({ before, after }) => [before, after]);
+  }
+
   recordChanges(changes: readonly ObjectChange[]): void {
     this.steps.undo = [...this.steps.undo, changes.map(invertChange)].slice(
       -MAX_STEP_COUNT,

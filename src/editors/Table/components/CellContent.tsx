@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { AssetImage } from '../../../cards/images/AssetImage';
 import { AppText, Icon, Pill, useStyles } from '../../../components';
-import { isLinkValue, matchesFieldKind } from '../../../models/fields';
+import {
+  isImageValue,
+  isLinkValue,
+  matchesFieldKind,
+} from '../../../models/fields';
 import {
   TITLE_COLUMN_ID,
   type TableColumn,
@@ -54,6 +59,15 @@ export function CellContent(props: CellContentProps): ReactElement {
       ? column.options.findIndex(option => option === value)
       : -1;
 
+  if (!isErrorValue(value) && isImageValue(value)) {
+    return (
+      <AssetImage
+        isThumbnail
+        assetKey={value.assetKey}
+        style={styles.thumbnail}
+      />
+    );
+  }
   if (optionIndex !== -1) {
     return (
       <Pill

@@ -6,7 +6,9 @@ import type { SheetAction } from '../../../components/ActionSheet';
 import { useMoveActions } from '../../../components/drag';
 import { isDateText } from '../../../models/dates';
 import type { FieldValue } from '../../../models/fields';
+import { omitError } from '../../../services/tables/cellValues';
 import { DateSheet } from '../../shared/fields/inputs/DateSheet';
+import { ImageValueSheet } from '../../shared/fields/inputs/ImageValueSheet';
 import type { SelectedCell } from '../viewmodel/selection';
 import type { TableViewProps } from '../viewmodel/useTableViewModel';
 
@@ -79,6 +81,13 @@ export function CellModals({ viewModel }: TableViewProps): ReactElement {
         isVisible={visibleModal === 'date'}
         title={selectedColumn.label}
         value={typeof value === 'string' && isDateText(value) ? value : null}
+        onChange={saveValue}
+        onClose={closeModal}
+      />
+      <ImageValueSheet
+        isVisible={visibleModal === 'image'}
+        title={selectedColumn.label}
+        value={omitError(value ?? null)}
         onChange={saveValue}
         onClose={closeModal}
       />

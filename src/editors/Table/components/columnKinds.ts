@@ -11,6 +11,7 @@ export const COLUMN_KINDS: readonly ColumnKind[] = [
   'date',
   'bool',
   'link',
+  'image',
 ];
 
 export const COLUMN_KIND_ICONS: Record<ColumnKind, IconName> = {

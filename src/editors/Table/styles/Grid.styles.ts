@@ -25,6 +25,11 @@ export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
     pressed: { backgroundColor: colors.pressedOverlay },
     text: { flex: 1 },
     number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+    thumbnail: {
+      height: sizes.rowTile,
+      aspectRatio: 3 / 2,
+      borderRadius: radius.sm,
+    },
     checkbox: { flex: 1, alignItems: 'center' },
     outline: {
       position: 'absolute',

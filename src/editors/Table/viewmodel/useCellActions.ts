@@ -16,6 +16,7 @@ import type { TableModal, TableState } from './useTableState';
 
 const MODAL_BY_KIND: Partial<Record<ColumnKind, TableModal>> = {
   date: 'date',
+  image: 'image',
   link: 'link',
   select: 'options',
   formula: 'editColumn',

@@ -24,6 +24,7 @@ export type TableModal =
   | 'sort'
   | 'filter'
   | 'date'
+  | 'image'
   | 'link';
 
 type TableOperation = (context: TableWriteContext) => Promise<unknown>;

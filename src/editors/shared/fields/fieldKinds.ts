@@ -18,6 +18,7 @@ export const EXTRA_FIELD_KINDS: readonly FieldKind[] = [
   'bool',
   'date',
   'link',
+  'image',
 ];
 
 export const DEFINED_FIELD_KINDS: readonly FieldKind[] = [

@@ -19,6 +19,7 @@ interface ItemFormSheetProps<Item> {
   notice?: ReactNode;
   /** Called when the form of a new item has appeared, to focus its first input. */
   onNewItemShown?: () => void;
+  onExistingItemShown?: () => void;
   children: (draft: Item) => ReactNode;
 }
 
@@ -28,6 +29,7 @@ export function ItemFormSheet<Item>({
   editTitle,
   notice,
   onNewItemShown,
+  onExistingItemShown,
   children,
 }: ItemFormSheetProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -72,7 +74,7 @@ export function ItemFormSheet<Item>({
       isVisible={state !== null}
       title={state?.isNew ? addTitle : editTitle}
       onClose={form.requestClose}
-      onShown={state?.isNew ? onNewItemShown : undefined}
+      onShown={state?.isNew ? onNewItemShown : onExistingItemShown}
       footer={state?.isConfirmingDiscard ? discardFooter : saveFooter}
     >
       <View style={styles.fields}>{state && children(state.draft)}</View>

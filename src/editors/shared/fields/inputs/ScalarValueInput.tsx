@@ -3,7 +3,7 @@ import type { FieldKind } from '../../../../models/fields';
 import { BoolValueInput } from './BoolValueInput';
 import { DateValueInput } from './DateValueInput';
 import { getInputKind } from './getInputKind';
-import { ImageValueLabel } from './ImageValueLabel';
+import { ImageValueInput } from './ImageValueInput';
 import { LinkValueInput } from './LinkValueInput';
 import { NumberValueInput } from './NumberValueInput';
 import { SelectValueInput } from './SelectValueInput';
@@ -15,7 +15,7 @@ const INPUT_BY_KIND: Record<FieldKind, ComponentType<ScalarInputProps>> = {
   number: NumberValueInput,
   bool: BoolValueInput,
   date: DateValueInput,
-  image: ImageValueLabel,
+  image: ImageValueInput,
   link: LinkValueInput,
   select: SelectValueInput,
 };

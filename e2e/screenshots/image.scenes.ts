@@ -1,0 +1,29 @@
+import { openSample, pickImage, tapButtons } from '../support/containers';
+import { openRecentObject, seedObject } from '../support/objectEditor';
+import { defineScene } from './defineScene';
+
+defineScene('sample', async ({ app, page, captureScreen }) => {
+  await app.loadSampleData();
+  await openSample(app, 'Studio', 'Stoneware set');
+  await tapButtons(page, 'Crop');
+  await captureScreen('full');
+
+  await tapButtons(page, '4:3');
+  await page.getByTestId('crop-frame').waitFor();
+  await captureScreen('crop');
+});
+
+defineScene('empty', async ({ app, page, captureScreen }) => {
+  await seedObject(app, {
+    typeId: 'image',
+    title: 'Fuji',
+    fields: { Cover: { assetKey: 'missing' } },
+  });
+  await openRecentObject(app, 'Fuji');
+  await captureScreen('empty');
+
+  await tapButtons(page, '1 field', /^Cover.*Image/);
+  await pickImage(page, 'Replace');
+  await page.getByRole('img', { name: 'Cover' }).first().waitFor();
+  await captureScreen('field');
+});
