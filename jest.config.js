@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@reduxjs',
   '@shopify',
+  'd3-[^/]*',
   'immer',
   'marked',
   'react-error-boundary',

@@ -15,6 +15,7 @@ import { addPlaces } from './places';
 import { addRecords } from './records';
 import { SampleWriter, type SampleIds } from './SampleWriter';
 import { addSavedQueries } from './savedQueries';
+import { addScores } from './scores';
 import { addTables } from './tables';
 import { addTasks } from './tasks';
 import { addTimelines } from './timelines';
@@ -34,6 +35,7 @@ const AREA_LOADERS = [
   addCalendars,
   addTimelogs,
   addTimelines,
+  addScores,
   addKeyValues,
   addHierarchies,
   addDiagrams,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from './AppText';
+import { Button, type ButtonAction } from './Button';
 import { IconButton } from './IconButton';
 import { IconTile, type IconTileProps } from './IconTile';
 import { createStyles } from './styles/SheetHeader.styles';
@@ -11,6 +12,7 @@ export interface SheetHeaderProps {
   title: string;
   subtitle?: string;
   tile?: Omit<IconTileProps, 'size'>;
+  action?: ButtonAction;
   onClose: () => void;
 }
 
@@ -18,6 +20,7 @@ export function SheetHeader({
   title,
   subtitle,
   tile,
+  action,
   onClose,
 }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +45,7 @@ export function SheetHeader({
             </AppText>
           ) : null}
         </View>
+        {action && <Button {...action} variant="text" isCompact />}
         <IconButton
           icon="close"
           color="textSecondary"

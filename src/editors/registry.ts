@@ -20,6 +20,7 @@ import { LocationEditor } from './Location/LocationEditor';
 import { MapEditor } from './Map/MapEditor';
 import { MarkdownEditor, NoteEditor } from './Markdown/MarkdownEditor';
 import { RecordEditor } from './Record/RecordEditor';
+import { ScoreEditor } from './Score/ScoreEditor';
 import { TableEditor } from './Table/TableEditor';
 import { TaskEditor } from './Task/TaskEditor';
 import { TextEditor } from './Text/TextEditor';
@@ -56,6 +57,7 @@ const EDITORS: EditorRegistry = {
   diagram: () => DiagramEditor,
   grid: () => GridEditor,
   image: () => ImageEditor,
+  score: () => ScoreEditor,
   map: () => MapEditor,
   location: () => LocationEditor,
   custom: () => RecordEditor,

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { AutomationsScreen } from '../screens/Automations/AutomationsScreen';
 import { CalendarImportScreen } from '../screens/CalendarImport/CalendarImportScreen';
 import { ConflictsScreen } from '../screens/Conflicts/ConflictsScreen';
+import { GraphScreen } from '../screens/Graph/GraphScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
 import { ObjectEditorScreen } from '../screens/ObjectEditor/ObjectEditorScreen';
 import { ObjectListScreen } from '../screens/ObjectList/ObjectListScreen';
@@ -31,6 +32,7 @@ export const screens: ScreenRegistry = {
   Automations: { getComponent: () => AutomationsScreen },
   CalendarImport: { getComponent: () => CalendarImportScreen },
   Conflicts: { getComponent: () => ConflictsScreen },
+  Graph: { getComponent: () => GraphScreen },
   Import: { getComponent: () => ImportScreen },
   ObjectEditor: {
     getComponent: () => ObjectEditorScreen,

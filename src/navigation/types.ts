@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FreeLimitViolation } from '../models/errors';
 import type { FieldValues } from '../models/fields';
+import type { GraphDepth } from '../models/graph';
 
 export interface NewObjectParams {
   universeId: string;
@@ -29,6 +30,7 @@ export type TabStackParamList = {
 export type FullScreenParamList = {
   /** `calendarId` is the target to offer while none is chosen. */
   CalendarImport: { calendarId?: string } | undefined;
+  Graph: { objectId: string; depth?: GraphDepth };
   /** `conflictId` opens History at that snapshot. */
   ObjectEditor:
     | { objectId: string; conflictId?: string }

@@ -1,3 +1,5 @@
+import { createPlaceholders } from '../database/SqlExecutor';
+import type { RelationCounts } from '../models/graph';
 import type { Relation, RelationDirection } from '../models/links';
 import {
   OBJECT_HEADER_COLUMNS,
@@ -10,7 +12,16 @@ type RelationRow = ObjectHeaderRow & {
   origin: Relation['origin'];
   name: string;
   universe_name: string | null;
+  subject_id: string;
+  direction: RelationDirection;
 };
+
+/** A relation as the object with `subjectId` lists it. */
+export interface SubjectRelation extends Relation {
+  subjectId: string;
+}
+
+const DIRECTIONS: RelationDirection[] = ['outgoing', 'incoming'];
 
 // In both statements, parameter 1 is the id of the object whose relations are read.
 const SELECT_RELATIONS: Record<RelationDirection, string> = {
@@ -48,9 +59,32 @@ export function buildLiveRelationsSource(
     CROSS JOIN objects ON objects.row_id = relations.other_row_id AND objects.deleted_at IS NULL`;
 }
 
+/** Orders links before mentions, and each by the other object's title. */
+function buildOrderedSelect(
+  direction: RelationDirection,
+  objectIdSql: string,
+): string {
+  return `SELECT ${OBJECT_HEADER_COLUMNS}, relations.origin AS origin, relations.name AS name,
+      universes.name AS universe_name, objects.title_sort_key,
+      ${objectIdSql} AS subject_id, '${direction}' AS direction
+    FROM ${buildLiveRelationsSource(direction, objectIdSql)}
+    LEFT JOIN universes ON universes.id = objects.universe_id
+    ORDER BY relations.origin != 'link', objects.title_sort_key, objects.row_id, relations.name`;
+}
+
+function parseRelationRow(row: RelationRow): Relation {
+  return {
+    id: `${row.id}/${row.origin}/${row.name}`,
+    direction: row.direction,
+    origin: row.origin,
+    name: row.name,
+    object: parseObjectHeaderRow(row),
+    universeName: row.universe_name,
+  };
+}
+
 /** Reads links and mentions together. A relation to a deleted or missing object is omitted. */
 export class RelationRepository extends Repository {
-  /** Orders links before mentions, and each by the other object's title. */
   async listRelations(
     objectId: string,
     direction: RelationDirection,
@@ -58,22 +92,53 @@ export class RelationRepository extends Repository {
     offset: number,
   ): Promise<Relation[]> {
     const rows = await this.sql.selectRows<RelationRow>(
-      `SELECT ${OBJECT_HEADER_COLUMNS}, relations.origin AS origin, relations.name AS name,
-         universes.name AS universe_name
-       FROM ${buildLiveRelationsSource(direction)}
-       LEFT JOIN universes ON universes.id = objects.universe_id
-       ORDER BY relations.origin != 'link', objects.title_sort_key, objects.row_id, relations.name
-       LIMIT ?2 OFFSET ?3`,
+      `${buildOrderedSelect(direction, '?1')} LIMIT ?2 OFFSET ?3`,
       [objectId, limit, offset],
     );
+    return rows.map(parseRelationRow);
+  }
+
+  /**
+   * Reads up to `limit` relations per object and direction in one statement.
+   * SQLite's limit of 500 compound terms allows at most 250 `objectIds`.
+   */
+  async listFirstRelations(
+    objectIds: readonly string[],
+    limit: number,
+  ): Promise<SubjectRelation[]> {
+    if (objectIds.length === 0) {
+      return [];
+    }
+    const selects = objectIds.flatMap((_, index) =>
+      DIRECTIONS.map(direction => {
+        const select = buildOrderedSelect(direction, `?${index + 2}`);
+        return `SELECT * FROM (${select} LIMIT ?1)`;
+      }),
+    );
+    const rows = await this.sql.selectRows<RelationRow>(
+      `SELECT * FROM (${selects.join(' UNION ALL ')})
+       ORDER BY origin != 'link', title_sort_key, row_id, name, direction DESC, subject_id`,
+      [limit, ...objectIds],
+    );
     return rows.map(row => ({
-      id: `${row.id}/${row.origin}/${row.name}`,
-      direction,
-      origin: row.origin,
-      name: row.name,
-      object: parseObjectHeaderRow(row),
-      universeName: row.universe_name,
+      ...parseRelationRow(row),
+      subjectId: row.subject_id,
     }));
+  }
+
+  async countRelationsByObject(
+    objectIds: readonly string[],
+  ): Promise<Map<string, RelationCounts>> {
+    const columns = DIRECTIONS.map(direction => {
+      const source = buildLiveRelationsSource(direction, 'subject.id');
+      return `(SELECT count(*) FROM ${source}) AS ${direction}`;
+    });
+    const rows = await this.sql.selectRows<RelationCounts & { id: string }>(
+      `SELECT subject.id AS id, ${columns.join(', ')} FROM objects AS subject
+       WHERE subject.id IN (${createPlaceholders(objectIds.length)})`,
+      objectIds,
+    );
+    return new Map(rows.map(({ id, ...counts }) => [id, counts]));
   }
 
   async countRelations(

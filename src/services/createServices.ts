@@ -5,6 +5,7 @@ import { AccountService } from './account/AccountService';
 import { AssetService } from './assets/AssetService';
 import { CalendarImportService } from './calendar/CalendarImportService';
 import { CalendarService } from './calendar/CalendarService';
+import { GraphService } from './graph/GraphService';
 import { ImportService } from './import/ImportService';
 import { LinkService } from './links/LinkService';
 import { EditingService } from './editing/EditingService';
@@ -38,6 +39,7 @@ export interface Services {
   editingService: EditingService;
   historyService: HistoryService;
   importService: ImportService;
+  graphService: GraphService;
   linkService: LinkService;
   objectListService: ObjectListService;
   objectService: ObjectService;
@@ -102,6 +104,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     editingService,
     historyService: new HistoryService(dataStore),
     importService: new ImportService(dataStore, assetService, clock),
+    graphService: new GraphService(dataStore),
     linkService: new LinkService(dataStore),
     objectListService: new ObjectListService(dataStore),
     objectService: new ObjectService(dataStore),

@@ -19,6 +19,7 @@ import { LocationPreview } from './LocationPreview';
 import { MapPreview } from './MapPreview';
 import { NotePreview } from './NotePreview';
 import type { PreviewProps } from './PreviewProps';
+import { ScorePreview } from './ScorePreview';
 import { TablePreview } from './TablePreview';
 import { TaskPreview } from './TaskPreview';
 import { TextPreview } from './TextPreview';
@@ -47,6 +48,7 @@ const PREVIEWS: PreviewRegistry = {
   markdown: NotePreview,
   note: NotePreview,
   record: FieldsPreview,
+  score: ScorePreview,
   table: TablePreview,
   task: TaskPreview,
   text: TextPreview,

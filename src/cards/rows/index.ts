@@ -10,6 +10,7 @@ import { imageRow } from './imageRow';
 import { keyValueRow } from './keyValueRow';
 import { locationRow } from './locationRow';
 import type { RowDefinition } from './RowDefinition';
+import { scoreRow } from './scoreRow';
 import { tableRow } from './tableRow';
 import { taskRow } from './taskRow';
 import { timelineRow } from './timelineRow';
@@ -31,6 +32,7 @@ const ROW_DEFINITIONS: Record<BuiltInTypeId, RowDefinition> = {
   markdown: excerptRow,
   note: excerptRow,
   record: fieldValuesRow,
+  score: scoreRow,
   table: tableRow,
   task: taskRow,
   text: excerptRow,

@@ -187,6 +187,16 @@ export const objectTypes = {
     description:
       'An image keeps a photo that you can crop, share and link to anything.',
   },
+  score: {
+    name: 'Score',
+    pluralName: 'Scores',
+    count_one: '{{count, number}} score',
+    count_other: '{{count, number}} scores',
+    create: 'New score',
+    emptyTitle: 'No scores in {{universeName}} yet',
+    description:
+      'A score holds music that you write on a treble and a bass staff.',
+  },
   map: {
     name: 'Map',
     pluralName: 'Maps',

@@ -18,6 +18,7 @@ import type {
   ObjectTypeDefinition,
 } from './ObjectTypeDefinition';
 import { recordType } from './record';
+import { scoreType } from './score';
 import { tableType } from './table';
 import { taskType } from './task';
 import { textType } from './text';
@@ -45,6 +46,7 @@ export const BUILT_IN_TYPES = {
   diagram: diagramType,
   grid: gridType,
   image: imageType,
+  score: scoreType,
   map: mapType,
   location: locationType,
 } satisfies Record<string, ObjectTypeDefinition>;

@@ -1,3 +1,4 @@
+import { createElement } from '../createElement';
 import type { ImageLoader } from './ImageLoader';
 import type { ImageLink, LinkResolver, ObjectLink } from './links';
 import type { PageOptions } from './protocol';
@@ -7,20 +8,6 @@ export interface RenderContext {
   labels: PageOptions['labels'];
   linkResolver: LinkResolver;
   imageLoader: ImageLoader;
-}
-
-/** String children become text nodes, so a note's content is never parsed as HTML. */
-export function createElement(
-  tagName: string,
-  attributes: Record<string, string> = {},
-  children: readonly (Node | string)[] = [],
-): HTMLElement {
-  const element = document.createElement(tagName);
-  for (const [name, value] of Object.entries(attributes)) {
-    element.setAttribute(name, value);
-  }
-  children.forEach(child => element.append(child));
-  return element;
 }
 
 export function createUrlAttributes(url: string): Record<string, string> {

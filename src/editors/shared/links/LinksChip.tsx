@@ -6,6 +6,7 @@ import { LinksCard } from './LinksCard';
 import { RelationSheet } from './RelationSheet';
 import { createStyles } from './styles/LinksChip.styles';
 import type { LinksPanelProps } from './types';
+import { useGraphAction } from './viewmodel/useGraphAction';
 import { usePageRelationHandlers } from './viewmodel/usePageRelationHandlers';
 
 /** Counts the links and backlinks of an object, and opens them in a sheet. */
@@ -13,6 +14,7 @@ export function LinksChip(props: LinksPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { onOpenObject } = usePageRelationHandlers();
+  const graphAction = useGraphAction(props);
   const { data } = useGetRelationSummaryQuery(props.object.id);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const count = data && data.outgoing.totalCount + data.incoming.totalCount;
@@ -28,6 +30,7 @@ export function LinksChip(props: LinksPanelProps): ReactElement {
       <RelationSheet
         object={props.object}
         title={t('links.title.outgoing')}
+        action={graphAction}
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         onOpenObject={onOpenObject}

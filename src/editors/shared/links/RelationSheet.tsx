@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Notice } from '../../../components';
+import { BottomSheet, Notice, type ButtonAction } from '../../../components';
 import type { PanelObject, RelationHandlers } from './types';
 import { useRelationSheetViewModel } from './viewmodel/useRelationSheetViewModel';
 
@@ -9,6 +9,8 @@ interface RelationSheetProps extends Pick<RelationHandlers, 'onOpenObject'> {
   title: string;
   /** The content is a virtualised list, which scrolls itself. */
   hasList?: boolean;
+  /** A button in the header. It runs after the sheet has hidden. */
+  action?: ButtonAction;
   isVisible: boolean;
   onClose: () => void;
   children: (handlers: RelationHandlers) => ReactNode;
@@ -18,18 +20,28 @@ interface RelationSheetProps extends Pick<RelationHandlers, 'onOpenObject'> {
 export function RelationSheet({
   object,
   hasList = false,
+  action,
   onOpenObject,
   children,
   ...sheetProps
 }: RelationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { handlers, deletedLink, undoErrorMessage, restoreLink, handleHidden } =
-    useRelationSheetViewModel(sheetProps.onClose, onOpenObject);
+  const {
+    handlers,
+    deletedLink,
+    undoErrorMessage,
+    restoreLink,
+    closeThenRun,
+    handleHidden,
+  } = useRelationSheetViewModel(sheetProps.onClose, onOpenObject);
 
   return (
     <BottomSheet
       {...sheetProps}
       subtitle={object.title || t('objects.untitled')}
+      action={
+        action && { ...action, onPress: () => closeThenRun(action.onPress) }
+      }
       isTall={hasList}
       isScrollable={!hasList}
       onHidden={handleHidden}

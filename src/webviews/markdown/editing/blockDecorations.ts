@@ -1,6 +1,7 @@
 import type { SyntaxNode } from '@lezer/common';
 import { parseLine } from '../commands/lines';
-import { createCheckbox, createElement } from '../elements';
+import { createElement } from '../../createElement';
+import { createCheckbox } from '../elements';
 import { listAncestors, type TextRange } from '../syntax';
 import type { DecorationBuilder } from './DecorationBuilder';
 

@@ -1,6 +1,7 @@
 import type { Text } from '@codemirror/state';
 import type { SyntaxNode } from '@lezer/common';
-import { createCheckbox, createElement, type RenderContext } from '../elements';
+import { createElement } from '../../createElement';
+import { createCheckbox, type RenderContext } from '../elements';
 import {
   isNestedTooDeeply,
   listChildren,

@@ -1,7 +1,7 @@
 import type { Text } from '@codemirror/state';
 import type { SyntaxNode } from '@lezer/common';
+import { createElement } from '../../createElement';
 import {
-  createElement,
   createLinkElement,
   createUrlAttributes,
   type RenderContext,

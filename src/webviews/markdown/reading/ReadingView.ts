@@ -1,5 +1,6 @@
 import { Text as DocumentText } from '@codemirror/state';
-import { createElement, type RenderContext } from '../elements';
+import { createElement } from '../../createElement';
+import type { RenderContext } from '../elements';
 import { findMatches, type SearchableView } from '../Finder';
 import { BlockRenderer } from './BlockRenderer';
 

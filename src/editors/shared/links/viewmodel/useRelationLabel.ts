@@ -1,20 +1,18 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { useObjectTypes } from '../../../../hooks/useObjectTypes';
+import {
+  useObjectTypes,
+  type ObjectTypeInfo,
+} from '../../../../hooks/useObjectTypes';
 import { isGeneratedFieldKey } from '../../../../models/fields';
 import { isBuiltInLinkKind, type Relation } from '../../../../models/links';
 import type { PanelObject } from '../types';
 
-/** Names `relation` from the side of `object`: the other end of "child" reads "parent". */
-export function useRelationLabel(
-  object: PanelObject,
-  relation: Relation,
+export function formatRelationLabel(
+  { direction, origin, name }: Pick<Relation, 'direction' | 'origin' | 'name'>,
+  sourceType: ObjectTypeInfo,
+  t: TFunction,
 ): string {
-  const { t } = useTranslation();
-  const { getType } = useObjectTypes();
-  const { direction, origin, name } = relation;
-  const source = direction === 'outgoing' ? object : relation.object;
-  const sourceType = getType(source.typeId);
-
   switch (origin) {
     case 'link':
       return isBuiltInLinkKind(name)
@@ -33,4 +31,15 @@ export function useRelationLabel(
     case 'container':
       return t(`links.membership.${direction}`);
   }
+}
+
+/** Names `relation` from the side of `object`: the other end of "child" reads "parent". */
+export function useRelationLabel(
+  object: PanelObject,
+  relation: Relation,
+): string {
+  const { t } = useTranslation();
+  const { getType } = useObjectTypes();
+  const source = relation.direction === 'outgoing' ? object : relation.object;
+  return formatRelationLabel(relation, getType(source.typeId), t);
 }

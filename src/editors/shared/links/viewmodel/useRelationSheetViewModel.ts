@@ -9,6 +9,7 @@ interface RelationSheetViewModel {
   deletedLink: Link | null;
   undoErrorMessage: string | undefined;
   restoreLink: (link: Link) => void;
+  closeThenRun: (action: () => void) => void;
   handleHidden: () => void;
 }
 
@@ -31,9 +32,9 @@ export function useRelationSheetViewModel(
     submitAction(() => linkService.restoreLink(link));
   }
 
-  // iOS dismisses nested modals one at a time, so the object opens after this sheet has hidden.
-  function requestObject(objectId: string): void {
-    deferAction(() => onOpenObject(objectId));
+  // iOS dismisses nested modals one at a time, so a screen opens after this sheet has hidden.
+  function closeThenRun(action: () => void): void {
+    deferAction(action);
     onClose();
   }
 
@@ -43,10 +44,14 @@ export function useRelationSheetViewModel(
   }
 
   return {
-    handlers: { onOpenObject: requestObject, onLinkDeleted: setUndoTarget },
+    handlers: {
+      onOpenObject: objectId => closeThenRun(() => onOpenObject(objectId)),
+      onLinkDeleted: setUndoTarget,
+    },
     deletedLink,
     undoErrorMessage: errorMessage,
     restoreLink,
+    closeThenRun,
     handleHidden,
   };
 }

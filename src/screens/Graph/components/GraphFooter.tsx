@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { joinDetails } from '../../../cards/joinDetails';
+import {
+  AppText,
+  BottomBar,
+  SegmentedControl,
+  useStyles,
+} from '../../../components';
+import {
+  GRAPH_DEPTHS,
+  type GraphDepth,
+  type GraphNode,
+} from '../../../models/graph';
+import { createStyles } from '../styles/GraphScreen.styles';
+
+interface GraphFooterProps {
+  center: GraphNode;
+  depth: GraphDepth;
+  onChangeDepth: (depth: GraphDepth) => void;
+}
+
+export function GraphFooter({
+  center: { relationCounts, hiddenCount },
+  depth,
+  onChangeDepth,
+}: GraphFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { outgoing, incoming } = relationCounts;
+  const totalCount = outgoing + incoming;
+
+  return (
+    <BottomBar>
+      <View style={styles.footer}>
+        <View style={styles.counts}>
+          <AppText variant="secondary" color="textSecondary">
+            {joinDetails([
+              t('graph.linkCount', { count: outgoing }),
+              t('graph.backlinkCount', { count: incoming }),
+            ])}
+          </AppText>
+          {hiddenCount > 0 && (
+            <AppText variant="caption" color="textSecondary">
+              {t('graph.truncated', {
+                shownCount: totalCount - hiddenCount,
+                totalCount,
+              })}
+            </AppText>
+          )}
+        </View>
+        <SegmentedControl
+          label={t('graph.depth')}
+          options={GRAPH_DEPTHS.map(value => ({
+            value,
+            label: t('graph.stepCount', { count: value }),
+          }))}
+          value={depth}
+          onChange={onChangeDepth}
+          style={styles.depthControl}
+        />
+      </View>
+    </BottomBar>
+  );
+}

@@ -1,0 +1,59 @@
+import { StyleSheet, type ViewStyle } from 'react-native';
+import type { Frame } from '../../../models/geometry';
+import type { Theme } from '../../../theme';
+
+export function getFrameStyle({ x, y, w, h }: Frame): ViewStyle {
+  return { position: 'absolute', left: x, top: y, width: w, height: h };
+}
+
+export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
+  StyleSheet.create({
+    shape: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 1.5,
+      borderRadius: radius.full,
+      backgroundColor: colors.surface,
+    },
+    centerCard: {
+      gap: spacing.sm,
+      paddingHorizontal: spacing.xs,
+      borderRadius: radius.lg,
+    },
+    selectedShape: { borderWidth: 2.5, borderColor: colors.primary },
+    circle: {
+      ...StyleSheet.absoluteFill,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.full,
+    },
+    titleAbove: { justifyContent: 'flex-end' },
+    text: { textAlign: 'center', userSelect: 'none' },
+    badge: {
+      position: 'absolute',
+      width: 80,
+      alignItems: 'flex-start',
+      marginLeft: -spacing.lg,
+      marginTop: -spacing.xs,
+    },
+    badgeText: {
+      overflow: 'hidden',
+      paddingHorizontal: spacing.xs + spacing.xxs,
+      paddingVertical: spacing.xxs,
+      borderRadius: radius.md,
+      backgroundColor: colors.inverseSurface,
+    },
+    label: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: spacing.xxs,
+      borderWidth: sizes.hairline,
+      borderColor: colors.border,
+      borderRadius: radius.sm,
+      backgroundColor: colors.surface,
+    },
+    selectedLabel: {
+      borderColor: colors.primaryTint,
+      backgroundColor: colors.primaryTint,
+    },
+  });

@@ -1,0 +1,103 @@
+import { useEffect, useState } from 'react';
+import { useTheme, type QueryResult } from '../../../components';
+import { useLatestCallback } from '../../../components/drag/useLatestCallback';
+import {
+  useViewport,
+  type ViewportController,
+} from '../../../components/viewport';
+import {
+  useModalState,
+  type ModalState,
+} from '../../../editors/shared/useModalState';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type { Point } from '../../../models/geometry';
+import type { GraphDepth, LinkGraph } from '../../../models/graph';
+import type { FullScreenParamList } from '../../../navigation/types';
+import type { GraphLayout } from '../../../services/graph/layOutGraph';
+import {
+  findNodeAt,
+  type PlacedNode,
+} from '../../../services/graph/nodeGeometry';
+import { useGetLinkGraphQuery } from '../../../store/graphApi';
+import { useGraphLayout } from './useGraphLayout';
+
+/** Fitting leaves this share of the graph's height free below it, for the selection card. */
+const CARD_CLEARANCE_RATIO = 0.16;
+
+export interface GraphViewModel extends ModalState<'linkPicker'> {
+  query: QueryResult<LinkGraph | null>;
+  layout: GraphLayout | null;
+  viewport: ViewportController;
+  depth: GraphDepth;
+  selectedNode: PlacedNode | undefined;
+  setDepth: (depth: GraphDepth) => void;
+  /** Selects the node, or opens it if it is already selected. */
+  activateNode: (nodeId: string) => void;
+  handleTap: (point: Point) => void;
+  openObject: (objectId: string) => void;
+  centerOnObject: (objectId: string) => void;
+  goBack: () => void;
+}
+
+export function useGraphViewModel(
+  params: FullScreenParamList['Graph'],
+): GraphViewModel {
+  const { sizes, spacing } = useTheme();
+  const { openScreen, goBack } = useAppNavigation();
+  const [depth, setDepth] = useState<GraphDepth>(params.depth ?? 1);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const modalState = useModalState<'linkPicker'>();
+  const query = useGetLinkGraphQuery({ objectId: params.objectId, depth });
+  const layout = useGraphLayout(query.data);
+  const nodes = layout?.nodes ?? [];
+  const bounds = layout?.bounds ?? null;
+  const viewport = useViewport({
+    contentBounds: bounds && {
+      ...bounds,
+      h: bounds.h * (1 + CARD_CLEARANCE_RATIO),
+    },
+    maxScale: 2.5,
+    padding: spacing.md,
+  });
+
+  // Other changes, such as a new title, keep the user's zoom.
+  const fitToContent = useLatestCallback(viewport.fitToContent);
+  useEffect(() => fitToContent(), [fitToContent, nodes.length]);
+
+  function openObject(objectId: string): void {
+    openScreen('ObjectEditor', { objectId });
+  }
+
+  function activateNode(nodeId: string): void {
+    if (nodeId === selectedId) {
+      openObject(nodeId);
+    } else {
+      setSelectedId(nodeId);
+    }
+  }
+
+  function handleTap(point: Point): void {
+    const tolerance = sizes.touchTarget / 2 / viewport.transform.get().scale;
+    const node = findNodeAt(nodes, point, tolerance);
+    if (node) {
+      activateNode(node.id);
+    } else {
+      setSelectedId(null);
+    }
+  }
+
+  return {
+    ...modalState,
+    query,
+    layout,
+    viewport,
+    depth,
+    selectedNode: nodes.find(({ id }) => id === selectedId),
+    setDepth,
+    activateNode,
+    handleTap,
+    openObject,
+    centerOnObject: objectId => openScreen('Graph', { objectId, depth }),
+    goBack,
+  };
+}
