@@ -1,0 +1,48 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createLinkTestContext } from '../services/links/linkTestContext';
+import { renderScreen } from '../support/renderApp';
+
+async function activateNode(name: string) {
+  await fireEvent(
+    await screen.findByRole('button', { name }),
+    'accessibilityAction',
+    { nativeEvent: { actionName: 'activate' } },
+  );
+}
+
+test('the first link replaces the empty state', async () => {
+  const context = await createLinkTestContext();
+  const { linkService, taskA, taskB } = context;
+  await renderScreen(context, 'Graph', { objectId: taskA.id });
+  await screen.findByText('No links yet');
+
+  await act(() => linkService.createLink(taskB.id, taskA.id, 'depends-on'));
+
+  expect(await screen.findByLabelText('B, depends-on, A')).toBeOnTheScreen();
+});
+
+test('activating the selected node opens its object', async () => {
+  const context = await createLinkTestContext();
+  const { linkService, taskA, taskB } = context;
+  await linkService.createLink(taskA.id, taskB.id, 'child');
+  const { getCurrentRoute } = await renderScreen(context, 'Graph', {
+    objectId: taskA.id,
+  });
+  await activateNode('B, Task');
+
+  await activateNode('B, Task');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'ObjectEditor',
+    params: { objectId: taskB.id },
+  });
+});
+
+test('a deleted centre is explained', async () => {
+  const context = await createLinkTestContext();
+  await context.deleteObject(context.taskA.id);
+
+  await renderScreen(context, 'Graph', { objectId: context.taskA.id });
+
+  expect(await screen.findByText('This object was deleted')).toBeOnTheScreen();
+});
