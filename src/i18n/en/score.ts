@@ -1,6 +1,6 @@
 export const score = {
   page: 'Staves',
-  hint: 'Choose a length below, then tap a line or space to place a note. Drag the note up or down to correct it.',
+  hint: 'Tap a line or space to place a note. Drag it up or down to correct it.',
   barCount_zero: 'No notes',
   barCount_one: '{{count, number}} bar',
   barCount_other: '{{count, number}} bars',

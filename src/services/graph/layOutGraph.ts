@@ -22,8 +22,8 @@ const LABEL_FRACTIONS = [0.5, 0.6, 0.4, 0.7, 0.3, 0.8, 0.2];
 /** Keeps a label off the arrowheads. */
 const NODE_CLEARANCE = 8;
 const LABEL_CLEARANCE = 2;
-const GROWTH_FACTOR = 1.06;
-const MAX_GROWTH_COUNT = 16;
+const GROWTH_FACTOR = 1.04;
+const MAX_GROWTH_COUNT = 60;
 
 export interface LabeledEdge {
   fromId: string;
@@ -73,10 +73,14 @@ function isFrameFree(frame: Frame, obstacles: Frame[]): boolean {
   return !obstacles.some(obstacle => intersectsFrame(frame, obstacle));
 }
 
-function hasOverlap(nodes: PlacedNode[]): boolean {
-  return nodes.some((node, index) => {
-    const obstacles = nodes.slice(0, index).flatMap(listFrames);
-    return !listFrames(node).every(frame => isFrameFree(frame, obstacles));
+/** Of two overlapping nodes, lists the later one. */
+function listOverlappingNodes(nodes: PlacedNode[]): PlacedNode[] {
+  const obstacles: Frame[] = [];
+  return nodes.filter(node => {
+    const frames = listFrames(node);
+    const isFree = frames.every(frame => isFrameFree(frame, obstacles));
+    obstacles.push(...frames);
+    return !isFree;
   });
 }
 
@@ -115,6 +119,11 @@ function placeLines(
   });
 }
 
+function moveOutwards(node: PlacedNode): PlacedNode {
+  const { x, y } = node.center;
+  return placeNode(node, { x: x * GROWTH_FACTOR, y: y * GROWTH_FACTOR });
+}
+
 /** Spreads the nodes until neither they nor the labels between parents and children overlap. */
 export function layOutGraph(
   titledNodes: TitledNode[],
@@ -128,27 +137,22 @@ export function layOutGraph(
   const connections = mergeEdges(edges);
   const branches = connections.filter(isBranch);
 
-  function placeNodes(scale: number): PlacedNode[] {
-    return titledNodes.map(node => {
-      const { x, y } = positions[node.id];
-      return placeNode(node, { x: x * scale, y: y * scale });
-    });
+  function listCrowdedNodes(candidates: PlacedNode[]): PlacedNode[] {
+    const unlabeledChildren = placeLines(branches, candidates)
+      .filter(line => line.isLabelCovered)
+      .map(({ from, to }) => (to.parentId === from.id ? to : from));
+    return [...listOverlappingNodes(candidates), ...unlabeledChildren];
   }
 
-  function isCrowded(candidates: PlacedNode[]): boolean {
-    return (
-      hasOverlap(candidates) ||
-      placeLines(branches, candidates).some(line => line.isLabelCovered)
+  let nodes = titledNodes.map(node => placeNode(node, positions[node.id]));
+  for (let count = 0; count < MAX_GROWTH_COUNT; count += 1) {
+    const crowdedNodes = listCrowdedNodes(nodes);
+    if (crowdedNodes.length === 0) {
+      break;
+    }
+    nodes = nodes.map(node =>
+      crowdedNodes.includes(node) ? moveOutwards(node) : node,
     );
-  }
-
-  let nodes = placeNodes(1);
-  for (
-    let count = 1;
-    count <= MAX_GROWTH_COUNT && isCrowded(nodes);
-    count += 1
-  ) {
-    nodes = placeNodes(GROWTH_FACTOR ** count);
   }
   const crossConnections = connections.filter(
     connection => !isBranch(connection),

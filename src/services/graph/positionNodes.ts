@@ -10,21 +10,30 @@ interface Body extends Point {
 }
 
 /** The rings are ellipses that suit a phone held upright. */
-const ASPECT_RATIO = 1.55;
-const MIN_RING_RADIUS = 128;
-const RING_GAP = 120;
+const ASPECT_RATIO = 1.5;
+const MIN_RING_RADIUS = 122;
+const RING_GAP = 96;
 /** The radius that a ring needs for each of its slots. */
 const RADIUS_PER_SLOT = 13;
 /** Below 1, because the outer ring is longer than the inner one. */
 const SLOTS_PER_CHILD = 0.6;
-const COLLISION_RADIUS = 56;
+/** A ring with few neighbours keeps them above and below the centre card, where their labels need less width. */
+const MAX_SPARSE_BRANCH_COUNT = 8;
+const SPARSE_RING_EXPONENT = 0.35;
+const COLLISION_RADIUS = 52;
 const TICK_COUNT = 60;
 
-function getRingPoint(turnFraction: number, radius: number): Point {
+/** A smaller `exponent` moves points away from the horizontal axis. */
+function getRingPoint(
+  turnFraction: number,
+  radius: number,
+  exponent = 1,
+): Point {
   const angle = 2 * Math.PI * turnFraction;
+  const cosine = Math.cos(angle);
   return {
     x: -Math.sin(angle) * radius,
-    y: Math.cos(angle) * radius * ASPECT_RATIO,
+    y: Math.sign(cosine) * Math.abs(cosine) ** exponent * radius * ASPECT_RATIO,
   };
 }
 
@@ -49,15 +58,18 @@ function listTargets([center, ...nodes]: TreeNode[]): Omit<
   );
   const radius = Math.max(MIN_RING_RADIUS, totalSlotCount * RADIUS_PER_SLOT);
 
-  // The first branch points straight down.
-  let startSlot = -(branches[0]?.slotCount ?? 0) / 2;
+  const exponent =
+    branches.length <= MAX_SPARSE_BRANCH_COUNT ? SPARSE_RING_EXPONENT : 1;
+
+  // The first branch points straight down, unless another would then be horizontal.
+  let startSlot = branches.length % 4 === 0 ? 0 : -branches[0].slotCount / 2;
   return branches.flatMap(({ id, children, slotCount }) => {
     const firstSlot = startSlot;
     const getTurnFraction = (sectorFraction: number): number =>
       (firstSlot + slotCount * sectorFraction) / totalSlotCount;
     startSlot += slotCount;
     return [
-      { id, target: getRingPoint(getTurnFraction(0.5), radius) },
+      { id, target: getRingPoint(getTurnFraction(0.5), radius, exponent) },
       ...children.map((child, index) => ({
         id: child.id,
         target: getRingPoint(

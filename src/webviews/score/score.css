@@ -99,8 +99,9 @@
 
 .hint {
   max-width: 22rem;
-  margin: 0 auto;
-  padding: var(--spacing-sm) var(--spacing-xl) var(--spacing-xl);
+  margin: calc(-1 * var(--spacing-xxl)) auto 0;
+  padding: 0 var(--spacing-xl);
+  font-size: 0.875rem;
   color: var(--color-textSecondary);
   line-height: 1.4;
   text-align: center;

@@ -7,6 +7,9 @@ import { DURATIONS } from '../../../models/score/notes';
 import { createStyles } from '../styles/ScoreEditor.styles';
 import type { NoteTools } from '../viewmodel/useNoteTools';
 
+/** Music glyphs fill less of their box than other icons do. */
+const GLYPH_SIZE = 30;
+
 const ACCIDENTALS = [
   { name: 'sharp', alter: 1 },
   { name: 'flat', alter: -1 },
@@ -32,6 +35,7 @@ export function NoteToolbars({ tools }: { tools: NoteTools }): ReactElement {
           {ACCIDENTALS.map(({ name, alter }) => (
             <IconButton
               key={name}
+              size={GLYPH_SIZE}
               icon={`music-accidental-${name}`}
               label={t(`score.${name}`)}
               isSelected={
@@ -42,6 +46,7 @@ export function NoteToolbars({ tools }: { tools: NoteTools }): ReactElement {
             />
           ))}
           <IconButton
+            size={GLYPH_SIZE}
             icon="music-note-quarter-dotted"
             label={t('score.dot')}
             isSelected={selectedNote?.isDotted}
@@ -74,6 +79,7 @@ export function NoteToolbars({ tools }: { tools: NoteTools }): ReactElement {
           <IconButton
             key={duration}
             isLabelVisible
+            size={GLYPH_SIZE}
             icon={getNoteIcon(duration, isRestMode)}
             label={t(`score.durations.${duration}`)}
             isSelected={duration === tools.duration}
@@ -82,6 +88,7 @@ export function NoteToolbars({ tools }: { tools: NoteTools }): ReactElement {
         ))}
         <IconButton
           isLabelVisible
+          size={GLYPH_SIZE}
           icon="music-rest-quarter"
           label={t('score.rest')}
           isSelected={isRestMode}

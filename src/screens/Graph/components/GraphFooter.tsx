@@ -34,22 +34,24 @@ export function GraphFooter({
   return (
     <BottomBar>
       <View style={styles.footer}>
-        <View style={styles.counts}>
-          <AppText variant="secondary" color="textSecondary">
-            {joinDetails([
-              t('graph.linkCount', { count: outgoing }),
-              t('graph.backlinkCount', { count: incoming }),
-            ])}
+        {hiddenCount > 0 && (
+          <AppText variant="secondaryMedium" style={styles.truncation}>
+            {t('graph.truncated', {
+              shownCount: totalCount - hiddenCount,
+              totalCount,
+            })}
           </AppText>
-          {hiddenCount > 0 && (
-            <AppText variant="caption" color="textSecondary">
-              {t('graph.truncated', {
-                shownCount: totalCount - hiddenCount,
-                totalCount,
-              })}
-            </AppText>
-          )}
-        </View>
+        )}
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          style={styles.counts}
+        >
+          {joinDetails([
+            t('graph.linkCount', { count: outgoing }),
+            t('graph.backlinkCount', { count: incoming }),
+          ])}
+        </AppText>
         <SegmentedControl
           label={t('graph.depth')}
           options={GRAPH_DEPTHS.map(value => ({

@@ -34,10 +34,10 @@ export function SelectionCard({
     <Card style={styles.card}>
       <TypeTile typeId={object.typeId} size="large" />
       <View aria-live="polite" style={styles.cardText}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={1}>
           {node.title}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {joinDetails([
             universeName
               ? t('graph.typeInUniverse', { typeName, universeName })

@@ -30,6 +30,7 @@ export const createStyles = ({ colors, radius, spacing }: Theme) =>
       paddingHorizontal: spacing.gutter,
       paddingVertical: spacing.sm,
     },
-    counts: { flexGrow: 1, flexBasis: 110 },
-    depthControl: { minWidth: 156 },
+    truncation: { width: '100%' },
+    counts: { flexGrow: 3, flexBasis: 140 },
+    depthControl: { flexGrow: 1, minWidth: 136 },
   });
