@@ -5,10 +5,18 @@ import { Database } from '../../src/database/Database';
 const CREATE_ITEMS = ['CREATE TABLE items (value INTEGER)'];
 const INSERT_ITEM = ['INSERT INTO items VALUES (1)'];
 
+let sqlDriver;
+
+beforeEach(() => {
+  sqlDriver = createAndroidSqlDriver();
+});
+
+afterEach(() => {
+  sqlDriver.closeDatabase();
+});
+
 async function createDatabase() {
-  const database = new Database(
-    await createAndroidSqlDriver().openConnection(),
-  );
+  const database = new Database(await sqlDriver.openConnection());
   const runMigrations = migrations =>
     database.runTransaction(sql => applyMigrations(sql, migrations));
   const selectRows = (statement, parameters?) =>

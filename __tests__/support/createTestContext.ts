@@ -22,10 +22,13 @@ interface TestContextOptions {
 
 const openDrivers: ClosableSqlDriver[] = [];
 
-// All databases of a test file share one fixed-size SQLite heap.
-beforeEach(() => {
+function closeDatabases() {
   openDrivers.splice(0).forEach(driver => driver.closeDatabase());
-});
+}
+
+// All databases of a Jest worker share one fixed-size SQLite heap.
+beforeEach(closeDatabases);
+afterAll(closeDatabases);
 
 function createTestClock() {
   let currentTime = START_TIME;

@@ -1,5 +1,7 @@
-import sqlite from 'sql.js-3.22';
 import type { SqlDriver, SqlRow, SqlValue } from '../../src/platform/SqlDriver';
+import { loadSqlite } from './loadSqlite';
+
+const sqlite = loadSqlite();
 
 // The size of Android's CursorWindow. A larger row can be written but not read.
 const MAX_ROW_BYTES = 2 * 1024 * 1024;
@@ -34,6 +36,8 @@ function assertRowSize(row: SqlRow): void {
  */
 export function createAndroidSqlDriver(): ClosableSqlDriver {
   const database = new sqlite.Database();
+  // The emulated file system makes a journal file slow.
+  database.run('PRAGMA journal_mode = MEMORY');
 
   async function executeSql(
     sql: string,

@@ -10,6 +10,7 @@ declare module 'sql.js-3.22' {
 
   export interface Database {
     prepare(sql: string): Statement;
+    run(sql: string): void;
     close(): void;
   }
 
