@@ -4,6 +4,7 @@ process.env.TZ = 'UTC';
 // Jest loads CommonJS only, so Babel also transforms these dependencies.
 const ES_MODULE_PACKAGES = [
   '@exodus/bytes',
+  '@expo-google-fonts',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
