@@ -201,3 +201,14 @@ test('the reading view shows the text of a very deeply nested quote', async ({
 
   await expect(note.frame.getByRole('article')).toContainText('> end');
 });
+
+test('a checkbox has a touch target of 44 points', async ({ app }) => {
+  const note = await NoteDriver.openNote(app, '- [ ] rice');
+
+  const size = await note.frame.getByRole('checkbox').evaluate(checkbox => {
+    const { width, height } = getComputedStyle(checkbox, '::after');
+    return { width, height };
+  });
+
+  expect(size).toEqual({ width: '44px', height: '44px' });
+});

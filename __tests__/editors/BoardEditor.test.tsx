@@ -122,3 +122,15 @@ test('"Show more" mounts the next page', async () => {
 
   expect(listTitles()).toHaveLength(22);
 });
+
+test('the only column can be deleted when its cards were purged', async () => {
+  const { pressButtons, expectBody } = await openContainer(
+    await createTestContext(),
+    'board',
+    { columns: [{ id: 'next', name: 'Next', cardIds: ['purged'] }] },
+  );
+
+  await pressButtons('Actions for Next', /Delete column/);
+
+  await expectBody({ columns: [] });
+});

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { MemoryImagePicker } from '../../dev/node/MemoryImagePicker';
+import { createTableContext } from '../services/tables/createTableContext';
 import { openContainer } from '../support/containers';
 import { createTestContext } from '../support/createTestContext';
 import { PNG_BYTES } from '../support/sampleImage';
@@ -100,4 +101,59 @@ test('an image whose file is missing says that it is not downloaded', async () =
   await openGrid({ id: 'photo', row: 1, col: 0, kind: 'image', ref: 'key' });
 
   expect(await screen.findByText('Not downloaded yet')).toBeOnTheScreen();
+});
+
+test('the toolbar fills the cell of a purged object', async () => {
+  const { user, pressButtons } = await openGrid({
+    id: 'stale',
+    row: 0,
+    col: 1,
+    kind: 'object',
+    ref: 'purged',
+  });
+
+  await pressButtons('Header');
+  await user.paste(await screen.findByLabelText('Header text'), 'Kyoto');
+  await pressButtons('Save');
+
+  expect(
+    await screen.findByLabelText('Kyoto, row 1, column 2'),
+  ).toBeOnTheScreen();
+});
+
+describe("the card of a table's row", () => {
+  async function openRowCard() {
+    const context = await createTableContext();
+    const { Rate, Amount } = context.columnIds;
+    const cell = {
+      id: 'card',
+      row: 0,
+      col: 0,
+      kind: 'object',
+      ref: context.rowIds[0],
+      fieldKeys: [Rate, Amount],
+    };
+    return openContainer(context, 'grid', {
+      rowCount: 1,
+      columnCount: 1,
+      cells: [cell],
+    });
+  }
+
+  test('recomputes a formula when a cell is edited', async () => {
+    const { user, pressButtons } = await openRowCard();
+
+    await pressButtons('Rate: 80');
+    await user.type(screen.getByLabelText('Rate'), '0');
+
+    expect(await screen.findByLabelText('Amount: 19200')).toBeOnTheScreen();
+  });
+
+  test('does not offer a formula as the next field', async () => {
+    const { pressButtons } = await openRowCard();
+
+    await pressButtons('Rate: 80');
+
+    expect(screen.getByRole('button', { name: 'Next field' })).toBeDisabled();
+  });
 });

@@ -11,14 +11,24 @@ type AttributeRow = BaseRow & {
   fields: string;
 };
 
-export type ObjectHeaderRow = AttributeRow & { summary: string };
+export type ObjectHeaderRow = AttributeRow & {
+  summary: string;
+  member_count: number | null;
+};
 export type ObjectRow = AttributeRow & { body: string };
 
 const ATTRIBUTE_COLUMNS = `objects.row_id, objects.id, objects.created_at, objects.updated_at,
   objects.deleted_at, objects.universe_id, objects.type_id, objects.container_id,
   objects.is_pinned, objects.title, objects.fields`;
 
-export const OBJECT_HEADER_COLUMNS = `${ATTRIBUTE_COLUMNS}, objects.summary`;
+// These bodies keep the ids of deleted members, so their stored summaries cannot hold a count.
+const MEMBER_COUNT = `CASE WHEN objects.type_id IN ('board', 'grid', 'hierarchy', 'list') THEN (
+  SELECT count(*) FROM object_references AS membership
+  CROSS JOIN objects AS live_member ON live_member.id = membership.target_id
+  WHERE membership.object_row_id = objects.row_id AND membership.origin = 'container'
+    AND live_member.deleted_at IS NULL) END`;
+
+export const OBJECT_HEADER_COLUMNS = `${ATTRIBUTE_COLUMNS}, objects.summary, ${MEMBER_COUNT} AS member_count`;
 
 export const SELECT_OBJECTS = `SELECT ${ATTRIBUTE_COLUMNS}, object_bodies.body
   FROM objects CROSS JOIN object_bodies ON object_bodies.object_row_id = objects.row_id`;
@@ -39,9 +49,11 @@ function parseAttributeRow(row: AttributeRow): Omit<DataObject, 'body'> {
 }
 
 export function parseObjectHeaderRow(row: ObjectHeaderRow): ObjectHeader {
-  return Object.assign(parseAttributeRow(row), {
-    summary: JSON.parse(row.summary),
-  });
+  const summary: ObjectHeader['summary'] = JSON.parse(row.summary);
+  if (row.member_count !== null) {
+    summary.itemCount = row.member_count;
+  }
+  return Object.assign(parseAttributeRow(row), { summary });
 }
 
 export function parseObjectRow(row: ObjectRow): DataObject {

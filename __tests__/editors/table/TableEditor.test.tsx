@@ -81,3 +81,27 @@ test.each(['table', 'row'])(
     expect(await screen.findByText('1920')).toBeOnTheScreen();
   },
 );
+
+test('explains a cell that does not fit its column', async () => {
+  const { user } = await renderTable({ rows: [['Logo', 'tbc'], ['Site']] });
+
+  await user.press(screen.getByLabelText('Hours, row 1: tbc'));
+
+  expect(screen.getByText('Kept, but not as a number')).toBeOnTheScreen();
+});
+
+test('names a backlink from a cell after its column', async () => {
+  const context = await createTableContext({
+    columns: [{ label: 'Job' }, { label: 'Brief', kind: 'link' }],
+    rows: [],
+  });
+  const { id: objectId } = await context.createObject('text', 'Kickoff');
+  await context.tableService.addRow(context.tableId, {
+    title: 'Logo',
+    fields: { [context.columnIds.Brief]: { objectId } },
+  });
+
+  await renderScreen(context, 'ObjectEditor', { objectId });
+
+  expect(await screen.findByLabelText('Logo, Brief')).toBeOnTheScreen();
+});

@@ -80,6 +80,23 @@ describe.each([
     expect(await objectListService.listItemsByIds([task.id])).toEqual([]);
   });
 
+  test('counts its members in its header', async () => {
+    const { id, objectService } = await createContainer();
+
+    const [header] = await objectService.listLiveHeaders([id]);
+
+    expect(header.summary.itemCount).toBe(1);
+  });
+
+  test('does not count a deleted member', async () => {
+    const { id, task, trashService, objectService } = await createContainer();
+
+    await trashService.deleteObjects([task.id]);
+
+    const [header] = await objectService.listLiveHeaders([id]);
+    expect(header.summary.itemCount).toBe(0);
+  });
+
   test('is unchanged when a new member would pass the free limit', async () => {
     const { task, createObjects, addNote, readBody } = await createContainer();
     await createObjects('text', 48);

@@ -16,6 +16,7 @@ function pasteText(
       text,
       rowIds: rowIds.slice(rowIndex),
       columnId: columnIds[label],
+      dateOrder: 'dayFirst',
       createColumnLabel: position => `Column ${position}`,
     }),
   );
@@ -102,4 +103,50 @@ test('rejects an empty clipboard', async () => {
   await expect(pasteText(context, '', 0, 'Job')).rejects.toMatchObject({
     messageKey: 'table.errors.clipboardEmpty',
   });
+});
+
+test("adds a date column for dates in the device's format", async () => {
+  const context = await createTableContext({
+    columns: [{ label: 'Job' }],
+    rows: [],
+  });
+
+  await pasteText(context, 'Logo\t03/04/2027\nSite\t25/4/2027', 0, 'Job');
+
+  expect(await context.readColumn(1)).toEqual(['2027-04-03', '2027-04-25']);
+});
+
+test("keeps dates as text when one contradicts the device's format", async () => {
+  const context = await createTableContext({
+    columns: [{ label: 'Job' }, { label: 'Due', kind: 'date' }],
+    rows: [],
+  });
+
+  await pasteText(context, '03/04/2027\n03/25/2027', 0, 'Due');
+
+  expect(await context.readColumn(1)).toEqual(['03/04/2027', '03/25/2027']);
+});
+
+test('gives an added column the currency of its amounts', async () => {
+  const context = await createTableContext({
+    columns: [{ label: 'Job' }],
+    rows: [],
+  });
+
+  await pasteText(context, 'Logo\t£1,200\nSite\t£80', 0, 'Job');
+
+  expect(
+    (await context.readStoredTable()).body.columns[1].format,
+  ).toMatchObject({ style: 'currency', currency: 'GBP' });
+});
+
+test('keeps amounts in different currencies as text', async () => {
+  const context = await createTableContext({
+    columns: [{ label: 'Job' }],
+    rows: [],
+  });
+
+  await pasteText(context, 'Logo\t£5\nSite\t€7', 0, 'Job');
+
+  expect(await context.readColumn(1)).toEqual(['£5', '€7']);
 });

@@ -1,42 +1,39 @@
 import { isBuiltInTypeId, type BuiltInTypeId } from '../../models/objectTypes';
 import type { ObjectHeader } from '../../models/records';
 import { checklistRow } from './checklistRow';
+import { createCountRow } from './createCountRow';
 import { diagramRow } from './diagramRow';
 import { eventRow } from './eventRow';
 import { excerptRow } from './excerptRow';
 import { fieldValuesRow } from './fieldValuesRow';
-import { hierarchyRow } from './hierarchyRow';
 import { imageRow } from './imageRow';
-import { keyValueRow } from './keyValueRow';
 import { locationRow } from './locationRow';
 import type { RowDefinition } from './RowDefinition';
 import { scoreRow } from './scoreRow';
-import { tableRow } from './tableRow';
 import { taskRow } from './taskRow';
-import { timelineRow } from './timelineRow';
 import { timelogRow } from './timelogRow';
 
 const ROW_DEFINITIONS: Record<BuiltInTypeId, RowDefinition> = {
-  board: excerptRow,
+  board: createCountRow('board.cardCount'),
   calendar: excerptRow,
   checklist: checklistRow,
   diagram: diagramRow,
   event: eventRow,
-  grid: excerptRow,
-  hierarchy: hierarchyRow,
+  grid: createCountRow('board.cardCount'),
+  hierarchy: createCountRow('hierarchy.nodeCount'),
   image: imageRow,
-  keyvalue: keyValueRow,
-  list: excerptRow,
+  keyvalue: createCountRow('keyValue.pairCount'),
+  list: createCountRow('list.itemCount'),
   location: locationRow,
   map: excerptRow,
   markdown: excerptRow,
   note: excerptRow,
   record: fieldValuesRow,
   score: scoreRow,
-  table: tableRow,
+  table: createCountRow('table.columnCount'),
   task: taskRow,
   text: excerptRow,
-  timeline: timelineRow,
+  timeline: createCountRow('timeline.entryCount'),
   timelog: timelogRow,
 };
 

@@ -1,34 +1,39 @@
 import type { ReactElement } from 'react';
-import { QueryBoundary } from '../../components';
+import { View } from 'react-native';
+import { QueryBoundary, useStyles } from '../../components';
 import type { TableBody } from '../../models/objectTypes/table';
 import type { EditorProps } from '../EditorProps';
 import { FullScreenLayout } from '../shared/FullScreenLayout';
-import { CellModals } from './components/CellModals';
-import { ColumnModals } from './components/ColumnModals';
 import { FilterBar } from './components/FilterBar';
-import { FilterSheet } from './components/FilterSheet';
-import { SortSheet } from './components/SortSheet';
 import { TableGrid } from './components/TableGrid';
+import { TableModals } from './components/TableModals';
 import { TableToolbar } from './components/TableToolbar';
+import { createStyles } from './styles/Grid.styles';
 import { useTableViewModel } from './viewmodel/useTableViewModel';
 
-export function TableEditor(props: EditorProps<TableBody>): ReactElement {
+function TableContent(props: EditorProps<TableBody>): ReactElement {
+  const styles = useStyles(createStyles);
   const viewModel = useTableViewModel(props);
 
   return (
-    <FullScreenLayout
-      {...props}
-      variant="canvas"
-      toolbar={<TableToolbar viewModel={viewModel} />}
-    >
+    <>
       <FilterBar viewModel={viewModel} />
-      <QueryBoundary query={viewModel.rowsQuery}>
-        {() => <TableGrid viewModel={viewModel} />}
-      </QueryBoundary>
-      <CellModals viewModel={viewModel} />
-      <ColumnModals viewModel={viewModel} />
-      <SortSheet viewModel={viewModel} />
-      <FilterSheet viewModel={viewModel} />
+      <View style={styles.fill}>
+        <QueryBoundary query={viewModel.rowsQuery}>
+          {() => <TableGrid viewModel={viewModel} />}
+        </QueryBoundary>
+      </View>
+      <TableToolbar viewModel={viewModel} />
+      <TableModals viewModel={viewModel} />
+    </>
+  );
+}
+
+/** The view model is below the layout, so that a changed row does not render the header and the title. */
+export function TableEditor(props: EditorProps<TableBody>): ReactElement {
+  return (
+    <FullScreenLayout {...props} variant="canvas">
+      <TableContent {...props} />
     </FullScreenLayout>
   );
 }

@@ -2,7 +2,7 @@ export const list = {
   add: 'Add to list',
   addTask: 'Add a task',
   addObject: 'Add any object',
-  empty: 'Type a task below, or add objects of any type.',
+  empty: 'Type a task, or add any object.',
   itemCount_one: '{{count, number}} item',
   itemCount_other: '{{count, number}} items',
   doneCount: '{{doneCount, number}} done',

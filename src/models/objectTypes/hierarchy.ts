@@ -36,7 +36,7 @@ export const hierarchyType: ObjectTypeDefinition<HierarchyBody> = {
     [...new Set(body.edges.map(edge => edge.kind))]
       .filter(kind => !isBuiltInLinkKind(kind))
       .join('\n'),
-  getSummary: body => ({ itemCount: body.nodes.length }),
+  getSummary: () => ({}),
   convertToMarkdown,
   getReferencedIds: listNodeIds,
   remapIds: (body, mapId) => ({

@@ -25,3 +25,14 @@ export const taskType: ObjectTypeDefinition<TextBody> = {
   getReminderDate: ({ status, due }) =>
     status === 'done' ? null : getDateText(due),
 };
+
+/** Returns `value` if it is a status in the status field of a task. */
+export function findTaskStatus(
+  typeId: string,
+  fieldKey: string,
+  value: unknown,
+): TaskStatus | undefined {
+  return typeId === 'task' && fieldKey === 'status'
+    ? TASK_STATUSES.find(status => status === value)
+    : undefined;
+}

@@ -43,12 +43,19 @@ export function findAdjacentColumn(
   return columns[index - 1] ?? columns[index + 1];
 }
 
-/** Changes nothing when the cards would have no column. */
-export function deleteColumn(body: BoardBody, columnId: string): BoardBody {
+/** Changes nothing when a live card would have no column. */
+export function deleteColumn(
+  body: BoardBody,
+  columnId: string,
+  isLiveCard: (cardId: string) => boolean = () => true,
+): BoardBody {
   const column = body.columns.find(({ id }) => id === columnId);
   const adjacentColumn = findAdjacentColumn(body, columnId);
-  if (!column || !adjacentColumn) {
-    return column?.cardIds.length === 0 ? { columns: [] } : body;
+  if (!column) {
+    return body;
+  }
+  if (!adjacentColumn) {
+    return column.cardIds.some(isLiveCard) ? body : { columns: [] };
   }
   return updateColumn(
     { columns: body.columns.filter(other => other !== column) },

@@ -77,6 +77,7 @@ export class EditingService {
       unsubscribe();
       await session.flushDraft();
       this.openEntries.delete(entry);
+      await session.undoneRows.purgeRows(this.dataStore);
     };
   }
 }

@@ -13,6 +13,7 @@ import {
   type ObjectChange,
 } from './objectChanges';
 import { SaveScheduler } from './SaveScheduler';
+import { UndoneRows } from './UndoneRows';
 import { UndoStack, type UndoDirection } from './UndoStack';
 
 export interface SessionState {
@@ -34,6 +35,7 @@ export interface SessionState {
  */
 export class EditingSession implements EditActions {
   readonly isNewObject: boolean;
+  readonly undoneRows = new UndoneRows();
 
   private readonly writer: DraftWriter;
   private readonly clock: Clock;
@@ -163,6 +165,7 @@ export class EditingSession implements EditActions {
         this.scheduler.scheduleSave();
       } else {
         await this.commitDraft(transaction => saveChanges(transaction, step));
+        this.undoneRows.recordStep(direction, step);
       }
       this.undoStack.completeStep(direction, step);
       this.setState({});
@@ -254,13 +257,18 @@ export class EditingSession implements EditActions {
     return result;
   }
 
+  /** An unchanged state is not published, so that editing another object does not render the screen. */
   private setState(update: Partial<SessionState>): void {
-    this.state = {
+    const state = {
       ...this.state,
       ...update,
       canUndo: this.undoStack.peekStep('undo') !== undefined,
       canRedo: this.undoStack.peekStep('redo') !== undefined,
     };
-    this.listeners.forEach(listener => listener());
+    const keys = Object.keys(state) as (keyof SessionState)[];
+    if (keys.some(key => state[key] !== this.state[key])) {
+      this.state = state;
+      this.listeners.forEach(listener => listener());
+    }
   }
 }

@@ -10,6 +10,7 @@ import {
   type FieldValues,
   type ScalarValue,
 } from '../../models/fields';
+import { parseDateText } from './dateText';
 import {
   formatNumberText,
   parseNumberText,
@@ -46,6 +47,9 @@ function convertScalarValue(
   }
   if (kind === 'number' && typeof value === 'string') {
     return parseNumberText(value, symbols) ?? value;
+  }
+  if (kind === 'date' && typeof value === 'string') {
+    return parseDateText(value) ?? value;
   }
   if (kind === 'bool' && typeof value === 'string') {
     return BOOLEAN_BY_TEXT.get(value.trim().toLowerCase()) ?? value;

@@ -1,4 +1,3 @@
-import moment from 'moment';
 import {
   isEmptyValue,
   removeFieldValue,
@@ -11,6 +10,7 @@ import {
   type TableColumn,
 } from '../../models/objectTypes/table';
 import { convertFieldValue } from '../fields/convertFieldValue';
+import { parseDateText, type DateOrder } from '../fields/dateText';
 import {
   formatNumberText,
   parseNumberText,
@@ -24,17 +24,12 @@ import {
 
 type ColumnFormat = Pick<TableColumn, 'kind' | 'format'>;
 
-// 03/04/2027 is absent, because it could be in March or in April.
-const UNAMBIGUOUS_DATE_FORMATS = [
-  'YYYY-MM-DD',
-  'YYYY/MM/DD',
-  'D MMM YYYY',
-  'DD MMM YYYY',
-  'D MMMM YYYY',
-  'MMM D, YYYY',
-  'MMMM D, YYYY',
-];
 const UNIT_PATTERN = /\p{Sc}|%$/u;
+
+/** Returns the currency symbol or the percent sign of `text`. */
+export function findUnit(text: string): string | undefined {
+  return UNIT_PATTERN.exec(text)?.[0];
+}
 
 /** Accepts a currency symbol or a percent sign. Returns null for text that is not a number. */
 export function parseFormattedNumber(
@@ -54,6 +49,7 @@ export function parseCellText(
   text: string,
   { kind, format }: ColumnFormat,
   symbols: NumberSymbols,
+  dateOrder: DateOrder | null = null,
 ): FieldValue {
   if (text.trim() === '') {
     return null;
@@ -63,10 +59,8 @@ export function parseCellText(
       return (
         parseFormattedNumber(text, symbols, format.style === 'percent') ?? text
       );
-    case 'date': {
-      const date = moment.utc(text.trim(), UNAMBIGUOUS_DATE_FORMATS, true);
-      return date.isValid() ? date.format('YYYY-MM-DD') : text;
-    }
+    case 'date':
+      return parseDateText(text, dateOrder) ?? text;
     case 'bool':
       return convertFieldValue(text, kind, symbols);
     case 'select':

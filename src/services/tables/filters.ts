@@ -1,3 +1,4 @@
+import { upsertById } from '../../models/arrays';
 import { getLocalDay, isCalendarDay, isInstant } from '../../models/dates';
 import {
   isEmptyValue,
@@ -105,10 +106,7 @@ export function matchesAllFilters(
 
 /** Replaces the filter that has the same id, or appends it. */
 export function setFilter(body: TableBody, filter: TableFilter): TableBody {
-  const filters = body.filters.some(({ id }) => id === filter.id)
-    ? body.filters.map(current => (current.id === filter.id ? filter : current))
-    : [...body.filters, filter];
-  return { ...body, filters };
+  return { ...body, filters: upsertById(body.filters, filter) };
 }
 
 export function removeFilter(body: TableBody, filterId: string): TableBody {

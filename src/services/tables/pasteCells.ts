@@ -7,9 +7,15 @@ import type {
   TableColumn,
 } from '../../models/objectTypes/table';
 import { MAX_DERIVED_OPTION_COUNT } from '../fields/changeFields';
+import {
+  matchesDateOrder,
+  parseDateText,
+  type DateOrder,
+} from '../fields/dateText';
 import type { NumberSymbols } from '../fields/numberText';
 import { createUniqueName } from '../fields/validateName';
 import {
+  findUnit,
   parseCellText,
   parseFormattedNumber,
   setCellValue,
@@ -22,6 +28,13 @@ import {
 import { insertRows, updateRows } from './rowWrites';
 import { getLiveTable, saveTableBody } from './tableRecords';
 
+// Many currencies share "$" and "¥", so those symbols name none.
+const CURRENCY_BY_SYMBOL: Partial<Record<string, string>> = {
+  '€': 'EUR',
+  '£': 'GBP',
+  '₹': 'INR',
+};
+
 export interface PasteRequest {
   /** Lines of tab-separated cells, as spreadsheets copy them. */
   text: string;
@@ -29,6 +42,8 @@ export interface PasteRequest {
   rowIds: readonly string[];
   /** The column that receives the first cell of each line. */
   columnId: string;
+  /** The order of the device's locale. */
+  dateOrder: DateOrder | null;
   /** Names a column that is added. `position` counts from 1. */
   createColumnLabel: (position: number) => string;
 }
@@ -51,14 +66,32 @@ function listColumnTexts(block: readonly string[][], index: number): string[] {
 function inferColumn(
   texts: readonly string[],
   symbols: NumberSymbols,
+  dateOrder: DateOrder | null,
 ): Partial<ColumnInput> {
-  const isNumeric =
-    texts.length > 0 &&
-    texts.every(text => parseFormattedNumber(text, symbols) !== null);
+  if (texts.length === 0) {
+    return {};
+  }
+  if (texts.every(text => parseDateText(text, dateOrder) !== null)) {
+    return { kind: 'date' };
+  }
+  const isNumeric = texts.every(
+    text => parseFormattedNumber(text, symbols) !== null,
+  );
+  const units = new Set(texts.flatMap(text => findUnit(text) ?? []));
+  // A number drops its unit, which loses information when the units differ.
+  if (!isNumeric || units.size > 1) {
+    return {};
+  }
+  const [unit = ''] = units;
+  const currency = CURRENCY_BY_SYMBOL[unit];
+  if (currency !== undefined) {
+    return { kind: 'number', format: { style: 'currency', currency } };
+  }
   const isPercentage = texts.every(text => text.endsWith('%'));
-  return isNumeric
-    ? { kind: 'number', format: { style: isPercentage ? 'percent' : 'plain' } }
-    : {};
+  return {
+    kind: 'number',
+    format: { style: isPercentage ? 'percent' : 'plain' },
+  };
 }
 
 function addOptions(
@@ -98,12 +131,21 @@ export async function pasteCells(
   const endIndex =
     startIndex + block.reduce((width, line) => Math.max(width, line.length), 0);
   assertColumnCount(endIndex);
+  const dateOrder = block.every(line =>
+    matchesDateOrder(line, request.dateOrder),
+  )
+    ? request.dateOrder
+    : null;
   const labels = table.body.columns.map(column => column.label);
   const newColumns: ColumnInput[] = [];
   for (let index = labels.length; index < endIndex; index += 1) {
     newColumns.push({
       label: createUniqueName(request.createColumnLabel(index + 1), labels),
-      ...inferColumn(listColumnTexts(block, index - startIndex), numberSymbols),
+      ...inferColumn(
+        listColumnTexts(block, index - startIndex),
+        numberSymbols,
+        dateOrder,
+      ),
     });
   }
   const columns = appendColumns(
@@ -128,7 +170,7 @@ export async function pasteCells(
         : setCellValue(
             updatedRow,
             column.id,
-            parseCellText(text, column, numberSymbols),
+            parseCellText(text, column, numberSymbols, dateOrder),
           );
     }, row);
   }

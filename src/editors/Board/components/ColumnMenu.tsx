@@ -19,11 +19,10 @@ interface ColumnMenuProps {
 }
 
 export function ColumnMenu({ board, column }: ColumnMenuProps): ReactElement {
-  const { id, name, status, cardIds } = column;
+  const { id, name, status, hasCards } = column;
   const { columns, getModalProps, openModal } = board;
   const { t } = useTranslation();
   const adjacentColumn = findAdjacentColumn({ columns }, id);
-  const hasCards = cardIds.length > 0;
   const deleteDescription = adjacentColumn
     ? t('board.deleteDescription', { name: adjacentColumn.name })
     : t('board.lastColumnDescription');

@@ -47,6 +47,8 @@ type BoardModal =
   | 'renameColumn';
 
 export interface ColumnView extends BoardColumn {
+  /** Whether the column has a live card, even one that the filter hides. */
+  hasCards: boolean;
   /** The live cards that match the filter. */
   cards: ObjectListItem[];
   /** The mounted part of `cards`. */
@@ -83,17 +85,20 @@ export function useBoardViewModel({
   const runAction = useActionRunner();
   const today = getLocalDay(useFormatters().now);
   const modals = useModalState<BoardModal>();
-  const columnActions = useColumnActions(session);
   const [filter, setFilter] = useState<CardFilter | null>(null);
   const [isEntryOpen, setIsEntryOpen] = useState(false);
   const [selectedColumnId, selectColumn] = useState<string | null>(null);
   const [selectedCardId, selectCard] = useState<string | null>(null);
 
   const query = useMembers(listCardIds(body));
+  const isLiveCard = (cardId: string): boolean =>
+    query.data?.has(cardId) ?? true;
+  const columnActions = useColumnActions(session, isLiveCard);
   const filteredColumns = listColumns(body).map(column => {
     const cards = listLiveMembers(column.cardIds, query.data);
     return {
       ...column,
+      hasCards: cards.length > 0,
       cards: filter ? filterCards(cards, filter, today) : cards,
     };
   });

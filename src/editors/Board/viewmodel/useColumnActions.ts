@@ -25,6 +25,7 @@ export interface ColumnActions {
 
 export function useColumnActions(
   session: EditActions<BoardBody>,
+  isLiveCard: (cardId: string) => boolean,
 ): ColumnActions {
   const { t } = useTranslation();
   const { idGenerator } = usePlatform();
@@ -50,6 +51,6 @@ export function useColumnActions(
     moveColumn: (columnId, offset) =>
       session.updateBody(body => moveColumn(body, columnId, offset)),
     deleteColumn: columnId =>
-      session.updateBody(body => deleteColumn(body, columnId)),
+      session.updateBody(body => deleteColumn(body, columnId, isLiveCard)),
   };
 }

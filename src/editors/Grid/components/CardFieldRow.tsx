@@ -8,8 +8,12 @@ import {
   Touchable,
   useStyles,
 } from '../../../components';
+import { useCellFormatter } from '../../../hooks/useCellFormatter';
 import { useFieldFormatter } from '../../../hooks/useFieldFormatter';
-import { TASK_STATUSES } from '../../../models/objectTypes/task';
+import {
+  findTaskStatus,
+  TASK_STATUSES,
+} from '../../../models/objectTypes/task';
 import { FieldValueInput } from '../../shared/fields/FieldValueInput';
 import type { ValueInputProps } from '../../shared/fields/inputs/ValueInputProps';
 import { createStyles } from '../styles/SlotView.styles';
@@ -30,15 +34,13 @@ export function CardFieldRow({
   onActivate,
   onChange,
 }: CardFieldRowProps): ReactElement {
-  const { object, definition, value } = field;
+  const { object, definition, value, tableCell } = field;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { formatFieldValue } = useFieldFormatter([]);
+  const formatCell = useCellFormatter();
   const [isStatusSheetVisible, setIsStatusSheetVisible] = useState(false);
-  const status =
-    object.typeId === 'task' && definition.key === 'status'
-      ? TASK_STATUSES.find(candidate => candidate === value)
-      : undefined;
+  const status = findTaskStatus(object.typeId, definition.key, value);
   const label = (
     <AppText
       variant="caption"
@@ -49,6 +51,25 @@ export function CardFieldRow({
       {definition.label}
     </AppText>
   );
+  const valueText = tableCell
+    ? formatCell(tableCell.value, tableCell.column)
+    : formatFieldValue(value);
+  const valueLabel = (
+    <AppText
+      color={valueText ? 'text' : 'textSecondary'}
+      numberOfLines={2}
+      style={styles.fieldText}
+    >
+      {valueText || t('fields.empty')}
+    </AppText>
+  );
+
+  function formatAccessibleName(text: string): string {
+    return t('fields.labelAndValue', {
+      label: definition.label,
+      value: text || t('fields.empty'),
+    });
+  }
 
   function renderButton(
     text: string,
@@ -58,10 +79,7 @@ export function CardFieldRow({
     return (
       <Touchable
         feedback="fade"
-        aria-label={t('fields.labelAndValue', {
-          label: definition.label,
-          value: text,
-        })}
+        aria-label={formatAccessibleName(text)}
         onPress={onPress}
         style={styles.field}
       >
@@ -94,19 +112,20 @@ export function CardFieldRow({
       </>
     );
   }
-  if (!isActive && isKeyboardField(field)) {
-    const text = formatFieldValue(value);
-    return renderButton(
-      text || t('fields.empty'),
-      <AppText
-        color={text ? 'text' : 'textSecondary'}
-        numberOfLines={2}
-        style={styles.fieldText}
+  if (tableCell?.column.kind === 'formula') {
+    return (
+      <View
+        accessible
+        aria-label={formatAccessibleName(valueText)}
+        style={styles.field}
       >
-        {text || t('fields.empty')}
-      </AppText>,
-      onActivate,
+        {label}
+        {valueLabel}
+      </View>
     );
+  }
+  if (!isActive && isKeyboardField(field)) {
+    return renderButton(valueText, valueLabel, onActivate);
   }
   const Input = isActive ? ActiveFieldInput : FieldValueInput;
   return (

@@ -8,6 +8,7 @@ import {
   Switch,
 } from '../../../components';
 import { useObjectTypes } from '../../../hooks/useObjectTypes';
+import { getTableId } from '../../../models/objectTypes/table';
 import { FIELD_KIND_ICONS } from '../../shared/fields/fieldKinds';
 import type { CardCell } from '../viewmodel/gridSlots';
 import type { GridViewModel } from '../viewmodel/useGridViewModel';
@@ -25,8 +26,13 @@ export function CardFieldsSheet({
   const type = useObjectTypes().getType(card.object.typeId);
   const modalProps = grid.getModalProps('fields');
   const shownKeys = card.shownFields.map(field => field.definition.key);
+  // The rows of each table have their own fields.
   const sameTypeIds = grid.cards
-    .filter(({ object }) => object.typeId === type.id)
+    .filter(
+      ({ object }) =>
+        object.typeId === type.id &&
+        getTableId(object) === getTableId(card.object),
+    )
     .map(({ ref }) => ref);
 
   function setFieldShown(key: string, isShown: boolean): void {

@@ -14,8 +14,13 @@ import {
   type GridBody,
   type GridPosition,
 } from '../../../models/objectTypes/grid';
-import { convertToField } from '../../../models/objectTypes/table';
+import {
+  convertToField,
+  type TableColumn,
+} from '../../../models/objectTypes/table';
 import type { DataObject } from '../../../models/records';
+import type { CellValue } from '../../../services/formulas/values';
+import { CellReader } from '../../../services/tables/CellReader';
 
 const DEFAULT_FIELD_COUNT = 2;
 
@@ -25,6 +30,8 @@ export interface CardField {
   object: DataObject;
   definition: FieldDefinition;
   value: FieldValue;
+  /** Set for a cell of a table's row. Its `value` may be computed. */
+  tableCell: { column: TableColumn; value: CellValue } | undefined;
 }
 
 export interface CardCell extends CellOfKind<'object'> {
@@ -48,19 +55,23 @@ export function listSlotRows(
   objectsById: MembersById<DataObject> | undefined,
   getType: ObjectTypes['getType'],
   getRowColumns: GetRowColumns,
+  today: string,
 ): GridSlot[][] {
   function resolveCard(cell: CellOfKind<'object'>): CardCell | undefined {
     const object = objectsById?.get(cell.ref);
     if (!object) {
       return undefined;
     }
-    const editableColumns = getRowColumns(object)
-      .slice(1)
-      .filter(column => column.kind !== 'formula');
+    const columns = getRowColumns(object);
+    const reader = new CellReader(columns, today);
+    const findTableCell = (key: string): CardField['tableCell'] => {
+      const column = columns.find(({ id }) => id === key);
+      return column && { column, value: reader.readCell(object, key) };
+    };
     const definitions = listVisibleFields(
       [
         ...getType(object.typeId).fields,
-        ...editableColumns.map(convertToField),
+        ...columns.slice(1).map(convertToField),
       ],
       object.fields,
     );
@@ -74,6 +85,7 @@ export function listSlotRows(
         object,
         definition,
         value: getFieldValue(object.fields, definition.key),
+        tableCell: findTableCell(definition.key),
       }));
     return { ...cell, object, definitions, shownFields };
   }

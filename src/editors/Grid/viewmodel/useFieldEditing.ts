@@ -14,10 +14,15 @@ export interface FieldEditing {
   saveValue: (field: CardField, value: FieldValue, isTyping?: boolean) => void;
 }
 
-export function isKeyboardField({ definition, value }: CardField): boolean {
-  const kind = Array.isArray(value)
-    ? null
-    : getInputKind(definition.kind, value);
+export function isKeyboardField({
+  definition,
+  value,
+  tableCell,
+}: CardField): boolean {
+  const kind =
+    Array.isArray(value) || tableCell?.column.kind === 'formula'
+      ? null
+      : getInputKind(definition.kind, value);
   return kind === 'text' || kind === 'number';
 }
 

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar, type QueryResult } from '../../../components';
 import type { DropEvent } from '../../../components/drag';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useMemberObjects } from '../../../hooks/useMembers';
 import { useObjectTypes } from '../../../hooks/useObjectTypes';
 import { useRowColumns } from '../../../hooks/useRowColumns';
+import { getLocalDay } from '../../../models/dates';
 import {
   listObjectIds,
   type GridBody,
@@ -58,6 +60,7 @@ export function useGridViewModel(props: EditorProps<GridBody>): GridViewModel {
   const { openScreen } = useAppNavigation();
   const { showSnackbar } = useSnackbar();
   const { getType } = useObjectTypes();
+  const today = getLocalDay(useFormatters().now);
   const modals = useModalState<GridModal>();
   const actions = useGridActions(props);
   const [selectedPosition, selectPosition] = useState({ row: 0, col: 0 });
@@ -65,7 +68,7 @@ export function useGridViewModel(props: EditorProps<GridBody>): GridViewModel {
   const body = useMemo(() => normalizeGrid(object.body), [object.body]);
   const query = useMemberObjects(listObjectIds(body));
   const getRowColumns = useRowColumns([...(query.data?.values() ?? [])]);
-  const rows = listSlotRows(body, query.data, getType, getRowColumns);
+  const rows = listSlotRows(body, query.data, getType, getRowColumns, today);
   const slots = rows.flat();
   const cards = listCards(slots);
   const editing = useFieldEditing(
@@ -90,7 +93,8 @@ export function useGridViewModel(props: EditorProps<GridBody>): GridViewModel {
   }
 
   function fillFreeSlot(fillSlot: (slot: GridSlot) => void): void {
-    const position = findFreePosition(body);
+    const cells = slots.flatMap(slot => slot.cell ?? []);
+    const position = findFreePosition({ ...body, cells });
     if (position) {
       fillSlot(getSlot(position));
     } else {

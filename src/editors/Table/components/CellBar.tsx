@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCellFormatter } from '../../../hooks/useCellFormatter';
+import { matchesFieldKind } from '../../../models/fields';
 import { convertToField } from '../../../models/objectTypes/table';
 import { isErrorValue } from '../../../services/formulas/values';
 import { omitError } from '../../../services/tables/cellValues';
@@ -94,6 +95,34 @@ function CellValue({ viewModel, cell }: CellBarProps): ReactElement {
   );
 }
 
+/** Says why a cell is red or amber. */
+function CellExplanation({
+  cell: { column, value, isEditing },
+}: Pick<CellBarProps, 'cell'>): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  if (isErrorValue(value)) {
+    return (
+      <AppText variant="caption" color="error" style={styles.cellError}>
+        {t(`table.formula.explanations.${value.error}`)}
+      </AppText>
+    );
+  }
+  if (
+    isEditing ||
+    column.kind === 'formula' ||
+    matchesFieldKind(convertToField(column), value)
+  ) {
+    return null;
+  }
+  return (
+    <AppText variant="caption" color="warning" style={styles.cellError}>
+      {t(`fields.mismatch.${column.kind}`)}
+    </AppText>
+  );
+}
+
 export function CellBar({ viewModel, cell }: CellBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -106,11 +135,7 @@ export function CellBar({ viewModel, cell }: CellBarProps): ReactElement {
         {cell.column.kind === 'select' && (
           <OptionChips viewModel={viewModel} cell={cell} />
         )}
-        {isErrorValue(cell.value) && (
-          <AppText variant="caption" color="error" style={styles.cellError}>
-            {t(`table.formula.explanations.${cell.value.error}`)}
-          </AppText>
-        )}
+        <CellExplanation cell={cell} />
       </View>
       <View style={styles.cellControls}>
         <View style={styles.cellValue}>

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Touchable, useStyles } from '../../../components';
+import { AppText, Icon, Touchable, useStyles } from '../../../components';
 import { useCellFormatter } from '../../../hooks/useCellFormatter';
 import { isErrorValue } from '../../../services/formulas/values';
 import { computeTotal } from '../../../services/tables/totals';
@@ -43,6 +43,11 @@ function TotalCell({
       onPress={() => viewModel.openColumnModal(id, 'total')}
       style={[styles.bandCell, { width }]}
     >
+      {kind === 'none' && (
+        <View style={styles.totalHint}>
+          <Icon name="sigma" size={16} color="controlOutline" />
+        </View>
+      )}
       <AppText
         variant="caption"
         color="textSecondary"

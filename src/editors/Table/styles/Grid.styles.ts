@@ -49,6 +49,13 @@ export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
       borderColor: colors.border,
     },
     header: { borderBottomWidth: sizes.hairline },
+    totalHint: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      right: spacing.sm,
+      justifyContent: 'center',
+    },
     totals: { borderTopWidth: sizes.hairline },
     bandContent: { flexGrow: 1, flexDirection: 'row' },
     bandCell: {

@@ -7,6 +7,7 @@ import { useCellFormatter } from '../../../hooks/useCellFormatter';
 import { usePlatform } from '../../../hooks/usePlatform';
 import type { FieldValue } from '../../../models/fields';
 import type { ColumnKind } from '../../../models/objectTypes/table';
+import { getDateOrder } from '../../../services/fields/dateText';
 import { formatCellText } from '../../../services/tables/cellValues';
 import { pasteCells } from '../../../services/tables/pasteCells';
 import { saveCell } from '../../../services/tables/rowWrites';
@@ -46,7 +47,7 @@ export function useCellActions(state: TableState): CellActions {
   const { rows, columns, selection, selectedCell, setSelection, showModal } =
     state;
   const { t } = useTranslation();
-  const { clipboard } = usePlatform();
+  const { clipboard, deviceLocale } = usePlatform();
   const { openScreen } = useAppNavigation();
   const { showSnackbar } = useSnackbar();
   const runAction = useActionRunner();
@@ -105,6 +106,7 @@ export function useCellActions(state: TableState): CellActions {
           ? rows.slice(selectedCell.rowIndex).map(row => row.id)
           : [],
         columnId: (selectedCell?.column ?? columns[0]).id,
+        dateOrder: getDateOrder(deviceLocale.getLanguageTag()),
         createColumnLabel: position =>
           t('table.column.defaultName', { position }),
       }),

@@ -3,7 +3,7 @@ import type { Link, ObjectHeader } from '../../../models/records';
 /** The object whose relations are shown. It may not be stored yet. */
 export type PanelObject = Pick<
   ObjectHeader,
-  'id' | 'title' | 'typeId' | 'universeId'
+  'id' | 'title' | 'typeId' | 'universeId' | 'containerId'
 >;
 
 export interface LinksPanelProps {

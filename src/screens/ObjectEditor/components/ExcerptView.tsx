@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Icon, useStyles } from '../../../components';
 import { useFieldFormatter } from '../../../hooks/useFieldFormatter';
+import { useFieldLabels } from '../../../hooks/useFieldLabels';
+import type { FieldValue } from '../../../models/fields';
+import { findTaskStatus } from '../../../models/objectTypes/task';
+import type { DataObject } from '../../../models/records';
 import {
   isEmptyExcerpt,
   type ContentExcerpt,
 } from '../../../services/history/compareVersions';
 import type { ColorName } from '../../../theme';
 import { createStyles } from '../styles/History.styles';
-import type { GetFieldLabel } from '../viewmodel/useFieldLabels';
 
 const INITIAL_LINE_LIMIT = 12;
 const LINE_PAGE_SIZE = 100;
@@ -56,25 +59,35 @@ interface ExcerptViewProps {
   label: string;
   excerpt: ContentExcerpt;
   color?: ColorName;
-  getFieldLabel: GetFieldLabel;
+  /** The object that `excerpt` is from. */
+  object: DataObject;
 }
 
 export function ExcerptView({
   label,
   excerpt,
   color = 'text',
-  getFieldLabel,
+  object,
 }: ExcerptViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { title, fields, lines } = excerpt;
   const { formatFieldValue } = useFieldFormatter(Object.values(fields));
+  const getFieldLabel = useFieldLabels(object);
   const [lineLimit, setLineLimit] = useState(INITIAL_LINE_LIMIT);
+
+  function formatValue(key: string, value: FieldValue): string {
+    const status = findTaskStatus(object.typeId, key, value);
+    return status
+      ? t(`fields.task.statuses.${status}`)
+      : formatFieldValue(value);
+  }
+
   const properties = [
     ...(title === null ? [] : [{ name: t('editor.title'), text: title }]),
     ...Object.entries(fields).map(([key, value]) => ({
       name: getFieldLabel(key),
-      text: formatFieldValue(value),
+      text: formatValue(key, value),
     })),
   ].filter(property => property.name !== null);
 

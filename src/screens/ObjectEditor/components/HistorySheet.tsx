@@ -27,7 +27,6 @@ function VersionList(input: HistoryInput): ReactElement {
     expandedRowId,
     toggleVersion,
     loadMoreVersions,
-    getFieldLabel,
     restoreVersion,
   } = useHistoryViewModel(input);
 
@@ -52,7 +51,7 @@ function VersionList(input: HistoryInput): ReactElement {
                         updatedAt: row.updatedAt,
                         conflictId: row.conflict?.id,
                       }}
-                      getFieldLabel={getFieldLabel}
+                      object={input.object}
                       onRestore={restoreVersion}
                     />
                   </VersionRow>

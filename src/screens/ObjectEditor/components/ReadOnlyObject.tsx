@@ -10,7 +10,6 @@ import {
 import type { DataObject } from '../../../models/records';
 import { useGetCurrentExcerptQuery } from '../../../store/historyApi';
 import { createStyles } from '../styles/ReadOnlyObject.styles';
-import { useFieldLabels } from '../viewmodel/useFieldLabels';
 import { ExcerptView } from './ExcerptView';
 
 /** Replaces the editor of an object whose latest version needs a newer app. */
@@ -22,7 +21,6 @@ export function ReadOnlyObject({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const query = useGetCurrentExcerptQuery(object.id);
-  const getFieldLabel = useFieldLabels(object.typeId);
 
   return (
     <View style={styles.content}>
@@ -37,7 +35,7 @@ export function ReadOnlyObject({
             <ExcerptView
               label={t('syncStatus.readOnly.versionLabel')}
               excerpt={excerpt}
-              getFieldLabel={getFieldLabel}
+              object={object}
             />
           </RowGroup>
         )}

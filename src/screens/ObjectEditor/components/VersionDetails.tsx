@@ -8,25 +8,25 @@ import {
   RowGroup,
   useSubmission,
 } from '../../../components';
+import type { DataObject } from '../../../models/records';
 import type { VersionKey } from '../../../models/versions';
 import {
   isEmptyExcerpt,
   type VersionComparison,
 } from '../../../services/history/compareVersions';
 import { useCompareVersionQuery } from '../../../store/historyApi';
-import type { GetFieldLabel } from '../viewmodel/useFieldLabels';
 import { ExcerptView } from './ExcerptView';
 
 interface DifferencesProps {
   comparison: VersionComparison;
   versionLabel: string;
-  getFieldLabel: GetFieldLabel;
+  object: DataObject;
 }
 
 function Differences({
   comparison,
   versionLabel,
-  getFieldLabel,
+  object,
 }: DifferencesProps): ReactElement {
   const { t } = useTranslation();
   const { onlyInVersion, onlyInCurrent, isBodyChanged } = comparison;
@@ -44,12 +44,12 @@ function Differences({
         label={versionLabel}
         excerpt={onlyInVersion}
         color="warning"
-        getFieldLabel={getFieldLabel}
+        object={object}
       />
       <ExcerptView
         label={t('history.currentVersion')}
         excerpt={onlyInCurrent}
-        getFieldLabel={getFieldLabel}
+        object={object}
       />
     </RowGroup>
   );
@@ -57,13 +57,13 @@ function Differences({
 
 interface VersionDetailsProps {
   versionKey: VersionKey;
-  getFieldLabel: GetFieldLabel;
+  object: DataObject;
   onRestore: (key: VersionKey) => Promise<void>;
 }
 
 export function VersionDetails({
   versionKey,
-  getFieldLabel,
+  object,
   onRestore,
 }: VersionDetailsProps): ReactElement {
   const { t } = useTranslation();
@@ -89,14 +89,14 @@ export function VersionDetails({
               <ExcerptView
                 label={versionLabel}
                 excerpt={comparison.wholeVersion}
-                getFieldLabel={getFieldLabel}
+                object={object}
               />
             </RowGroup>
           ) : (
             <Differences
               comparison={comparison}
               versionLabel={versionLabel}
-              getFieldLabel={getFieldLabel}
+              object={object}
             />
           )}
           {errorMessage ? <Notice tone="error" title={errorMessage} /> : null}

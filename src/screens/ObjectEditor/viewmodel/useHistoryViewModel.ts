@@ -6,6 +6,7 @@ import { useSnackbar } from '../../../components';
 import type { QueryResult } from '../../../components/QueryBoundary';
 import type { EditorProps } from '../../../editors/EditorProps';
 import { useActionRunner } from '../../../hooks/useActionRunner';
+import { useFieldLabels } from '../../../hooks/useFieldLabels';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useServices } from '../../../hooks/useServices';
 import type { VersionKey } from '../../../models/versions';
@@ -16,7 +17,6 @@ import type {
 } from '../../../services/history/HistoryService';
 import { restoreVersion } from '../../../services/history/versions';
 import { useGetHistoryQuery } from '../../../store/historyApi';
-import { useFieldLabels, type GetFieldLabel } from './useFieldLabels';
 
 const PAGE_SIZE = 30;
 
@@ -37,7 +37,6 @@ interface HistoryViewModel {
   expandedRowId: string | undefined;
   toggleVersion: (row: HistoryRow) => void;
   loadMoreVersions: () => void;
-  getFieldLabel: GetFieldLabel;
   restoreVersion: (key: VersionKey) => Promise<void>;
 }
 
@@ -52,7 +51,7 @@ export function useHistoryViewModel({
   const { now, formatTime, formatRelativeDayAndTime } = useFormatters();
   const { conflictService } = useServices();
   const runAction = useActionRunner();
-  const getFieldLabel = useFieldLabels(object.typeId);
+  const getFieldLabel = useFieldLabels(object);
   const [limit, setLimit] = useState(PAGE_SIZE);
   const [expandedRowId, setExpandedRowId] = useState(initialConflictId);
   const history = useGetHistoryQuery({ objectId: object.id, limit });
@@ -120,7 +119,6 @@ export function useHistoryViewModel({
     expandedRowId,
     toggleVersion,
     loadMoreVersions: () => setLimit(limit + PAGE_SIZE),
-    getFieldLabel,
     restoreVersion: async key => {
       await session.runTransaction(transaction =>
         restoreVersion(transaction, key),

@@ -133,8 +133,9 @@ mark[aria-current] * {
   color: var(--color-textSecondary);
 }
 
+/* The padding makes a one-line task as tall as a touch target. */
 .task {
-  --task-padding: 0.375rem;
+  --task-padding: max(0.25rem, (var(--size-touchTarget) - 1.5rem) / 2);
 }
 
 .checkbox {

@@ -1,10 +1,14 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import {
+  findFieldLabel,
+  useFieldLabels,
+  type GetFieldLabel,
+} from '../../../../hooks/useFieldLabels';
+import {
   useObjectTypes,
   type ObjectTypeInfo,
 } from '../../../../hooks/useObjectTypes';
-import { isGeneratedFieldKey } from '../../../../models/fields';
 import { isBuiltInLinkKind, type Relation } from '../../../../models/links';
 import type { PanelObject } from '../types';
 
@@ -12,6 +16,7 @@ export function formatRelationLabel(
   { direction, origin, name }: Pick<Relation, 'direction' | 'origin' | 'name'>,
   sourceType: ObjectTypeInfo,
   t: TFunction,
+  getFieldLabel: GetFieldLabel = key => findFieldLabel(sourceType.fields, key),
 ): string {
   switch (origin) {
     case 'link':
@@ -19,10 +24,7 @@ export function formatRelationLabel(
         ? t(`links.kinds.${direction}.${name}`)
         : name;
     case 'field':
-      return (
-        sourceType.fields.find(field => field.key === name)?.label ??
-        (isGeneratedFieldKey(name) ? t('links.field') : name)
-      );
+      return getFieldLabel(name) ?? t('links.field');
     case 'body':
       // Text mentions an object inline. Every other body arranges the objects that it refers to.
       return sourceType.group === 'write'
@@ -41,5 +43,11 @@ export function useRelationLabel(
   const { t } = useTranslation();
   const { getType } = useObjectTypes();
   const source = relation.direction === 'outgoing' ? object : relation.object;
-  return formatRelationLabel(relation, getType(source.typeId), t);
+  const getFieldLabel = useFieldLabels(source);
+  return formatRelationLabel(
+    relation,
+    getType(source.typeId),
+    t,
+    getFieldLabel,
+  );
 }

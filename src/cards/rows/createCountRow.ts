@@ -1,0 +1,17 @@
+import type { RowDefinition } from './RowDefinition';
+
+type CountKey =
+  | 'board.cardCount'
+  | 'hierarchy.nodeCount'
+  | 'keyValue.pairCount'
+  | 'list.itemCount'
+  | 'table.columnCount'
+  | 'timeline.entryCount';
+
+/** A row whose summary is the object's `itemCount`, such as "9 cards". */
+export function createCountRow(countKey: CountKey): RowDefinition {
+  return {
+    formatSummary: ({ summary }, { t }) =>
+      t(countKey, { count: summary.itemCount ?? 0 }),
+  };
+}
