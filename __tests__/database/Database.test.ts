@@ -1,22 +1,12 @@
-import { createAndroidSqlDriver } from '../../dev/node/androidSqlDriver';
 import { applyMigrations } from '../../src/database/applyMigrations';
 import { Database } from '../../src/database/Database';
+import { createTestSqlDriver } from '../support/createTestSqlDriver';
 
 const CREATE_ITEMS = ['CREATE TABLE items (value INTEGER)'];
 const INSERT_ITEM = ['INSERT INTO items VALUES (1)'];
 
-let sqlDriver;
-
-beforeEach(() => {
-  sqlDriver = createAndroidSqlDriver();
-});
-
-afterEach(() => {
-  sqlDriver.closeDatabase();
-});
-
 async function createDatabase() {
-  const database = new Database(await sqlDriver.openConnection());
+  const database = new Database(await createTestSqlDriver().openConnection());
   const runMigrations = migrations =>
     database.runTransaction(sql => applyMigrations(sql, migrations));
   const selectRows = (statement, parameters?) =>

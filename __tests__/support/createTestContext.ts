@@ -1,7 +1,3 @@
-import {
-  createAndroidSqlDriver,
-  type ClosableSqlDriver,
-} from '../../dev/node/androidSqlDriver';
 import { createNodePlatform } from '../../dev/node/createNodePlatform';
 import type { Entitlement } from '../../src/models/limits';
 import { entitlementPreference } from '../../src/models/preferences';
@@ -12,6 +8,7 @@ import {
   buildObject,
   type NewObjectInput,
 } from '../../src/services/objects/recordFactory';
+import { createTestSqlDriver } from './createTestSqlDriver';
 
 export const START_TIME = Date.parse('2027-03-05T12:00:00.000Z');
 
@@ -19,16 +16,6 @@ interface TestContextOptions {
   entitlement?: Entitlement;
   platform?: Partial<Platform>;
 }
-
-const openDrivers: ClosableSqlDriver[] = [];
-
-function closeDatabases() {
-  openDrivers.splice(0).forEach(driver => driver.closeDatabase());
-}
-
-// All databases of a Jest worker share one fixed-size SQLite heap.
-beforeEach(closeDatabases);
-afterAll(closeDatabases);
 
 function createTestClock() {
   let currentTime = START_TIME;
@@ -45,8 +32,7 @@ function createTestClock() {
 
 /** The app's services over an empty SQLite 3.22 database, with a clock that stands still. */
 export async function createEmptyTestContext(options: TestContextOptions = {}) {
-  const sqlDriver = createAndroidSqlDriver();
-  openDrivers.push(sqlDriver);
+  const sqlDriver = createTestSqlDriver();
   const clock = createTestClock();
   const platform = {
     ...createNodePlatform(sqlDriver),

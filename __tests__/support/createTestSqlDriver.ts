@@ -1,0 +1,21 @@
+import {
+  createAndroidSqlDriver,
+  type ClosableSqlDriver,
+} from '../../dev/node/androidSqlDriver';
+
+const openDrivers: ClosableSqlDriver[] = [];
+
+function closeDatabases() {
+  openDrivers.splice(0).forEach(driver => driver.closeDatabase());
+}
+
+// All databases of a Jest worker share one fixed-size SQLite heap.
+beforeEach(closeDatabases);
+afterAll(closeDatabases);
+
+/** An empty SQLite 3.22 database that is closed after the test. */
+export function createTestSqlDriver() {
+  const sqlDriver = createAndroidSqlDriver();
+  openDrivers.push(sqlDriver);
+  return sqlDriver;
+}
