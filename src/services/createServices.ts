@@ -76,6 +76,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     assetService,
     clock,
     dataStore,
+    editingService,
     secureStorage: platform.secureStorage,
   });
   await accountService.loadState();

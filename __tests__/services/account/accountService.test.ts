@@ -182,6 +182,20 @@ describe('a different account', () => {
     ).toEqual([]);
   });
 
+  test('never receives the unsaved draft of an open editor', async () => {
+    const { phone, note } = await createSwitchContext();
+    const { session, openSession } = phone.editingService.createSession({
+      newObject: { universeId: note.universeId, typeId: 'text' },
+    });
+    const closeSession = openSession();
+    session.updateBody(() => ({ text: 'Private' }), { coalesceKey: 'text' });
+
+    await phone.accountService.confirmAccountSwitch();
+    await closeSession();
+
+    expect(await phone.syncService.countUnsyncedChanges()).toBe(0);
+  });
+
   test.each([
     'universes',
     'objects',

@@ -12,6 +12,7 @@ import { ObservableValue } from '../../models/ObservableValue';
 import { lastSyncedAtPreference } from '../../models/sync';
 import { PreferenceRepository } from '../../repositories/PreferenceRepository';
 import type { AssetService } from '../assets/AssetService';
+import type { EditingService } from '../editing/EditingService';
 import type { DataStore } from '../objects/DataStore';
 import { resetSyncState } from '../sync/pushResults';
 import { isDifferentAccount, transferOwnership } from './ownership';
@@ -23,6 +24,7 @@ const storedSessionSchema = z.object({ token: z.string(), userId: z.string() });
 interface AccountServiceDependencies extends SignInFlowDependencies {
   assetService: AssetService;
   dataStore: DataStore;
+  editingService: EditingService;
 }
 
 /** The session, and the account that owns this device's data. Expected failures are `UserFacingError`s. */
@@ -103,6 +105,8 @@ export class AccountService {
     if (this.unconfirmedSignIn === null) {
       throw new Error('No account switch is pending: switchEmail=null');
     }
+    // An editor under the sign-in screen saves when it closes, which would be in the new account.
+    this.dependencies.editingService.discardPendingWrites();
     await this.startSession(this.unconfirmedSignIn);
     await this.dependencies.assetService.deleteUnusedAssets();
   }

@@ -62,6 +62,11 @@ export class EditingService {
     return keysBySession.flat();
   }
 
+  /** Abandons the unsaved edits of all open sessions. */
+  discardPendingWrites(): void {
+    this.openEntries.forEach(({ session }) => session.discardDraft());
+  }
+
   private openSession(
     session: EditingSession,
     writer: DraftWriter,
