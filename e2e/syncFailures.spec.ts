@@ -28,6 +28,24 @@ for (const [refusalStatus, expectedMessage] of [
   });
 }
 
+test('the indicator reveals the error when Settings was scrolled past it', async ({
+  app,
+  device,
+  memoryServer,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  memoryServer.setSwitches({ refusalStatus: 500 });
+  await device.syncNow();
+  await app.openTab('Settings');
+  await device.getButton(/Delete account/).scrollIntoViewIfNeeded();
+  await app.openTab('Universes');
+
+  await device.getButton('Sync status: Sync failed').tap();
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 test('explains a timeout until a retry uploads the edits', async ({
   app,
   device,

@@ -19,7 +19,8 @@ export type TabStackParamList = {
   ObjectList: { universeId: string; typeId: string };
   Search: { universeId?: string; typeId?: string } | undefined;
   Automations: undefined;
-  Settings: undefined;
+  /** A new `scrollResetKey` returns the screen to its top. */
+  Settings: { scrollResetKey: string } | undefined;
   Trash: undefined;
   Conflicts: undefined;
   Rejections: undefined;

@@ -1,17 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppBar, Screen } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
 import { AccountCard } from './components/AccountCard';
 import { AppSection } from './components/AppSection';
 import { DataSection } from './components/DataSection';
 import { DeleteAccountSection } from './components/DeleteAccountSection';
 import { SyncSection } from './components/SyncSection';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({
+  route,
+}: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Screen isScrollable header={<AppBar title={t('shell.tabs.settings')} />}>
+    <Screen
+      key={route.params?.scrollResetKey}
+      isScrollable
+      header={<AppBar title={t('shell.tabs.settings')} />}
+    >
       <AccountCard />
       <SyncSection />
       <DataSection />

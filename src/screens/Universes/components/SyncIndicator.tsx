@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AppBarButton } from '../../../components';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useConflictCounts } from '../../../hooks/useConflictCounts';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { useSyncSummary } from '../../../hooks/useSyncSummary';
 
 export function SyncIndicator(): ReactElement | null {
   const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
+  const { idGenerator } = usePlatform();
   const summary = useSyncSummary();
   const { unseenCount } = useConflictCounts();
 
@@ -23,7 +25,11 @@ export function SyncIndicator(): ReactElement | null {
       icon={hasConflicts ? 'source-branch' : summary.icon}
       label={label}
       aria-label={t('syncStatus.indicatorLabel', { label })}
-      onPress={() => openScreen(hasConflicts ? 'Conflicts' : 'Settings')}
+      onPress={() =>
+        hasConflicts
+          ? openScreen('Conflicts')
+          : openScreen('Settings', { scrollResetKey: idGenerator.createId() })
+      }
     />
   );
 }
