@@ -5,11 +5,11 @@ import { useStyles, useTheme } from '../../components';
 import { expandFrame, getBounds, getCenter } from '../../models/geometry';
 import {
   getShapeTitle,
-  listConnectors,
   type DiagramBody,
   type Shape,
 } from '../../models/objectTypes/diagram';
 import { getConnectorPaths } from '../../services/diagrams/connectorPaths';
+import { layOutConnectors } from '../../services/diagrams/layOutConnectors';
 import { getOutlinePath } from '../../services/diagrams/outlines';
 import { routeConnector } from '../../services/diagrams/routing';
 import { getShapeColors } from '../shapeColors';
@@ -76,7 +76,7 @@ export function DiagramPreview({
     );
   }
   const { x, y, w, h } = expandFrame(bounds, STROKE_WIDTH);
-  const paths = listConnectors({ ...body, shapes }).map(connector =>
+  const paths = layOutConnectors({ ...body, shapes }).map(connector =>
     getConnectorPaths(routeConnector(connector), connector.arrowheads),
   );
   return (

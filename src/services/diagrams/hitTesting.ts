@@ -1,8 +1,6 @@
 import { findFrameAt, getDistance, type Point } from '../../models/geometry';
-import {
-  listConnectors,
-  type DiagramBody,
-} from '../../models/objectTypes/diagram';
+import type { DiagramBody } from '../../models/objectTypes/diagram';
+import { layOutConnectors } from './layOutConnectors';
 import { getDistanceToConnector, getLabelCenter } from './routing';
 
 /** In screen points: half of a touch target. */
@@ -23,7 +21,7 @@ export function findElementIdAt(
   let nearestDistance = shape
     ? CONNECTOR_HIT_RADIUS_OVER_SHAPE
     : CONNECTOR_HIT_RADIUS / scale;
-  for (const connector of listConnectors(body)) {
+  for (const connector of layOutConnectors(body)) {
     const labelDistance =
       connector.label === ''
         ? Infinity

@@ -20,6 +20,8 @@ export interface RouteEnds {
   from: Outline;
   to: Outline;
   hasOpposite: boolean;
+  /** An index into `listRoutes`. The first route is used when a drag has made it invalid. */
+  routeIndex?: number;
 }
 
 function transposePoint({ x, y }: Point): Point {
@@ -66,33 +68,48 @@ function routeVertically({ from, to, hasOpposite }: RouteEnds): Point[] {
   return [start, { x: start.x, y }, { x: end.x, y }, end];
 }
 
-/** Returns the vertices of a right-angled line from one outline to the other. */
-export function routeConnector({ from, to, hasOpposite }: RouteEnds): Point[] {
+/** Leaves `from` sideways and enters `to` from above or below. Returns null when the bend does not fit. */
+function routeWithOneBend({ from, to }: RouteEnds): Point[] | null {
   'worklet';
   const source = getCenter(from);
   const target = getCenter(to);
-  const distanceX = Math.abs(target.x - source.x);
-  const distanceY = Math.abs(target.y - source.y);
+  const horizontalLength = Math.abs(target.x - source.x) - from.w / 2;
+  const verticalLength = Math.abs(target.y - source.y) - to.h / 2;
+  if (Math.min(horizontalLength, verticalLength) < MIN_SEGMENT_LENGTH) {
+    return null;
+  }
+  return [
+    { x: target.x > source.x ? from.x + from.w : from.x, y: source.y },
+    { x: target.x, y: source.y },
+    { x: target.x, y: target.y > source.y ? to.y : to.y + to.h },
+  ];
+}
 
-  if (
-    Math.min(distanceX - from.w / 2, distanceY - to.h / 2) >= MIN_SEGMENT_LENGTH
-  ) {
-    return [
-      { x: target.x > source.x ? from.x + from.w : from.x, y: source.y },
-      { x: target.x, y: source.y },
-      { x: target.x, y: target.y > source.y ? to.y : to.y + to.h },
-    ];
-  }
-  const gapX = distanceX - (from.w + to.w) / 2;
-  const gapY = distanceY - (from.h + to.h) / 2;
-  if (gapY >= gapX) {
-    return routeVertically({ from, to, hasOpposite });
-  }
-  return routeVertically({
+/** Returns the right-angled lines from one outline to the other, as vertices, in order of preference. */
+export function listRoutes(ends: RouteEnds): Point[][] {
+  'worklet';
+  const { from, to, hasOpposite } = ends;
+  const transposedEnds = {
     from: transposeOutline(from),
     to: transposeOutline(to),
     hasOpposite,
-  }).map(transposePoint);
+  };
+  const gapX = Math.max(to.x - from.x - from.w, from.x - to.x - to.w);
+  const gapY = Math.max(to.y - from.y - from.h, from.y - to.y - to.h);
+  // The axis of the larger gap always qualifies, so the result is never empty.
+  const minGap = Math.min(MIN_SEGMENT_LENGTH, Math.max(gapX, gapY));
+  return [
+    routeWithOneBend(ends),
+    gapY >= minGap ? routeVertically(ends) : null,
+    gapX >= minGap ? routeVertically(transposedEnds).map(transposePoint) : null,
+    routeWithOneBend(transposedEnds)?.map(transposePoint) ?? null,
+  ].filter(route => route !== null);
+}
+
+export function routeConnector(ends: RouteEnds): Point[] {
+  'worklet';
+  const routes = listRoutes(ends);
+  return routes[ends.routeIndex ?? 0] ?? routes[0];
 }
 
 export function getLabelCenter(connector: RouteEnds): Point {

@@ -118,7 +118,9 @@ export function DraftConnectorPicture({
           true,
         );
         drawHighlight(canvas, from, context);
-        drawHighlight(canvas, to, context);
+        if (ends.to) {
+          drawHighlight(canvas, ends.to, context);
+        }
       } else if (source !== undefined) {
         drawHighlight(canvas, source, context);
       }

@@ -1,9 +1,7 @@
 import { renderPng } from '../../../components/skia/renderPng';
 import { centerFrame, getBounds } from '../../../models/geometry';
-import {
-  listConnectors,
-  type DiagramBody,
-} from '../../../models/objectTypes/diagram';
+import type { DiagramBody } from '../../../models/objectTypes/diagram';
+import { layOutConnectors } from '../../../services/diagrams/layOutConnectors';
 import { getLabelCenter } from '../../../services/diagrams/routing';
 import { drawConnector, drawShape } from './drawElements';
 import { MAX_LABEL_SIZE } from './paragraphs';
@@ -13,7 +11,7 @@ export function renderDiagramPng(
   body: DiagramBody,
   context: RenderContext,
 ): Uint8Array {
-  const connectors = listConnectors(body);
+  const connectors = layOutConnectors(body);
   const labelFrames = connectors
     .filter(({ label }) => label !== '')
     .map(connector => centerFrame(MAX_LABEL_SIZE, getLabelCenter(connector)));

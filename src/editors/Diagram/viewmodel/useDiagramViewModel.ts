@@ -8,14 +8,14 @@ import {
   type ViewportController,
 } from '../../../components/viewport';
 import { getBounds, getCenter, type Point } from '../../../models/geometry';
-import {
-  listConnectors,
-  type Connector,
-  type DiagramBody,
-  type Shape,
-  type ShapeKind,
+import type {
+  Connector,
+  DiagramBody,
+  Shape,
+  ShapeKind,
 } from '../../../models/objectTypes/diagram';
 import { findElementIdAt } from '../../../services/diagrams/hitTesting';
+import { layOutConnectors } from '../../../services/diagrams/layOutConnectors';
 import {
   findShape,
   GRID_SIZE,
@@ -72,7 +72,7 @@ export function useDiagramViewModel(
     () => fontProvider && { theme, fontProvider },
     [fontProvider, theme],
   );
-  const connectors = useMemo(() => listConnectors(body), [body]);
+  const connectors = useMemo(() => layOutConnectors(body), [body]);
   const [requestedMode, setMode] = useState<DiagramMode>('select');
   const mode =
     requestedMode === 'connect' && body.shapes.length < 2
