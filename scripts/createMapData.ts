@@ -90,7 +90,7 @@ function createLabel(...[name, lat, lon, minZoom]: LabelRow): LabelRow {
   ];
 }
 
-/** A country is named on its largest polygon, from the zoom at which that is about 45 points wide. */
+/** A country is named on its largest polygon, from the zoom at which that is about 30 points wide. */
 function listCountryLabels(countries: Countries): LabelRow[] {
   return countries.features
     .map(({ geometry, properties: { name } }) => {
@@ -107,7 +107,7 @@ function listCountryLabels(countries: Countries): LabelRow[] {
     .sort((left, right) => right.area - left.area)
     .map(({ name, polygon, area }) => {
       const [lon, lat] = geoCentroid(polygon);
-      const minZoom = Math.min(7, Math.log2(1.1 / Math.sqrt(area)));
+      const minZoom = Math.min(7, Math.log2(0.7 / Math.sqrt(area)));
       return createLabel(
         CURRENT_COUNTRY_NAMES[name] ?? name,
         lat,

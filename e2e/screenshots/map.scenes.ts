@@ -30,7 +30,7 @@ defineScene('empty', async ({ app, page, captureScreen }) => {
   await page
     .getByRole('textbox', { name: 'Coordinates' })
     .fill('135.77, 35.01');
-  await tapButtons(page, 'Save');
+  await tapButtons(page, /^Save$/);
   await captureScreen('error');
 });
 
@@ -65,4 +65,36 @@ defineScene('new location', async ({ app, page, touch, captureScreen }) => {
   await touch.tap(page.locator('iframe'));
   await getPin(page, 'Workshop').waitFor();
   await captureScreen('location-picker');
+});
+
+defineScene('cards', async ({ app, captureScreen }) => {
+  const sampleIds = await app.loadSampleData();
+  await app.evaluate(
+    async ({ services: { objectService } }, { universeIds, objectIds }) => {
+      const image = await objectService.findObject(objectIds['Glaze samples']);
+      const { assetKey } = image!.body as { assetKey: string };
+      await objectService.updateObject(objectIds['Tea tasting'], object => ({
+        ...object,
+        fields: { Photo: { assetKey }, Cost: 4500 },
+      }));
+      const titles = ['Spring route', 'Kyoto', 'Stoneware set', 'Tea tasting'];
+      const cells = titles.map((title, index) => ({
+        id: title,
+        kind: 'object',
+        ref: objectIds[title],
+        row: Math.floor(index / 2),
+        col: index % 2,
+        fieldKeys: ['Photo', 'Cost'],
+      }));
+      await objectService.createObject({
+        universeId: universeIds.Studio,
+        typeId: 'grid',
+        title: 'Scrapbook',
+        body: { rowCount: 2, columnCount: 2, cells },
+      });
+    },
+    sampleIds,
+  );
+  await openRecentObject(app, 'Scrapbook');
+  await captureScreen('cards');
 });

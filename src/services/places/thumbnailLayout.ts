@@ -4,6 +4,7 @@ import {
   MAX_MAP_LATITUDE,
   type Coordinates,
 } from '../../models/coordinates';
+import { clampNumber, type Point } from '../../models/geometry';
 
 /** The width and height of the projected world, in the units of its outline. */
 export const WORLD_SIZE = 3600;
@@ -11,20 +12,15 @@ export const WORLD_SIZE = 3600;
 const MIN_VIEW_SIZE = 80;
 const VIEW_MARGIN_FACTOR = 1.5;
 
-interface WorldPoint {
-  x: number;
-  y: number;
-}
-
 export interface ThumbnailLayout {
-  view: WorldPoint & { width: number; height: number };
-  points: WorldPoint[];
+  view: Point & { width: number; height: number };
+  points: Point[];
   /** The left edge of each copy of the world that is in view. */
   worldOffsets: number[];
 }
 
-function projectToMercator({ lat, lon }: Coordinates): WorldPoint {
-  const mapLat = Math.max(-MAX_MAP_LATITUDE, Math.min(MAX_MAP_LATITUDE, lat));
+function projectToMercator({ lat, lon }: Coordinates): Point {
+  const mapLat = clampNumber(lat, -MAX_MAP_LATITUDE, MAX_MAP_LATITUDE);
   const northing = Math.asinh(Math.tan((mapLat * Math.PI) / 180));
   return {
     x: WORLD_SIZE * (0.5 + lon / 360),

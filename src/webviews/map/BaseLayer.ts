@@ -7,7 +7,8 @@ const TILE_SIZE = 256;
 /** Tiles overlap by one point, which hides their seams at a fractional zoom. */
 const CANVAS_SIZE = TILE_SIZE + 1;
 const TILE_EXTENT = 4096;
-const MAX_TILE_ZOOM = 18;
+/** 100 m span at least 160 points. */
+export const MAX_ZOOM = 18;
 const MIN_RIVER_ZOOM = 4;
 /** Limits the memory of a tile, because iOS caps that of all canvases. */
 const MAX_PIXEL_RATIO = 2;
@@ -25,7 +26,7 @@ function createIndex(lines: Line[], type: 'Polygon' | 'LineString'): GeoJSONVT {
             : { type, coordinates: line },
       })),
     },
-    { extent: TILE_EXTENT, maxZoom: MAX_TILE_ZOOM },
+    { extent: TILE_EXTENT, maxZoom: MAX_ZOOM },
   );
 }
 

@@ -6,23 +6,24 @@ import {
   normalizeCoordinates,
   type Coordinates,
 } from '../../models/coordinates';
-import { BaseLayer } from './BaseLayer';
+import { BaseLayer, MAX_ZOOM } from './BaseLayer';
 import { dragMarker, waitForLongPress } from './gestures';
 import { LabelLayer } from './LabelLayer';
 import type { MapData } from './MapData';
 import { PinLayer } from './PinLayer';
 import type { PinMarker } from './PinMarker';
 import type { HostMessage, PageMessage } from './protocol';
+import { ScreenSpace } from './ScreenSpace';
 
 const WORLD_CENTER: L.LatLngTuple = [25, 15];
 const WORLD_ZOOM = 1.75;
-/** 100 m span at least 160 points. */
-const MAX_ZOOM = 18;
 const MAX_FIT_ZOOM = 17;
 /** Shows the coasts and cities around a single pin. */
 const SINGLE_PIN_ZOOM = 7;
 /** Leaflet cannot limit the latitude alone, so the longitude's limit is 100 turns. */
 const MAX_PAN_LONGITUDE = 36_000;
+
+const SCALE_BAR_BOUNDS = L.bounds([0, 0], [120, 40]);
 
 const FIT_PADDING: L.FitBoundsOptions = {
   paddingTopLeft: [48, 72],
@@ -158,7 +159,10 @@ export class MapPage {
   }
 
   private layOutLabels(): void {
-    this.labelLayer.layOutLabels(this.pinLayer.layOutPins());
+    const space = new ScreenSpace(this.map.getSize());
+    space.occupyBounds(SCALE_BAR_BOUNDS);
+    this.pinLayer.layOutPins(space);
+    this.labelLayer.layOutLabels(space);
   }
 
   private handleViewChange(): void {

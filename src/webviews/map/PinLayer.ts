@@ -2,7 +2,7 @@ import * as L from 'leaflet';
 import { getNearestLongitude } from '../../models/coordinates';
 import { PinMarker } from './PinMarker';
 import type { HostMessage, PagePin } from './protocol';
-import { ScreenSpace } from './ScreenSpace';
+import type { ScreenSpace } from './ScreenSpace';
 
 export class PinLayer {
   private readonly map: L.Map;
@@ -46,9 +46,8 @@ export class PinLayer {
     }
   }
 
-  /** Positions the pins and their labels, and returns the space that they leave. */
-  layOutPins(): ScreenSpace {
-    const space = new ScreenSpace(this.map.getSize());
+  /** A label without room in `space` is hidden, unless its pin is selected. */
+  layOutPins(space: ScreenSpace): void {
     const placements = this.listMarkers()
       .sort((left, right) => Number(right.isSelected) - Number(left.isSelected))
       .map(marker => ({ marker, tip: this.positionMarker(marker) }))
@@ -70,7 +69,6 @@ export class PinLayer {
         space.occupyBounds(bounds);
       }
     }
-    return space;
   }
 
   /** Moves the marker to the copy of the world that is in view, and returns its point on the screen. */
