@@ -95,7 +95,7 @@ test('names a backlink from a cell after its column', async () => {
     columns: [{ label: 'Job' }, { label: 'Brief', kind: 'link' }],
     rows: [],
   });
-  const { id: objectId } = await context.createObject('text', 'Kickoff');
+  const { id: objectId } = await context.createObject('task', 'Kickoff');
   await context.tableService.addRow(context.tableId, {
     title: 'Logo',
     fields: { [context.columnIds.Brief]: { objectId } },
