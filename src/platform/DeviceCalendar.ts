@@ -9,7 +9,7 @@ export interface DeviceCalendarInfo {
 
 /** A single entry, or one occurrence of a recurring entry. */
 export interface DeviceEntry {
-  /** Unique in its calendar. It does not change when the entry is edited or moved. */
+  /** Unique in its calendar, and unchanged by edits to this entry alone. An occurrence has `<series id>/<original start>`. */
   sourceId: string;
   title: string;
   /** Two instants, or the first and the last calendar day of an all-day entry. */

@@ -114,6 +114,21 @@ test('an entry keeps its event when the device assigns new ids', async () => {
   expect(await context.listAllEvents()).toEqual([context.event]);
 });
 
+test('an occurrence keeps its event when its series moves to another hour', async () => {
+  const createOccurrence = (start: string) =>
+    createEntry('Class', { sourceId: `series/${start}`, start });
+  const { runImport, source, event, listAllEvents } = await importOnce([
+    createOccurrence('2027-03-10T10:00:00.000Z'),
+  ]);
+  source.entries = [createOccurrence('2027-03-10T09:00:00.000Z')];
+
+  await runImport();
+
+  expect(await listAllEvents()).toMatchObject([
+    { id: event.id, fields: { start: '2027-03-10T09:00:00.000Z' } },
+  ]);
+});
+
 test('choosing another target moves the imported events', async () => {
   const context = await importOnce();
   const home = await context.createUniverse('Home');

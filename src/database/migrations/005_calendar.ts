@@ -28,6 +28,7 @@ export const calendarMigration: Migration = [
     target_calendar_id TEXT NOT NULL,
     content TEXT NOT NULL,
     removed_at INTEGER,
+    is_adopted INTEGER NOT NULL,
     UNIQUE (source_calendar_id, source_id)
   )`,
 ];

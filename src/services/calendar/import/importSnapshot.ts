@@ -18,12 +18,14 @@ import { assertObjectCapacity } from '../../objects/freeLimits';
 import type { WriteTransaction } from '../../objects/WriteTransaction';
 import type { DeviceSnapshot } from './deviceSnapshot';
 import { listDifferences } from './listDifferences';
+import { planDuplicateRemovals } from './planDuplicateRemovals';
 import {
   planEventWrite,
   type EventChange,
   type EventWrite,
   type PlanContext,
 } from './planEventWrite';
+import { UnmappedEvents } from './UnmappedEvents';
 
 const WRITES_PER_PROGRESS_STEP = 500;
 
@@ -33,7 +35,8 @@ async function planWrites(
   target: DataObject,
 ): Promise<EventWrite[]> {
   const { sql, currentTime } = transaction;
-  const mappings = await new ImportedEventRepository(sql).listMappings();
+  const repository = new ImportedEventRepository(sql);
+  const mappings = await repository.listMappings();
   const differences = listDifferences(snapshot, mappings, target.id);
   const objectIds = differences.flatMap(difference =>
     difference.kind === 'new'
@@ -46,11 +49,21 @@ async function planWrites(
   const context: PlanContext = {
     target,
     objectsById: indexById(objects),
+    unmappedEvents: new UnmappedEvents(
+      await repository.listUnmappedEvents(target.id),
+    ),
     currentTime,
     createBaseRecord: () => transaction.createBaseRecord(),
   };
-  return differences.flatMap(
+  const writes = differences.flatMap(
     difference => planEventWrite(difference, context) ?? [],
+  );
+  const changedIds = new Set(objectIds);
+  const unchangedMappings = mappings.filter(
+    ({ objectId }) => !changedIds.has(objectId),
+  );
+  return writes.concat(
+    await planDuplicateRemovals(sql, unchangedMappings, context),
   );
 }
 

@@ -1,6 +1,10 @@
+import { getLocalDay } from '../../../models/dates';
 import { overlapsDays } from '../../../models/eventRange';
 import { isJsonEqual } from '../../../models/json';
-import type { EventMapping } from '../../../repositories/ImportedEventRepository';
+import type {
+  EntryContent,
+  EventMapping,
+} from '../../../repositories/ImportedEventRepository';
 import type { DeviceSnapshot, SourceEntry } from './deviceSnapshot';
 
 export type Difference =
@@ -12,8 +16,25 @@ function getSourceKey({ sourceCalendarId, sourceId }: SourceEntry): string {
   return JSON.stringify([sourceCalendarId, sourceId]);
 }
 
-function getContentKey({ content }: SourceEntry): string {
-  return JSON.stringify([content.title, content.start, content.end]);
+export function getContentKey({
+  title,
+  start,
+  end,
+}: Pick<EntryContent, 'title' | 'start' | 'end'>): string {
+  return JSON.stringify([title, start, end]);
+}
+
+function getOccurrenceKey({
+  sourceCalendarId,
+  sourceId,
+  content,
+}: SourceEntry): string {
+  const [seriesId] = sourceId.split('/');
+  return JSON.stringify([
+    sourceCalendarId,
+    seriesId,
+    getLocalDay(content.start),
+  ]);
 }
 
 function isCurrent(
@@ -32,6 +53,7 @@ function isCurrent(
 /**
  * A device assigns new ids when an account syncs afresh or an entry changes
  * calendar. Such an entry is recognised by its title and dates, and keeps its event.
+ * So does an occurrence whose whole series moved to another time of day.
  */
 function compareUnmatched(
   entries: readonly SourceEntry[],
@@ -45,12 +67,17 @@ function compareUnmatched(
     ),
   );
   const orphansByContent = new Map(
-    [...orphans].map(mapping => [getContentKey(mapping), mapping]),
+    [...orphans].map(mapping => [getContentKey(mapping.content), mapping]),
+  );
+  const orphansByOccurrence = new Map(
+    [...orphans].map(mapping => [getOccurrenceKey(mapping), mapping]),
   );
   const differences: Difference[] = [];
 
   for (const entry of entries) {
-    const mapping = orphansByContent.get(getContentKey(entry));
+    const mapping =
+      orphansByContent.get(getContentKey(entry.content)) ??
+      orphansByOccurrence.get(getOccurrenceKey(entry));
     if (mapping !== undefined && orphans.has(mapping)) {
       orphans.delete(mapping);
       differences.push({ kind: 'changed', entry, mapping });

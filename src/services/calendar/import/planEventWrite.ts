@@ -8,11 +8,13 @@ import type {
 import { buildObject } from '../../objects/recordFactory';
 import type { SourceEntry } from './deviceSnapshot';
 import type { Difference } from './listDifferences';
+import type { UnmappedEvents } from './UnmappedEvents';
 
 export interface PlanContext {
   target: DataObject;
   /** The mapped events and their previous target calendars, including those in Trash. */
   objectsById: ReadonlyMap<string, DataObject>;
+  unmappedEvents: UnmappedEvents;
   currentTime: number;
   createBaseRecord: () => BaseRecord;
 }
@@ -31,10 +33,16 @@ export interface EventWrite {
 
 function createMapping(
   entry: SourceEntry,
-  objectId: string,
+  { objectId, isAdopted }: Pick<EventMapping, 'objectId' | 'isAdopted'>,
   { target }: PlanContext,
 ): EventMapping {
-  return { ...entry, objectId, targetCalendarId: target.id, removedAt: null };
+  return {
+    ...entry,
+    objectId,
+    isAdopted,
+    targetCalendarId: target.id,
+    removedAt: null,
+  };
 }
 
 /** Copies only what changed on the device, so the user's edits to the rest are kept. */
@@ -69,9 +77,21 @@ function planCreation(entry: SourceEntry, context: PlanContext): EventWrite {
     body: { text: notes },
   });
   return {
-    mapping: createMapping(entry, event.id, context),
+    mapping: createMapping(
+      entry,
+      { objectId: event.id, isAdopted: false },
+      context,
+    ),
     change: { kind: 'added', event, previous: null },
   };
+}
+
+/** Adopts an event with the same title and dates, so that two devices can import one calendar. */
+function planAddition(entry: SourceEntry, context: PlanContext): EventWrite {
+  const objectId = context.unmappedEvents.takeMatchingId(entry.content);
+  return objectId === undefined
+    ? planCreation(entry, context)
+    : { mapping: createMapping(entry, { objectId, isAdopted: true }, context) };
 }
 
 function planUpdate(
@@ -90,7 +110,7 @@ function planUpdate(
   }
   const kind = previous.deletedAt === null ? 'changed' : 'added';
   return {
-    mapping: createMapping(entry, event.id, context),
+    mapping: createMapping(entry, mapping, context),
     change: isJsonEqual(event, previous)
       ? undefined
       : { kind, event, previous },
@@ -114,14 +134,21 @@ function planChange(
   const isPreviousTargetDeleted =
     objectsById.get(mapping.targetCalendarId)?.deletedAt !== null;
   if (isRemovedByImport || isPreviousTargetDeleted) {
-    return planCreation(entry, context);
+    return planAddition(entry, context);
   }
   // The user deleted the event. `content` is kept, so that a restored event receives later changes.
   const nextMapping = {
-    ...createMapping(entry, mapping.objectId, context),
+    ...createMapping(entry, mapping, context),
     content: mapping.content,
   };
   return isJsonEqual(nextMapping, mapping) ? null : { mapping: nextMapping };
+}
+
+export function createRemoval(
+  previous: DataObject,
+  deletedAt: number,
+): EventChange {
+  return { kind: 'removed', event: { ...previous, deletedAt }, previous };
 }
 
 function planRemoval(
@@ -129,13 +156,16 @@ function planRemoval(
   { objectsById, currentTime }: PlanContext,
 ): EventWrite | null {
   const previous = objectsById.get(mapping.objectId);
-  if (previous === undefined || previous.deletedAt !== null) {
+  if (
+    mapping.isAdopted ||
+    previous === undefined ||
+    previous.deletedAt !== null
+  ) {
     return null;
   }
-  const event = { ...previous, deletedAt: currentTime };
   return {
     mapping: { ...mapping, removedAt: currentTime },
-    change: { kind: 'removed', event, previous },
+    change: createRemoval(previous, currentTime),
   };
 }
 
@@ -146,7 +176,7 @@ export function planEventWrite(
 ): EventWrite | null {
   switch (difference.kind) {
     case 'new':
-      return planCreation(difference.entry, context);
+      return planAddition(difference.entry, context);
     case 'changed':
       return planChange(difference.entry, difference.mapping, context);
     case 'missing':
