@@ -142,3 +142,12 @@ test('converts the visible entries to Markdown', () => {
     timelineType.convertToMarkdown(BODY, new Map([['note', 'Programme']])),
   ).toBe('- 5 Mar 2027, 14:00: Recital\n  Programme\n- 5 Mar 2027: Lesson');
 });
+
+test('the summary is the newest text, which no deleted object can change', () => {
+  const body = createBody(TEXT_ENTRY, MIXED_ENTRY, {
+    ...OBJECT_ENTRY,
+    date: '2027-04-01',
+  });
+
+  expect(timelineType.getSummary(body)).toEqual({ excerpt: 'Recital' });
+});

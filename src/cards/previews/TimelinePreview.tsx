@@ -23,31 +23,29 @@ export function TimelinePreview({
 }: PreviewProps<TimelineBody>): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
-  const entries = listOrderedEntries(body).slice(0, MAX_PREVIEW_LINES);
-  const { data: membersById } = useMembers(listEntryObjectIds(entries));
+  const { data: membersById } = useMembers(listEntryObjectIds(body.entries));
+  const entries = listOrderedEntries(body)
+    .filter(entry => isEntryVisible(entry, membersById))
+    .slice(0, MAX_PREVIEW_LINES);
 
-  if (entries.length === 0) {
-    return (
-      <PreviewPlaceholder message={t('timeline.entryCount', { count: 0 })} />
-    );
+  if (membersById !== undefined && entries.length === 0) {
+    return <PreviewPlaceholder message={t('timeline.empty.title')} />;
   }
   return (
     <PreviewContent>
-      {entries
-        .filter(entry => isEntryVisible(entry, membersById))
-        .map(({ id, date, title, text, objectId }) => (
-          <PreviewLine
-            key={id}
-            leading={<Icon name="circle-outline" size={10} color="orange" />}
-            label={joinDetails([
-              formatDay(date),
-              title ||
-                createExcerpt(text) ||
-                (objectId && membersById?.get(objectId)?.title) ||
-                t('objects.untitled'),
-            ])}
-          />
-        ))}
+      {entries.map(({ id, date, title, text, objectId }) => (
+        <PreviewLine
+          key={id}
+          leading={<Icon name="circle-outline" size={10} color="orange" />}
+          label={joinDetails([
+            formatDay(date),
+            title ||
+              createExcerpt(text) ||
+              (objectId && membersById?.get(objectId)?.title) ||
+              t('objects.untitled'),
+          ])}
+        />
+      ))}
     </PreviewContent>
   );
 }

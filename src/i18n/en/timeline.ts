@@ -1,7 +1,4 @@
 export const timeline = {
-  entryCount_zero: 'No entries',
-  entryCount_one: '{{count, number}} entry',
-  entryCount_other: '{{count, number}} entries',
   entriesSince_one: '{{count, number}} entry',
   entriesSince_other: '{{count, number}} entries since {{month}}',
   order: { newest: 'Newest', oldest: 'Oldest' },

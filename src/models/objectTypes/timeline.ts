@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { convertToLocalDate, isDateText } from '../dates';
+import type { BodySummary } from '../records';
+import { createExcerpt } from '../text';
 import { formatListDate, formatListItem } from './markdownList';
 import type { ObjectTypeDefinition, TitlesById } from './ObjectTypeDefinition';
 
@@ -50,6 +52,14 @@ export function listEntryObjectIds(
   return [...new Set(entries.flatMap(entry => entry.objectId ?? []))];
 }
 
+/** The newest text. A count derived from the body would include the entries of deleted objects. */
+function getSummary({ entries }: TimelineBody): BodySummary {
+  const entry = listOrderedEntries({ entries, order: 'newest' }).find(
+    hasEntryText,
+  );
+  return entry ? { excerpt: createExcerpt(entry.title || entry.text) } : {};
+}
+
 function convertToMarkdown(
   body: TimelineBody,
   titlesById?: TitlesById,
@@ -74,7 +84,7 @@ export const timelineType: ObjectTypeDefinition<TimelineBody> = {
   createBody: () => ({ entries: [], order: 'newest' }),
   getSearchText: body =>
     body.entries.flatMap(({ title, text }) => [title, text]).join('\n'),
-  getSummary: body => ({ itemCount: body.entries.length }),
+  getSummary,
   convertToMarkdown,
   getReferencedIds: body => listEntryObjectIds(body.entries),
   remapIds: (body, mapId) => ({
