@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { formatDuration } from '../../../i18n/formatDuration';
 import type {
   Bucket,
@@ -29,6 +30,7 @@ export function useChartBars(
 ): ChartBars {
   const { t } = useTranslation();
   const { formatDate, formatDay, formatTime } = useFormatters();
+  const { deviceLocale } = usePlatform();
   const hasWideBars = buckets.length <= MAX_WIDE_BAR_COUNT;
   const labelInterval = hasWideBars
     ? 1
@@ -42,6 +44,10 @@ export function useChartBars(
   const formatName = nameFormatters[bucketUnit];
 
   function formatAxisLabel(time: number, isCurrent: boolean): string {
+    // Four labels of the form "12:00 PM" overlap at a width of 320 points.
+    if (bucketUnit === 'hour' && !deviceLocale.uses24HourClock()) {
+      return formatDate(time, { hour: 'numeric', hour12: true });
+    }
     if (hasWideBars && bucketUnit === 'day') {
       return isCurrent
         ? t('time.today')
