@@ -1,11 +1,11 @@
 import {
   openCalendarImport,
   openSearchResult,
-  pickDate,
   tapButton,
   test,
 } from './support/calendar';
 import { expect } from './support/fixtures';
+import { pickDate } from './support/itemForm';
 import { seedObject } from './support/objectEditor';
 
 test('a new event of two days shows on both days of its calendar', async ({
@@ -19,7 +19,7 @@ test('a new event of two days shows on both days of its calendar', async ({
 
   await page.getByRole('switch', { name: 'All day' }).tap();
   await page.getByRole('textbox', { name: 'Title' }).fill('Print fair');
-  await pickDate(page, /^Ends on/, 'date', '2027-01-13');
+  await pickDate(page, 'Ends on', 'date', '2027-01-13');
   await tapButton(page, /^Back$/);
 
   await expect(

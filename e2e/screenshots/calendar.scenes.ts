@@ -1,10 +1,10 @@
 import {
   openCalendarImport,
   openSearchResult,
-  pickDate,
   START_TIME,
   tapButton,
 } from '../support/calendar';
+import { pickDate } from '../support/itemForm';
 import { seedObject } from '../support/objectEditor';
 import { seedUniverse } from '../support/seedUniverse';
 import { defineScene } from './defineScene';
@@ -24,7 +24,7 @@ defineScene('month and event', async ({ app, page, captureScreen }) => {
   await tapButton(page, 'Reminder');
   await captureScreen('reminder-choices');
   await page.getByRole('radio', { name: '1 hour before' }).tap();
-  await pickDate(page, /^Ends at/, 'time', '08:00');
+  await pickDate(page, 'Ends at', 'time', '08:00');
   await captureScreen('event-errors');
 });
 

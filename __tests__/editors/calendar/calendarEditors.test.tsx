@@ -48,7 +48,7 @@ test('moving the start moves the end', async () => {
 
   await pickDate(/^Starts at/, '2027-03-10T18:00Z');
 
-  expect(await screen.findByLabelText('Ends at 19:30')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Ends at · 19:30')).toBeOnTheScreen();
 });
 
 test('an end before the start is refused with a message', async () => {
@@ -59,7 +59,7 @@ test('an end before the start is refused with a message', async () => {
   expect(
     screen.getByText('An event can’t end before it starts.'),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Ends at 16:30')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Ends at · 16:30')).toBeOnTheScreen();
 });
 
 test('an event can leave its calendar', async () => {

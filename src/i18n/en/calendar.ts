@@ -16,8 +16,8 @@ export const calendar = {
   event: {
     starts: 'Starts',
     ends: 'Ends',
-    date: '{{label}} on {{value}}',
-    time: '{{label}} at {{value}}',
+    date: '{{label}} on',
+    time: '{{label}} at',
     noDate: 'No date',
     calendar: 'Calendar',
     noCalendar: 'None',

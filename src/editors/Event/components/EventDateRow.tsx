@@ -1,15 +1,8 @@
 import moment from 'moment';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import {
-  AppText,
-  ListRow,
-  Notice,
-  Touchable,
-  useStyles,
-  type IconName,
-} from '../../../components';
+import { View } from 'react-native';
+import { ListRow, Notice, useStyles, type IconName } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import {
   convertToLocalDate,
@@ -17,11 +10,8 @@ import {
   isInstant,
   replaceDay,
 } from '../../../models/dates';
-import type { DatePickerProps } from '../../../platform/DatePicker';
-import { ThemedDatePicker } from '../../shared/fields/inputs/ThemedDatePicker';
+import { DatePickerButton } from '../../shared/items/DatePickerButton';
 import { createStyles } from '../styles/EventDateRow.styles';
-
-type PickerMode = DatePickerProps['mode'];
 
 interface EventDateRowProps {
   icon: IconName;
@@ -41,8 +31,8 @@ export function EventDateRow({
 }: EventDateRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { now, formatDate, formatDay, formatTime } = useFormatters();
-  const [pickerMode, setPickerMode] = useState<PickerMode | null>(null);
+  const { now, formatDate, formatDay } = useFormatters();
+  const time = value === null ? now : convertToLocalDate(value).getTime();
 
   function getDayText(): string {
     if (value === null) {
@@ -53,37 +43,6 @@ export function EventDateRow({
       : formatDay(value);
   }
 
-  function openPicker(mode: PickerMode): void {
-    Keyboard.dismiss();
-    setPickerMode(mode);
-  }
-
-  function confirmPicker(date: Date): void {
-    setPickerMode(null);
-    onChange(
-      pickerMode === 'date'
-        ? replaceDay(value, getLocalDay(date))
-        : date.toISOString(),
-    );
-  }
-
-  function renderButton(mode: PickerMode, text: string): ReactElement {
-    return (
-      <Touchable
-        feedback="fade"
-        aria-label={t(`calendar.event.${mode}`, { label, value: text })}
-        onPress={() => openPicker(mode)}
-        style={styles.target}
-      >
-        <View style={styles.button}>
-          <AppText variant="secondaryMedium" style={styles.buttonText}>
-            {text}
-          </AppText>
-        </View>
-      </Touchable>
-    );
-  }
-
   return (
     <>
       <ListRow
@@ -91,24 +50,31 @@ export function EventDateRow({
         title={label}
         trailingControl={
           <View style={styles.buttons}>
-            {renderButton('date', getDayText())}
-            {value !== null &&
-              isInstant(value) &&
-              renderButton('time', formatTime(value))}
+            <DatePickerButton
+              mode="date"
+              label={t('calendar.event.date', { label })}
+              time={time}
+              text={getDayText()}
+              onChange={pickedTime =>
+                onChange(replaceDay(value, getLocalDay(pickedTime)))
+              }
+            />
+            {value !== null && isInstant(value) && (
+              <DatePickerButton
+                mode="time"
+                label={t('calendar.event.time', { label })}
+                time={time}
+                onChange={pickedTime =>
+                  onChange(new Date(pickedTime).toISOString())
+                }
+              />
+            )}
           </View>
         }
       />
       {error ? (
         <Notice tone="error" title={error} style={styles.error} />
       ) : null}
-      {pickerMode && (
-        <ThemedDatePicker
-          mode={pickerMode}
-          value={convertToLocalDate(value ?? getLocalDay(now))}
-          onConfirm={confirmPicker}
-          onCancel={() => setPickerMode(null)}
-        />
-      )}
     </>
   );
 }

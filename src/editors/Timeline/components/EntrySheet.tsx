@@ -88,7 +88,7 @@ export function EntrySheet({
                   <DatePickerButton
                     mode="time"
                     label={t('fields.date.time')}
-                    placeholder={
+                    text={
                       isInstant(date) ? undefined : t('fields.date.addTime')
                     }
                     time={getPickerTime(date)}

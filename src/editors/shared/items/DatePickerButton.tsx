@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { joinDetails } from '../../../cards/joinDetails';
-import { Button } from '../../../components';
+import { AppText, Touchable, useStyles } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { truncateToMinute } from '../../../models/durations';
 import { ThemedDatePicker } from '../fields/inputs/ThemedDatePicker';
+import { createStyles } from './styles/DatePickerButton.styles';
 
 interface DatePickerButtonProps {
   mode: 'date' | 'time';
@@ -12,8 +13,8 @@ interface DatePickerButtonProps {
   label: string;
   /** Milliseconds since the epoch. */
   time: number;
-  /** Replaces the value while none is set. `time` is then the picker's initial selection. */
-  placeholder?: string;
+  /** Replaces the formatted `time` on the button. */
+  text?: string;
   onChange: (time: number) => void;
 }
 
@@ -21,13 +22,19 @@ export function DatePickerButton({
   mode,
   label,
   time,
-  placeholder,
+  text,
   onChange,
 }: DatePickerButtonProps): ReactElement {
+  const styles = useStyles(createStyles);
   const { formatDay, formatTime } = useFormatters();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const formatValue = mode === 'date' ? formatDay : formatTime;
-  const text = placeholder ?? formatValue(time);
+  const buttonText = text ?? formatValue(time);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerVisible(true);
+  }
 
   function confirmDate(date: Date): void {
     setIsPickerVisible(false);
@@ -38,16 +45,18 @@ export function DatePickerButton({
 
   return (
     <>
-      <Button
-        isCompact
-        variant={placeholder ? 'text' : 'tinted'}
-        label={text}
-        aria-label={joinDetails([label, text])}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerVisible(true);
-        }}
-      />
+      <Touchable
+        feedback="fade"
+        aria-label={joinDetails([label, buttonText])}
+        onPress={openPicker}
+        style={styles.target}
+      >
+        <View style={styles.button}>
+          <AppText variant="secondaryMedium" style={styles.text}>
+            {buttonText}
+          </AppText>
+        </View>
+      </Touchable>
       {isPickerVisible && (
         <ThemedDatePicker
           mode={mode}
