@@ -38,11 +38,11 @@ export function TimelinePreview({
           key={id}
           leading={<Icon name="circle-outline" size={10} color="orange" />}
           label={joinDetails([
-            formatDay(date),
             title ||
               createExcerpt(text) ||
               (objectId && membersById?.get(objectId)?.title) ||
               t('objects.untitled'),
+            formatDay(date),
           ])}
         />
       ))}
