@@ -5,8 +5,7 @@ type CountKey =
   | 'hierarchy.nodeCount'
   | 'keyValue.pairCount'
   | 'list.itemCount'
-  | 'table.columnCount'
-  | 'timeline.entryCount';
+  | 'table.columnCount';
 
 /** A row whose summary is the object's `itemCount`, such as "9 cards". */
 export function createCountRow(countKey: CountKey): RowDefinition {

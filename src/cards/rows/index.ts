@@ -33,7 +33,7 @@ const ROW_DEFINITIONS: Record<BuiltInTypeId, RowDefinition> = {
   table: createCountRow('table.columnCount'),
   task: taskRow,
   text: excerptRow,
-  timeline: createCountRow('timeline.entryCount'),
+  timeline: excerptRow,
   timelog: timelogRow,
 };
 
