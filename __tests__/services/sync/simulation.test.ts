@@ -1,6 +1,6 @@
 import { runSimulation } from '../../../bench/simulation/runSimulation';
+import { createAndroidSqlDriver } from '../../../dev/node/androidSqlDriver';
 import * as conflictRule from '../../../src/services/sync/conflictRule';
-import { createTestSqlDriver } from '../../support/createTestSqlDriver';
 
 const { resolveConflict } = conflictRule;
 
@@ -9,7 +9,7 @@ afterEach(() => jest.restoreAllMocks());
 test.each([1, 2, 3, 4, 5])(
   'three devices converge without a lost edit: seed %d',
   async seed => {
-    const { conflictCount } = await runSimulation(seed, createTestSqlDriver);
+    const { conflictCount } = await runSimulation(seed, createAndroidSqlDriver);
 
     expect(conflictCount).toBeGreaterThan(0);
   },
@@ -43,7 +43,7 @@ test.each([
   async (_description, brokenRule, expectedMessage) => {
     jest.spyOn(conflictRule, 'resolveConflict').mockImplementation(brokenRule);
 
-    await expect(runSimulation(1, createTestSqlDriver)).rejects.toThrow(
+    await expect(runSimulation(1, createAndroidSqlDriver)).rejects.toThrow(
       expectedMessage,
     );
   },
