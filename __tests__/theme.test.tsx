@@ -1,3 +1,5 @@
+import { getInkStyle } from '../src/cards/inkStyle';
+import { INK_COLORS } from '../src/models/objectTypes/drawing';
 import { TYPE_COLORS } from '../src/models/records';
 import { themes, TONE_COLORS } from '../src/theme';
 
@@ -50,6 +52,15 @@ describe.each([themes.light, themes.dark])('$colorScheme theme', theme => {
 
       expect(contrast).toBeGreaterThanOrEqual(3);
     });
+  });
+
+  test.each(INK_COLORS)('the %s pen has 3:1 contrast on the canvas', color => {
+    const contrast = computeContrast(
+      parseChannels(getInkStyle({ tool: 'pen', color }, theme).color),
+      parseChannels(theme.colors.surface),
+    );
+
+    expect(contrast).toBeGreaterThanOrEqual(3);
   });
 
   test.each([

@@ -6,9 +6,11 @@ import { addChecklists } from './checklists';
 import { addClients } from './clients';
 import { addContainers } from './containers';
 import { addDiagrams } from './diagrams';
+import { addDrawings } from './drawings';
 import { addHierarchies } from './hierarchies';
 import { addImages } from './images';
 import { addKeyValues } from './keyValues';
+import { addLayouts } from './layouts';
 import { addLinks } from './links';
 import { addNotes } from './notes';
 import { addPlaces } from './places';
@@ -39,6 +41,8 @@ const AREA_LOADERS = [
   addKeyValues,
   addHierarchies,
   addDiagrams,
+  addDrawings,
+  addLayouts,
   addLinks,
   addSavedQueries,
 ];

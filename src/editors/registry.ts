@@ -9,12 +9,14 @@ import { BoardEditor } from './Board/BoardEditor';
 import { CalendarEditor } from './Calendar/CalendarEditor';
 import { ChecklistEditor } from './Checklist/ChecklistEditor';
 import { DiagramEditor } from './Diagram/DiagramEditor';
+import { DrawingEditor } from './Drawing/DrawingEditor';
 import type { EditorProps } from './EditorProps';
 import { EventEditor } from './Event/EventEditor';
 import { GridEditor } from './Grid/GridEditor';
 import { HierarchyEditor } from './Hierarchy/HierarchyEditor';
 import { ImageEditor } from './Image/ImageEditor';
 import { KeyValueEditor } from './KeyValue/KeyValueEditor';
+import { LayoutEditor } from './Layout/LayoutEditor';
 import { ListEditor } from './List/ListEditor';
 import { LocationEditor } from './Location/LocationEditor';
 import { MapEditor } from './Map/MapEditor';
@@ -55,7 +57,9 @@ const EDITORS: EditorRegistry = {
   timeline: () => TimelineEditor,
   timelog: () => TimelogEditor,
   diagram: () => DiagramEditor,
+  layout: () => LayoutEditor,
   grid: () => GridEditor,
+  drawing: () => DrawingEditor,
   image: () => ImageEditor,
   score: () => ScoreEditor,
   map: () => MapEditor,

@@ -8,12 +8,14 @@ import { BoardPreview } from './BoardPreview';
 import { CalendarPreview } from './CalendarPreview';
 import { ChecklistPreview } from './ChecklistPreview';
 import { DiagramPreview } from './DiagramPreview';
+import { DrawingPreview } from './DrawingPreview';
 import { EventPreview } from './EventPreview';
 import { FieldsPreview } from './FieldsPreview';
 import { GridPreview } from './GridPreview';
 import { HierarchyPreview } from './HierarchyPreview';
 import { ImagePreview } from './ImagePreview';
 import { KeyValuePreview } from './KeyValuePreview';
+import { LayoutPreview } from './LayoutPreview';
 import { ListPreview } from './ListPreview';
 import { LocationPreview } from './LocationPreview';
 import { MapPreview } from './MapPreview';
@@ -37,11 +39,13 @@ const PREVIEWS: PreviewRegistry = {
   calendar: CalendarPreview,
   checklist: ChecklistPreview,
   diagram: DiagramPreview,
+  drawing: DrawingPreview,
   event: EventPreview,
   grid: GridPreview,
   hierarchy: HierarchyPreview,
   image: ImagePreview,
   keyvalue: KeyValuePreview,
+  layout: LayoutPreview,
   list: ListPreview,
   location: LocationPreview,
   map: MapPreview,

@@ -167,6 +167,16 @@ export const objectTypes = {
     emptyTitle: 'No diagrams in {{universeName}} yet',
     description: 'A diagram joins shapes with arrows, for flows and plans.',
   },
+  layout: {
+    name: 'Layout',
+    pluralName: 'Layouts',
+    count_one: '{{count, number}} layout',
+    count_other: '{{count, number}} layouts',
+    create: 'New layout',
+    emptyTitle: 'No layouts in {{universeName}} yet',
+    description:
+      'A layout gathers previews of your objects on a free canvas, such as a moodboard.',
+  },
   grid: {
     name: 'Grid',
     pluralName: 'Grids',
@@ -176,6 +186,16 @@ export const objectTypes = {
     emptyTitle: 'No grids in {{universeName}} yet',
     description:
       'A grid places objects, headers and images in rows and columns.',
+  },
+  drawing: {
+    name: 'Drawing',
+    pluralName: 'Drawings',
+    count_one: '{{count, number}} drawing',
+    count_other: '{{count, number}} drawings',
+    create: 'New drawing',
+    emptyTitle: 'No drawings in {{universeName}} yet',
+    description:
+      'A drawing is a canvas for sketches and handwriting, with a pen and a highlighter.',
   },
   image: {
     name: 'Image',

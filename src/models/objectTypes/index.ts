@@ -2,11 +2,13 @@ import { boardType } from './board';
 import { calendarType } from './calendar';
 import { checklistType } from './checklist';
 import { diagramType } from './diagram';
+import { drawingType } from './drawing';
 import { eventType } from './event';
 import { gridType } from './grid';
 import { hierarchyType } from './hierarchy';
 import { imageType } from './image';
 import { keyValueType } from './keyValue';
+import { layoutType } from './layout';
 import { listType } from './list';
 import { locationType } from './location';
 import { mapType } from './map';
@@ -44,7 +46,9 @@ export const BUILT_IN_TYPES = {
   timeline: timelineType,
   timelog: timelogType,
   diagram: diagramType,
+  layout: layoutType,
   grid: gridType,
+  drawing: drawingType,
   image: imageType,
   score: scoreType,
   map: mapType,

@@ -1,0 +1,23 @@
+export const drawing = {
+  strokeCount_one: '{{count, number}} stroke',
+  strokeCount_other: '{{count, number}} strokes',
+  canvas_one: 'Drawing with {{count, number}} stroke',
+  canvas_other: 'Drawing with {{count, number}} strokes',
+  emptyTitle: 'Nothing drawn yet',
+  emptyMessage: 'Draw with one finger.\nMove and zoom with two.',
+  full: 'This drawing has reached its 1 MB limit. Erase some strokes or start a new drawing.',
+  tools: { pen: 'Pen', highlighter: 'Highlighter', eraser: 'Eraser' },
+  color: 'Colour',
+  colors: {
+    ink: 'Ink',
+    slate: 'Grey',
+    blue: 'Blue',
+    emerald: 'Green',
+    amber: 'Amber',
+    orange: 'Orange',
+    pink: 'Pink',
+    violet: 'Violet',
+  },
+  width: 'Width',
+  widths: { fine: 'Fine', medium: 'Medium', bold: 'Bold', heavy: 'Heavy' },
+} as const;

@@ -1,0 +1,26 @@
+export const layout = {
+  emptyTitle: 'Nothing here yet',
+  emptyMessage:
+    'Gather notes, images and any other objects, and arrange them freely.',
+  select: 'Select',
+  pan: 'Pan',
+  addObject: 'Add object',
+  text: 'Text',
+  export: 'Export',
+  exporting: 'Preparing the image…',
+  open: 'Open',
+  arrange: 'Arrange',
+  remove: 'Remove from layout',
+  removed: 'Removed from the layout',
+  addText: 'Add text',
+  editText: 'Edit text',
+  textRequired: 'Enter some text.',
+  textStyle: 'Style',
+  textStyles: { heading: 'Heading', body: 'Body', sticky: 'Sticky note' },
+  moves: {
+    front: 'Bring to front',
+    forward: 'Bring forward',
+    backward: 'Send backward',
+    back: 'Send to back',
+  },
+} as const;
