@@ -60,3 +60,31 @@ defineScene('project flow', async ({ app, page, touch, captureScreen }) => {
   await tapButtons(page, 'Style');
   await captureScreen('style');
 });
+
+defineScene('card', async ({ app, page, captureScreen }) => {
+  await app.evaluate(
+    ({ services }, { universeIds, objectIds }) =>
+      services.objectService.createObject({
+        universeId: universeIds['Piano practice'],
+        typeId: 'layout',
+        title: 'Overview',
+        body: {
+          items: [
+            {
+              id: 'card',
+              kind: 'object',
+              objId: objectIds['Project flow'],
+              x: 0,
+              y: 0,
+              w: 240,
+              h: 320,
+            },
+          ],
+        },
+      }),
+    await app.loadSampleData(),
+  );
+  await tapButtons(page, 'Piano practice', /Overview/);
+  await page.getByText('Enquiry').waitFor();
+  await captureScreen('card');
+});

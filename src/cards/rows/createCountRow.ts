@@ -2,6 +2,7 @@ import type { RowDefinition } from './RowDefinition';
 
 type CountKey =
   | 'board.cardCount'
+  | 'diagram.shapeCount'
   | 'drawing.strokeCount'
   | 'hierarchy.nodeCount'
   | 'keyValue.pairCount'

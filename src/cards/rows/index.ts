@@ -2,7 +2,6 @@ import { isBuiltInTypeId, type BuiltInTypeId } from '../../models/objectTypes';
 import type { ObjectHeader } from '../../models/records';
 import { checklistRow } from './checklistRow';
 import { createCountRow } from './createCountRow';
-import { diagramRow } from './diagramRow';
 import { eventRow } from './eventRow';
 import { excerptRow } from './excerptRow';
 import { fieldValuesRow } from './fieldValuesRow';
@@ -17,7 +16,7 @@ const ROW_DEFINITIONS: Record<BuiltInTypeId, RowDefinition> = {
   board: createCountRow('board.cardCount'),
   calendar: excerptRow,
   checklist: checklistRow,
-  diagram: diagramRow,
+  diagram: createCountRow('diagram.shapeCount'),
   drawing: createCountRow('drawing.strokeCount'),
   event: eventRow,
   grid: createCountRow('board.cardCount'),
