@@ -94,7 +94,7 @@ const darkColors: Colors = {
   imageBackdrop: '#05070c',
   onImageBackdrop: '#d1d5db',
   mapWater: '#0c1a28',
-  mapLand: '#212839',
+  mapLand: '#283044',
   mapCoast: '#34506a',
   mapBorder: '#596277',
   mapGraticule: '#f3f4f61a',

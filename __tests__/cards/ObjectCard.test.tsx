@@ -14,6 +14,7 @@ test.each([
   ['Practice time', '1 h 20 min'],
   ['Milestones', /First lesson/],
   ['Trip essentials', 'QX7R4M'],
+  ['Kyoto', 'Higashiyama Ward'],
   ['Kiln rebrand', 'Logo handoff'],
 ])('the card of "%s" shows "%s"', async (title, expectedText) => {
   const context = await createEmptyTestContext();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, PromptDialog } from '../../components';
+import { AppText, ListRow, PromptDialog } from '../../components';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import type { TextBody } from '../../models/objectTypes/textBody';
 import type { EditorProps } from '../EditorProps';
@@ -29,7 +29,11 @@ export function LocationEditor(props: EditorProps<TextBody>): ReactElement {
           <ListRow
             icon={field.key === 'lat' ? 'latitude' : 'longitude'}
             title={t(`location.fields.${field.key}`)}
-            value={formatFieldValue(value) || t('fields.empty')}
+            trailing={
+              <AppText color={value === null ? 'textSecondary' : 'text'}>
+                {formatFieldValue(value) || t('fields.empty')}
+              </AppText>
+            }
             onPress={() => openModal('text')}
           />
         );

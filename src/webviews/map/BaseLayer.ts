@@ -9,6 +9,7 @@ const CANVAS_SIZE = TILE_SIZE + 1;
 const TILE_EXTENT = 4096;
 /** 100 m span at least 160 points. */
 export const MAX_ZOOM = 18;
+const LINE_WIDTH = 0.75;
 const MIN_RIVER_ZOOM = 4;
 /** Limits the memory of a tile, because iOS caps that of all canvases. */
 const MAX_PIXEL_RATIO = 2;
@@ -111,19 +112,20 @@ export class BaseLayer extends L.GridLayer {
       fillColor?: string,
     ): void {
       const path = createTilePath(index, coords);
+      // The fill covers the inner half of the stroke, and all of it along the antimeridian's cut.
+      context.lineWidth = fillColor ? 2 * LINE_WIDTH : LINE_WIDTH;
+      context.strokeStyle = getColor(strokeColor);
+      context.stroke(path);
       if (fillColor) {
         context.fillStyle = getColor(fillColor);
         // Each ring is a polygon of its own, so a hole is a second overlap.
         context.fill(path, 'evenodd');
       }
-      context.strokeStyle = getColor(strokeColor);
-      context.stroke(path);
     }
 
     context.fillStyle = getColor('mapWater');
     context.fillRect(0, 0, CANVAS_SIZE, CANVAS_SIZE);
     context.lineJoin = 'round';
-    context.lineWidth = 0.75;
     drawLayer(land, 'mapCoast', 'mapLand');
     if (coords.z >= MIN_RIVER_ZOOM) {
       drawLayer(rivers, 'mapCoast');
