@@ -2,6 +2,8 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 import type { Frame } from '../../../models/geometry';
 import type { Theme } from '../../../theme';
 
+const MAX_BADGE_WIDTH = 80;
+
 export function getFrameStyle({ x, y, w, h }: Frame): ViewStyle {
   return { position: 'absolute', left: x, top: y, width: w, height: h };
 }
@@ -31,9 +33,9 @@ export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
     text: { textAlign: 'center', userSelect: 'none' },
     badge: {
       position: 'absolute',
-      width: 80,
-      alignItems: 'flex-start',
-      marginLeft: -spacing.lg,
+      width: MAX_BADGE_WIDTH,
+      alignItems: 'flex-end',
+      marginLeft: spacing.xs - MAX_BADGE_WIDTH,
       marginTop: -spacing.xs,
     },
     badgeText: {
