@@ -4,10 +4,12 @@ import { UserFacingError } from '../../src/models/errors';
 import { assertValidImage } from '../../src/services/assets/imageValidation';
 import { HttpError } from './HttpError';
 import { RecordStore } from './RecordStore';
+import { TopicStore } from './TopicStore';
 
 export class MemoryAccount {
   readonly user: User;
   readonly recordStore: RecordStore;
+  readonly topicStore = new TopicStore(() => this.recordStore.isOverQuota);
   readonly media = new Map<string, Uint8Array>();
 
   constructor(email: string, private readonly onCommit: () => void) {

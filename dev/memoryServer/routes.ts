@@ -4,12 +4,18 @@ import { HttpError } from './HttpError';
 import type { MemoryServer } from './MemoryServer';
 import {
   codeRequestSchema,
+  fetchRequestSchema,
+  pushRequestSchema,
+  shrinkRequestSchema,
   switchesSchema,
   syncRequestSchema,
+  topicNameSchema,
   verifyRequestSchema,
 } from './schemas';
+import type { TopicStore } from './TopicStore';
 
 const MEDIA_PATH = '/media/';
+const TOPICS_PATH = '/topics/';
 
 export interface ServerRequest {
   method: string;
@@ -60,6 +66,32 @@ function verifySignIn(
   };
 }
 
+function routeTopicRequest(store: TopicStore, request: ServerRequest): unknown {
+  const [encodedName, action] = request.url
+    .slice(TOPICS_PATH.length)
+    .split('/');
+  const name = topicNameSchema.parse(decodeURIComponent(encodedName));
+  switch (`${request.method} ${action}`) {
+    case 'POST push':
+      return store.pushMessage(
+        name,
+        parseBody(pushRequestSchema, request).value,
+      );
+    case 'POST fetch':
+      return store.fetchMessages(
+        name,
+        parseBody(fetchRequestSchema, request).limit,
+      );
+    case 'POST shrink':
+      return store.shrinkTopic(
+        name,
+        parseBody(shrinkRequestSchema, request).retainCount,
+      );
+    default:
+      throw new HttpError(404, 'not_found');
+  }
+}
+
 async function routeAccountRequest(
   server: MemoryServer,
   request: ServerRequest,
@@ -72,6 +104,9 @@ async function routeAccountRequest(
     return method === 'PUT'
       ? account.storeMedia(assetKey, await parseFileField(request))
       : account.getMedia(assetKey);
+  }
+  if (url.startsWith(TOPICS_PATH)) {
+    return routeTopicRequest(account.topicStore, request);
   }
   switch (`${method} ${url}`) {
     case 'POST /sync':

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { RequestBody } from '../../src/api/types';
+import { findTopicNameViolation } from '../../src/models/topics';
 
 export const MAX_PAGE_SIZE = 500;
 
@@ -55,6 +56,21 @@ export const verifyRequestSchema: z.ZodType<RequestBody<'/auth/verify'>> =
     }),
     z.strictObject({ requestId: z.string(), linkToken: z.string().min(1) }),
   ]);
+
+export const topicNameSchema = z
+  .string()
+  .refine(name => findTopicNameViolation(name) === null);
+
+export const pushRequestSchema: z.ZodType<RequestBody<'/topics/{name}/push'>> =
+  z.object({ value: storableTextSchema });
+
+export const fetchRequestSchema: z.ZodType<
+  RequestBody<'/topics/{name}/fetch'>
+> = z.object({ limit: z.int().nonnegative().nullish() });
+
+export const shrinkRequestSchema: z.ZodType<
+  RequestBody<'/topics/{name}/shrink'>
+> = z.object({ retainCount: z.int().nonnegative() });
 
 export const switchesSchema = z.strictObject({
   /** A request is handled at once, and its response is held for this long. */

@@ -46,6 +46,15 @@ class ContentTooLargeError(ApiError):
         )
 
 
+class QuotaExceededError(ApiError):
+    def __init__(self, quota_bytes: int) -> None:
+        super().__init__(
+            HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+            "quota_exceeded",
+            f"Content exceeds the account's storage quota: quota_bytes={quota_bytes}",
+        )
+
+
 def create_error_response(
     status_code: int, code: str, message: str, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:

@@ -1,17 +1,24 @@
 """Removal of tokens and users' data from what libraries write to the logs."""
 
 import logging
+import re
 
 import psycopg
 from sqlalchemy.engine import ExceptionContext
 from websockets.frames import Frame
 
+TOPIC_PATH_PATTERN = re.compile(r"/topics/.*?(?P<action>/(?:push|fetch|shrink))?$")
 
-def remove_query_string(record: logging.LogRecord) -> bool:
-    """Cut each path argument at its query string, which holds the token of a sign-in link."""
+
+def redact_path(path: str) -> str:
+    """Remove a topic's name, and the query string, which holds the token of a sign-in link."""
+    return TOPIC_PATH_PATTERN.sub(r"/topics/{name}\g<action>", path.partition("?")[0])
+
+
+def redact_path_arguments(record: logging.LogRecord) -> bool:
     if isinstance(record.args, tuple):
         record.args = tuple(
-            value.partition("?")[0] if isinstance(value, str) and value.startswith("/") else value
+            redact_path(value) if isinstance(value, str) and value.startswith("/") else value
             for value in record.args
         )
     return True
@@ -23,9 +30,9 @@ def exclude_websocket_frames(record: logging.LogRecord) -> bool:
 
 
 def install_log_filters() -> None:
-    logging.getLogger("uvicorn.access").addFilter(remove_query_string)
+    logging.getLogger("uvicorn.access").addFilter(redact_path_arguments)
     # uvicorn writes WebSocket traffic to this logger.
-    logging.getLogger("uvicorn.error").addFilter(remove_query_string)
+    logging.getLogger("uvicorn.error").addFilter(redact_path_arguments)
     logging.getLogger("uvicorn.error").addFilter(exclude_websocket_frames)
 
 

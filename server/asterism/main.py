@@ -23,9 +23,10 @@ from asterism.notifications import NotificationListener
 from asterism.schemas import ErrorResponse
 from asterism.settings import Settings
 from asterism.sync.router import router as sync_router
+from asterism.topics.router import router as topics_router
 from asterism.users.router import router as users_router
 
-ROUTERS = [health_router, auth_router, users_router, sync_router, media_router]
+ROUTERS = [health_router, auth_router, users_router, sync_router, media_router, topics_router]
 
 
 def get_operation_id(route: APIRoute) -> str:

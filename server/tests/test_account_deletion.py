@@ -6,6 +6,7 @@ from tests.support.devices import create_record, get_error, sign_in
 def test_erases_every_row(device, connection):
     device.push_records(create_record())
     device.upload_asset().raise_for_status()
+    device.push_message("inbox", "a").raise_for_status()
 
     response = device.send_request("DELETE", "/me")
 

@@ -86,3 +86,19 @@ def test_put_media_does_not_count_the_assets_of_other_users(device, other_user_d
     device.upload_asset().raise_for_status()
 
     assert other_user_device.upload_asset().status_code == 204
+
+
+def test_fetch_returns_no_topic_messages_of_other_users(device, other_user_device):
+    device.push_message("inbox", "Ada's")
+    other_user_device.push_message("inbox", "Bob's")
+
+    assert other_user_device.fetch_values("inbox") == ["Bob's"]
+
+
+def test_shrink_retains_the_topic_messages_of_other_users(device, other_user_device):
+    device.push_message("inbox", "Ada's")
+    other_user_device.push_message("inbox", "Bob's")
+
+    other_user_device.shrink_topic("inbox", 0).raise_for_status()
+
+    assert device.fetch_values("inbox") == ["Ada's"]

@@ -63,3 +63,13 @@ def test_logs_a_refused_mail_without_its_recipient(server, smtp_server):
     assert find_logged_values(server, ["SMTPRecipientsRefused", "ada@example.com"]) == [
         "SMTPRecipientsRefused"
     ]
+
+
+def test_logs_a_topic_request_without_its_name_or_value(server, device):
+    server_device = Device(server.client, device.token)
+
+    server_device.push_message("private/name", "private text").raise_for_status()
+    server_device.send_request("POST", "/topics/private")
+
+    assert '"POST /topics/{name}/push HTTP/1.1" 200' in server.log_path.read_text()
+    assert find_logged_values(server, ["private"]) == []

@@ -10,6 +10,11 @@ import { encodeFileField } from './multipart';
 import type { paths } from './schema';
 import type { RequestBody, ResponseBody } from './types';
 
+interface JsonRequestOptions extends RequestOptions {
+  /** The values of the path's `{placeholders}`. */
+  pathParameters?: Record<string, string>;
+}
+
 /** The server's routes. A failed request rejects with `ApiError`. */
 export class ApiClient {
   private readonly httpClient: HttpClient;
@@ -21,10 +26,13 @@ export class ApiClient {
   async postJson<Path extends keyof paths>(
     path: Path,
     body: RequestBody<Path>,
-    options: RequestOptions = {},
+    { pathParameters = {}, ...options }: JsonRequestOptions = {},
   ): Promise<ResponseBody<Path>> {
+    const url = path.replace(/\{(\w+)\}/g, (_placeholder, key: string) =>
+      encodeURIComponent(pathParameters[key]),
+    );
     const responseBody = await this.httpClient.sendRequest<ResponseBody<Path>>(
-      { method: 'POST', url: path, data: body },
+      { method: 'POST', url, data: body },
       options,
     );
     // A proxy's page or a truncated body can arrive with status 200.

@@ -14,6 +14,8 @@ export type ResponseBody<Path extends keyof paths> = paths[Path] extends {
   ? Body
   : never;
 
+export type TopicPath = Extract<keyof paths, `/topics/${string}`>;
+
 export type ErrorResponse = components['schemas']['ErrorResponse'];
 export type SignInResult = ResponseBody<'/auth/verify'>;
 export type User = SignInResult['user'];

@@ -19,6 +19,7 @@ import { SavedQueryService } from './query/SavedQueryService';
 import { ReminderService } from './reminders/ReminderService';
 import { TableService } from './tables/TableService';
 import { TimelogService } from './timelogs/TimelogService';
+import { TopicService } from './topics/TopicService';
 import { ObjectTransferService } from './transfer/ObjectTransferService';
 import { TrashService } from './trash/TrashService';
 import { SearchService } from './search/SearchService';
@@ -52,6 +53,7 @@ export interface Services {
   syncService: SyncService;
   timelogService: TimelogService;
   tableService: TableService;
+  topicService: TopicService;
   trashService: TrashService;
   universeService: UniverseService;
 }
@@ -90,6 +92,11 @@ export async function createServices(platform: Platform): Promise<Services> {
     networkStatus: platform.networkStatus,
   });
   await syncService.loadState();
+  const topicService = new TopicService(
+    apiClient,
+    accountService,
+    platform.networkStatus,
+  );
   return {
     accountService,
     assetService,
@@ -121,6 +128,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     searchService: new SearchService(dataStore),
     tableService: new TableService(dataStore, clock),
     syncService,
+    topicService,
     trashService: new TrashService(dataStore, assetService),
     timelogService: new TimelogService(dataStore),
     universeService: new UniverseService(dataStore),

@@ -57,11 +57,30 @@ export function createContractClient(url: string) {
       return handlers;
     }
 
+    function getTopic(name: string) {
+      const options = { session, pathParameters: { name } };
+      return {
+        pushMessage: (value: string) =>
+          api.postJson('/topics/{name}/push', { value }, options),
+        shrinkTopic: (retainCount: number) =>
+          api.postJson('/topics/{name}/shrink', { retainCount }, options),
+        async fetchValues(limit?: number) {
+          const { messages } = await api.postJson(
+            '/topics/{name}/fetch',
+            { limit },
+            options,
+          );
+          return messages.map(({ value }) => value);
+        },
+      };
+    }
+
     return {
       api,
       user,
       session,
       openSocket,
+      getTopic,
       syncRecords: (records: SyncRecord[] = [], cursor: string | null = null) =>
         api.postJson('/sync', { cursor, records }, { session }),
       uploadMedia: (assetKey: string, bytes: Uint8Array) =>

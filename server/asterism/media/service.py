@@ -1,9 +1,8 @@
-from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from asterism.errors import ApiError
+from asterism.errors import QuotaExceededError
 from asterism.media.models import Asset
 from asterism.media.storage import MediaStorage
 from asterism.media.uploads import StagedImage
@@ -23,11 +22,7 @@ def check_quota(
     if find_asset(session, user.id, asset_key):
         return
     if user.storage_bytes + byte_count > quota_bytes:
-        raise ApiError(
-            HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
-            "quota_exceeded",
-            f"file exceeds the account's storage quota: quota_bytes={quota_bytes}",
-        )
+        raise QuotaExceededError(quota_bytes)
 
 
 def save_asset(

@@ -23,6 +23,6 @@ class User(Base):
     # In lower case.
     email: Mapped[str] = mapped_column(unique=True)
     entitlement: Mapped[Entitlement] = mapped_column(Text, default="free")
-    # The total size of the user's record payloads and images. It changes under the user's lock.
+    # The total size of record payloads, images and topic messages. It changes under the row lock.
     storage_bytes: Mapped[int] = mapped_column(BigInteger, default=0)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())

@@ -1,5 +1,6 @@
 """A signed-in API client, and the data that it sends."""
 
+from urllib.parse import quote
 from uuid import uuid4
 
 DEVICE_ID = "aaaaaaaa-0000-4000-8000-000000000000"
@@ -72,6 +73,19 @@ class Device:
 
     def download_asset(self, asset_key=ASSET_KEY):
         return self.send_request("GET", f"/media/{asset_key}")
+
+    def post_topic(self, name, action, body):
+        return self.send_request("POST", f"/topics/{quote(name, safe='')}/{action}", json=body)
+
+    def push_message(self, name, value):
+        return self.post_topic(name, "push", {"value": value})
+
+    def fetch_values(self, name, **body):
+        response = self.post_topic(name, "fetch", body).raise_for_status()
+        return [message["value"] for message in response.json()["messages"]]
+
+    def shrink_topic(self, name, retain_count):
+        return self.post_topic(name, "shrink", {"retainCount": retain_count})
 
 
 def request_code(client, email="ada@example.com", **options):

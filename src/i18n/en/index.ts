@@ -49,6 +49,7 @@ export { table } from './table';
 export { time } from './time';
 export { timeline } from './timeline';
 export { timelog } from './timelog';
+export { topics } from './topics';
 export { trash } from './trash';
 export { typeEditor } from './typeEditor';
 export { universes } from './universes';
