@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from tests.support.devices import get_error
+from tests.support.devices import Device, get_error
 
 
 def push_values(device, *values, name="inbox"):
@@ -77,11 +77,18 @@ def test_stores_every_concurrent_push(device):
     assert sorted(device.fetch_values("inbox")) == ["a", "b", "c", "d", "e", "f"]
 
 
-@pytest.mark.parametrize("name", ["to do", "Café 🌟", "a/push", "50%", "%2F", "a?b#c", "wait..."])
+@pytest.mark.parametrize("name", ["to do", "Café 🌟", "a/push", "50%", "a?b#c", "wait..."])
 def test_stores_the_name_unchanged(device, connection, name):
     push_values(device, "a", name=name)
 
     assert connection.execute("SELECT topic_name FROM topic_messages").fetchall() == [(name,)]
+
+
+# Starlette's test client decodes a path twice, so this needs a server process.
+def test_decodes_the_name_once(start_server, device, connection):
+    push_values(Device(start_server().client, device.token), "a", name="%2F")
+
+    assert connection.execute("SELECT topic_name FROM topic_messages").fetchall() == [("%2F",)]
 
 
 @pytest.mark.parametrize("name", ["", "a" * 101, "a\x00", "a\tb", "a/../b"])
