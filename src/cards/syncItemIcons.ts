@@ -6,6 +6,7 @@ export const SYNC_ITEM_ICONS: Record<Rejection['kind'], IconName> = {
   objectType: 'shape-outline',
   object: 'file-document-outline',
   link: 'link-variant',
+  automation: 'lightning-bolt-outline',
   savedQuery: 'bookmark-outline',
   conflict: 'source-branch',
   image: 'image-outline',

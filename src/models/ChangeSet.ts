@@ -2,6 +2,8 @@ import { BUILT_IN_TYPE_IDS } from './objectTypes';
 import type { RecordKind } from './records';
 import type { SyncList } from './sync';
 
+export type LogName = 'runs';
+
 /** What one committed transaction changed. Caches invalidate by it. */
 export interface ChangeSet {
   /** The kinds of the records that were written. */
@@ -19,6 +21,8 @@ export interface ChangeSet {
   /** The images that were downloaded. */
   assetKeys: Set<string>;
   syncLists: Set<SyncList>;
+  /** The logs of this device that gained an entry. */
+  logs: Set<LogName>;
 }
 
 export function createChangeSet(): ChangeSet {
@@ -31,6 +35,7 @@ export function createChangeSet(): ChangeSet {
     preferenceKeys: new Set(),
     assetKeys: new Set(),
     syncLists: new Set(),
+    logs: new Set(),
   };
 }
 

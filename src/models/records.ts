@@ -13,7 +13,7 @@ export const TYPE_COLORS = [
 ] as const;
 
 /** Times are integer milliseconds since the epoch. The write path sets `updatedAt`. */
-const baseRecordSchema = z.object({
+export const baseRecordSchema = z.object({
   id: z.guid(),
   createdAt: z.int(),
   updatedAt: z.int(),
@@ -95,4 +95,5 @@ export type RecordKind =
   | 'objectType'
   | 'object'
   | 'link'
+  | 'automation'
   | 'savedQuery';

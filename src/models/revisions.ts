@@ -4,7 +4,7 @@ import type { RecordKind } from './records';
 export interface RecordRevision {
   /** The record's id. */
   id: string;
-  kind: RecordKind | 'automation' | 'conflict';
+  kind: RecordKind | 'conflict';
   revisionId: string;
   deviceId: string;
   /** By device id, the `updatedAt` of that device's newest write that the author had seen. */

@@ -12,6 +12,7 @@ interface RecordTable {
 const RECORD_TABLES: Record<RecordKind, RecordTable> = {
   object: { name: 'objects', hasUniverseId: true },
   link: { name: 'links', hasUniverseId: false },
+  automation: { name: 'automations', hasUniverseId: true },
   savedQuery: { name: 'saved_queries', hasUniverseId: true },
   objectType: {
     name: 'object_types',

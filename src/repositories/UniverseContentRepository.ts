@@ -67,6 +67,10 @@ export class UniverseContentRepository extends Repository {
     return this.selectIds('object_types', buildCondition(filter));
   }
 
+  listAutomationIds(filter: ContentFilter): Promise<string[]> {
+    return this.selectIds('automations', buildCondition(filter));
+  }
+
   listSavedQueryIds(filter: ContentFilter): Promise<string[]> {
     return this.selectIds('saved_queries', buildCondition(filter));
   }
@@ -87,6 +91,7 @@ export class UniverseContentRepository extends Repository {
     const idLists = [
       await this.selectIds('objects', buildCondition(filter)),
       await this.listCustomTypeIds(filter),
+      await this.listAutomationIds(filter),
       await this.listSavedQueryIds(filter),
     ];
     return idLists.some(ids => ids.length > 0);

@@ -3,6 +3,7 @@ import { openDatabase } from '../database/Database';
 import type { Platform } from '../platform/Platform';
 import { AccountService } from './account/AccountService';
 import { AssetService } from './assets/AssetService';
+import { AutomationService } from './automations/AutomationService';
 import { CalendarImportService } from './calendar/CalendarImportService';
 import { CalendarService } from './calendar/CalendarService';
 import { GraphService } from './graph/GraphService';
@@ -32,6 +33,7 @@ import { UniverseService } from './universes/UniverseService';
 export interface Services {
   accountService: AccountService;
   assetService: AssetService;
+  automationService: AutomationService;
   conflictService: ConflictService;
   calendarImportService: CalendarImportService;
   calendarService: CalendarService;
@@ -92,6 +94,13 @@ export async function createServices(platform: Platform): Promise<Services> {
     networkStatus: platform.networkStatus,
   });
   await syncService.loadState();
+  const automationService = new AutomationService({
+    clock,
+    dataStore,
+    deviceLocale: platform.deviceLocale,
+    editingService,
+    stepServices: { clipboard: platform.clipboard },
+  });
   const topicService = new TopicService(
     apiClient,
     accountService,
@@ -100,6 +109,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   return {
     accountService,
     assetService,
+    automationService,
     conflictService: new ConflictService(dataStore),
     calendarImportService: new CalendarImportService(
       dataStore,

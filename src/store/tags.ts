@@ -2,6 +2,7 @@ import {
   createChangeSet,
   WILDCARD_ID,
   type ChangeSet,
+  type LogName,
 } from '../models/ChangeSet';
 import type { RecordKind } from '../models/records';
 import type { SyncList } from '../models/sync';
@@ -28,6 +29,7 @@ export const tags = {
   relationsOf: (id: string): Tag => ({ type: 'relatedObjectIds', id }),
   preference: (id: string): Tag => ({ type: 'preferenceKeys', id }),
   asset: (id: string): Tag => ({ type: 'assetKeys', id }),
+  log: (id: LogName): Tag => ({ type: 'logs', id }),
   syncList: (id: SyncList): Tag => ({ type: 'syncLists', id }),
 };
 

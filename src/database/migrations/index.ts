@@ -5,6 +5,7 @@ import { objectVersionsMigration } from './003_objectVersions';
 import { syncMigration } from './004_sync';
 import { calendarMigration } from './005_calendar';
 import { bodyDependenciesMigration } from './006_bodyDependencies';
+import { automationsMigration } from './007_automations';
 
 /** Append only. A released migration never changes. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -14,4 +15,5 @@ export const MIGRATIONS: readonly Migration[] = [
   syncMigration,
   calendarMigration,
   bodyDependenciesMigration,
+  automationsMigration,
 ];

@@ -43,6 +43,7 @@ export { search } from './search';
 export { settings } from './settings';
 export { shell } from './shell';
 export { signIn } from './signIn';
+export { steps } from './steps';
 export { storage } from './storage';
 export { syncStatus } from './syncStatus';
 export { table } from './table';

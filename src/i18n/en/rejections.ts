@@ -11,6 +11,7 @@ export const rejections = {
     objectType: 'Custom type',
     object: 'Untitled',
     link: 'Link',
+    automation: 'Automation',
     savedQuery: 'Saved query',
     conflict: 'Conflict snapshot',
     image: 'Image',

@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
+import type { Automation } from '../../models/automations/automation';
 import type { ChangeSet } from '../../models/ChangeSet';
 import type {
   CustomType,
@@ -8,6 +9,7 @@ import type {
   SavedQuery,
   Universe,
 } from '../../models/records';
+import { AutomationRepository } from '../../repositories/AutomationRepository';
 import { CustomTypeRepository } from '../../repositories/CustomTypeRepository';
 import { LinkRepository } from '../../repositories/LinkRepository';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
@@ -50,6 +52,14 @@ export class RecordWriter {
     for (const savedQuery of savedQueries) {
       this.changes.recordKinds.add('savedQuery');
       this.changes.universeIds.add(savedQuery.universeId);
+    }
+  }
+
+  async storeAutomations(automations: readonly Automation[]): Promise<void> {
+    await new AutomationRepository(this.sql).storeRecords(automations);
+    for (const automation of automations) {
+      this.changes.recordKinds.add('automation');
+      this.changes.universeIds.add(automation.universeId);
     }
   }
 

@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import { indexById } from '../../models/arrays';
+import type { Automation } from '../../models/automations/automation';
 import { createChangeSet, type ChangeSet } from '../../models/ChangeSet';
 import {
   RecordNotFoundError,
@@ -29,6 +30,7 @@ import { assertObjectCapacity, assertUniverseCapacity } from './freeLimits';
 import { createBaseRecord } from './recordFactory';
 import { RecordWriter } from './RecordWriter';
 import {
+  validateAutomation,
   validateCustomType,
   validateLink,
   validateObject,
@@ -135,6 +137,17 @@ export class WriteTransaction {
   async saveLinks(links: readonly Link[]): Promise<Link[]> {
     const records = await this.storeRevisions('link', links.map(validateLink));
     await this.recordWriter.storeLinks(records);
+    return records;
+  }
+
+  async saveAutomations(
+    automations: readonly Automation[],
+  ): Promise<Automation[]> {
+    const records = await this.storeRevisions(
+      'automation',
+      automations.map(validateAutomation),
+    );
+    await this.recordWriter.storeAutomations(records);
     return records;
   }
 

@@ -1,5 +1,11 @@
 import { strToU8 } from 'fflate';
+import type { ParseKeys } from 'i18next';
 import { validate as isUuid } from 'uuid';
+import {
+  automationSchema,
+  MAX_STEP_COUNT,
+  type Automation,
+} from '../../models/automations/automation';
 import { UserFacingError } from '../../models/errors';
 import {
   MAX_OBJECT_BYTES,
@@ -17,6 +23,7 @@ import {
   linkSchema,
   savedQuerySchema,
   universeSchema,
+  type BaseRecord,
   type CustomType,
   type DataObject,
   type Link,
@@ -60,16 +67,16 @@ function validateTitle(input: string): string {
   return title;
 }
 
-function assertObjectSize(object: DataObject): void {
-  const json = JSON.stringify(object);
+function assertRecordSize(record: BaseRecord, messageKey: ParseKeys): void {
+  const json = JSON.stringify(record);
   if (json.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_OBJECT_BYTES) {
     return;
   }
   const byteCount = strToU8(json).length;
   if (byteCount > MAX_OBJECT_BYTES) {
     throw new UserFacingError(
-      `Object is too large: objectId=${object.id}, byteCount=${byteCount}, limit=${MAX_OBJECT_BYTES}`,
-      'storage.objectTooLarge',
+      `Record is too large: id=${record.id}, byteCount=${byteCount}, limit=${MAX_OBJECT_BYTES}`,
+      messageKey,
     );
   }
 }
@@ -84,7 +91,7 @@ export function validateSyncedObject(input: DataObject): DataObject {
   object.body = getBodyDefinition(object.typeId).bodySchema.parse(object.body);
   // A deletion always succeeds, although its timestamp adds bytes.
   if (object.deletedAt === null) {
-    assertObjectSize(object);
+    assertRecordSize(object, 'storage.objectTooLarge');
   }
   return object;
 }
@@ -106,6 +113,22 @@ export function validateCustomType(input: CustomType): CustomType {
 export function validateLink(input: Link): Link {
   const link = linkSchema.parse(input);
   return { ...link, kind: validateTitle(link.kind) };
+}
+
+export function validateAutomation(input: Automation): Automation {
+  const automation = automationSchema.parse(input);
+  const stepCount = automation.steps.length;
+  if (stepCount > MAX_STEP_COUNT) {
+    throw new UserFacingError(
+      `Automation has too many steps: stepCount=${stepCount}, limit=${MAX_STEP_COUNT}`,
+      'steps.errors.tooManySteps',
+      { limit: MAX_STEP_COUNT },
+    );
+  }
+  if (automation.deletedAt === null) {
+    assertRecordSize(automation, 'steps.errors.tooLarge');
+  }
+  return { ...automation, name: validateTitle(automation.name) };
 }
 
 export function validateSavedQuery(input: SavedQuery): SavedQuery {

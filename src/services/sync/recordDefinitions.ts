@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import { listAssetKeys } from '../../models/objectAssets';
 import type { BaseRecord, RecordKind } from '../../models/records';
+import { AutomationRepository } from '../../repositories/AutomationRepository';
 import { CustomTypeRepository } from '../../repositories/CustomTypeRepository';
 import { LinkRepository } from '../../repositories/LinkRepository';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
@@ -8,6 +9,7 @@ import { SavedQueryRepository } from '../../repositories/SavedQueryRepository';
 import { UniverseRepository } from '../../repositories/UniverseRepository';
 import type { RecordWriter } from '../objects/RecordWriter';
 import {
+  validateAutomation,
   validateCustomType,
   validateLink,
   validateSavedQuery,
@@ -72,6 +74,14 @@ export const RECORD_DEFINITIONS: Record<RecordKind, RecordDefinition> = {
     storeRecords: (writer, records) => writer.storeLinks(records),
     saveRecords: (transaction, records) => transaction.saveLinks(records),
     getTitle: () => '',
+  }),
+  automation: defineRecord({
+    formatVersion: 1,
+    validateRecord: validateAutomation,
+    findRecords: (sql, ids) => new AutomationRepository(sql).findByIds(ids),
+    storeRecords: (writer, records) => writer.storeAutomations(records),
+    saveRecords: (transaction, records) => transaction.saveAutomations(records),
+    getTitle: automation => automation.name,
   }),
   savedQuery: defineRecord({
     formatVersion: 1,

@@ -5,6 +5,7 @@ import {
   PurgeRepository,
 } from '../../repositories/PurgeRepository';
 import { RevisionRepository } from '../../repositories/RevisionRepository';
+import { RunLogRepository } from '../../repositories/RunLogRepository';
 import { UniverseRepository } from '../../repositories/UniverseRepository';
 import { VersionRepository } from '../../repositories/VersionRepository';
 import type { WriteTransaction } from '../objects/WriteTransaction';
@@ -18,6 +19,9 @@ async function deleteRecords(
 ): Promise<void> {
   if (ids.length > 0) {
     await new PurgeRepository(transaction.sql).deleteRecords(kind, ids);
+    if (kind === 'automation') {
+      await new RunLogRepository(transaction.sql).deleteOrphanedLogs();
+    }
     await finalizeTombstones(transaction, ids, scope);
     transaction.changes.recordKinds.add(kind);
   }

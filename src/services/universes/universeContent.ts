@@ -1,7 +1,9 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import { indexById } from '../../models/arrays';
+import type { Automation } from '../../models/automations/automation';
 import { reportProgress, type OperationOptions } from '../../models/operations';
 import type { CustomType, DataObject, SavedQuery } from '../../models/records';
+import { AutomationRepository } from '../../repositories/AutomationRepository';
 import { CustomTypeRepository } from '../../repositories/CustomTypeRepository';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
 import { SavedQueryRepository } from '../../repositories/SavedQueryRepository';
@@ -17,6 +19,7 @@ const MAX_PAGE_JSON_LENGTH = 4_000_000;
 export interface UniverseContent {
   customTypes: CustomType[];
   savedQueries: SavedQuery[];
+  automations: Automation[];
   objectCount: number;
   /** Holds one page of objects in memory at a time, and reports progress after each. */
   forEachObjectPage(
@@ -63,6 +66,7 @@ export async function readUniverseContent(
   const repository = new UniverseContentRepository(sql);
   const customTypeIds = await repository.listCustomTypeIds(filter);
   const savedQueryIds = await repository.listSavedQueryIds(filter);
+  const automationIds = await repository.listAutomationIds(filter);
   const objectSizes = await repository.listObjectSizes(filter);
   const totalCount = objectSizes.length;
   const pages = splitIntoPages(objectSizes);
@@ -70,6 +74,7 @@ export async function readUniverseContent(
   return {
     customTypes: await new CustomTypeRepository(sql).findByIds(customTypeIds),
     savedQueries: await new SavedQueryRepository(sql).findByIds(savedQueryIds),
+    automations: await new AutomationRepository(sql).findByIds(automationIds),
     objectCount: totalCount,
     async forEachObjectPage(visitPage): Promise<void> {
       let completedCount = 0;

@@ -1,3 +1,4 @@
+import type { Automation } from '../../models/automations/automation';
 import { remapLinkIds } from '../../models/links';
 import { remapObjectIds } from '../../models/objectReferences';
 import type { IdMapper } from '../../models/objectTypes/ObjectTypeDefinition';
@@ -27,6 +28,7 @@ export interface UniverseSource {
   universe: Universe;
   customTypes: readonly CustomType[];
   savedQueries: readonly SavedQuery[];
+  automations: readonly Automation[];
   /** The total of all pages. */
   objectCount: number;
   /** The object ids to replace. A reference to any other id is retained. */
@@ -40,7 +42,8 @@ function createIdMapper(
   newUniverseId: string,
 ): IdMapper {
   const newIds = new Map([[source.universe.id, newUniverseId]]);
-  for (const { id } of [...source.customTypes, ...source.savedQueries]) {
+  const { automations, customTypes, savedQueries } = source;
+  for (const { id } of [...customTypes, ...savedQueries, ...automations]) {
     newIds.set(id, transaction.createId());
   }
   for (const id of source.objectIds) {
@@ -64,6 +67,14 @@ function remapSavedQueryIds(query: SavedQuery, mapId: IdMapper): SavedQuery {
   // A query can name a custom type by its id.
   const text = query.text.replace(UUID_PATTERN, mapId);
   return { ...remapRecordIds(query, mapId), text };
+}
+
+/** Works on the JSON, so it also reaches the ids in a query's text and in a step of an unknown kind. */
+function remapAutomationIds(
+  automation: Automation,
+  mapId: IdMapper,
+): Automation {
+  return JSON.parse(JSON.stringify(automation).replace(UUID_PATTERN, mapId));
 }
 
 /** Stores `source` as a new universe. Every record gets a new id, and references follow. */
@@ -90,6 +101,9 @@ export async function copyUniverse(
   );
   await transaction.saveSavedQueries(
     source.savedQueries.map(query => remapSavedQueryIds(query, mapId)),
+  );
+  await transaction.saveAutomations(
+    source.automations.map(automation => remapAutomationIds(automation, mapId)),
   );
   await source.forEachPage(async ({ objects, links }) => {
     await transaction.saveObjects(

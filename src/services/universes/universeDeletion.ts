@@ -25,6 +25,9 @@ async function setContentDeletedAt(
   await transaction.saveSavedQueries(
     content.savedQueries.map(query => ({ ...query, deletedAt })),
   );
+  await transaction.saveAutomations(
+    content.automations.map(automation => ({ ...automation, deletedAt })),
+  );
   const objectIds: string[] = [];
   await content.forEachObjectPage(async objects => {
     await transaction.saveObjects(

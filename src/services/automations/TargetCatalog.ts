@@ -1,0 +1,82 @@
+import type { SqlExecutor } from '../../database/SqlExecutor';
+import { indexById } from '../../models/arrays';
+import type { Step, Trigger } from '../../models/automations/automation';
+import { listFixedObjectIds } from '../../models/automations/parameters';
+import type { BoardBody } from '../../models/objectTypes/board';
+import type { DiagramBody } from '../../models/objectTypes/diagram';
+import type { GridBody, GridPosition } from '../../models/objectTypes/grid';
+import type { TableBody } from '../../models/objectTypes/table';
+import type { DataObject } from '../../models/records';
+import { ObjectRepository } from '../../repositories/ObjectRepository';
+import { normalizeGrid } from '../grids/gridCells';
+import { loadSchemaCatalog, type SchemaCatalog } from './SchemaCatalog';
+
+function listElements({ typeId, body }: DataObject): { id: string }[] {
+  switch (typeId) {
+    case 'board':
+    case 'table':
+      return (body as BoardBody | TableBody).columns;
+    case 'diagram':
+      return (body as DiagramBody).shapes;
+    default:
+      return [];
+  }
+}
+
+/** What still exists of the things that some steps and a trigger name. */
+export class TargetCatalog {
+  /** Live objects only. */
+  readonly objectsById: ReadonlyMap<string, DataObject>;
+  readonly schemas: SchemaCatalog;
+
+  constructor(objects: readonly DataObject[], schemas: SchemaCatalog) {
+    this.objectsById = indexById(
+      objects.filter(object => object.deletedAt === null),
+    );
+    this.schemas = schemas;
+  }
+
+  /** An element is a column of a board or table, or a shape of a diagram. */
+  hasElement(objectId: string, elementId: string): boolean {
+    const object = this.objectsById.get(objectId);
+    return (
+      object !== undefined &&
+      listElements(object).some(({ id }) => id === elementId)
+    );
+  }
+
+  hasGridPosition(objectId: string, { row, col }: GridPosition): boolean {
+    const object = this.objectsById.get(objectId);
+    if (object?.typeId !== 'grid') {
+      return false;
+    }
+    const { rowCount, columnCount } = normalizeGrid(object.body as GridBody);
+    return row < rowCount && col < columnCount;
+  }
+}
+
+export function listTargetIds(
+  steps: readonly Step[],
+  trigger?: Trigger,
+): string[] {
+  const ids = new Set(
+    steps
+      .flatMap(step => Object.values(step.params))
+      .flatMap(listFixedObjectIds),
+  );
+  if (trigger && 'objectId' in trigger) {
+    ids.add(trigger.objectId);
+  }
+  return [...ids];
+}
+
+export async function loadTargetCatalog(
+  sql: SqlExecutor,
+  steps: readonly Step[],
+  trigger?: Trigger,
+): Promise<TargetCatalog> {
+  return new TargetCatalog(
+    await new ObjectRepository(sql).findByIds(listTargetIds(steps, trigger)),
+    await loadSchemaCatalog(sql),
+  );
+}
