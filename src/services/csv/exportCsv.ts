@@ -1,0 +1,37 @@
+import type { SqlExecutor } from '../../database/SqlExecutor';
+import { isLinkValue, listScalarValues } from '../../models/fields';
+import { ObjectRepository } from '../../repositories/ObjectRepository';
+import { omitError } from '../tables/cellValues';
+import { readTable } from '../tables/readTable';
+import { formatCsv, type CsvContent } from './formatCsv';
+
+/** Formats `content` with the current titles of the objects that it links to. */
+export async function exportCsv(
+  sql: SqlExecutor,
+  content: CsvContent,
+): Promise<string> {
+  const targetIds = content.rows
+    .flatMap(values => values.flatMap(listScalarValues).filter(isLinkValue))
+    .map(link => link.objectId);
+  const targets = await new ObjectRepository(sql).findHeadersByIds([
+    ...new Set(targetIds),
+  ]);
+  const liveTargets = targets.filter(target => target.deletedAt === null);
+  return formatCsv(
+    content,
+    new Map(liveTargets.map(({ id, title }) => [id, title])),
+  );
+}
+
+/** Writes every row, whatever the table's filters. A formula cell holds its result on `today`. */
+export async function exportTableCsv(
+  sql: SqlExecutor,
+  tableId: string,
+  today: string,
+): Promise<string> {
+  const { columns, rows } = await readTable(sql, tableId, today);
+  return exportCsv(sql, {
+    labels: columns.map(column => column.label),
+    rows: rows.map(row => row.cells.map(omitError)),
+  });
+}
