@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, ListRow, RowGroup, SectionHeader } from '../../../components';
-import { QuerySyntax } from './QuerySyntax';
+import { QuerySyntax } from '../../../cards/query/QuerySyntax';
 
 // The query language is the same in every locale.
 const CLAUSES = [

@@ -12,8 +12,8 @@ import type { QueryError } from '../../../services/query/queryErrors';
 import { createStyles } from '../styles/panel.styles';
 import type { QuerySearch } from '../viewmodel/useQuerySearch';
 import { PanelSection } from './PanelSection';
-import { QueryInput } from './QueryInput';
-import { SuggestionBar } from './SuggestionBar';
+import { QueryInput } from '../../../cards/query/QueryInput';
+import { SuggestionBar } from '../../../cards/query/SuggestionBar';
 
 interface QueryPanelProps {
   querySearch: QuerySearch;

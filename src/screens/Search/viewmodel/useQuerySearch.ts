@@ -6,7 +6,10 @@ import { usePreference } from '../../../hooks/usePreference';
 import { currentUniversePreference } from '../../../models/preferences';
 import type { SavedQuery, Universe } from '../../../models/records';
 import { useListUniversesQuery } from '../../../store/universesApi';
-import { useQueryDraft, type QueryDraft } from './useQueryDraft';
+import {
+  useQueryDraft,
+  type QueryDraft,
+} from '../../../cards/query/useQueryDraft';
 import { useRecentSearches } from './useRecentSearches';
 
 type QueryScope = SavedQuery['scope'];

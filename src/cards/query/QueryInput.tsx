@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, AutoGrowInput, Icon, useStyles } from '../../../components';
-import { createStyles as createFrameStyles } from '../../../components/styles/FramedInput.styles';
-import type { QueryError } from '../../../services/query/queryErrors';
-import { createStyles } from '../styles/QueryInput.styles';
-import type { QueryDraft } from '../viewmodel/useQueryDraft';
+import { AppText, AutoGrowInput, Icon, useStyles } from '../../components';
+import { createStyles as createFrameStyles } from '../../components/styles/FramedInput.styles';
+import type { QueryError } from '../../services/query/queryErrors';
+import { createStyles } from './styles/QueryInput.styles';
+import type { QueryDraft } from './useQueryDraft';
 import { QuerySyntax } from './QuerySyntax';
 
 interface QueryInputProps {

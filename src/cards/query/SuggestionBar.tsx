@@ -2,12 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, ChipRow, Touchable, useStyles } from '../../../components';
-import type { QuerySuggestion } from '../../../services/query/suggestions';
-import { useListQuerySuggestionsQuery } from '../../../store/queryApi';
-import { createStyles as createSyntaxStyles } from '../styles/QuerySyntax.styles';
-import { createStyles } from '../styles/SuggestionBar.styles';
-import type { QueryDraft } from '../viewmodel/useQueryDraft';
+import { AppText, ChipRow, Touchable, useStyles } from '../../components';
+import type { QuerySuggestion } from '../../services/query/suggestions';
+import { useListQuerySuggestionsQuery } from '../../store/queryApi';
+import { createStyles as createSyntaxStyles } from './styles/QuerySyntax.styles';
+import { createStyles } from './styles/SuggestionBar.styles';
+import type { QueryDraft } from './useQueryDraft';
 
 interface SuggestionBarProps {
   draft: QueryDraft;

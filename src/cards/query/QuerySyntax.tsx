@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import { useStyles } from '../../../components';
-import { listSyntaxSegments } from '../../../services/query/syntaxSegments';
-import type { Span } from '../../../services/query/tokenizer';
-import { createStyles } from '../styles/QuerySyntax.styles';
+import { useStyles } from '../../components';
+import { listSyntaxSegments } from '../../services/query/syntaxSegments';
+import type { Span } from '../../services/query/tokenizer';
+import { createStyles } from './styles/QuerySyntax.styles';
 
 interface QuerySyntaxProps {
   text: string;
