@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalCounter } from './ModalCounter';
 import { createStyles } from './styles/ModalLayer.styles';
 import { useStyles } from './useStyles';
 import { useTheme } from './useTheme';
@@ -71,6 +72,7 @@ export function ModalLayer({
     >
       {/* A native modal is outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.fill}>
+        <ModalCounter />
         {presentation === 'sheet' && (
           <Pressable
             aria-hidden

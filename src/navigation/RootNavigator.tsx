@@ -9,6 +9,7 @@ import { useStyles } from '../components';
 import { ScreenBannerContext } from '../components/ScreenBannerContext';
 import { useServices } from '../hooks/useServices';
 import type { Theme } from '../theme';
+import { AutomationRunProvider } from './AutomationRunProvider';
 import { createInitialState } from './createInitialState';
 import { DeepLinkDispatcher } from './DeepLinkDispatcher';
 import { SignInRedirect } from './SignInRedirect';
@@ -54,13 +55,15 @@ export function RootNavigator({ ref }: RootNavigatorProps): ReactElement {
       theme={navigationTheme}
       initialState={initialState}
     >
-      <ScreenBannerContext value={SCREEN_BANNER}>
-        <StackNavigator id={ROOT_STACK_ID} initialRouteName="Tabs">
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-        </StackNavigator>
-      </ScreenBannerContext>
-      <SignInRedirect />
-      <DeepLinkDispatcher />
+      <AutomationRunProvider>
+        <ScreenBannerContext value={SCREEN_BANNER}>
+          <StackNavigator id={ROOT_STACK_ID} initialRouteName="Tabs">
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          </StackNavigator>
+        </ScreenBannerContext>
+        <SignInRedirect />
+        <DeepLinkDispatcher />
+      </AutomationRunProvider>
     </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import { AutomationRunsScreen } from '../screens/AutomationRuns/AutomationRunsScreen';
 import { AutomationsScreen } from '../screens/Automations/AutomationsScreen';
 import { CalendarImportScreen } from '../screens/CalendarImport/CalendarImportScreen';
 import { ConflictsScreen } from '../screens/Conflicts/ConflictsScreen';
@@ -29,6 +30,7 @@ type ScreenRegistry = {
 };
 
 export const screens: ScreenRegistry = {
+  AutomationRuns: { getComponent: () => AutomationRunsScreen },
   Automations: { getComponent: () => AutomationsScreen },
   CalendarImport: { getComponent: () => CalendarImportScreen },
   Conflicts: { getComponent: () => ConflictsScreen },

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Trigger } from '../models/automations/automation';
 import type { FreeLimitViolation } from '../models/errors';
 import type { FieldValues } from '../models/fields';
 import type { GraphDepth } from '../models/graph';
@@ -29,6 +30,12 @@ export type TabStackParamList = {
 
 /** The screens that cover the tab bar. */
 export type FullScreenParamList = {
+  /** `stepId` opens that step's form. `universeId` starts a new automation. */
+  AutomationEditor: { stepId?: string } & (
+    | { automationId: string }
+    | { universeId: string; trigger?: Trigger }
+  );
+  AutomationRuns: { automationId: string };
   /** `calendarId` is the target to offer while none is chosen. */
   CalendarImport: { calendarId?: string } | undefined;
   Graph: { objectId: string; depth?: GraphDepth };
