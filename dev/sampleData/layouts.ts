@@ -28,7 +28,7 @@ export async function addLayouts(writer: SampleWriter): Promise<void> {
     x: 0,
     y: 428,
     w: 168,
-    h: 80,
+    h: 60,
   });
   await writer.addObjects('Studio', 'layout', [
     { title: 'Kiln moodboard', isPinned: true, body: { items } },

@@ -13,6 +13,8 @@ const OUTLINE_SCALE = 10;
 /** With `thinning: 1`, the radius at a point is its pressure times the stroke's width. */
 const FULL_PRESSURE = 0.5;
 const TIP_PRESSURE = 0.36;
+/** In canvas units. It hides the facets of a simplified curve, and keeps drawn corners sharp. */
+const MAX_DEVIATION = 0.5;
 
 function taperEnds(points: StrokePoint[], width: number): StrokePoint[] {
   const totalLength = points[points.length - 1].runningLength;
@@ -37,11 +39,9 @@ function taperEnds(points: StrokePoint[], width: number): StrokePoint[] {
 /** Returns the polygon that a pen stroke fills. */
 export function getPenOutline(stroke: Stroke): Point[] {
   const size = stroke.width * OUTLINE_SCALE;
-  const inputPoints = cutCorners(getCenterLine(stroke)).map(({ x, y }) => [
-    x * OUTLINE_SCALE,
-    y * OUTLINE_SCALE,
-    FULL_PRESSURE,
-  ]);
+  const inputPoints = cutCorners(getCenterLine(stroke), MAX_DEVIATION).map(
+    ({ x, y }) => [x * OUTLINE_SCALE, y * OUTLINE_SCALE, FULL_PRESSURE],
+  );
   // The centre line is already smooth. These options keep all of its points in position.
   const points = getStrokePoints(inputPoints, {
     size: 0,

@@ -13,8 +13,7 @@ export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
     inactive: { opacity: 0.4 },
     colors: {
       flexGrow: 1,
-      justifyContent: 'space-around',
-      paddingHorizontal: spacing.sm,
+      justifyContent: 'space-evenly',
       paddingTop: spacing.xxs,
     },
     colorTarget: {
