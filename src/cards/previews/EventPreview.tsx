@@ -9,7 +9,7 @@ import {
 } from '../../models/eventRange';
 import type { TextBody } from '../../models/objectTypes/textBody';
 import { createExcerpt } from '../../models/text';
-import { PreviewContent, PreviewLine } from './PreviewParts';
+import { PreviewContent, PreviewLine, PreviewText } from './PreviewParts';
 import type { PreviewProps } from './PreviewProps';
 
 export function EventPreview({ object }: PreviewProps<TextBody>): ReactElement {
@@ -41,9 +41,11 @@ export function EventPreview({ object }: PreviewProps<TextBody>): ReactElement {
           }
         />
       )}
-      <AppText variant="caption" color="textSecondary">
-        {createExcerpt(object.body.text)}
-      </AppText>
+      <PreviewText>
+        <AppText variant="caption" color="textSecondary">
+          {createExcerpt(object.body.text)}
+        </AppText>
+      </PreviewText>
     </PreviewContent>
   );
 }

@@ -39,12 +39,15 @@ export function HierarchyPreview({
         const { icon, color } = getType(member.typeId);
         const marginLeft = Math.min(depth, MAX_INDENT_DEPTH) * spacing.md;
         return (
-          <View key={id} style={{ marginLeft }}>
-            <PreviewLine
-              leading={<Icon name={icon} size={14} color={color} />}
-              label={member.title || t('objects.untitled')}
-            />
-          </View>
+          <PreviewLine
+            key={id}
+            leading={
+              <View style={{ marginLeft }}>
+                <Icon name={icon} size={14} color={color} />
+              </View>
+            }
+            label={member.title || t('objects.untitled')}
+          />
         );
       })}
     </PreviewContent>

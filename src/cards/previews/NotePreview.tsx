@@ -7,7 +7,11 @@ import {
   listTextBlocks,
   type TextBlock,
 } from '../../services/markdown/textBlocks';
-import { PreviewContent, PreviewPlaceholder } from './PreviewParts';
+import {
+  PreviewContent,
+  PreviewPlaceholder,
+  PreviewText,
+} from './PreviewParts';
 import { MAX_PREVIEW_LINES, type PreviewProps } from './PreviewProps';
 import { createStyles } from './styles/NotePreview.styles';
 import { MAX_PREVIEW_TEXT_LENGTH } from './TextPreview';
@@ -68,9 +72,11 @@ export function NotePreview({
   }
   return (
     <PreviewContent>
-      {blocks.map((block, index) => (
-        <PreviewBlock key={index} block={block} />
-      ))}
+      <PreviewText>
+        {blocks.map((block, index) => (
+          <PreviewBlock key={index} block={block} />
+        ))}
+      </PreviewText>
     </PreviewContent>
   );
 }

@@ -1,12 +1,38 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { AppText, useStyles } from '../../components';
+import {
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText, useStyles, useTheme } from '../../components';
 import { createStyles } from './styles/Preview.styles';
 
-/** Pads a preview and spaces its lines. A picture omits it, and reaches the card's edges. */
+/** Pads a preview and shows the lines that fit. A picture omits it, and reaches the card's edges. */
 export function PreviewContent({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles(createStyles);
   return <View style={styles.content}>{children}</View>;
+}
+
+/** Fills the remaining height with caption text, which it clips after a whole line. */
+export function PreviewText({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles(createStyles);
+  const { typography } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [availableHeight, setAvailableHeight] = useState(0);
+  const lineHeight = typography.caption.lineHeight * fontScale;
+  const height = Math.floor(availableHeight / lineHeight) * lineHeight;
+
+  return (
+    <View
+      style={styles.textArea}
+      onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}
+    >
+      <View style={[styles.textClip, { height }]}>
+        <View style={styles.text}>{children}</View>
+      </View>
+    </View>
+  );
 }
 
 interface PreviewLineProps {

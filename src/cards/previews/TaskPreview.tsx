@@ -6,7 +6,7 @@ import type { TextBody } from '../../models/objectTypes/textBody';
 import { createExcerpt } from '../../models/text';
 import { DuePill } from '../DuePill';
 import { StatusPill } from '../StatusPill';
-import { PreviewContent } from './PreviewParts';
+import { PreviewContent, PreviewText } from './PreviewParts';
 import type { PreviewProps } from './PreviewProps';
 import { createStyles } from './styles/Preview.styles';
 
@@ -22,9 +22,11 @@ export function TaskPreview({ object }: PreviewProps<TextBody>): ReactElement {
         )}
         <StatusPill value={status} />
       </View>
-      <AppText variant="caption" color="textSecondary">
-        {createExcerpt(object.body.text)}
-      </AppText>
+      <PreviewText>
+        <AppText variant="caption" color="textSecondary">
+          {createExcerpt(object.body.text)}
+        </AppText>
+      </PreviewText>
     </PreviewContent>
   );
 }

@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components';
 import type { TextBody } from '../../models/objectTypes/textBody';
-import { PreviewContent, PreviewPlaceholder } from './PreviewParts';
+import {
+  PreviewContent,
+  PreviewPlaceholder,
+  PreviewText,
+} from './PreviewParts';
 import { MAX_PREVIEW_LINES, type PreviewProps } from './PreviewProps';
 
 /** Bounds the cost of laying out a long text. */
@@ -17,9 +21,11 @@ export function TextPreview({ object }: PreviewProps<TextBody>): ReactElement {
   }
   return (
     <PreviewContent>
-      <AppText variant="caption" numberOfLines={MAX_PREVIEW_LINES}>
-        {text}
-      </AppText>
+      <PreviewText>
+        <AppText variant="caption" numberOfLines={MAX_PREVIEW_LINES}>
+          {text}
+        </AppText>
+      </PreviewText>
     </PreviewContent>
   );
 }
