@@ -6,6 +6,7 @@ import {
   SVGContext,
   type RenderContext,
   type StaveNote,
+  type Voice,
 } from 'vexflow/bravura';
 import { CLEFS, type Clef } from '../../models/score/notes';
 import { getKeyTonics } from '../../models/score/pitches';
@@ -23,6 +24,8 @@ const NOTE_HEAD_WIDTH = 12;
 const BAR_NUMBER_Y = TOP_LINE_Y.treble - 20;
 const BAR_NUMBER_FONT_SIZE = 10;
 const ENTRY_MARK_WIDTH = 18;
+/** The stave and the formatter both pad the first note, which would push the notes to the right. */
+const EXCESS_START_PADDING = 8;
 
 export interface EngravedColumn extends Column {
   staveNote: StaveNote | null;
@@ -70,6 +73,20 @@ function drawStaves(
   return staves;
 }
 
+/** Spaces the notes by duration across the whole measure, and aligns those that start together. */
+function formatVoices(voices: Voice[], staves: Stave[]): void {
+  const startX = staves[0].getNoteStartX() - EXCESS_START_PADDING;
+  staves.forEach(stave => stave.setNoteStartX(startX));
+  const leftPadding = Stave.defaultPadding - Stave.rightPadding;
+  const width = staves[0].getNoteEndX() - startX - leftPadding;
+
+  const formatter = new Formatter({ spacing: { mode: 'optical' } });
+  voices.forEach(voice => formatter.joinVoices([voice]));
+  // `width` comes from an estimate, and `format` throws below the minimum.
+  const minWidth = formatter.preCalculateMinTotalWidth(voices);
+  formatter.format(voices, Math.max(width, minWidth));
+}
+
 function drawMeasure(
   context: RenderContext,
   system: System,
@@ -81,11 +98,10 @@ function drawMeasure(
     createStaffVoice(measure[clef], staves[index], system.timeSignature),
   );
 
-  // One formatter for both voices aligns the notes that start together.
-  const voices = staffVoices.map(({ voice }) => voice);
-  const formatter = new Formatter({ softmaxFactor: 4 });
-  voices.forEach(voice => formatter.joinVoices([voice]));
-  formatter.formatToStave(voices, staves[0]);
+  formatVoices(
+    staffVoices.map(({ voice }) => voice),
+    staves,
+  );
 
   return CLEFS.flatMap((clef, staffIndex) => {
     const { voice, notes, spacers, beams } = staffVoices[staffIndex];

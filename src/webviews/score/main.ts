@@ -1,4 +1,5 @@
 import { connectToHost } from '../connectToHost';
+import './arrayAtPolyfill';
 import { scoreProtocol } from './protocol';
 import './score.css';
 import { ScorePage } from './ScorePage';

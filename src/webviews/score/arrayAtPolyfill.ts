@@ -1,0 +1,10 @@
+// VexFlow calls `Array.prototype.at`, which needs Safari 15.4 or Chrome 92.
+if (!Array.prototype.at) {
+  Reflect.defineProperty(Array.prototype, 'at', {
+    configurable: true,
+    writable: true,
+    value(this: unknown[], index: number): unknown {
+      return this[index < 0 ? this.length + index : index];
+    },
+  });
+}
