@@ -11,10 +11,11 @@ export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
     square: { width: sizes.touchTarget, height: sizes.touchTarget },
     labelled: {
       flexGrow: 1,
-      minWidth: sizes.row,
+      minWidth: sizes.touchTarget,
       minHeight: sizes.row,
       gap: spacing.xxs,
-      padding: spacing.xs,
+      paddingHorizontal: spacing.xxs,
+      paddingVertical: spacing.xs,
     },
     selected: { backgroundColor: colors.primaryTint },
     disabled: { opacity: 0.35 },

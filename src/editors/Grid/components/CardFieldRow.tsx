@@ -128,10 +128,11 @@ export function CardFieldRow({
     return renderButton(valueText, valueLabel, onActivate);
   }
   const Input = isActive ? ActiveFieldInput : FieldValueInput;
+  const isDate = definition.kind === 'date';
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isDate && styles.dateField]}>
       {label}
-      <View style={styles.fieldValue}>
+      <View style={[styles.fieldValue, isDate && styles.dateValue]}>
         {isActive && <View style={styles.focusFrame} />}
         <Input
           field={definition}

@@ -3,6 +3,8 @@ import type { Theme } from '../../../theme';
 
 const MIN_IMAGE_HEIGHT = 112;
 const MIN_CONTENT_HEIGHT = 64;
+/** Fits "12:30 PM" and a chevron. */
+const MIN_DATE_WIDTH = 100;
 const FOCUS_BORDER_WIDTH = 2;
 
 export const createStyles = ({
@@ -60,11 +62,14 @@ export const createStyles = ({
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'space-between',
-      gap: spacing.sm,
+      columnGap: spacing.sm,
       paddingHorizontal: spacing.md,
     },
     fieldLabel: { maxWidth: '45%' },
     fieldValue: { flex: 1 },
+    // On a narrow card, a date goes below its label.
+    dateField: { flexWrap: 'wrap' },
+    dateValue: { minWidth: MIN_DATE_WIDTH },
     fieldText: { flex: 1, textAlign: 'right' },
     focusFrame: {
       position: 'absolute',
