@@ -61,7 +61,12 @@ export default defineConfig(({ mode }) => ({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { moduleTypes, checks: { bundlerTimings: false } },
+    rolldownOptions: {
+      moduleTypes,
+      checks: { bundlerTimings: false },
+      // CanvasKit requires these in a branch that runs only under Node.js.
+      external: ['fs', 'path'],
+    },
   },
   server: serverOptions,
   preview: serverOptions,
