@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createLinkTestContext } from '../services/links/linkTestContext';
+import { createTableContext } from '../services/tables/createTableContext';
 import { renderScreen } from '../support/renderApp';
 
 async function activateNode(name: string) {
@@ -19,6 +20,23 @@ test('the first link replaces the empty state', async () => {
   await act(() => linkService.createLink(taskB.id, taskA.id, 'depends-on'));
 
   expect(await screen.findByLabelText('B, depends-on, A')).toBeOnTheScreen();
+});
+
+test('an edge from a link column has the name of the column', async () => {
+  const context = await createTableContext({
+    columns: [{ label: 'Job' }, { label: 'Client', kind: 'link' }],
+    rows: [['Logo']],
+  });
+  const { columnIds, objectService, rowIds } = context;
+  const client = await context.createObject('record', 'Kiln');
+  await objectService.updateObject(rowIds[0], row => ({
+    ...row,
+    fields: { [columnIds.Client]: { objectId: client.id } },
+  }));
+
+  await renderScreen(context, 'Graph', { objectId: client.id });
+
+  expect(await screen.findByLabelText('Logo, Client, Kiln')).toBeOnTheScreen();
 });
 
 test('activating the selected node opens its object', async () => {

@@ -9,15 +9,21 @@ defineScene('steps', async ({ app, page, touch, captureScreen }) => {
   await captureScreen('one-step');
 
   await page.getByRole('radio', { name: '2 steps' }).tap();
-  await getNode(app, 'Gift box ideas').scrollIntoViewIfNeeded();
+  await getNode(app, 'Gift box ideas').waitFor();
   await captureScreen('two-steps');
 });
 
 defineScene('hub', async ({ app, page, captureScreen }) => {
-  const titles = Array.from({ length: 45 }, (_, index) => `Glaze test ${index + 1}`);
+  const titles = Array.from(
+    { length: 45 },
+    (_, index) => `Glaze test ${index + 1}`,
+  );
   const hubTitle = 'Every glaze that we have fired since the studio opened';
   await openLinkedObject(app, {
-    objects: Object.fromEntries([...titles.map(title => [title, 'record']), [hubTitle, 'task']]),
+    objects: Object.fromEntries([
+      ...titles.map(title => [title, 'record']),
+      [hubTitle, 'task'],
+    ]),
     links: titles.map(title => [title, 'reference', hubTitle]),
   });
   await tapButtons(page, 'Graph');

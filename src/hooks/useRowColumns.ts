@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { getTableId, type TableColumn } from '../models/objectTypes/table';
 import type { DataObject } from '../models/records';
 import { useListTableColumnsQuery } from '../store/tablesApi';
@@ -15,5 +16,5 @@ export function useRowColumns(objects: readonly RowIdentity[]): GetRowColumns {
   const { data } = useListTableColumnsQuery(tableIds, {
     skip: tableIds.length === 0,
   });
-  return object => data?.[getTableId(object) ?? ''] ?? [];
+  return useCallback(object => data?.[getTableId(object) ?? ''] ?? [], [data]);
 }

@@ -58,6 +58,12 @@ describe('navigation', () => {
     );
   });
 
+  test('fitting stops at the minimum scale', () => {
+    expect(
+      fitBounds({ x: 0, y: 0, w: 720, h: 200 }, viewportSize, 20, 0.75),
+    ).toEqual({ x: -70, y: 225, scale: 0.75 });
+  });
+
   test('fitting centres small content at full size', () => {
     expect(fitBounds(frame, viewportSize, 20)).toEqual({
       x: 152,

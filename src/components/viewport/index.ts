@@ -1,3 +1,4 @@
+export { getFrameStyle } from './getFrameStyle';
 export { SelectionActionBar, type SelectionAction } from './SelectionActionBar';
 export { SelectionHandles } from './SelectionHandles';
 export type { ViewportTool } from './touchTracking';

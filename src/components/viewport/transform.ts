@@ -1,4 +1,5 @@
 import {
+  clampNumber,
   getCenter,
   type Frame,
   type Point,
@@ -60,18 +61,22 @@ export function centerOnPoint(
   return alignPoints(canvasPoint, { x: size.w / 2, y: size.h / 2 }, scale);
 }
 
-/** Centres `bounds` with at least `padding` screen points around it. It never enlarges. */
+/** Centres `bounds` with at least `padding` screen points around it. The scale is between `minScale` and 1. */
 export function fitBounds(
   bounds: Frame,
   size: Size,
   padding: number,
+  minScale: number = 0,
 ): ViewportTransform {
   const scale = Math.min(
     Math.max(size.w - 2 * padding, 1) / bounds.w,
     Math.max(size.h - 2 * padding, 1) / bounds.h,
-    1,
   );
-  return centerOnPoint(getCenter(bounds), size, scale);
+  return centerOnPoint(
+    getCenter(bounds),
+    size,
+    clampNumber(scale, minScale, 1),
+  );
 }
 
 /** Pans by the shortest distance that shows `frame`, or its top left part when it is too large. */

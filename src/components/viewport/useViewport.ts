@@ -31,6 +31,8 @@ interface ViewportOptions {
   /** It is lowered when the content needs a smaller scale to fit. */
   minScale?: number;
   maxScale?: number;
+  /** Content that needs a smaller scale to fit opens at this one, partly off screen. */
+  minInitialScale?: number;
   /** Screen points around fitted content. */
   padding?: number;
   /** Must be memoised. Gestures keep content of this size, at the canvas origin, on screen. */
@@ -53,6 +55,8 @@ export interface ViewportController {
   size: Size | null;
   updateSize: (size: Size) => void;
   fitToContent: () => void;
+  /** Shows the content as the first layout does. */
+  resetTransform: () => void;
   /** Fits the content, or zooms to 100% when it is already fitted. */
   toggleZoom: () => void;
   /** Pans until `frame` is within the top `heightFraction` of the viewport. */
@@ -64,6 +68,7 @@ export function useViewport({
   contentBounds,
   minScale = 0.25,
   maxScale = 4,
+  minInitialScale = 0,
   padding = 24,
   confinedSize,
 }: ViewportOptions): ViewportController {
@@ -74,9 +79,12 @@ export function useViewport({
     return [{ translateX: x }, { translateY: y }, { scale }];
   });
 
-  function getFittedTransform(viewportSize: Size | null): ViewportTransform {
+  function getFittedTransform(
+    viewportSize: Size | null,
+    minFittedScale?: number,
+  ): ViewportTransform {
     return contentBounds && viewportSize
-      ? fitBounds(contentBounds, viewportSize, padding)
+      ? fitBounds(contentBounds, viewportSize, padding, minFittedScale)
       : IDENTITY_TRANSFORM;
   }
 
@@ -105,11 +113,13 @@ export function useViewport({
     getVisibleCenter,
     updateSize(nextSize) {
       if (size === null) {
-        transform.set(getFittedTransform(nextSize));
+        transform.set(getFittedTransform(nextSize, minInitialScale));
       }
       setSize(nextSize);
     },
     fitToContent: () => animateTransform(fittedTransform),
+    resetTransform: () =>
+      animateTransform(getFittedTransform(size, minInitialScale)),
     toggleZoom() {
       const isFitted = getDistance(transform.get(), fittedTransform) < 1;
       animateTransform(

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStyles } from '../../../components';
-import type { FrameItem, FrameTool } from '../../../components/viewport';
-import { createStyles } from '../styles/LayoutEditor.styles';
 import {
   getFrameStyle,
-  ItemContent,
-  type ItemContentProps,
-} from './ItemContent';
+  type FrameItem,
+  type FrameTool,
+} from '../../../components/viewport';
+import { createStyles } from '../styles/LayoutEditor.styles';
+import { ItemContent, type ItemContentProps } from './ItemContent';
 
 interface MovableViewProps extends ViewProps {
   item: FrameItem;

@@ -3,13 +3,14 @@ import { PixelRatio, View } from 'react-native';
 import { ImageLoadContext } from '../../../cards/images/useImageLoadReport';
 import { useStyles } from '../../../components';
 import { ThemeContext } from '../../../components/useTheme';
+import { getFrameStyle } from '../../../components/viewport';
 import { getExportLayout } from '../../../components/viewport/exportLayout';
 import { useHasPendingReads } from '../../../hooks/useHasPendingReads';
 import { subtractPoints } from '../../../models/geometry';
 import { themes } from '../../../theme';
 import { createStyles } from '../styles/LayoutEditor.styles';
 import type { ExportContent } from '../viewmodel/useLayoutExport';
-import { getFrameStyle, ItemContent } from './ItemContent';
+import { ItemContent } from './ItemContent';
 
 /** Longer than the 300 ms for which Android fades in a loaded image. */
 const IDLE_DELAY_MS = 400;

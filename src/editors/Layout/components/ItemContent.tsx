@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { ObjectCard, ObjectCardFrame } from '../../../cards/ObjectCard';
 import { AppText, Card, useStyles } from '../../../components';
-import type { Frame } from '../../../models/geometry';
 import type { LayoutItem, TextItem } from '../../../models/objectTypes/layout';
 import type { DataObject } from '../../../models/records';
 import type { TextVariant } from '../../../theme';
@@ -21,16 +20,6 @@ export interface ItemContentProps {
   /** Without it and `object`, a card is blank. */
   typeId?: string;
   title?: string;
-}
-
-export function getFrameStyle({
-  x,
-  y,
-  w,
-  h,
-}: Frame): Pick<ViewStyle, 'left' | 'top' | 'width' | 'height'> {
-  'worklet';
-  return { left: x, top: y, width: w, height: h };
 }
 
 function ItemContentView({

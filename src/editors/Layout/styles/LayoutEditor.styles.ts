@@ -12,7 +12,7 @@ export const createStyles = ({
   StyleSheet.create({
     page: { flex: 1, backgroundColor: colors.background },
     fill: { flex: 1 },
-    item: { position: 'absolute', pointerEvents: 'none' },
+    item: { pointerEvents: 'none' },
     text: { flex: 1, overflow: 'hidden', padding: spacing.sm },
     // The tint is translucent, so an opaque base hides the items below.
     stickyBase: {

@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { useTheme } from '../../../components';
+import { getFrameStyle } from '../../../components/viewport';
 import {
   centerFrame,
   getDistance,
   interpolatePoints,
 } from '../../../models/geometry';
 import type { GraphLine } from '../../../services/graph/layOutGraph';
-import { getFrameStyle } from '../styles/GraphCanvas.styles';
 
 const HEAD_SIZE = 9;
 const AXIS_Y = HEAD_SIZE / 2;

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, useStyles } from '../../../components';
-import { createStyles, getFrameStyle } from '../styles/GraphCanvas.styles';
+import { getFrameStyle } from '../../../components/viewport';
+import { createStyles } from '../styles/GraphCanvas.styles';
 import type { EdgeProps } from './EdgeArrow';
 
 export function EdgeLabel({

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TypeTile } from '../../../cards/TypeTile';
 import { AppText, Icon, useStyles, useTheme } from '../../../components';
+import { getFrameStyle } from '../../../components/viewport';
 import { useObjectTypes } from '../../../hooks/useObjectTypes';
 import type { PlacedNode } from '../../../services/graph/nodeGeometry';
-import { createStyles, getFrameStyle } from '../styles/GraphCanvas.styles';
+import { createStyles } from '../styles/GraphCanvas.styles';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 

@@ -1,12 +1,7 @@
-import { StyleSheet, type ViewStyle } from 'react-native';
-import type { Frame } from '../../../models/geometry';
+import { StyleSheet } from 'react-native';
 import type { Theme } from '../../../theme';
 
 const MAX_BADGE_WIDTH = 80;
-
-export function getFrameStyle({ x, y, w, h }: Frame): ViewStyle {
-  return { position: 'absolute', left: x, top: y, width: w, height: h };
-}
 
 export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
   StyleSheet.create({

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRelationLabel } from '../../../editors/shared/links/viewmodel/useRelationLabel';
+import { useFieldLabelsByObject } from '../../../hooks/useFieldLabels';
 import { useObjectTypes } from '../../../hooks/useObjectTypes';
 import type { LinkGraph } from '../../../models/graph';
 import { createExcerpt } from '../../../models/text';
@@ -15,13 +16,16 @@ export function useGraphLayout(
 ): GraphLayout | null {
   const { t } = useTranslation();
   const { getType } = useObjectTypes();
+  const getFieldLabels = useFieldLabelsByObject(
+    graph?.nodes.map(node => node.object) ?? [],
+  );
 
   return useMemo(() => {
     if (!graph) {
       return null;
     }
-    const typesByNodeId = Object.fromEntries(
-      graph.nodes.map(({ id, object }) => [id, getType(object.typeId)]),
+    const objectsById = Object.fromEntries(
+      graph.nodes.map(({ id, object }) => [id, object]),
     );
     return layOutGraph(
       graph.nodes.map(node => ({
@@ -32,10 +36,11 @@ export function useGraphLayout(
         ...edge,
         label: formatRelationLabel(
           { ...edge, direction: 'outgoing' },
-          typesByNodeId[edge.fromId],
+          getType(objectsById[edge.fromId].typeId),
           t,
+          getFieldLabels(objectsById[edge.fromId]),
         ),
       })),
     );
-  }, [getType, graph, t]);
+  }, [getFieldLabels, getType, graph, t]);
 }

@@ -23,6 +23,8 @@ import { useGraphLayout } from './useGraphLayout';
 
 /** Fitting leaves this share of the graph's height free below it, for the selection card. */
 const CARD_CLEARANCE_RATIO = 0.16;
+/** Two steps rarely fit on a phone at a readable size. At this scale a title is 11 points. */
+const MIN_TWO_STEP_SCALE = 0.8;
 
 export interface GraphViewModel extends ModalState<'linkPicker'> {
   query: QueryResult<LinkGraph | null>;
@@ -57,12 +59,13 @@ export function useGraphViewModel(
       h: bounds.h * (1 + CARD_CLEARANCE_RATIO),
     },
     maxScale: 2.5,
+    minInitialScale: depth === 2 ? MIN_TWO_STEP_SCALE : 0,
     padding: spacing.md,
   });
 
   // Other changes, such as a new title, keep the user's zoom.
-  const fitToContent = useLatestCallback(viewport.fitToContent);
-  useEffect(() => fitToContent(), [fitToContent, nodes.length]);
+  const resetTransform = useLatestCallback(viewport.resetTransform);
+  useEffect(() => resetTransform(), [resetTransform, nodes.length]);
 
   function openObject(objectId: string): void {
     openScreen('ObjectEditor', { objectId });

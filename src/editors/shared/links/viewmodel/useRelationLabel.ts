@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import {
-  findFieldLabel,
   useFieldLabels,
   type GetFieldLabel,
 } from '../../../../hooks/useFieldLabels';
@@ -16,7 +15,7 @@ export function formatRelationLabel(
   { direction, origin, name }: Pick<Relation, 'direction' | 'origin' | 'name'>,
   sourceType: ObjectTypeInfo,
   t: TFunction,
-  getFieldLabel: GetFieldLabel = key => findFieldLabel(sourceType.fields, key),
+  getFieldLabel: GetFieldLabel,
 ): string {
   switch (origin) {
     case 'link':
