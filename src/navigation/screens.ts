@@ -29,17 +29,19 @@ type ScreenRegistry = {
   };
 };
 
+/** From iOS 26 a swipe anywhere goes back by default, which would take drags from a canvas. */
+const CANVAS_OPTIONS = { fullScreenGestureEnabled: false };
+
 export const screens: ScreenRegistry = {
   AutomationRuns: { getComponent: () => AutomationRunsScreen },
   Automations: { getComponent: () => AutomationsScreen },
   CalendarImport: { getComponent: () => CalendarImportScreen },
   Conflicts: { getComponent: () => ConflictsScreen },
-  Graph: { getComponent: () => GraphScreen },
+  Graph: { getComponent: () => GraphScreen, options: CANVAS_OPTIONS },
   Import: { getComponent: () => ImportScreen },
   ObjectEditor: {
     getComponent: () => ObjectEditorScreen,
-    // From iOS 26 a swipe anywhere goes back by default, which would take drags from a canvas.
-    options: { fullScreenGestureEnabled: false },
+    options: CANVAS_OPTIONS,
   },
   ObjectList: { getComponent: () => ObjectListScreen },
   Rejections: { getComponent: () => RejectionsScreen },
