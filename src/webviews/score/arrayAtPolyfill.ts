@@ -1,5 +1,5 @@
 // VexFlow calls `Array.prototype.at`, which needs Safari 15.4 or Chrome 92.
-if (!Array.prototype.at) {
+if (!('at' in Array.prototype)) {
   Reflect.defineProperty(Array.prototype, 'at', {
     configurable: true,
     writable: true,
