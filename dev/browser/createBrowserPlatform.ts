@@ -5,6 +5,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDeepLinks } from './browserDeepLinks';
 import { browserDeviceCalendar } from './browserDeviceCalendar';
 import { browserDocumentPicker } from './browserDocumentPicker';
+import { createBrowserExternalStorage } from './browserExternalStorage';
 import { browserImagePicker } from './browserImagePicker';
 import { browserNetworkStatus } from './browserNetworkStatus';
 import { browserNotifications } from './browserNotifications';
@@ -18,6 +19,7 @@ import { createBrowserSqlDriver } from './createBrowserSqlDriver';
 import { getServerUrl } from './getServerUrl';
 
 export function createBrowserPlatform(storage: BrowserStorage): Platform {
+  const fileStorage = createBrowserFileStorage(storage);
   return {
     clipboard: createBrowserClipboard(),
     clock: { getTime: () => Date.now() },
@@ -32,7 +34,8 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
         }).resolvedOptions().hour12,
     },
     documentPicker: browserDocumentPicker,
-    fileStorage: createBrowserFileStorage(storage),
+    externalStorage: createBrowserExternalStorage(fileStorage),
+    fileStorage,
     idGenerator: { createId: () => createUuidV7() },
     imagePicker: browserImagePicker,
     nativeAppearance: {

@@ -8,6 +8,7 @@ import { MemoryDeviceCalendar } from '../shared/MemoryDeviceCalendar';
 import { MemoryNotifications } from '../shared/MemoryNotifications';
 import { createMemoryFileStorage } from './createMemoryFileStorage';
 import { MemoryDocumentPicker } from './MemoryDocumentPicker';
+import { MemoryExternalStorage } from './MemoryExternalStorage';
 import { MemoryImagePicker } from './MemoryImagePicker';
 import { MemoryNetworkStatus } from './MemoryNetworkStatus';
 import { MemoryShareSheet } from './MemoryShareSheet';
@@ -30,6 +31,7 @@ function createMemorySecureStorage(): SecureStorage {
 
 /** A platform of in-memory stand-ins, for tests, benchmarks and command-line tools. */
 export function createNodePlatform(sqlDriver: SqlDriver): Platform {
+  const fileStorage = createMemoryFileStorage();
   return {
     clipboard: createMemoryClipboard(),
     clock: { getTime: () => Date.now() },
@@ -41,7 +43,8 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
       uses24HourClock: () => true,
     },
     documentPicker: new MemoryDocumentPicker(),
-    fileStorage: createMemoryFileStorage(),
+    externalStorage: new MemoryExternalStorage(fileStorage),
+    fileStorage,
     idGenerator: { createId: () => createUuidV7() },
     imagePicker: new MemoryImagePicker(),
     nativeAppearance: { setAppearance: () => {} },

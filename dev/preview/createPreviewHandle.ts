@@ -3,6 +3,7 @@ import type { Platform } from '../../src/platform/Platform';
 import type { Services } from '../../src/services/createServices';
 import { browserDeepLinks } from '../browser/browserDeepLinks';
 import { browserDeviceCalendar } from '../browser/browserDeviceCalendar';
+import { directoryPermission } from '../browser/browserExternalStorage';
 import { hasPhotoAccess, setPhotoAccess } from '../browser/browserImagePicker';
 import { browserNotifications } from '../browser/browserNotifications';
 import { loadSampleData } from '../sampleData/loadSampleData';
@@ -17,6 +18,7 @@ export function createPreviewHandle(
     platform,
     services,
     deviceCalendar: browserDeviceCalendar,
+    directoryPermission,
     notifications: browserNotifications,
     loadSampleData: () => loadSampleData(services),
     openUrl: url => browserDeepLinks.openUrl(url),

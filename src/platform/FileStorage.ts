@@ -39,7 +39,7 @@ export class FileNotFoundError extends Error {
 }
 
 /** Throws when `path` could resolve to a location outside its root directory. */
-export function validateFilePath(path: FilePath): void {
+export function validateFilePath(path: string): void {
   if (path.split('/').some(segment => ['', '.', '..'].includes(segment))) {
     throw new Error(`File path has an empty or relative segment: path=${path}`);
   }

@@ -5,6 +5,7 @@ import type { DeepLinks } from './DeepLinks';
 import type { DeviceCalendar } from './DeviceCalendar';
 import type { DeviceLocale } from './DeviceLocale';
 import type { DocumentPicker } from './DocumentPicker';
+import type { ExternalStorage } from './ExternalStorage';
 import type { FileStorage } from './FileStorage';
 import type { IdGenerator } from './IdGenerator';
 import type { ImagePicker } from './ImagePicker';
@@ -27,6 +28,7 @@ export interface Platform {
   deviceCalendar: DeviceCalendar;
   deviceLocale: DeviceLocale;
   documentPicker: DocumentPicker;
+  externalStorage: ExternalStorage;
   fileStorage: FileStorage;
   idGenerator: IdGenerator;
   imagePicker: ImagePicker;

@@ -7,11 +7,13 @@ const POLL_INTERVAL_MS = 500;
 
 interface PermissionSwitchRowProps {
   title: string;
+  description?: string;
   permission: SimulatedPermission;
 }
 
 export function PermissionSwitchRow({
   title,
+  description = 'Off denies the permission',
   permission,
 }: PermissionSwitchRowProps): ReactElement {
   const [isAllowed, setIsAllowed] = useState(true);
@@ -31,7 +33,7 @@ export function PermissionSwitchRow({
   return (
     <PanelSwitchRow
       title={title}
-      description="Off denies the permission"
+      description={description}
       isChecked={isAllowed}
       onChange={changePermission}
     />

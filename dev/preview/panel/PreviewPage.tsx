@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import iconUrl from '../icon.svg?url';
 import type { PreviewHandle } from '../PreviewHandle';
 import { CalendarSection } from './sections/CalendarSection';
+import { DirectorySection } from './sections/DirectorySection';
 import { EntitlementSection } from './sections/EntitlementSection';
 import { NetworkSection } from './sections/NetworkSection';
 import { PhotosSection } from './sections/PhotosSection';
@@ -46,6 +47,7 @@ export function PreviewPage(): ReactElement {
         <NetworkSection />
         {handle && <EntitlementSection handle={handle} />}
         {handle && <PhotosSection handle={handle} />}
+        {handle && <DirectorySection handle={handle} />}
         {handle && <SampleDataSection handle={handle} />}
         {handle && <CalendarSection handle={handle} />}
         <StorageSection onErased={reloadApp} />

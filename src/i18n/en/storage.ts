@@ -15,4 +15,9 @@ export const storage = {
   universeNameLength: 'Enter a name of 1 to {{limit}} characters.',
   unsupportedRecord:
     'This item was changed by a newer version of Asterism. Update the app to edit it.',
+  directory: {
+    accessLost: 'Asterism can’t open the folder any more. Choose it again.',
+    ioFailed: 'Can’t read or write the folder. It may be full or offline.',
+    unusable: 'Asterism can’t save files in that folder. Choose another one.',
+  },
 } as const;

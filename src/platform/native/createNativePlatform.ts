@@ -13,6 +13,7 @@ import { nativeClipboard } from './nativeClipboard';
 import { nativeDeepLinks } from './nativeDeepLinks';
 import { nativeDeviceCalendar } from './nativeDeviceCalendar';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
+import { nativeExternalStorage } from './nativeExternalStorage';
 import { nativeFileStorage } from './nativeFileStorage';
 import { nativeImagePicker } from './nativeImagePicker';
 import { nativeShareSheet } from './nativeShareSheet';
@@ -34,6 +35,7 @@ export function createNativePlatform(serverUrl: string): Platform {
       uses24HourClock,
     },
     documentPicker: nativeDocumentPicker,
+    externalStorage: nativeExternalStorage,
     fileStorage: nativeFileStorage,
     idGenerator: { createId: () => createUuidV7() },
     imagePicker: nativeImagePicker,

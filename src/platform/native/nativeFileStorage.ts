@@ -83,7 +83,7 @@ export const nativeFileStorage: FileStorage = {
   },
 };
 
-function resolvePath(path: FilePath): string {
+export function resolvePath(path: FilePath): string {
   validateFilePath(path);
   const [rootName, ...segments] = path.split('/');
   const rootPath =
