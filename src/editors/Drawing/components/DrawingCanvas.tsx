@@ -6,6 +6,7 @@ import { useStyles, useTheme } from '../../../components';
 import { filterByTool } from '../../../services/drawings/strokes';
 import { createStyles } from '../styles/DrawingEditor.styles';
 import type { DrawingViewModel } from '../viewmodel/useDrawingViewModel';
+import { CachedLayer } from './CachedLayer';
 import { LiveStroke } from './LiveStroke';
 import { StrokeLayer } from './StrokeLayer';
 
@@ -51,8 +52,8 @@ export function DrawingCanvas({
       >
         {brush.tool === 'highlighter' && liveStroke}
       </StrokeLayer>
-      <StrokeLayer
-        transform={transform}
+      <CachedLayer
+        viewport={viewport}
         strokes={strokes.slice(0, cachedCount)}
       />
       <StrokeLayer

@@ -6,6 +6,7 @@ export const createStyles = ({ colors, sizes, spacing }: Theme) =>
   StyleSheet.create({
     canvas: { flex: 1 },
     layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+    deferredLayer: { transformOrigin: 'left top' },
     hint: {
       ...StyleSheet.absoluteFill,
       pointerEvents: 'none',

@@ -1,13 +1,14 @@
+import { useState } from 'react';
 import type { ViewportController } from '../../../components/viewport';
+import { useViewportIdle } from '../../../components/viewport/useViewportIdle';
 import { useMemberObjects, type MembersById } from '../../../hooks/useMembers';
-import { getBounds, getCenter } from '../../../models/geometry';
+import { getBounds, getCenter, type Point } from '../../../models/geometry';
 import {
   listLayoutMemberIds,
   type LayoutItem,
 } from '../../../models/objectTypes/layout';
 import type { DataObject } from '../../../models/records';
 import { sortByDistance } from '../../../services/layouts/placement';
-import { useDebouncedCenter } from './useDebouncedCenter';
 
 /** Bounds the bodies in memory and the mounted previews, whatever the size of the layout. */
 const MAX_PREVIEW_COUNT = 40;
@@ -28,9 +29,13 @@ export function useDetailedItems(
   selectedId: string | null,
   viewport: ViewportController,
 ): DetailedItems {
+  const [idleCenter, setIdleCenter] = useState<Point | null>(null);
+  useViewportIdle(viewport, () =>
+    setIdleCenter(viewport.size && viewport.getVisibleCenter()),
+  );
   const bounds = getBounds(items);
   // The first layout centres the viewport on the content.
-  const center = useDebouncedCenter(viewport) ?? (bounds && getCenter(bounds));
+  const center = idleCenter ?? (bounds && getCenter(bounds));
   const sortedItems = center ? sortByDistance(items, center) : [];
 
   function listNearestItems(maxCount: number): LayoutItem[] {
