@@ -60,7 +60,8 @@ export class ValueConverter {
       case 'date':
         return this.formatDate(item.date);
       case 'duration':
-        return formatDuration(item.durationMs);
+        // No-break spaces suit a label, but not text that is stored, searched or copied.
+        return formatDuration(item.durationMs).replaceAll('\u00a0', ' ');
       case 'shape':
         return item.id;
       case 'image':

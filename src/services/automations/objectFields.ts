@@ -70,6 +70,10 @@ export function createFieldReader(
     const value = isFormula
       ? computeCell(owner, key)
       : getFieldValue(owner.fields, key);
+    if (definition?.kind === 'bool') {
+      // A switch that was never touched has no value, and is shown as off.
+      return { value: value ?? false, kind: 'bool' };
+    }
     return {
       value,
       kind: definition && !isFormula ? definition.kind : inferFieldKind(value),

@@ -19,8 +19,8 @@ import { getLiveHeaders } from '../liveObjects';
 import type { StepDefinition } from '../StepDefinition';
 import { createOptions, OBJECTS_INPUT, OBJECTS_OUTPUT } from './descriptors';
 
-// Below the limit of `listFirstRelations`.
-const OBJECTS_PER_STATEMENT = 100;
+// Each object adds two subqueries, which SQLite needs memory to prepare.
+const OBJECTS_PER_STATEMENT = 25;
 const NO_LIMIT = -1;
 // Two lists multiply, so two queries could otherwise make millions of links.
 const MAX_LINK_COUNT = 10_000;
