@@ -16,3 +16,18 @@ test('the sample data loads within the free limits', async () => {
     { name: 'Piano practice' },
   ]);
 });
+
+test('every sample automation runs', async () => {
+  const { automationService, services } = await createEmptyTestContext();
+  const { objectIds } = await loadSampleData(services);
+  const failures = [];
+
+  for (const { id } of await automationService.listAutomations()) {
+    const result = await automationService.runAutomation(id, [
+      objectIds['Send logo concepts'],
+    ]);
+    failures.push(result.failure);
+  }
+
+  expect(failures).toEqual([null, null, null, null, null]);
+});

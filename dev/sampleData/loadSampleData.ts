@@ -1,6 +1,7 @@
 import { currentUniversePreference } from '../../src/models/preferences';
 import type { Services } from '../../src/services/createServices';
 import type { WriteTransaction } from '../../src/services/objects/WriteTransaction';
+import { addAutomations } from './automations';
 import { addCalendars } from './calendars';
 import { addChecklists } from './checklists';
 import { addClients } from './clients';
@@ -43,6 +44,7 @@ const AREA_LOADERS = [
   addDiagrams,
   addDrawings,
   addLayouts,
+  addAutomations,
   addLinks,
   addSavedQueries,
 ];

@@ -178,14 +178,13 @@ describe('universe', () => {
       automationService,
       createAutomation,
       id,
-      trashService,
       universe,
       universeService,
     } = await createContextWithAutomation();
     await automationService.deleteAutomation((await createAutomation([])).id);
     await universeService.deleteUniverse(universe.id);
 
-    await trashService.restoreUniverse(universe.id);
+    await universeService.restoreUniverse(universe.id);
 
     expect(await automationService.listAutomations()).toMatchObject([{ id }]);
   });
