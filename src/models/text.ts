@@ -52,10 +52,17 @@ export function createExcerpt(text: string): string {
     .trimStart()
     .slice(0, EXCERPT_LENGTH * 4)
     .replace(/\s+/g, ' ');
-  return Array.from(line).slice(0, EXCERPT_LENGTH).join('').trimEnd();
+  return truncateText(line, EXCERPT_LENGTH).trimEnd();
 }
 
 /** Counts code points, so that an emoji outside the Basic Multilingual Plane counts once. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
+}
+
+/** `maxLength` is in code points, so no surrogate pair is split. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength
+    ? text
+    : Array.from(text).slice(0, maxLength).join('');
 }

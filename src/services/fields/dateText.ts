@@ -1,11 +1,11 @@
 import moment from 'moment';
+import { isCalendarDay } from '../../models/dates';
 
 /** How to read a date such as 03/04/2027. */
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
 const CALENDAR_DAY_FORMAT = 'YYYY-MM-DD';
 const UNAMBIGUOUS_DATE_FORMATS = [
-  CALENDAR_DAY_FORMAT,
   'YYYY/MM/DD',
   'YYYY/M/D',
   'D MMM YYYY',
@@ -49,11 +49,12 @@ export function parseDateText(
   text: string,
   order: DateOrder | null = null,
 ): string | null {
-  const date = moment.utc(
-    reorderNumericDate(text.trim(), order),
-    UNAMBIGUOUS_DATE_FORMATS,
-    true,
-  );
+  const dayText = reorderNumericDate(text.trim(), order);
+  // Trying each format is too slow for the thousands of cells of an import.
+  if (/^\d{4}-/.test(dayText)) {
+    return isCalendarDay(dayText) ? dayText : null;
+  }
+  const date = moment.utc(dayText, UNAMBIGUOUS_DATE_FORMATS, true);
   return date.isValid() ? date.format(CALENDAR_DAY_FORMAT) : null;
 }
 

@@ -6,7 +6,7 @@ import {
   removeNulCharacters,
 } from '../../models/text';
 
-const MAX_NAME_LENGTH = 100;
+export const MAX_NAME_LENGTH = 100;
 
 const DUPLICATE_MESSAGE_KEYS = {
   field: 'fields.errors.duplicateField',

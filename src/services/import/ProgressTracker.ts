@@ -27,8 +27,13 @@ export class ProgressTracker {
   }
 
   /** Throws `OperationCancelledError` once the signal is aborted. */
-  async completeStep(): Promise<void> {
+  completeStep(): Promise<void> {
     this.completedCount += 1;
+    return this.yieldToEventLoop();
+  }
+
+  /** For use inside a long step. It yields only when the time slice is used up. */
+  async yieldToEventLoop(): Promise<void> {
     if (this.clock.getTime() - this.sliceStartTime >= TIME_SLICE_MS) {
       this.reportCounts();
       // Awaiting a resolved promise would not let touch events or rendering run.

@@ -15,6 +15,7 @@ import {
 import type { NumberSymbols } from '../fields/numberText';
 import { createUniqueName } from '../fields/validateName';
 import {
+  CURRENCY_BY_SYMBOL,
   findUnit,
   parseCellText,
   parseFormattedNumber,
@@ -27,13 +28,6 @@ import {
 } from './columnWrites';
 import { insertRows, updateRows } from './rowWrites';
 import { getLiveTable, saveTableBody } from './tableRecords';
-
-// Many currencies share "$" and "¥", so those symbols name none.
-const CURRENCY_BY_SYMBOL: Partial<Record<string, string>> = {
-  '€': 'EUR',
-  '£': 'GBP',
-  '₹': 'INR',
-};
 
 export interface PasteRequest {
   /** Lines of tab-separated cells, as spreadsheets copy them. */

@@ -37,6 +37,16 @@ function getInsertionIndex(
   return position?.side === 'above' ? index : index + 1;
 }
 
+export function assertRowCount(rowCount: number): void {
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new UserFacingError(
+      `Table has too many rows: rowCount=${rowCount}, limit=${MAX_ROW_COUNT}`,
+      'table.errors.tooManyRows',
+      { limit: MAX_ROW_COUNT },
+    );
+  }
+}
+
 /** Adds the rows at `position`, or at the end. Returns their ids. */
 export async function insertRows(
   transaction: WriteTransaction,
@@ -50,14 +60,7 @@ export async function insertRows(
   const { sql } = transaction;
   const table = await getLiveTable(sql, tableId);
   const liveIds = await new TableRowRepository(sql).listLiveIds(tableId);
-  const rowCount = liveIds.length + contents.length;
-  if (rowCount > MAX_ROW_COUNT) {
-    throw new UserFacingError(
-      `Table has too many rows: rowCount=${rowCount}, limit=${MAX_ROW_COUNT}`,
-      'table.errors.tooManyRows',
-      { limit: MAX_ROW_COUNT },
-    );
-  }
+  assertRowCount(liveIds.length + contents.length);
   // The commit checks this too, but only after a long paste has been written.
   await assertObjectCapacity(sql, table.universeId, contents.length);
 

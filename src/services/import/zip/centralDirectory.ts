@@ -5,7 +5,7 @@ import { ZipRecord } from './ZipRecord';
 // Field offsets follow section 4.3 of the zip format (PKWARE's APPNOTE.TXT).
 // fflate's own readers need the whole archive in memory, or expand it in order.
 
-const MAX_ENTRY_COUNT = 50_000;
+export const MAX_ENTRY_COUNT = 50_000;
 
 const END_SIGNATURE = 0x06054b50;
 const END_LENGTH = 22;

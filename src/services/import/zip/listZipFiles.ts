@@ -7,8 +7,8 @@ import { readCentralDirectory, type ZipEntry } from './centralDirectory';
 import { createBufferedArchive } from './createBufferedArchive';
 import { ZipRecord } from './ZipRecord';
 
-const MAX_ARCHIVE_BYTES = 100 * 1024 * 1024;
-const MAX_EXPANDED_BYTES = 1024 * 1024 * 1024;
+export const MAX_ARCHIVE_BYTES = 100 * 1024 * 1024;
+export const MAX_EXPANDED_BYTES = 1024 * 1024 * 1024;
 
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
