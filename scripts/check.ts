@@ -66,6 +66,10 @@ function listSteps(): CheckStep[] {
       name: 'prettier',
       command: `prettier --check --cache --cache-location ${CACHE_DIRECTORY}/prettier .`,
     },
+    {
+      name: 'codegen',
+      command: `react-native codegen --outputPath ${CACHE_DIRECTORY}/codegen`,
+    },
     { name: 'mypy', cwd: 'server', command: '.venv/bin/mypy' },
     {
       name: 'ruff',
