@@ -7,21 +7,21 @@ import { ZipRecord } from './ZipRecord';
 
 export const MAX_ENTRY_COUNT = 50_000;
 
-const END_SIGNATURE = 0x06054b50;
+export const END_SIGNATURE = 0x06054b50;
 const END_LENGTH = 22;
 const MAX_COMMENT_LENGTH = 0xffff;
-const ENTRY_SIGNATURE = 0x02014b50;
+export const ENTRY_SIGNATURE = 0x02014b50;
 const ENTRY_HEADER_LENGTH = 46;
 const EXTRA_HEADER_LENGTH = 4;
 const UNICODE_PATH_EXTRA_ID = 0x7075;
 const UNICODE_PATH_OFFSET = 5;
 
-const ZIP64_LOCATOR_SIGNATURE = 0x07064b50;
+export const ZIP64_LOCATOR_SIGNATURE = 0x07064b50;
 const ZIP64_LOCATOR_LENGTH = 20;
 const ZIP64_END_LENGTH = 56;
-const ZIP64_EXTRA_ID = 0x0001;
+export const ZIP64_EXTRA_ID = 0x0001;
 /** The value of a 32-bit field whose real value is in the Zip64 extra field. */
-const ZIP64_MARKER = 0xffffffff;
+export const ZIP64_MARKER = 0xffffffff;
 
 export interface ZipEntry {
   /** Has U+FFFD in place of bytes that are not UTF-8. */
@@ -126,9 +126,10 @@ function parseEntry(
 /** Lists the archive's entries without reading their content. */
 export async function readCentralDirectory(
   archive: Archive,
+  maxEntryCount = MAX_ENTRY_COUNT,
 ): Promise<ZipEntry[]> {
   const location = await locateDirectory(archive);
-  if (location.entryCount > MAX_ENTRY_COUNT) {
+  if (location.entryCount > maxEntryCount) {
     throw new ArchiveError(archive, 'tooManyEntries');
   }
   const directory = await ZipRecord.readRange(
