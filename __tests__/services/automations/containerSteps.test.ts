@@ -79,6 +79,25 @@ describe('board steps', () => {
     );
   });
 
+  test('addToBoard does not save the board for an empty list', async () => {
+    const {
+      container: board,
+      dataStore,
+      runSteps,
+    } = await runBoardStep('addToBoard', 'doing');
+    const savedIds = [];
+    dataStore.subscribeToChanges(changes =>
+      savedIds.push(...changes.objectIds),
+    );
+
+    await runSteps(
+      ['runQuery', { query: 'SELECT note' }],
+      ['addToBoard', { objects: PREVIOUS, board, column: 'doing' }],
+    );
+
+    expect(savedIds).toEqual([]);
+  });
+
   test('removeFromBoard removes only the given cards', async () => {
     const { readBody, taskIds } = await runBoardStep('removeFromBoard');
 

@@ -6,7 +6,7 @@ import type { ListBody } from '../../../models/objectTypes/list';
 import { placeCards, removeCards } from '../../boards/boardCards';
 import { appendItems, parseItems } from '../../checklists/checklistItems';
 import { appendMemberIds, removeMemberIds } from '../../containers/memberIds';
-import { updateBodies, updateObjects } from '../liveObjects';
+import { getLiveHeaders, updateBodies, updateObjects } from '../liveObjects';
 import type { StepDefinition } from '../StepDefinition';
 import { defineRemovalStep } from './defineRemovalStep';
 import {
@@ -69,14 +69,19 @@ const addToBoard: StepDefinition = {
   ...OBJECTS_OUTPUT,
   async runStep({ args, runWrite }) {
     const [board] = args.listObjects('board');
-    await runWrite(async transaction =>
-      placeCards(
+    const objectIds = args.listObjectIds('objects');
+    if (objectIds.length === 0) {
+      return { value: [] };
+    }
+    await runWrite(async transaction => {
+      await getLiveHeaders(transaction.sql, objectIds);
+      await placeCards(
         transaction,
         await transaction.getLiveObject<BoardBody>(board.id),
-        { kind: 'existing', objectIds: args.listObjectIds('objects') },
+        { kind: 'existing', objectIds },
         { columnId: args.getOption('column') },
-      ),
-    );
+      );
+    });
     return { value: args.listObjects('objects'), addedTo: [board] };
   },
 };
