@@ -24,3 +24,13 @@ export function upsertById<Item extends { id: string }>(
     ? items.map(current => (current.id === item.id ? item : current))
     : [...items, item];
 }
+
+/** Removes `element`, or appends it if it is absent. */
+export function toggleElement<Element>(
+  elements: readonly Element[],
+  element: Element,
+): Element[] {
+  return elements.includes(element)
+    ? elements.filter(candidate => candidate !== element)
+    : [...elements, element];
+}

@@ -1,5 +1,6 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import { AutomationEditorScreen } from '../screens/AutomationEditor/AutomationEditorScreen';
 import { AutomationRunsScreen } from '../screens/AutomationRuns/AutomationRunsScreen';
 import { AutomationsScreen } from '../screens/Automations/AutomationsScreen';
 import { CalendarImportScreen } from '../screens/CalendarImport/CalendarImportScreen';
@@ -33,6 +34,7 @@ type ScreenRegistry = {
 const CANVAS_OPTIONS = { fullScreenGestureEnabled: false };
 
 export const screens: ScreenRegistry = {
+  AutomationEditor: { getComponent: () => AutomationEditorScreen },
   AutomationRuns: { getComponent: () => AutomationRunsScreen },
   Automations: { getComponent: () => AutomationsScreen },
   CalendarImport: { getComponent: () => CalendarImportScreen },

@@ -10,10 +10,9 @@ export const automations = {
   running: 'Running “{{name}}”…',
   actionsFor: 'Actions for {{name}}',
   lastRun: 'Ran {{time}}',
-  lastFailure: 'Failed {{time}}',
   neverRun: 'Not run yet',
   deleted: '“{{name}}” deleted',
-  duplicated: 'Duplicated. The copy’s trigger is Manual.',
+  duplicated: 'This is the copy. Its trigger is Manual.',
   triggerObject: {
     title: 'Run with which object?',
     subtitle: 'It stands in for the button’s or the dropped object',

@@ -1,6 +1,7 @@
 export { account } from './account';
 export { api } from './api';
 export { assets } from './assets';
+export { automationEditor } from './automationEditor';
 export { automations } from './automations';
 export { board } from './board';
 export { calendar } from './calendar';

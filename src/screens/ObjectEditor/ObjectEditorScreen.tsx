@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, Screen } from '../../components';
+import { Screen } from '../../components';
 import type { SheetAction } from '../../components/ActionSheet';
 import { getEditor } from '../../editors/registry';
 import { EditorHeaderContext } from '../../editors/shared/EditorHeaderContext';
+import { LeaveDialog } from '../../editors/shared/LeaveDialog';
 import { MenuActionContext } from '../../editors/shared/useMenuAction';
 import type { ScreenProps } from '../../navigation/types';
 import { EditorHeader } from './components/EditorHeader';
@@ -63,25 +63,12 @@ function EditorContent({
 export function ObjectEditorScreen({
   route,
 }: ScreenProps<'ObjectEditor'>): ReactElement {
-  const { t } = useTranslation();
   const viewModel = useObjectEditorViewModel(route.params);
-  const { leaveGuard } = viewModel;
 
   return (
     <>
       <EditorContent viewModel={viewModel} />
-      <ConfirmDialog
-        isVisible={leaveGuard.isConfirming}
-        isDestructive
-        icon="alert-circle-outline"
-        title={t('editor.leave.title')}
-        message={t('editor.leave.message')}
-        confirmLabel={t('editor.leave.confirm')}
-        cancelLabel={t('editor.leave.cancel')}
-        onConfirm={leaveGuard.confirmLeave}
-        onClose={leaveGuard.cancelLeave}
-        onHidden={leaveGuard.completeLeave}
-      />
+      <LeaveDialog leaveGuard={viewModel.leaveGuard} />
     </>
   );
 }

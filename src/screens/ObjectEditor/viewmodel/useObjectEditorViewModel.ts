@@ -17,7 +17,10 @@ import type {
 import { describeError } from '../../../store/describeError';
 import { useIsRecordUnsupportedQuery } from '../../../store/syncApi';
 import { useEditingSession } from './useEditingSession';
-import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
+import {
+  useLeaveGuard,
+  type LeaveGuard,
+} from '../../../editors/shared/useLeaveGuard';
 
 export interface ObjectEditorViewModel {
   session: EditingSession;

@@ -1,17 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Button,
-  Notice,
-  SegmentedControl,
-  useStyles,
-} from '../../../components';
-import { createExcerpt } from '../../../models/text';
+import { Button, SegmentedControl, useStyles } from '../../../components';
 import type { QueryError } from '../../../services/query/queryErrors';
 import { createStyles } from '../styles/panel.styles';
 import type { QuerySearch } from '../viewmodel/useQuerySearch';
 import { PanelSection } from './PanelSection';
+import { QueryErrorNotice } from '../../../cards/query/QueryErrorNotice';
 import { QueryInput } from '../../../cards/query/QueryInput';
 import { SuggestionBar } from '../../../cards/query/SuggestionBar';
 
@@ -34,25 +29,14 @@ export function QueryPanel({
   const { draft, submittedText, scope, setScope, submitQuery } = querySearch;
   // The error's offsets are valid only for the submitted text.
   const error = draft.text === submittedText ? submittedError : null;
-  const fix = error?.fix ?? undefined;
 
   return (
     <PanelSection isLast style={styles.querySection}>
       <QueryInput draft={draft} error={error} />
       {error ? (
-        <Notice
-          tone="error"
-          title={t(error.messageKey, error.messageValues)}
-          message={t(error.hintKey, error.messageValues)}
-          action={
-            fix && {
-              label: t('query.fix', {
-                replacement: createExcerpt(fix.replacement),
-              }),
-              icon: 'auto-fix',
-              onPress: () => submitQuery(draft.applyEdit(fix)),
-            }
-          }
+        <QueryErrorNotice
+          error={error}
+          onFix={fix => submitQuery(draft.applyEdit(fix))}
           style={styles.errorNotice}
         />
       ) : (

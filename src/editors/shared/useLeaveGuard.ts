@@ -4,8 +4,8 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useDeferredAction } from '../../../components';
-import type { EditingSession } from '../../../services/editing/EditingSession';
+import { useDeferredAction } from '../../components';
+import type { EditingSession } from '../../services/editing/EditingSession';
 
 export interface LeaveGuard {
   isConfirming: boolean;
@@ -17,7 +17,7 @@ export interface LeaveGuard {
 
 /** Delays leaving until the draft is saved, and asks first if that fails. */
 export function useLeaveGuard(
-  session: EditingSession,
+  session: Pick<EditingSession, 'flushDraft' | 'discardDraft'>,
   isDirty: boolean,
 ): LeaveGuard {
   const navigation = useNavigation();
