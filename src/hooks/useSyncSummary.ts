@@ -8,7 +8,7 @@ export interface SyncSummary {
   icon: IconName;
   color: ColorName;
   label: string;
-  /** True when the server has every change. */
+  /** True when the destination has every change. */
   isComplete?: boolean;
 }
 
@@ -16,7 +16,8 @@ export interface SyncSummary {
 export function useSyncSummary(): SyncSummary | null {
   const { t } = useTranslation();
   const { email } = useAccount();
-  const { state, waitingCount, rejectedCount } = useSyncStatus();
+  const { mode, state, waitingCount, rejectedCount } = useSyncStatus();
+  const isDirectory = mode === 'directory';
   const inactive = {
     icon: 'cloud-off-outline',
     color: 'textSecondary',
@@ -38,9 +39,15 @@ export function useSyncSummary(): SyncSummary | null {
       };
     case 'syncing':
       return {
-        icon: 'cloud-sync-outline',
+        icon: isDirectory ? 'folder-sync-outline' : 'cloud-sync-outline',
         color: 'primary',
         label: t('syncStatus.states.syncing'),
+      };
+    case 'needsDirectory':
+      return {
+        icon: 'folder-alert-outline',
+        color: 'warning',
+        label: t('syncStatus.states.needsDirectory'),
       };
     case 'failed':
       return {
@@ -56,7 +63,7 @@ export function useSyncSummary(): SyncSummary | null {
             label: t('syncStatus.rejectedCount', { count: rejectedCount }),
           }
         : {
-            icon: 'cloud-check-outline',
+            icon: isDirectory ? 'folder-check-outline' : 'cloud-check-outline',
             color: 'success',
             label: t('syncStatus.states.synced'),
             isComplete: true,

@@ -1,9 +1,13 @@
 import { z } from 'zod';
+import {
+  directoryReferenceSchema,
+  type DirectoryReference,
+} from './directories';
 import type { UserFacingError } from './errors';
 import type { Preference } from './preferences';
 import type { RecordKind } from './records';
 
-const syncModeSchema = z.enum(['cloud', 'off']);
+const syncModeSchema = z.enum(['cloud', 'directory', 'off']);
 
 export type SyncMode = z.infer<typeof syncModeSchema>;
 
@@ -13,6 +17,7 @@ export type SyncState =
   | 'synced'
   | 'syncing'
   | 'offline'
+  | 'needsDirectory'
   | 'failed';
 
 /** The number of records to download is unknown until the last page. */
@@ -73,6 +78,20 @@ export const syncModePreference: Preference<SyncMode> = {
   key: 'syncMode',
   schema: syncModeSchema,
   defaultValue: 'cloud',
+};
+
+/** Kept in the other modes, so that returning to `directory` needs no picker. */
+export const syncDirectoryPreference: Preference<DirectoryReference | null> = {
+  key: 'syncDirectory',
+  schema: directoryReferenceSchema.nullable(),
+  defaultValue: null,
+};
+
+/** The number of this device's last change file, in any directory and for any account. */
+export const lastFileNumberPreference: Preference<number> = {
+  key: 'lastChangeFileNumber',
+  schema: z.int().nonnegative(),
+  defaultValue: 0,
 };
 
 export const syncCursorPreference: Preference<string | null> = {

@@ -5,11 +5,22 @@ import { AppText, Icon, ProgressBar, useStyles } from '../components';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { createStyles } from './styles/SyncBanner.styles';
 
+const PROGRESS_ICONS = {
+  cloud: {
+    uploading: 'cloud-upload-outline',
+    downloading: 'cloud-download-outline',
+  },
+  directory: {
+    uploading: 'folder-upload-outline',
+    downloading: 'folder-download-outline',
+  },
+} as const;
+
 /** The offline bar, or the progress of a sync of several pages. */
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { state, progress, waitingCount } = useSyncStatus();
+  const { mode, state, progress, waitingCount } = useSyncStatus();
 
   if (state === 'offline') {
     return (
@@ -28,13 +39,17 @@ export function SyncBanner(): ReactElement | null {
   const { uploadedCount, downloadedCount } = progress;
   const isUploading = uploadedCount > 0 && waitingCount > 0;
   const totalCount = uploadedCount + waitingCount;
-  const label = isUploading
-    ? t('syncStatus.uploading', { uploadedCount, totalCount })
-    : t('syncStatus.downloading', { downloadedCount });
+  const destination = mode === 'directory' ? 'directory' : 'cloud';
+  const direction = isUploading ? 'uploading' : 'downloading';
+  const label = t(`syncStatus.progress.${destination}.${direction}`, {
+    uploadedCount,
+    downloadedCount,
+    totalCount,
+  });
   return (
     <View style={[styles.bar, styles.progress]}>
       <Icon
-        name={isUploading ? 'cloud-upload-outline' : 'cloud-download-outline'}
+        name={PROGRESS_ICONS[destination][direction]}
         size={16}
         color="primaryStrong"
       />

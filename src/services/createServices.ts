@@ -91,6 +91,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     dataStore,
     deviceIdentity,
     editingService,
+    externalStorage: platform.externalStorage,
     networkStatus: platform.networkStatus,
   });
   await syncService.loadState();

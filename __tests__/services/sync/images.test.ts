@@ -1,26 +1,12 @@
 import { createSyncContext } from '../../support/createSyncContext';
 import { PNG_BYTES } from '../../support/sampleImage';
+import { addImage, syncWithImages } from '../../support/syncedImages';
 
 /** The phone has added an image to the note, and has not synced. */
 async function createImageContext() {
   const context = await createSyncContext();
-  const { phone, note } = context;
-  const assetKey = await phone.assetService.runWithNewAssets(
-    async storeImage => {
-      const photo = { assetKey: await storeImage(PNG_BYTES) };
-      await phone.objectService.updateObject(note.id, object => ({
-        ...object,
-        fields: { photo },
-      }));
-      return photo.assetKey;
-    },
-  );
+  const assetKey = await addImage(context.phone, context.note.id);
   return { ...context, assetKey };
-}
-
-async function syncWithImages(device) {
-  await device.syncNow();
-  await device.syncService.transferAssets();
 }
 
 afterEach(() => jest.useRealTimers());

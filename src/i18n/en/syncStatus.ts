@@ -1,8 +1,33 @@
 export const syncStatus = {
   section: 'Sync',
   modeLabel: 'Sync mode',
-  modes: { cloud: 'Cloud', off: 'Off' },
-  offHint: 'Changes stay on this phone only.',
+  modes: { cloud: 'Cloud', directory: 'Own folder', off: 'Off' },
+  hints: {
+    directory:
+      'Choose the same folder on each device. Sync sends nothing to Asterism’s cloud.',
+    off: 'Changes stay on this phone only.',
+  },
+  directory: {
+    title: 'Folder',
+    change: 'Change',
+    choose: 'Choose folder',
+    checking: 'Checking the folder…',
+    notChosen: {
+      title: 'No folder chosen',
+      message: 'Choose the folder that your devices share to start syncing.',
+    },
+    accessLost: {
+      title: 'Can’t open “{{name}}”',
+      message:
+        'The folder was moved, or access to it was removed. Your changes are safe on this phone.',
+    },
+  },
+  cloudDialog: {
+    title: 'Switch to cloud sync?',
+    message:
+      'Everything on this phone is uploaded to your Asterism account. Your folder keeps its files, and gets no new changes.',
+    confirm: 'Use cloud',
+  },
   indicatorLabel: 'Sync status: {{label}}',
   states: {
     off: 'Sync off',
@@ -10,6 +35,7 @@ export const syncStatus = {
     synced: 'Synced',
     syncing: 'Syncing',
     offline: 'Offline',
+    needsDirectory: 'Folder needed',
     failed: 'Sync failed',
   },
   waitingCount: '{{count, number}} waiting',
@@ -17,8 +43,17 @@ export const syncStatus = {
   conflictCount_one: '{{count, number}} conflict',
   conflictCount_other: '{{count, number}} conflicts',
   offlineBar: 'Offline. Changes upload when you reconnect.',
-  uploading: 'Uploading {{uploadedCount, number}} of {{totalCount, number}}',
-  downloading: 'Downloading · {{downloadedCount, number}} so far',
+  progress: {
+    cloud: {
+      uploading:
+        'Uploading {{uploadedCount, number}} of {{totalCount, number}}',
+      downloading: 'Downloading · {{downloadedCount, number}} so far',
+    },
+    directory: {
+      uploading: 'Saving {{uploadedCount, number}} of {{totalCount, number}}',
+      downloading: 'Reading the folder · {{downloadedCount, number}} so far',
+    },
+  },
   syncNow: 'Sync now',
   lastSynced: 'Last synced {{time}}',
   neverSynced: 'Not synced yet',

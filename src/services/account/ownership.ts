@@ -8,7 +8,11 @@ import {
   appearancePreference,
   entitlementPreference,
 } from '../../models/preferences';
-import { checkpointPreference, syncModePreference } from '../../models/sync';
+import {
+  checkpointPreference,
+  lastFileNumberPreference,
+  syncModePreference,
+} from '../../models/sync';
 import { ErasureRepository } from '../../repositories/ErasureRepository';
 import type { WriteTransaction } from '../objects/WriteTransaction';
 import { resetSyncState } from '../sync/pushResults';
@@ -22,6 +26,7 @@ const DEVICE_PREFERENCES = [
   checkpointPreference,
   entitlementPreference,
   isUnlockedByAccountPreference,
+  lastFileNumberPreference,
   syncModePreference,
 ];
 

@@ -1,18 +1,23 @@
 import type { ApiClient } from '../../api/ApiClient';
 import { splitIntoChunks } from '../../models/arrays';
 import type { ChangeSet } from '../../models/ChangeSet';
+import type { DirectoryReference } from '../../models/directories';
+import { isJsonEqual } from '../../models/json';
 import { ObservableValue } from '../../models/ObservableValue';
 import {
+  syncDirectoryPreference,
   syncModePreference,
   type Rejection,
   type SyncMode,
 } from '../../models/sync';
+import type { ExternalStorage } from '../../platform/ExternalStorage';
 import type { NetworkStatus } from '../../platform/NetworkStatus';
 import { PreferenceRepository } from '../../repositories/PreferenceRepository';
 import { RevisionRepository } from '../../repositories/RevisionRepository';
 import { UnsupportedRecordRepository } from '../../repositories/UnsupportedRecordRepository';
 import type { AccountService } from '../account/AccountService';
 import { CloudTransport } from './CloudTransport';
+import { DirectoryTransport } from './directory/DirectoryTransport';
 import { READ_BATCH_SIZE } from './localRecords';
 import { applySupportedRecords } from './pulledRecords';
 import { listRejections, resetSyncState } from './pushResults';
@@ -27,6 +32,7 @@ import type { SyncTransport } from './SyncTransport';
 interface SyncServiceDependencies extends SyncRunnerDependencies {
   accountService: AccountService;
   apiClient: ApiClient;
+  externalStorage: ExternalStorage;
   networkStatus: NetworkStatus;
 }
 
@@ -78,22 +84,13 @@ export class SyncService {
     await this.runner?.transferAssets();
   }
 
-  async setMode(mode: SyncMode): Promise<void> {
-    try {
-      await this.dependencies.dataStore.runWrite(async transaction => {
-        const storedMode = await new PreferenceRepository(
-          transaction.sql,
-        ).getValue(syncModePreference);
-        if (mode !== storedMode) {
-          this.runner?.closeConnection();
-          await transaction.savePreference(syncModePreference, mode);
-          await resetSyncState(transaction);
-        }
-      });
-      this.mode = mode;
-    } finally {
-      await this.replaceRunner();
-    }
+  setMode(mode: SyncMode): Promise<void> {
+    return this.changeDestination(mode);
+  }
+
+  /** Also sets the mode to `directory`. */
+  setDirectory(directory: DirectoryReference): Promise<void> {
+    return this.changeDestination('directory', directory);
   }
 
   /** Lists the first of the status's `rejectedCount` items. */
@@ -128,12 +125,49 @@ export class SyncService {
     }
   }
 
+  /** A different destination gets every record again. */
+  private async changeDestination(
+    mode: SyncMode,
+    pickedDirectory?: DirectoryReference,
+  ): Promise<void> {
+    try {
+      await this.dependencies.dataStore.runWrite(async transaction => {
+        const preferences = new PreferenceRepository(transaction.sql);
+        const storedMode = await preferences.getValue(syncModePreference);
+        const storedDirectory = await preferences.getValue(
+          syncDirectoryPreference,
+        );
+        const directory = pickedDirectory ?? storedDirectory;
+        if (mode !== storedMode || !isJsonEqual(directory, storedDirectory)) {
+          this.runner?.closeConnection();
+          await transaction.savePreference(syncModePreference, mode);
+          await transaction.savePreference(syncDirectoryPreference, directory);
+          await resetSyncState(transaction);
+        }
+      });
+      this.mode = mode;
+    } finally {
+      await this.replaceRunner();
+    }
+  }
+
   private createTransport(): SyncTransport | null {
-    const { accountService, apiClient } = this.dependencies;
+    const { accountService, apiClient, dataStore, externalStorage } =
+      this.dependencies;
     const session = accountService.getSession();
-    return this.mode === 'cloud' && session !== null
+    if (session === null || this.mode === 'off') {
+      return null;
+    }
+    return this.mode === 'cloud'
       ? new CloudTransport(apiClient, session)
-      : null;
+      : new DirectoryTransport(dataStore, externalStorage);
+  }
+
+  /** A directory needs no network. */
+  private isReachable(): boolean {
+    return (
+      this.mode === 'directory' || this.dependencies.networkStatus.isOnline()
+    );
   }
 
   private replaceRunner(): Promise<void> {
@@ -146,8 +180,7 @@ export class SyncService {
   }
 
   private updateRunner(): Promise<void> {
-    const { networkStatus } = this.dependencies;
-    this.runner?.setAutomatic(this.isStarted && networkStatus.isOnline());
+    this.runner?.setAutomatic(this.isStarted && this.isReachable());
     return this.refreshStatus();
   }
 
@@ -162,7 +195,7 @@ export class SyncService {
   }
 
   private async refreshStatus(): Promise<void> {
-    const { dataStore, networkStatus } = this.dependencies;
+    const { dataStore } = this.dependencies;
     const { mode, runner } = this;
     if (runner === null) {
       this.status.setValue(createInactiveStatus(mode));
@@ -171,11 +204,10 @@ export class SyncService {
     try {
       const stored = await dataStore.runRead(readStoredStatus);
       if (runner === this.runner) {
-        const isOnline = networkStatus.isOnline();
         this.status.setValue(
           createActiveStatus({
             mode,
-            isOnline,
+            isReachable: this.isReachable(),
             stored,
             runner: runner.getState(),
           }),

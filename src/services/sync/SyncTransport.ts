@@ -32,7 +32,7 @@ export interface SyncTransport {
   subscribeToUpdates(listener: () => void): () => void;
 }
 
-/** `signal` is aborted when the account or the sync mode changes. */
+/** `signal` is aborted when the account, the sync mode or the directory changes. */
 export interface SyncConnection {
   transport: SyncTransport;
   signal: AbortSignal;

@@ -1,5 +1,6 @@
 import { isApiError } from '../../api/ApiError';
 import type { SqlExecutor } from '../../database/SqlExecutor';
+import { DirectoryAccessError } from '../../models/directories';
 import { UserFacingError } from '../../models/errors';
 import {
   lastSyncedAtPreference,
@@ -16,7 +17,7 @@ type StoredStatus = SyncCounts & Pick<SyncStatus, 'lastSyncedAt'>;
 
 interface StatusInput {
   mode: SyncMode;
-  isOnline: boolean;
+  isReachable: boolean;
   stored: StoredStatus;
   runner: RunnerState;
 }
@@ -47,11 +48,14 @@ export function createInactiveStatus(mode: SyncMode): SyncStatus {
 
 /** A failure stays visible during automatic retries, so that the indicator does not flicker. */
 function getState(
-  { isOnline, stored, runner }: StatusInput,
+  { isReachable, stored, runner }: StatusInput,
   error: unknown,
 ): SyncState {
-  if (!isOnline || isApiError(error, 'offline')) {
+  if (!isReachable || isApiError(error, 'offline')) {
     return 'offline';
+  }
+  if (error instanceof DirectoryAccessError) {
+    return 'needsDirectory';
   }
   if (error !== null) {
     return 'failed';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   AppText,
+  ConfirmDialog,
   Icon,
   ListRow,
   Notice,
@@ -16,9 +17,11 @@ import {
 import type { SyncMode } from '../../../models/sync';
 import { createStyles } from '../styles/SyncSection.styles';
 import { useSyncViewModel } from '../viewmodel/useSyncViewModel';
+import { DirectoryNotice } from './DirectoryNotice';
 
 const MODES: { value: SyncMode; icon: IconName }[] = [
   { value: 'cloud', icon: 'cloud-outline' },
+  { value: 'directory', icon: 'folder-outline' },
   { value: 'off', icon: 'cloud-off-outline' },
 ];
 
@@ -28,6 +31,8 @@ export function SyncSection(): ReactElement {
   const viewModel = useSyncViewModel();
   const { summary, effectiveMode, conflictCounts, errorMessage } = viewModel;
   const { waitingCount, rejectedCount, unsupportedCount } = viewModel.status;
+  const { directoryName, isChoosingDirectory } = viewModel;
+  const needsDirectory = viewModel.status.state === 'needsDirectory';
 
   return (
     <>
@@ -55,14 +60,23 @@ export function SyncSection(): ReactElement {
             value={effectiveMode}
             onChange={viewModel.selectMode}
           />
-          {effectiveMode === 'off' && (
+          {effectiveMode !== 'cloud' && !needsDirectory && (
             <AppText
               variant="caption"
               color="textSecondary"
               style={styles.hint}
             >
-              {t('syncStatus.offHint')}
+              {t(`syncStatus.hints.${effectiveMode}`)}
             </AppText>
+          )}
+          {isChoosingDirectory && (
+            <Notice tone="info" title={t('syncStatus.directory.checking')} />
+          )}
+          {needsDirectory && !isChoosingDirectory && (
+            <DirectoryNotice
+              directoryName={directoryName}
+              onChoose={viewModel.chooseDirectory}
+            />
           )}
           {errorMessage !== null && (
             <Notice
@@ -81,7 +95,18 @@ export function SyncSection(): ReactElement {
             />
           )}
         </View>
-        {effectiveMode !== 'off' && (
+        {effectiveMode === 'directory' && !needsDirectory && (
+          <ListRow
+            icon="folder-outline"
+            title={t('syncStatus.directory.title')}
+            subtitle={directoryName}
+            value={t('syncStatus.directory.change')}
+            hasChevron
+            disabled={isChoosingDirectory}
+            onPress={viewModel.chooseDirectory}
+          />
+        )}
+        {effectiveMode !== 'off' && !needsDirectory && (
           <ListRow
             icon="sync"
             title={t('syncStatus.syncNow')}
@@ -121,6 +146,15 @@ export function SyncSection(): ReactElement {
           />
         )}
       </RowGroup>
+      <ConfirmDialog
+        isVisible={viewModel.isConfirmingCloud}
+        icon="cloud-upload-outline"
+        title={t('syncStatus.cloudDialog.title')}
+        message={t('syncStatus.cloudDialog.message')}
+        confirmLabel={t('syncStatus.cloudDialog.confirm')}
+        onConfirm={viewModel.confirmCloud}
+        onClose={viewModel.closeCloudDialog}
+      />
     </>
   );
 }

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
-import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import {
   useConflictCounts,
@@ -14,17 +12,18 @@ import {
   useSyncSummary,
   type SyncSummary,
 } from '../../../hooks/useSyncSummary';
-import type { SyncMode, SyncStatus } from '../../../models/sync';
+import type { SyncStatus } from '../../../models/sync';
+import {
+  useSyncModeViewModel,
+  type SyncModeViewModel,
+} from './useSyncModeViewModel';
 
-interface SyncViewModel {
+interface SyncViewModel extends SyncModeViewModel {
   status: SyncStatus;
   summary: SyncSummary | null;
-  /** `off` while signed out, whichever mode is stored. */
-  effectiveMode: SyncMode;
   conflictCounts: ConflictCounts;
   lastSyncLabel: string;
   errorMessage: string | null;
-  selectMode: (mode: SyncMode) => void;
   syncNow: () => void;
   openConflicts: () => void;
   openRejections: () => void;
@@ -35,28 +34,16 @@ export function useSyncViewModel(): SyncViewModel {
   const { syncService } = useServices();
   const { formatRelativeTime } = useFormatters();
   const { openScreen } = useAppNavigation();
-  const runAction = useActionRunner();
-  const account = useAccount();
+  const modeViewModel = useSyncModeViewModel();
   const status = useSyncStatus();
   const summary = useSyncSummary();
   const conflictCounts = useConflictCounts();
   const { state, lastSyncedAt } = status;
-  const effectiveMode = state === 'signedOut' ? 'off' : status.mode;
-
-  async function changeMode(mode: SyncMode): Promise<void> {
-    if (mode === effectiveMode) {
-      return;
-    }
-    await syncService.setMode(mode);
-    if (mode === 'cloud' && account.status !== 'signedIn') {
-      openScreen('SignIn');
-    }
-  }
 
   return {
+    ...modeViewModel,
     status,
     summary,
-    effectiveMode,
     conflictCounts,
     lastSyncLabel:
       lastSyncedAt === null
@@ -65,7 +52,6 @@ export function useSyncViewModel(): SyncViewModel {
             time: formatRelativeTime(lastSyncedAt),
           }),
     errorMessage: state === 'failed' ? getErrorMessage(status.error) : null,
-    selectMode: mode => runAction(() => changeMode(mode)),
     syncNow: () => syncService.syncNow(),
     openConflicts: () => openScreen('Conflicts'),
     openRejections: () => openScreen('Rejections'),
