@@ -24,8 +24,6 @@ const NOTE_HEAD_WIDTH = 12;
 const BAR_NUMBER_Y = TOP_LINE_Y.treble - 20;
 const BAR_NUMBER_FONT_SIZE = 10;
 const ENTRY_MARK_WIDTH = 18;
-/** The stave and the formatter both pad the first note, which would push the notes to the right. */
-const EXCESS_START_PADDING = 8;
 
 export interface EngravedColumn extends Column {
   staveNote: StaveNote | null;
@@ -74,11 +72,9 @@ function drawStaves(
 }
 
 /** Spaces the notes by duration across the whole measure, and aligns those that start together. */
-function formatVoices(voices: Voice[], staves: Stave[]): void {
-  const startX = staves[0].getNoteStartX() - EXCESS_START_PADDING;
-  staves.forEach(stave => stave.setNoteStartX(startX));
+function formatVoices(voices: Voice[], stave: Stave): void {
   const leftPadding = Stave.defaultPadding - Stave.rightPadding;
-  const width = staves[0].getNoteEndX() - startX - leftPadding;
+  const width = stave.getNoteEndX() - stave.getNoteStartX() - leftPadding;
 
   const formatter = new Formatter({ spacing: { mode: 'optical' } });
   voices.forEach(voice => formatter.joinVoices([voice]));
@@ -100,7 +96,7 @@ function drawMeasure(
 
   formatVoices(
     staffVoices.map(({ voice }) => voice),
-    staves,
+    staves[0],
   );
 
   return CLEFS.flatMap((clef, staffIndex) => {

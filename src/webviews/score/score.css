@@ -75,7 +75,8 @@
 
 .selection-label {
   position: absolute;
-  bottom: calc(100% + var(--spacing-xs));
+  /* Clears the note's stem, which is longer than the frame. */
+  bottom: calc(100% + var(--spacing-sm));
   left: 50%;
   padding: var(--spacing-xxs) var(--spacing-xs);
   transform: translateX(-50%);
@@ -88,7 +89,7 @@
 }
 
 .selection-label.below {
-  top: calc(100% + var(--spacing-xs));
+  top: calc(100% + var(--spacing-sm));
   bottom: auto;
 }
 

@@ -32,8 +32,8 @@ const CLEF_WIDTH = 44;
 const TIME_SIGNATURE_WIDTH = 28;
 const ACCIDENTAL_WIDTH = 11;
 const DOT_WIDTH = 5;
-const COLUMN_WIDTH = 24;
-const SHORT_COLUMN_WIDTH = 20;
+const COLUMN_WIDTH = 28;
+const SHORT_COLUMN_WIDTH = 21;
 const MEASURE_PADDING = 16;
 const MIN_MEASURE_WIDTH = 80;
 /** The room that an incomplete measure leaves for the next tap. */
@@ -75,7 +75,7 @@ function hasFullStaff(measure: Measure, timeSignature: TimeSignature): boolean {
 
 function estimateSegmentWidth(segment: Segment): number {
   return (
-    (countTicks(segment) < TICK_COUNTS.eighth
+    (countTicks(segment) < TICK_COUNTS.quarter
       ? SHORT_COLUMN_WIDTH
       : COLUMN_WIDTH) +
     (segment.isDotted ? DOT_WIDTH : 0) +
