@@ -69,5 +69,6 @@ export default defineConfig(({ mode }) => ({
     },
   },
   server: serverOptions,
-  preview: serverOptions,
+  // Compressing the bundle for every page load is slower than sending it over loopback.
+  preview: { ...serverOptions, headers: { 'Content-Encoding': 'identity' } },
 }));
