@@ -50,6 +50,7 @@ test('activating the selected node opens its object', async () => {
 
   await activateNode('B, Task');
 
+  await screen.findByDisplayValue('B');
   expect(getCurrentRoute()).toMatchObject({
     name: 'ObjectEditor',
     params: { objectId: taskB.id },

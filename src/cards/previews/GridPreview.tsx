@@ -46,14 +46,12 @@ export function GridPreview({
   }
 
   return (
-    <PreviewContent>
-      <View style={styles.rows}>
-        {rows.map((positions, row) => (
-          <View key={row} style={styles.row}>
-            {positions.slice(0, MAX_COLUMN_COUNT).map(renderCell)}
-          </View>
-        ))}
-      </View>
+    <PreviewContent style={styles.rows}>
+      {rows.map((positions, row) => (
+        <View key={row} style={styles.row}>
+          {positions.slice(0, MAX_COLUMN_COUNT).map(renderCell)}
+        </View>
+      ))}
     </PreviewContent>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
-import { AppText, Icon, useStyles, useTheme } from '../../components';
+import { Icon, useStyles, useTheme } from '../../components';
 import { useMembers } from '../../hooks/useMembers';
 import { useObjectTypes } from '../../hooks/useObjectTypes';
 import { getBounds, type Frame } from '../../models/geometry';
@@ -39,9 +39,13 @@ export function LayoutPreview({
   function renderTile(item: LayoutItem): ReactElement | undefined {
     if (item.kind === 'text') {
       return (
-        <AppText variant="captionMedium" numberOfLines={1}>
-          {item.text}
-        </AppText>
+        <View
+          role="img"
+          aria-label={item.text}
+          style={[styles.tile, styles.textTile]}
+        >
+          <Icon name="format-text" size={16} color="textSecondary" />
+        </View>
       );
     }
     const member = membersById?.get(item.objId);

@@ -4,14 +4,17 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { AppText, useStyles, useTheme } from '../../components';
 import { createStyles } from './styles/Preview.styles';
 
 /** Pads a preview and shows the lines that fit. A picture omits it, and reaches the card's edges. */
-export function PreviewContent({ children }: PropsWithChildren): ReactElement {
+export function PreviewContent({
+  children,
+  style,
+}: Pick<ViewProps, 'children' | 'style'>): ReactElement {
   const styles = useStyles(createStyles);
-  return <View style={styles.content}>{children}</View>;
+  return <View style={[styles.content, style]}>{children}</View>;
 }
 
 /** Fills the remaining height with caption text, which it clips after a whole line. */

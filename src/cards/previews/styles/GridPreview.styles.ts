@@ -3,8 +3,9 @@ import type { Theme } from '../../../theme';
 
 export const createStyles = ({ colors, radius, spacing, typeColors }: Theme) =>
   StyleSheet.create({
-    rows: { flex: 1, gap: spacing.xs },
+    rows: { rowGap: spacing.xs },
     row: {
+      width: '100%',
       flex: 1,
       minHeight: spacing.xl,
       flexDirection: 'row',

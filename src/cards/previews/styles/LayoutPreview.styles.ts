@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../../theme';
 
-export const createStyles = ({ radius, spacing }: Theme) =>
+export const createStyles = ({ colors, radius, spacing }: Theme) =>
   StyleSheet.create({
     canvas: { flex: 1, margin: spacing.md, marginTop: 0 },
     item: {
       position: 'absolute',
-      justifyContent: 'center',
       overflow: 'hidden',
     },
     tile: {
@@ -15,4 +14,5 @@ export const createStyles = ({ radius, spacing }: Theme) =>
       justifyContent: 'center',
       borderRadius: radius.sm,
     },
+    textTile: { backgroundColor: colors.neutralTint },
   });
