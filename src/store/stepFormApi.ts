@@ -4,8 +4,7 @@ import { tags } from './tags';
 
 interface SuggestedObjectsRequest {
   universeId: string;
-  /** Omitted for objects of any type. */
-  typeIds?: readonly string[];
+  typeIds: readonly string[];
 }
 
 const CANDIDATE_COUNT = 30;
@@ -19,7 +18,7 @@ export const { useListSuggestedObjectsQuery } = api.injectEndpoints({
         { universeId, typeIds }: SuggestedObjectsRequest,
       ) => {
         const headersByType = await Promise.all(
-          (typeIds ?? [undefined]).map(typeId =>
+          typeIds.map(typeId =>
             objectService.listRecentHeaders(CANDIDATE_COUNT, typeId),
           ),
         );

@@ -21,7 +21,7 @@ interface ResultSheetProps {
   /** The number of other open modals. The sheet waits for them to close. */
   modalCount: ObservableValue<number>;
   /** Called when the user has closed the sheet and it has hidden. */
-  onDismissed: () => void;
+  onDismissed: (isSnoozed: boolean) => void;
 }
 
 /** Shows the run that has just ended. Mount one for each result. */
@@ -40,10 +40,12 @@ export function ResultSheet({
     modalCount.getValue,
   );
   const [isClosed, setIsClosed] = useState(false);
+  const [isSnoozed, setIsSnoozed] = useState(false);
 
   function snoozeAutomation(): Promise<void> {
     return submitAction(async () => {
       await automationService.snoozeAutomation(result.automationId);
+      setIsSnoozed(true);
       setIsClosed(true);
     });
   }
@@ -55,7 +57,7 @@ export function ResultSheet({
       run={result}
       value={result.value}
       onClose={() => setIsClosed(true)}
-      onHidden={isClosed ? onDismissed : undefined}
+      onHidden={isClosed ? () => onDismissed(isSnoozed) : undefined}
       footer={
         <>
           {errorMessage ? <Notice tone="error" title={errorMessage} /> : null}

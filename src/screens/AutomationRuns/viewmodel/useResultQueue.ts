@@ -8,7 +8,8 @@ import type { RunResult } from '../../../models/automations/runs';
 interface ResultQueue {
   /** The oldest result that the user has not dismissed. */
   result: RunResult | undefined;
-  dismissResult: () => void;
+  /** With `isSnoozed`, it also drops the automation's queued successful runs. */
+  dismissResult: (isSnoozed: boolean) => void;
 }
 
 /** Receives the result of every run, whatever started it. */
@@ -32,9 +33,16 @@ export function useResultQueue(): ResultQueue {
     [automationService, showSnackbar, t],
   );
 
-  return {
-    result: firstResult,
-    dismissResult: () =>
-      setResults(current => current.filter(result => result !== firstResult)),
-  };
+  function dismissResult(isSnoozed: boolean): void {
+    const snoozedId = isSnoozed ? firstResult?.automationId : undefined;
+    setResults(current =>
+      current.filter(
+        result =>
+          result !== firstResult &&
+          (result.status === 'failed' || result.automationId !== snoozedId),
+      ),
+    );
+  }
+
+  return { result: firstResult, dismissResult };
 }

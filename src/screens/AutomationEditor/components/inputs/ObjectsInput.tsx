@@ -15,7 +15,7 @@ import type { ChipOption, InputProps } from '../../types';
 import { listReferenceOptions } from '../../viewmodel/references';
 import { OptionChips } from './OptionChips';
 
-/** Offers the fitting earlier values and a few recent objects. The picker has all the others. */
+/** Offers the fitting earlier values and recent objects of the required type. The picker has the rest. */
 export function ObjectsInput(props: InputProps<'objects'>): ReactElement {
   const { t } = useTranslation();
   const { getType } = useObjectTypes();
@@ -25,7 +25,7 @@ export function ObjectsInput(props: InputProps<'objects'>): ReactElement {
   const { data: selectedObjects = [] } = useListLiveHeadersQuery(selectedIds);
   const { data: suggestions = [] } = useListSuggestedObjectsQuery({
     universeId: workflow.universeId,
-    typeIds,
+    typeIds: typeIds ?? [],
   });
   const [pickerFilter, setPickerFilter] = useState<{ typeId?: string } | null>(
     null,

@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+import { buildSteps } from '../../dev/buildSteps';
+import { createObjectsParameter } from '../../src/models/automations/parameters';
+import { AutomationDriver } from '../support/AutomationDriver';
+import { seedUniverse } from '../support/seedUniverse';
+import { defineScene } from './defineScene';
+
+const LONG_NAME =
+  'Chase every overdue task, file an invoice and update the project diagram';
+
+async function openStep(page: Page, stepName: string) {
+  await page.getByText(stepName, { exact: true }).tap();
+  await page.getByRole('heading', { name: stepName }).waitFor();
+}
+
+defineScene('first automation', async ({ app, page, captureScreen }) => {
+  const automations = new AutomationDriver(app);
+  await app.openTab('Automations');
+  await captureScreen('no-universe');
+
+  await seedUniverse(app, 'Studio', 0);
+  await captureScreen('empty');
+
+  await automations.tapButton('New automation');
+  await captureScreen('new');
+
+  await automations.tapButton('Add step');
+  await page.getByRole('radio', { name: 'Time' }).tap();
+  await page.getByRole('checkbox', { name: 'Timelog' }).tap();
+  await page.getByRole('checkbox', { name: 'Timeline' }).tap();
+  await captureScreen('add-step');
+});
+
+defineScene('runs', async ({ app, page, captureScreen }) => {
+  const automations = new AutomationDriver(app);
+  await app.loadSampleData();
+  await app.openTab('Automations');
+  await automations.tapButton('Run Clip to journal');
+  await page.getByRole('button', { name: 'Edit step' }).waitFor();
+  await captureScreen('failure');
+  await automations.closeSheet();
+
+  await automations.openAutomation('Wrap up the day');
+  await captureScreen('editor');
+
+  await openStep(page, 'Append to Markdown');
+  await captureScreen('text-step');
+  await automations.closeSheet();
+
+  await automations.tapButton('Run');
+  await automations.getOutput().waitFor();
+  await captureScreen('result');
+  await automations.closeSheet('Snooze for 1 hour');
+
+  await automations.tapButton('Run history');
+  await captureScreen('history');
+
+  await automations.tapButton('Back');
+  await automations.tapButton('Back');
+  await captureScreen('list');
+});
+
+defineScene('step forms', async ({ app, page, captureScreen }) => {
+  const automations = new AutomationDriver(app);
+  const { universeIds, objectIds } = await app.loadSampleData();
+  const steps = buildSteps([
+    [
+      'runQuery',
+      { query: "SELECT task WHERE due < today AND status != 'done'" },
+    ],
+    ['setField', { objects: { source: 'previous' }, field: 'due' }],
+    ['addTableRow', { table: createObjectsParameter([objectIds.Invoices]) }],
+    [
+      'styleShapes',
+      { diagram: createObjectsParameter([objectIds['Project flow']]) },
+    ],
+    ['startTimelog', { timelog: createObjectsParameter(['deleted']) }],
+  ]);
+  await app.evaluate(
+    ({ services }, input) =>
+      services.automationService.createAutomation({
+        ...input,
+        trigger: { kind: 'manual' },
+      }),
+    { universeId: universeIds.Studio, name: LONG_NAME, steps },
+  );
+  await automations.openAutomation(LONG_NAME);
+  await page.getByRole('button', { name: 'Add step' }).scrollIntoViewIfNeeded();
+  await captureScreen('problems');
+
+  for (const [stepName, screenName] of [
+    ['Run query', 'query-step'],
+    ['Set field', 'field-step'],
+    ['Add table row', 'row-step'],
+    ['Style diagram shape', 'shape-step'],
+  ]) {
+    await openStep(page, stepName);
+    await captureScreen(screenName);
+    await automations.closeSheet();
+  }
+});
