@@ -6,6 +6,7 @@ import { reconcileReminders } from './src/navigation/reconcileReminders';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
 import { createServices } from './src/services/createServices';
 import { REMINDER_CATEGORY } from './src/services/reminders/ReminderService';
+import { SCHEDULE_CATEGORY } from './src/services/triggers/ScheduleService';
 
 const platform = createNativePlatform(serverUrl);
 
@@ -24,6 +25,11 @@ function loadServices() {
 platform.notifications.subscribeToDeliveries(REMINDER_CATEGORY, async () =>
   reconcileReminders(await loadServices(), platform),
 );
+
+platform.notifications.subscribeToDeliveries(SCHEDULE_CATEGORY, async () => {
+  const { scheduleService } = await loadServices();
+  await scheduleService.runDueSchedules();
+});
 
 function Root() {
   return <App platform={platform} loadServices={loadServices} />;

@@ -1,5 +1,5 @@
-import { v7 as createUuidV7 } from 'uuid';
 import type { Platform } from '../../src/platform/Platform';
+import { uuidGenerator } from '../../src/platform/uuidGenerator';
 import { createServerConnection } from '../../src/platform/ServerConnection';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDeepLinks } from './browserDeepLinks';
@@ -36,7 +36,7 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
     documentPicker: browserDocumentPicker,
     externalStorage: createBrowserExternalStorage(fileStorage),
     fileStorage,
-    idGenerator: { createId: () => createUuidV7() },
+    idGenerator: uuidGenerator,
     imagePicker: browserImagePicker,
     nativeAppearance: {
       setAppearance(appearance) {

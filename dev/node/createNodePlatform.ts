@@ -1,5 +1,5 @@
-import { v7 as createUuidV7 } from 'uuid';
 import type { Platform } from '../../src/platform/Platform';
+import { uuidGenerator } from '../../src/platform/uuidGenerator';
 import type { SecureStorage } from '../../src/platform/SecureStorage';
 import type { SqlDriver } from '../../src/platform/SqlDriver';
 import { createMemoryClipboard } from '../shared/createMemoryClipboard';
@@ -45,7 +45,7 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
     documentPicker: new MemoryDocumentPicker(),
     externalStorage: new MemoryExternalStorage(fileStorage),
     fileStorage,
-    idGenerator: { createId: () => createUuidV7() },
+    idGenerator: uuidGenerator,
     imagePicker: new MemoryImagePicker(),
     nativeAppearance: { setAppearance: () => {} },
     networkStatus: new MemoryNetworkStatus(),

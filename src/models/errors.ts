@@ -42,9 +42,6 @@ export class FreeLimitError extends UserFacingError {
   }
 }
 
-/** The action needs an account, so its message can offer Sign in. */
-export class SignInRequiredError extends UserFacingError {}
-
 export class RecordNotFoundError extends UserFacingError {
   constructor(kind: string, id: string) {
     super(`Record not found: kind=${kind}, id=${id}`, 'storage.notFound');

@@ -1,9 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../components';
+import { useActionRunner } from '../hooks/useActionRunner';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { usePlatform } from '../hooks/usePlatform';
-import { parseDeepLink } from '../models/deepLinks';
+import { useRunAutomation } from '../hooks/useRunAutomation';
+import { useServices } from '../hooks/useServices';
+import { parseDeepLink, type DeepLink } from '../models/deepLinks';
 
 /** Handles the link that launched the app and each later one. An action is one `case`. */
 export function DeepLinkDispatcher(): null {
@@ -11,6 +14,16 @@ export function DeepLinkDispatcher(): null {
   const { deepLinks } = usePlatform();
   const { openScreen } = useAppNavigation();
   const { showSnackbar } = useSnackbar();
+  const { shortcutService } = useServices();
+  const { runAutomation } = useRunAutomation();
+  const runAction = useActionRunner();
+
+  async function runShortcut(link: DeepLink): Promise<void> {
+    const automation = await shortcutService.resolveLink(link);
+    if (automation !== null) {
+      await runAutomation(automation.id);
+    }
+  }
 
   const dispatchUrl = useEffectEvent((url: string) => {
     const link = parseDeepLink(url);
@@ -19,6 +32,9 @@ export function DeepLinkDispatcher(): null {
         openScreen('SignInLink', {
           linkToken: link.parameters.get('token') ?? '',
         });
+        break;
+      case 'run':
+        runAction(() => runShortcut(link));
         break;
       default:
         showSnackbar({ message: t('shell.unknownLink') });

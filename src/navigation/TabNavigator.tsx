@@ -8,6 +8,7 @@ import { StackNavigator } from './StackNavigator';
 import { createStyles, TAB_BAR_HEIGHT } from './styles/TabNavigator.styles';
 import type { TabName, TabParamList, TabScreenName } from './types';
 import { useReminderPresses } from './useReminderPresses';
+import { useSchedules } from './useSchedules';
 
 interface TabDefinition {
   name: TabName;
@@ -61,6 +62,7 @@ export function TabNavigator(): ReactElement {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   useReminderPresses();
+  useSchedules();
 
   return (
     <Tab.Navigator

@@ -12,6 +12,7 @@ import { ObjectListScreen } from '../screens/ObjectList/ObjectListScreen';
 import { RejectionsScreen } from '../screens/Rejections/RejectionsScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { ShortcutsScreen } from '../screens/Shortcuts/ShortcutsScreen';
 import { SignInCodeScreen } from '../screens/SignIn/SignInCodeScreen';
 import { SignInLinkScreen } from '../screens/SignIn/SignInLinkScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
@@ -49,6 +50,7 @@ export const screens: ScreenRegistry = {
   Rejections: { getComponent: () => RejectionsScreen },
   Search: { getComponent: () => SearchScreen },
   Settings: { getComponent: () => SettingsScreen },
+  Shortcuts: { getComponent: () => ShortcutsScreen },
   SignIn: {
     getComponent: () => SignInScreen,
     options: { animation: 'slide_from_bottom' },

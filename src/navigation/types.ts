@@ -43,6 +43,7 @@ export type FullScreenParamList = {
   ObjectEditor:
     | { objectId: string; conflictId?: string }
     | { newObject: NewObjectParams };
+  Shortcuts: undefined;
   SignIn: undefined;
   SignInCode: { email: string };
   SignInLink: { linkToken: string };

@@ -23,6 +23,8 @@ import { TimelogService } from './timelogs/TimelogService';
 import { TopicService } from './topics/TopicService';
 import { ObjectTransferService } from './transfer/ObjectTransferService';
 import { TrashService } from './trash/TrashService';
+import { ScheduleService } from './triggers/ScheduleService';
+import { ShortcutService } from './triggers/ShortcutService';
 import { SearchService } from './search/SearchService';
 import { ConflictService } from './sync/ConflictService';
 import { DeviceIdentity } from './sync/DeviceIdentity';
@@ -51,7 +53,9 @@ export interface Services {
   queryService: QueryService;
   reminderService: ReminderService;
   savedQueryService: SavedQueryService;
+  scheduleService: ScheduleService;
   searchService: SearchService;
+  shortcutService: ShortcutService;
   syncService: SyncService;
   timelogService: TimelogService;
   tableService: TableService;
@@ -95,18 +99,19 @@ export async function createServices(platform: Platform): Promise<Services> {
     networkStatus: platform.networkStatus,
   });
   await syncService.loadState();
-  const automationService = new AutomationService({
-    clock,
-    dataStore,
-    deviceLocale: platform.deviceLocale,
-    editingService,
-    stepServices: { clipboard: platform.clipboard },
-  });
   const topicService = new TopicService(
     apiClient,
     accountService,
     platform.networkStatus,
   );
+  const automationService = new AutomationService({
+    clock,
+    dataStore,
+    deviceLocale: platform.deviceLocale,
+    editingService,
+    stepServices: { clipboard: platform.clipboard, topicService },
+  });
+  const preferenceService = new PreferenceService(dataStore);
   return {
     accountService,
     assetService,
@@ -128,7 +133,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     objectListService: new ObjectListService(dataStore),
     objectService: new ObjectService(dataStore),
     objectTransferService: new ObjectTransferService(dataStore),
-    preferenceService: new PreferenceService(dataStore),
+    preferenceService,
     queryService: new QueryService(dataStore, clock),
     reminderService: new ReminderService(
       dataStore,
@@ -136,7 +141,15 @@ export async function createServices(platform: Platform): Promise<Services> {
       clock,
     ),
     savedQueryService: new SavedQueryService(dataStore),
+    scheduleService: new ScheduleService({
+      automationService,
+      dataStore,
+      platform,
+      preferenceService,
+      syncService,
+    }),
     searchService: new SearchService(dataStore),
+    shortcutService: new ShortcutService(automationService, platform),
     tableService: new TableService(dataStore, clock),
     syncService,
     topicService,

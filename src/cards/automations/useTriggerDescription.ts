@@ -4,14 +4,20 @@ import type { IconName } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useObjectTypes } from '../../hooks/useObjectTypes';
 import type { Trigger, TriggerKind } from '../../models/automations/automation';
-import { getTimeOfDay, type TriggerOfKind } from '../../models/automations/triggers';
+import {
+  getTimeOfDay,
+  type TriggerOfKind,
+} from '../../models/automations/triggers';
 import type { BoardBody } from '../../models/objectTypes/board';
 import type { GridBody } from '../../models/objectTypes/grid';
 import type { DataObject } from '../../models/records';
 import { DAYS_PER_WEEK } from '../../models/weeks';
 import { normalizeGrid } from '../../services/grids/gridCells';
 import { findPosition } from '../../services/grids/trackIds';
-import { useGetObjectQuery, useListCustomTypesQuery } from '../../store/objectsApi';
+import {
+  useGetObjectQuery,
+  useListCustomTypesQuery,
+} from '../../store/objectsApi';
 import { useGetInstallationIdQuery } from '../../store/triggersApi';
 import { useWeekdays } from './useWeekdays';
 
@@ -43,14 +49,21 @@ export function useTriggerDescription(trigger: Trigger): TriggerDescription {
   const weekdays = useWeekdays();
   const { data: customTypes = [] } = useListCustomTypesQuery();
   const { data: installationId } = useGetInstallationIdQuery();
-  const { currentData: object } = useGetObjectQuery('objectId' in trigger ? trigger.objectId : skipToken);
+  const { currentData: object } = useGetObjectQuery(
+    'objectId' in trigger ? trigger.objectId : skipToken,
+  );
   const icon = TRIGGER_ICONS[trigger.kind];
 
   function formatSchedule(schedule: TriggerOfKind<'schedule'>): string {
-    const days = weekdays.filter(({ index }) => schedule.weekdays.includes(index));
+    const days = weekdays.filter(({ index }) =>
+      schedule.weekdays.includes(index),
+    );
     const names = days.map(day => (days.length > 1 ? day.shortName : day.name));
     const text = t('triggers.descriptions.schedule', {
-      days: days.length === DAYS_PER_WEEK ? t('triggers.schedule.daily') : names.join(t('fields.listSeparator')),
+      days:
+        days.length === DAYS_PER_WEEK
+          ? t('triggers.schedule.daily')
+          : names.join(t('fields.listSeparator')),
       time: formatTime(getTimeOfDay(schedule)),
     });
     return installationId && installationId !== schedule.installationId
@@ -59,18 +72,35 @@ export function useTriggerDescription(trigger: Trigger): TriggerDescription {
   }
 
   /** Returns null for a deleted column or cell. */
-  function formatTarget(target: ObjectTrigger, owner: DataObject): string | null {
+  function formatTarget(
+    target: ObjectTrigger,
+    owner: DataObject,
+  ): string | null {
     const title = owner.title || t('objects.untitled');
     if (target.kind === 'boardDrop' && owner.typeId === 'board') {
       const { columns } = owner.body as BoardBody;
       const column = columns.find(({ id }) => id === target.columnId);
-      return column ? t('triggers.descriptions.boardDrop', { title, name: column.name }) : null;
+      return column
+        ? t('triggers.descriptions.boardDrop', { title, name: column.name })
+        : null;
     }
     if (target.kind === 'gridDrop' && owner.typeId === 'grid') {
-      const position = findPosition(normalizeGrid(owner.body as GridBody), target);
-      return position && t('triggers.descriptions.gridDrop', { title, row: position.row + 1, col: position.col + 1 });
+      const position = findPosition(
+        normalizeGrid(owner.body as GridBody),
+        target,
+      );
+      return (
+        position &&
+        t('triggers.descriptions.gridDrop', {
+          title,
+          row: position.row + 1,
+          col: position.col + 1,
+        })
+      );
     }
-    return target.kind === 'objectButton' ? t('triggers.descriptions.objectButton', { title }) : null;
+    return target.kind === 'objectButton'
+      ? t('triggers.descriptions.objectButton', { title })
+      : null;
   }
 
   if (trigger.kind === 'schedule') {
@@ -78,13 +108,26 @@ export function useTriggerDescription(trigger: Trigger): TriggerDescription {
   }
   if (trigger.kind === 'typeButton') {
     const { name } = getType(trigger.typeId);
-    const isBroken = customTypes.some(({ id, deletedAt }) => id === trigger.typeId && deletedAt !== null);
-    const text = isBroken ? t('triggers.deleted.typeButton') : t('triggers.descriptions.typeButton', { name });
+    const isBroken = customTypes.some(
+      ({ id, deletedAt }) => id === trigger.typeId && deletedAt !== null,
+    );
+    const text = isBroken
+      ? t('triggers.deleted.typeButton')
+      : t('triggers.descriptions.typeButton', { name });
     return { icon, text, isBroken };
   }
   if ('objectId' in trigger && object !== undefined) {
-    const text = object?.deletedAt === null ? formatTarget(trigger, object) : null;
-    return { icon, text: text ?? t(`triggers.deleted.${trigger.kind}`), isBroken: text === null };
+    const text =
+      object?.deletedAt === null ? formatTarget(trigger, object) : null;
+    return {
+      icon,
+      text: text ?? t(`triggers.deleted.${trigger.kind}`),
+      isBroken: text === null,
+    };
   }
-  return { icon, text: t(`triggers.kinds.${trigger.kind}.name`), isBroken: false };
+  return {
+    icon,
+    text: t(`triggers.kinds.${trigger.kind}.name`),
+    isBroken: false,
+  };
 }

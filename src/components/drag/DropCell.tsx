@@ -13,6 +13,8 @@ interface DropCellProps {
   itemId: string | null;
   /** Sizes the cell. Padding and decoration belong to `children`. */
   style?: StyleProp<ViewStyle>;
+  /** Shown over the cell while it is the target of an item from another zone. */
+  renderTargetContent?: (sourceZoneId: string) => ReactNode;
   children?: ReactNode;
 }
 
@@ -21,6 +23,7 @@ export function DropCell({
   id,
   itemId,
   style,
+  renderTargetContent,
   children,
 }: DropCellProps): ReactElement {
   const styles = useStyles(createStyles);
@@ -44,7 +47,12 @@ export function DropCell({
       >
         {children}
       </DraggableItem>
-      {drag && <DropIndicator zoneId={id} index={0} style={styles.indicator} />}
+      {drag && (
+        <DropIndicator zoneId={id} index={0} style={styles.indicator}>
+          {drag.start.source.zoneId !== id &&
+            renderTargetContent?.(drag.start.source.zoneId)}
+        </DropIndicator>
+      )}
     </View>
   );
 }

@@ -20,7 +20,7 @@ export interface DropListProps<Item> {
   itemSpacing?: number;
   /** The item whose text is being edited, where a long press selects text. */
   editingItemId?: string | null;
-  /** Shown in the gap while this list is the target. */
+  /** Shown in the gap while this list is the target of an item from another zone. */
   gapContent?: ReactNode;
 }
 

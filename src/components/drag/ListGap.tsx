@@ -80,7 +80,7 @@ export function ListGap({
       itemHeight={itemRect.height}
       itemSpacing={itemSpacing}
     >
-      {children}
+      {zone.id !== source.zoneId && children}
     </Spacer>
   );
 }

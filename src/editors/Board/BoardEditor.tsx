@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { EmptyPlaceholder, QueryBoundary, useStyles } from '../../components';
 import type { BoardBody } from '../../models/objectTypes/board';
 import type { EditorProps } from '../EditorProps';
+import { DropAutomationSheet } from '../shared/automations/DropAutomationSheet';
 import { FullScreenLayout } from '../shared/FullScreenLayout';
 import { AddModals } from './components/AddModals';
 import { BoardColumns } from './components/BoardColumns';
@@ -50,6 +51,14 @@ export function BoardEditor(props: EditorProps<BoardBody>): ReactElement {
       <AddModals board={board} object={props.object} />
       <CardMenu board={board} />
       {selectedColumn && <ColumnMenu board={board} column={selectedColumn} />}
+      {selectedColumn && (
+        <DropAutomationSheet
+          {...props}
+          {...board.getModalProps('dropAutomations')}
+          trigger={selectedColumn.dropTrigger}
+          subtitle={selectedColumn.name}
+        />
+      )}
     </FullScreenLayout>
   );
 }

@@ -9,6 +9,7 @@ import {
   type GridBody,
 } from '../../models/objectTypes/grid';
 import type { EditorProps } from '../EditorProps';
+import { DropAutomationSheet } from '../shared/automations/DropAutomationSheet';
 import { FullScreenLayout } from '../shared/FullScreenLayout';
 import { AddMemberSheet } from '../shared/members/AddMemberSheet';
 import { CardFieldsSheet } from './components/CardFieldsSheet';
@@ -20,12 +21,14 @@ import { MoveCellSheet } from './components/MoveCellSheet';
 import { TrackMenu } from './components/TrackMenu';
 import { createStyles } from './styles/GridEditor.styles';
 import { useGridViewModel } from './viewmodel/useGridViewModel';
+import { useSlotLabels } from './viewmodel/useSlotLabels';
 
 export function GridEditor(props: EditorProps<GridBody>): ReactElement {
   const { object } = props;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const grid = useGridViewModel(props);
+  const { formatPosition } = useSlotLabels();
   const { selectedSlot } = grid;
 
   return (
@@ -55,6 +58,12 @@ export function GridEditor(props: EditorProps<GridBody>): ReactElement {
         excludedIds={[object.id, ...listObjectIds(object.body)]}
         isMultiple={false}
         onAdd={source => grid.addObject(selectedSlot, source)}
+      />
+      <DropAutomationSheet
+        {...props}
+        {...grid.getModalProps('dropAutomations')}
+        trigger={grid.getDropTrigger(selectedSlot.position)}
+        subtitle={formatPosition(selectedSlot)}
       />
       <PhotoAccessDialog {...grid.accessDialog} />
     </FullScreenLayout>

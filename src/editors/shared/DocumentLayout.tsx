@@ -7,6 +7,7 @@ import {
   type ButtonAction,
 } from '../../components';
 import type { EditorProps } from '../EditorProps';
+import { AutomationButtons } from './automations/AutomationButtons';
 import { EditorHeaderContext } from './EditorHeaderContext';
 import { LinksPanel } from './links/LinksPanel';
 import { ObjectFieldsButton, ObjectFieldsCard } from './ObjectFields';
@@ -29,7 +30,7 @@ interface DocumentLayoutProps extends EditorProps {
   children: ReactNode;
 }
 
-/** One scrolling page: title, content, extra fields and links. */
+/** One scrolling page: title, content, extra fields, automation buttons and links. */
 export function DocumentLayout({
   object,
   session,
@@ -79,6 +80,7 @@ export function DocumentLayout({
         {hasExtraFields && (
           <ObjectFieldsCard object={object} session={session} />
         )}
+        <AutomationButtons object={object} session={session} />
       </View>
       <LinksPanel object={object} ensureStored={() => session.ensureStored()} />
       {addAction && <View style={styles.addButtonClearance} />}

@@ -2,6 +2,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Screen, useStyles } from '../../components';
 import type { EditorProps } from '../EditorProps';
+import { AutomationButtons } from './automations/AutomationButtons';
 import { EditorHeaderContext } from './EditorHeaderContext';
 import { LinksChip } from './links/LinksChip';
 import { ObjectFieldsButton } from './ObjectFields';
@@ -64,6 +65,7 @@ export function FullScreenLayout({
             />
           </View>
         )}
+        <AutomationButtons object={object} session={session} isCompact />
       </ScrollView>
       <View style={styles.fill}>{children}</View>
       {toolbar}

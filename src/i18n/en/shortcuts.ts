@@ -9,7 +9,8 @@ export const shortcuts = {
     'A link works only on this phone. Keep it private: any app or web page that has one can run these automations.',
   empty: {
     title: 'No links yet',
-    message: 'Give an automation the “External shortcut” trigger, and its link appears here.',
+    message:
+      'Give an automation the “External shortcut” trigger, and its link appears here.',
     action: 'Open Automations',
   },
   setup: 'Set up',
@@ -29,7 +30,8 @@ export const shortcuts = {
     name: 'Android',
     steps: {
       create: 'In an automation app such as Tasker, make a new task.',
-      paste: 'Add the action that opens a link (“Browse URL” in Tasker) and paste the link into it.',
+      paste:
+        'Add the action that opens a link (“Browse URL” in Tasker) and paste the link into it.',
       run: 'Choose what starts the task, such as a time, a place or a widget.',
     },
     limitTitle: 'A link opens Asterism',
@@ -39,7 +41,8 @@ export const shortcuts = {
   reset: {
     label: 'Reset links',
     title: 'Reset all links?',
-    message: 'Every link you copied on this phone stops working. Copy the new links into your shortcuts.',
+    message:
+      'Every link you copied on this phone stops working. Copy the new links into your shortcuts.',
     confirm: 'Reset',
     done: 'Links reset',
   },

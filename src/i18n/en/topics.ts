@@ -1,4 +1,13 @@
 export const topics = {
+  fetchedCount_zero: 'No messages',
+  fetchedCount_one: '{{count, number}} message',
+  fetchedCount_other: '{{count, number}} messages',
+  nothingToPush: 'Nothing to push',
+  storedCount_one: '{{count, number}} message in topic',
+  storedCount_other: '{{count, number}} messages in topic',
+  removedCount_zero: 'Nothing removed',
+  removedCount_one: '{{count, number}} message removed',
+  removedCount_other: '{{count, number}} messages removed',
   errors: {
     offline: 'Offline',
     signedOut: 'Sign in to use topics',

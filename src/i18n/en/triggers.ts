@@ -3,12 +3,30 @@ export const triggers = {
   subtitle: 'What starts this automation',
   kinds: {
     manual: { name: 'Manual', description: 'When you tap Run' },
-    objectButton: { name: 'Button on an object', description: 'Adds a button to one object' },
-    typeButton: { name: 'Button on a type', description: 'Adds a button to every object of a type' },
-    boardDrop: { name: 'Drop on a board column', description: 'When you move a card into the column' },
-    gridDrop: { name: 'Drop on a grid cell', description: 'When you move an object into the cell' },
-    shortcut: { name: 'External shortcut', description: 'When another app opens its link' },
-    schedule: { name: 'Schedule', description: 'Daily or weekly, at a set time' },
+    objectButton: {
+      name: 'Button on an object',
+      description: 'Adds a button to one object',
+    },
+    typeButton: {
+      name: 'Button on a type',
+      description: 'Adds a button to every object of a type',
+    },
+    boardDrop: {
+      name: 'Drop on a board column',
+      description: 'When you move a card into the column',
+    },
+    gridDrop: {
+      name: 'Drop on a grid cell',
+      description: 'When you move an object into the cell',
+    },
+    shortcut: {
+      name: 'External shortcut',
+      description: 'When another app opens its link',
+    },
+    schedule: {
+      name: 'Schedule',
+      description: 'Daily or weekly, at a set time',
+    },
   },
   choose: {
     object: 'Choose an object',
@@ -49,7 +67,8 @@ export const triggers = {
       'A schedule runs on one phone. Android runs it in the background. An iPhone notifies you, and runs it when you next open Asterism.',
     otherDevice: 'Runs on another device',
     moveHere: 'Move here',
-    notificationsOff: 'Until you allow them, this schedule runs only when Asterism is open.',
+    notificationsOff:
+      'Until you allow them, this schedule runs only when Asterism is open.',
   },
   notification: {
     categoryName: 'Scheduled automations',

@@ -19,8 +19,9 @@ const triggerSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('gridDrop'),
     objectId: z.string(),
-    row: z.int().min(0),
-    col: z.int().min(0),
+    /** From the grid's `trackIds`. */
+    rowId: z.int(),
+    colId: z.int(),
   }),
   z.object({ kind: z.literal('shortcut') }),
   z.object({

@@ -1,16 +1,27 @@
 import type { ObjectHeader } from '../records';
 import type { Automation, Trigger, TriggerKind } from './automation';
 
-export type TriggerOfKind<Kind extends TriggerKind> = Extract<Trigger, { kind: Kind }>;
+export type TriggerOfKind<Kind extends TriggerKind> = Extract<
+  Trigger,
+  { kind: Kind }
+>;
 export type DropTrigger = TriggerOfKind<'boardDrop' | 'gridDrop'>;
-export type Schedule = Pick<TriggerOfKind<'schedule'>, 'weekdays' | 'hour' | 'minute'>;
+export type Schedule = Pick<
+  TriggerOfKind<'schedule'>,
+  'weekdays' | 'hour' | 'minute'
+>;
 
-export function hasButtonOn({ trigger, universeId }: Automation, object: Pick<ObjectHeader, 'id' | 'typeId' | 'universeId'>): boolean {
+export function hasButtonOn(
+  { trigger, universeId }: Automation,
+  object: Pick<ObjectHeader, 'id' | 'typeId' | 'universeId'>,
+): boolean {
   switch (trigger.kind) {
     case 'objectButton':
       return trigger.objectId === object.id;
     case 'typeButton':
-      return trigger.typeId === object.typeId && universeId === object.universeId;
+      return (
+        trigger.typeId === object.typeId && universeId === object.universeId
+      );
     default:
       return false;
   }

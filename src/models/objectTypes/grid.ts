@@ -38,6 +38,14 @@ const gridBodySchema = z.object({
   rowCount: z.int().min(1).max(MAX_GRID_SIZE.row),
   columnCount: z.int().min(1).max(MAX_GRID_SIZE.col),
   cells: z.array(gridCellSchema),
+  /** The id of each row and column, by index. Where it is unset, the id is the index. */
+  trackIds: z
+    .object({
+      row: z.array(z.int()).length(MAX_GRID_SIZE.row),
+      col: z.array(z.int()).length(MAX_GRID_SIZE.col),
+    })
+    .partial()
+    .optional(),
 });
 
 export type GridBody = z.infer<typeof gridBodySchema>;

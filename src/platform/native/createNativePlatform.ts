@@ -2,8 +2,8 @@
 import 'react-native-get-random-values';
 import { Appearance, Platform as OperatingSystem } from 'react-native';
 import { getLocales, uses24HourClock } from 'react-native-localize';
-import { v7 as createUuidV7 } from 'uuid';
 import type { Platform } from '../Platform';
+import { uuidGenerator } from '../uuidGenerator';
 import { createServerConnection } from '../ServerConnection';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { createNativeNetworkStatus } from './createNativeNetworkStatus';
@@ -37,7 +37,7 @@ export function createNativePlatform(serverUrl: string): Platform {
     documentPicker: nativeDocumentPicker,
     externalStorage: nativeExternalStorage,
     fileStorage: nativeFileStorage,
-    idGenerator: { createId: () => createUuidV7() },
+    idGenerator: uuidGenerator,
     imagePicker: nativeImagePicker,
     nativeAppearance: {
       setAppearance: appearance =>

@@ -11,6 +11,7 @@ import type {
 import type { BuiltInTypeId } from '../../models/objectTypes';
 import type { Clipboard } from '../../platform/Clipboard';
 import type { DataStore } from '../objects/DataStore';
+import type { TopicService } from '../topics/TopicService';
 import type { StepArguments } from './StepArguments';
 import type { ValueConverter } from './ValueConverter';
 
@@ -20,6 +21,7 @@ export type StepCategory = keyof typeof steps.categories;
 /** What steps use besides the database. */
 export interface StepServices {
   clipboard: Clipboard;
+  topicService: TopicService;
 }
 
 export interface StepContext extends StepServices {

@@ -4,11 +4,12 @@ import type { Step, Trigger } from '../../models/automations/automation';
 import { listFixedObjectIds } from '../../models/automations/parameters';
 import type { BoardBody } from '../../models/objectTypes/board';
 import type { DiagramBody } from '../../models/objectTypes/diagram';
-import type { GridBody, GridPosition } from '../../models/objectTypes/grid';
+import type { GridBody } from '../../models/objectTypes/grid';
 import type { TableBody } from '../../models/objectTypes/table';
 import type { DataObject } from '../../models/records';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
 import { normalizeGrid } from '../grids/gridCells';
+import { findPosition, type GridAddress } from '../grids/trackIds';
 import { loadSchemaCatalog, type SchemaCatalog } from './SchemaCatalog';
 
 function listElements({ typeId, body }: DataObject): { id: string }[] {
@@ -45,13 +46,12 @@ export class TargetCatalog {
     );
   }
 
-  hasGridPosition(objectId: string, { row, col }: GridPosition): boolean {
+  hasGridPosition(objectId: string, address: GridAddress): boolean {
     const object = this.objectsById.get(objectId);
-    if (object?.typeId !== 'grid') {
-      return false;
-    }
-    const { rowCount, columnCount } = normalizeGrid(object.body as GridBody);
-    return row < rowCount && col < columnCount;
+    return (
+      object?.typeId === 'grid' &&
+      findPosition(normalizeGrid(object.body as GridBody), address) !== null
+    );
   }
 }
 

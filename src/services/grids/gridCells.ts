@@ -26,6 +26,7 @@ export function normalizeGrid(body: GridBody): GridBody {
     cells.push({ ...cell, ...findFreePosition({ ...body, cells }) });
   }
   return {
+    ...body,
     rowCount: Math.max(body.rowCount, ...cells.map(({ row }) => row + 1)),
     columnCount: Math.max(body.columnCount, ...cells.map(({ col }) => col + 1)),
     cells,

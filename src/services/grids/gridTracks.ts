@@ -3,6 +3,7 @@ import {
   type GridAxis,
   type GridBody,
 } from '../../models/objectTypes/grid';
+import { deleteTrackId, insertTrackId } from './trackIds';
 
 // As in CSS, a track is a row or a column.
 
@@ -40,7 +41,9 @@ export function insertTrack(
   axis: GridAxis,
   index: number,
 ): GridBody {
-  return canInsertTrack(body, axis) ? shiftTracks(body, axis, index, 1) : body;
+  return canInsertTrack(body, axis)
+    ? shiftTracks(insertTrackId(body, axis, index), axis, index, 1)
+    : body;
 }
 
 /** Removes the track's cells. Their objects are not deleted. */
@@ -51,6 +54,11 @@ export function deleteTrack(
 ): GridBody {
   const cells = body.cells.filter(cell => cell[axis] !== index);
   return canDeleteTrack(body, axis)
-    ? shiftTracks({ ...body, cells }, axis, index, -1)
+    ? shiftTracks(
+        { ...deleteTrackId(body, axis, index), cells },
+        axis,
+        index,
+        -1,
+      )
     : body;
 }

@@ -1,5 +1,3 @@
-import { indexById } from '../../models/arrays';
-import { isJsonEqual } from '../../models/json';
 import { getFieldRules } from '../../models/objectTypes';
 import type { Clock } from '../../platform/Clock';
 import type {
@@ -16,6 +14,7 @@ import {
   listUpcomingReminders,
   type Reminder,
 } from './listReminders';
+import { replaceNotifications } from './replaceNotifications';
 
 export const REMINDER_CATEGORY = 'reminders';
 
@@ -101,27 +100,12 @@ export class ReminderService implements PermissionControl {
       time: reminder.time,
     }));
 
-    const expectedById = indexById([...delayed, ...upcoming]);
-    await Promise.all(
-      scheduled
-        .filter(({ id }) => !expectedById.has(id))
-        .map(({ id }) => this.notifications.cancelNotification(id)),
+    await replaceNotifications(
+      this.notifications,
+      scheduled,
+      [...delayed, ...upcoming],
+      formatter.categoryName,
     );
-
-    const scheduledById = indexById(scheduled);
-    const changed = upcoming.filter(
-      expected => !isJsonEqual(expected, scheduledById.get(expected.id)),
-    );
-    if (changed.length > 0 && (await this.getPermission()) === 'granted') {
-      await Promise.all(
-        changed.map(notification =>
-          this.notifications.scheduleNotification(
-            notification,
-            formatter.categoryName,
-          ),
-        ),
-      );
-    }
   }
 
   /** Android can deliver an alarm late. Returns those that are past their time and still valid. */

@@ -1,6 +1,9 @@
 import { indexById } from '../../models/arrays';
 import { isJsonEqual } from '../../models/json';
-import type { LocalNotification, Notifications } from '../../platform/Notifications';
+import type {
+  LocalNotification,
+  Notifications,
+} from '../../platform/Notifications';
 
 /** Replaces one category's `scheduled` notifications with `expected`. Without permission it only cancels. */
 export async function replaceNotifications(
@@ -18,11 +21,17 @@ export async function replaceNotifications(
 
   const scheduledById = indexById(scheduled);
   const changed = expected.filter(
-    notification => !isJsonEqual(notification, scheduledById.get(notification.id)),
+    notification =>
+      !isJsonEqual(notification, scheduledById.get(notification.id)),
   );
-  if (changed.length > 0 && (await notifications.getPermission()) === 'granted') {
+  if (
+    changed.length > 0 &&
+    (await notifications.getPermission()) === 'granted'
+  ) {
     await Promise.all(
-      changed.map(notification => notifications.scheduleNotification(notification, categoryName)),
+      changed.map(notification =>
+        notifications.scheduleNotification(notification, categoryName),
+      ),
     );
   }
 }

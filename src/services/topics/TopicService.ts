@@ -1,7 +1,7 @@
 import type { ApiClient } from '../../api/ApiClient';
 import { ApiError } from '../../api/ApiError';
 import type { RequestBody, ResponseBody, TopicPath } from '../../api/types';
-import { SignInRequiredError, UserFacingError } from '../../models/errors';
+import { UserFacingError } from '../../models/errors';
 import {
   findTopicNameViolation,
   MAX_TOPIC_COUNT,
@@ -28,7 +28,7 @@ function parseTopicName(text: string): string {
 function convertApiError(error: ApiError): UserFacingError {
   const { kind, code, message } = error;
   if (kind === 'unauthorized') {
-    return new SignInRequiredError(message, 'topics.errors.signedOut');
+    return new UserFacingError(message, 'topics.errors.signedOut');
   }
   if (kind === 'offline') {
     return new UserFacingError(message, 'topics.errors.offline');

@@ -14,7 +14,12 @@ import { replaceNotifications } from '../reminders/replaceNotifications';
 import { BackgroundTask } from '../sync/BackgroundTask';
 import type { SyncService } from '../sync/SyncService';
 import { InstallationToken } from './InstallationToken';
-import { getDueOccurrence, getNextOccurrence, getOccurrenceTime, listOccurrenceTimes } from './occurrences';
+import {
+  getDueOccurrence,
+  getNextOccurrence,
+  getOccurrenceTime,
+  listOccurrenceTimes,
+} from './occurrences';
 
 export const SCHEDULE_CATEGORY = 'schedules';
 
@@ -45,8 +50,16 @@ interface ScheduleServiceDependencies {
   syncService: SyncService;
 }
 
-function listNotifications({ automation, schedule, dueOccurrence }: ScheduleEntry): LocalNotification[] {
-  const times = listOccurrenceTimes(schedule, dueOccurrence, MAX_NOTIFICATION_COUNT);
+function listNotifications({
+  automation,
+  schedule,
+  dueOccurrence,
+}: ScheduleEntry): LocalNotification[] {
+  const times = listOccurrenceTimes(
+    schedule,
+    dueOccurrence,
+    MAX_NOTIFICATION_COUNT,
+  );
   return times.map(time => ({
     id: `${SCHEDULE_CATEGORY}:${automation.id}:${time}`,
     category: SCHEDULE_CATEGORY,
@@ -60,10 +73,16 @@ function listNotifications({ automation, schedule, dueOccurrence }: ScheduleEntr
 /** Runs the schedules that belong to this installation. Its checks are serial, so none runs twice. */
 export class ScheduleService {
   private readonly installationId: InstallationToken;
-  private readonly task = new BackgroundTask(() => this.checkSchedules(), MAX_CHECK_DELAY_MS);
+  private readonly task = new BackgroundTask(
+    () => this.checkSchedules(),
+    MAX_CHECK_DELAY_MS,
+  );
 
   constructor(private readonly dependencies: ScheduleServiceDependencies) {
-    this.installationId = new InstallationToken(dependencies.platform, 'installationId');
+    this.installationId = new InstallationToken(
+      dependencies.platform,
+      'installationId',
+    );
     dependencies.dataStore.subscribeToChanges(({ recordKinds }) => {
       if (recordKinds.has('automation') || recordKinds.has('universe')) {
         this.task.requestRun();
@@ -125,24 +144,35 @@ export class ScheduleService {
     const entries = await this.loadEntries();
     const entry = entries.find(candidate => candidate.key === key);
     if (entry !== undefined && this.isDue(entry)) {
-      entry.dueOccurrence = getNextOccurrence(entry.schedule, platform.clock.getTime());
+      entry.dueOccurrence = getNextOccurrence(
+        entry.schedule,
+        platform.clock.getTime(),
+      );
       await this.storeEntries(entries);
       await automationService.runAutomation(entry.automation.id);
     }
   }
 
   private async loadEntries(): Promise<ScheduleEntry[]> {
-    const { automationService, platform, preferenceService } = this.dependencies;
+    const { automationService, platform, preferenceService } =
+      this.dependencies;
     const installationId = await this.getInstallationId();
     const automations = await automationService.listAutomations();
-    const stored = await preferenceService.getPreference(dueOccurrencesPreference);
+    const stored = await preferenceService.getPreference(
+      dueOccurrencesPreference,
+    );
     const currentTime = platform.clock.getTime();
     return automations.flatMap(automation => {
       const { id, trigger } = automation;
-      if (trigger.kind !== 'schedule' || trigger.installationId !== installationId) {
+      if (
+        trigger.kind !== 'schedule' ||
+        trigger.installationId !== installationId
+      ) {
         return [];
       }
-      const key = [id, trigger.weekdays, trigger.hour, trigger.minute].join(':');
+      const key = [id, trigger.weekdays, trigger.hour, trigger.minute].join(
+        ':',
+      );
       const dueOccurrence = getDueOccurrence(trigger, stored[key], currentTime);
       return { key, automation, schedule: trigger, dueOccurrence };
     });
@@ -150,14 +180,20 @@ export class ScheduleService {
 
   private async storeEntries(entries: readonly ScheduleEntry[]): Promise<void> {
     const { preferenceService } = this.dependencies;
-    const stored = await preferenceService.getPreference(dueOccurrencesPreference);
-    const expected = Object.fromEntries(entries.map(({ key, dueOccurrence }) => [key, dueOccurrence]));
+    const stored = await preferenceService.getPreference(
+      dueOccurrencesPreference,
+    );
+    const expected = Object.fromEntries(
+      entries.map(({ key, dueOccurrence }) => [key, dueOccurrence]),
+    );
     if (!isJsonEqual(stored, expected)) {
       await preferenceService.setPreference(dueOccurrencesPreference, expected);
     }
   }
 
-  private async updateNotifications(entries: readonly ScheduleEntry[]): Promise<void> {
+  private async updateNotifications(
+    entries: readonly ScheduleEntry[],
+  ): Promise<void> {
     const { clock, notifications } = this.dependencies.platform;
     const scheduled = await notifications.listScheduled(SCHEDULE_CATEGORY);
     const expected = entries
@@ -165,7 +201,12 @@ export class ScheduleService {
       .filter(({ time }) => time > clock.getTime())
       .sort((left, right) => left.time - right.time)
       .slice(0, MAX_NOTIFICATION_COUNT);
-    await replaceNotifications(notifications, scheduled, expected, i18n.t('triggers.notification.categoryName'));
+    await replaceNotifications(
+      notifications,
+      scheduled,
+      expected,
+      i18n.t('triggers.notification.categoryName'),
+    );
   }
 
   private scheduleNextCheck(entries: readonly ScheduleEntry[]): void {

@@ -9,7 +9,10 @@ import { InstallationToken } from './InstallationToken';
 export class ShortcutService {
   private readonly secret: InstallationToken;
 
-  constructor(private readonly automationService: AutomationService, platform: Platform) {
+  constructor(
+    private readonly automationService: AutomationService,
+    platform: Platform,
+  ) {
     this.secret = new InstallationToken(platform, 'shortcutSecret');
   }
 

@@ -14,7 +14,10 @@ export function getOccurrenceTime(occurrence: string): number {
 }
 
 /** Returns the first occurrence after `time`. */
-export function getNextOccurrence({ weekdays, hour, minute }: Schedule, time: number): string {
+export function getNextOccurrence(
+  { weekdays, hour, minute }: Schedule,
+  time: number,
+): string {
   const candidate = moment(time).utc(true).set({ hour, minute });
   while (
     !weekdays.includes(candidate.day()) ||
@@ -34,14 +37,21 @@ export function getDueOccurrence(
   storedOccurrence: string | undefined,
   currentTime: number,
 ): string {
-  const maxOccurrence = getNextOccurrence(schedule, currentTime + MAX_ZONE_DIFFERENCE_MS);
+  const maxOccurrence = getNextOccurrence(
+    schedule,
+    currentTime + MAX_ZONE_DIFFERENCE_MS,
+  );
   return storedOccurrence !== undefined && storedOccurrence <= maxOccurrence
     ? storedOccurrence
     : getNextOccurrence(schedule, currentTime);
 }
 
 /** Returns the times of `count` consecutive occurrences. */
-export function listOccurrenceTimes(schedule: Schedule, firstOccurrence: string, count: number): number[] {
+export function listOccurrenceTimes(
+  schedule: Schedule,
+  firstOccurrence: string,
+  count: number,
+): number[] {
   const times = [getOccurrenceTime(firstOccurrence)];
   while (times.length < count) {
     const previousTime = times[times.length - 1];

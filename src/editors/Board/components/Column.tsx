@@ -11,6 +11,7 @@ import {
   useTheme,
 } from '../../../components';
 import { DragScrollView, DropList } from '../../../components/drag';
+import { DropHint, DropMark } from '../../shared/automations/DropHint';
 import { createStyles } from '../styles/Column.styles';
 import type {
   BoardViewModel,
@@ -25,7 +26,7 @@ interface ColumnProps {
 }
 
 export function Column({ board, column, width }: ColumnProps): ReactElement {
-  const { id, name, status, cards, shownCards } = column;
+  const { id, name, status, cards, shownCards, dropHint } = column;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { spacing } = useTheme();
@@ -67,6 +68,7 @@ export function Column({ board, column, width }: ColumnProps): ReactElement {
         <AppText variant="secondary" color="textSecondary" style={styles.count}>
           {t('common.number', { value: cards.length })}
         </AppText>
+        {dropHint && <DropMark label={dropHint} style={styles.dropMark} />}
         <IconButton
           icon="dots-horizontal"
           size={20}
@@ -88,17 +90,20 @@ export function Column({ board, column, width }: ColumnProps): ReactElement {
           items={shownCards}
           itemSpacing={spacing.sm}
           gapContent={
-            status && (
-              <AppText
-                variant="captionMedium"
-                color="primaryStrong"
-                style={styles.hint}
-              >
-                {t('board.status.hint', {
-                  status: t(`fields.task.statuses.${status}`),
-                })}
-              </AppText>
-            )
+            <>
+              {dropHint && <DropHint text={dropHint} />}
+              {status && (
+                <AppText
+                  variant="captionMedium"
+                  color="primaryStrong"
+                  style={styles.hint}
+                >
+                  {t('board.status.hint', {
+                    status: t(`fields.task.statuses.${status}`),
+                  })}
+                </AppText>
+              )}
+            </>
           }
           renderItem={({ item }) => (
             <BoardCard

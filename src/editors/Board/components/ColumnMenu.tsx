@@ -54,6 +54,12 @@ export function ColumnMenu({ board, column }: ColumnMenuProps): ReactElement {
             onPress: () => openModal('columnStatus'),
           },
           {
+            icon: 'lightning-bolt-outline',
+            label: t('triggers.drop.action'),
+            description: column.dropHint,
+            onPress: () => openModal('dropAutomations'),
+          },
+          {
             icon: 'arrow-left',
             label: t('board.moveLeft'),
             disabled: column === columns.at(0),

@@ -18,6 +18,7 @@ export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
     },
     name: { flexShrink: 1 },
     count: { flexGrow: 1, marginLeft: spacing.sm },
+    dropMark: { marginRight: -spacing.xs },
     fill: { flex: 1 },
     cards: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
     hint: { padding: spacing.sm, textAlign: 'center' },

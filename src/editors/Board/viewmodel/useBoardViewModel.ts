@@ -10,6 +10,7 @@ import {
   useMembers,
   type MembersById,
 } from '../../../hooks/useMembers';
+import type { DropTrigger } from '../../../models/automations/triggers';
 import { getLocalDay } from '../../../models/dates';
 import type { ObjectListItem } from '../../../models/objectList';
 import {
@@ -30,6 +31,7 @@ import {
 import { findPreviousId } from '../../../services/containers/memberIds';
 import type { MemberSource } from '../../../services/containers/members';
 import type { EditorProps } from '../../EditorProps';
+import { useDropAutomations } from '../../shared/automations/useDropAutomations';
 import { useMemberPaging } from '../../shared/members/useMemberPaging';
 import { useModalState, type ModalState } from '../../shared/useModalState';
 import { useColumnActions, type ColumnActions } from './useColumnActions';
@@ -43,6 +45,7 @@ type BoardModal =
   | 'cardMenu'
   | 'columnMenu'
   | 'columnStatus'
+  | 'dropAutomations'
   | 'moveCard'
   | 'renameColumn';
 
@@ -53,6 +56,9 @@ export interface ColumnView extends BoardColumn {
   cards: ObjectListItem[];
   /** The mounted part of `cards`. */
   shownCards: ObjectListItem[];
+  dropTrigger: DropTrigger;
+  /** Says what a drop runs, if anything. */
+  dropHint: string | undefined;
 }
 
 export interface BoardViewModel extends ColumnActions, ModalState<BoardModal> {
@@ -78,11 +84,12 @@ export interface BoardViewModel extends ColumnActions, ModalState<BoardModal> {
 }
 
 export function useBoardViewModel({
-  object: { body },
+  object: { id: boardId, body },
   session,
 }: EditorProps<BoardBody>): BoardViewModel {
   const { openScreen } = useAppNavigation();
   const runAction = useActionRunner();
+  const { formatDropHint, runDropAutomations } = useDropAutomations();
   const today = getLocalDay(useFormatters().now);
   const modals = useModalState<BoardModal>();
   const [filter, setFilter] = useState<CardFilter | null>(null);
@@ -107,9 +114,16 @@ export function useBoardViewModel({
     PAGE_SIZE,
     JSON.stringify({ isLoaded: query.data !== undefined, filter }),
   );
+  const getDropTrigger = (columnId: string): DropTrigger => ({
+    kind: 'boardDrop',
+    objectId: boardId,
+    columnId,
+  });
   const columns = filteredColumns.map(column => ({
     ...column,
     shownCards: column.cards.filter(paging.isShown),
+    dropTrigger: getDropTrigger(column.id),
+    dropHint: formatDropHint(getDropTrigger(column.id)),
   }));
   const findColumn = (columnId: string | null): ColumnView | undefined =>
     columns.find(({ id }) => id === columnId);
@@ -127,8 +141,20 @@ export function useBoardViewModel({
     );
   }
 
-  function moveCard(cardId: string, target: CardTarget): Promise<boolean> {
-    return receiveCards({ kind: 'existing', objectIds: [cardId] }, target);
+  async function moveCard(
+    cardId: string,
+    target: CardTarget,
+  ): Promise<boolean> {
+    const isReordering = findColumn(target.columnId)?.cardIds.includes(cardId);
+    const isStored = await receiveCards(
+      { kind: 'existing', objectIds: [cardId] },
+      target,
+    );
+    if (isStored && !isReordering) {
+      // Not awaited, because the drag ends only when this function resolves.
+      runDropAutomations(getDropTrigger(target.columnId), cardId);
+    }
+    return isStored;
   }
 
   async function dropCard({ source, target }: DropEvent): Promise<boolean> {

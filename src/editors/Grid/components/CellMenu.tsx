@@ -71,6 +71,12 @@ export function CellMenu({ grid }: { grid: GridViewModel }): ReactElement {
         },
       ]
     : [];
+  const dropAction: SheetAction = {
+    icon: 'lightning-bolt-outline',
+    label: t('triggers.drop.action'),
+    description: grid.getDropHint(position),
+    onPress: () => openModal('dropAutomations'),
+  };
   const trackActions = GRID_AXES.map(
     (axis): SheetAction => ({
       icon: axis === 'row' ? 'view-agenda-outline' : 'view-column-outline',
@@ -85,7 +91,12 @@ export function CellMenu({ grid }: { grid: GridViewModel }): ReactElement {
       {...grid.getModalProps('cell')}
       title={formatContent(slot)}
       subtitle={formatPosition(slot)}
-      actions={[...listContentActions(), ...positionActions, ...trackActions]}
+      actions={[
+        ...listContentActions(),
+        ...positionActions,
+        dropAction,
+        ...trackActions,
+      ]}
     />
   );
 }

@@ -28,6 +28,10 @@ export function GridCanvas({ grid }: { grid: GridViewModel }): ReactElement {
   );
   const activateField = useLatestCallback(grid.setActiveField);
   const saveValue = useLatestCallback(grid.saveValue);
+  const cardSlotIds = rows
+    .flat()
+    .filter(({ cell }) => cell?.kind === 'object')
+    .map(({ id }) => id);
 
   const gutterWidth = 2 * spacing.md + (columnCount - 1) * spacing.sm;
   const fittedWidth = (width - gutterWidth) / columnCount;
@@ -63,10 +67,12 @@ export function GridCanvas({ grid }: { grid: GridViewModel }): ReactElement {
   function renderSlot(slot: GridSlot): ReactElement {
     const isActive =
       slot.cell?.kind === 'object' && slot.cell.ref === activeField?.object.id;
+    const hintText = grid.getDropHint(slot.position);
     return (
       <SlotView
         key={slot.id}
         slot={slot}
+        dropHint={hintText ? { text: hintText, cardSlotIds } : undefined}
         width={cellWidth}
         activeFieldId={isActive ? activeField?.id : undefined}
         onOpenMenu={openMenu}

@@ -15,7 +15,12 @@ interface SlotChooserProps {
 }
 
 /** A miniature of a grid, with a button for each position. */
-export function SlotChooser({ rows, currentSlotId, formatLabel, onChoose }: SlotChooserProps): ReactElement {
+export function SlotChooser({
+  rows,
+  currentSlotId,
+  formatLabel,
+  onChoose,
+}: SlotChooserProps): ReactElement {
   const styles = useStyles(createStyles);
   const { formatContent } = useSlotLabels();
 
@@ -27,9 +32,18 @@ export function SlotChooser({ rows, currentSlotId, formatLabel, onChoose }: Slot
         aria-label={formatLabel(slot)}
         disabled={isCurrent}
         onPress={() => onChoose(slot)}
-        style={[styles.target, slot.cell && styles.occupiedTarget, isCurrent && styles.currentTarget]}
+        style={[
+          styles.target,
+          slot.cell && styles.occupiedTarget,
+          isCurrent && styles.currentTarget,
+        ]}
       >
-        <AppText variant="captionMedium" color={slot.cell ? 'text' : 'textSecondary'} numberOfLines={2} style={styles.targetText}>
+        <AppText
+          variant="captionMedium"
+          color={slot.cell ? 'text' : 'textSecondary'}
+          numberOfLines={2}
+          style={styles.targetText}
+        >
           {formatContent(slot)}
         </AppText>
       </Touchable>

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AssetImage } from '../../../cards/images/AssetImage';
 import { ObjectPreview } from '../../../cards/ObjectCard';
@@ -6,6 +7,7 @@ import { TypeTile } from '../../../cards/TypeTile';
 import { AppText, Card, Icon, Touchable, useStyles } from '../../../components';
 import { DropCell } from '../../../components/drag';
 import { isJsonEqual } from '../../../models/json';
+import { DropHint, DropMark } from '../../shared/automations/DropHint';
 import { createStyles } from '../styles/SlotView.styles';
 import type { GridSlot } from '../viewmodel/gridSlots';
 import type { FieldEditing } from '../viewmodel/useFieldEditing';
@@ -14,6 +16,8 @@ import { CardFieldRow } from './CardFieldRow';
 
 interface SlotViewProps {
   slot: GridSlot;
+  /** Says what a drop runs. It applies only to a drag from one of `cardSlotIds`. */
+  dropHint: { text: string; cardSlotIds: string[] } | undefined;
   width: number;
   /** Set only on the card that is being typed in. */
   activeFieldId: string | undefined;
@@ -101,20 +105,38 @@ function SlotContent({
 }
 
 function Slot(props: SlotViewProps): ReactElement {
-  const { slot, width, activeFieldId } = props;
+  const { slot, dropHint, width, activeFieldId } = props;
+  const styles = useStyles(createStyles);
   // A long press in an input selects text, so that card does not drag.
   const itemId = slot.cell && !activeFieldId ? slot.cell.id : null;
 
   return (
-    <DropCell id={slot.id} itemId={itemId} style={{ width }}>
-      <SlotContent {...props} />
-    </DropCell>
+    <View style={{ width }}>
+      <DropCell
+        id={slot.id}
+        itemId={itemId}
+        style={styles.fill}
+        renderTargetContent={sourceId =>
+          dropHint?.cardSlotIds.includes(sourceId) && (
+            <DropHint text={dropHint.text} />
+          )
+        }
+      >
+        <SlotContent {...props} />
+      </DropCell>
+      {dropHint && <DropMark label={dropHint.text} style={styles.dropMark} />}
+    </View>
   );
 }
 
 /** Slots are rebuilt on each render and compared by value, so a keystroke renders one card. */
 export const SlotView = memo(
   Slot,
-  ({ slot: previousSlot, ...previous }, { slot: nextSlot, ...next }) =>
-    shallowEqual(previous, next) && isJsonEqual(previousSlot, nextSlot),
+  (
+    { slot: previousSlot, dropHint: previousHint, ...previous },
+    { slot: nextSlot, dropHint: nextHint, ...next },
+  ) =>
+    shallowEqual(previous, next) &&
+    isJsonEqual(previousSlot, nextSlot) &&
+    isJsonEqual(previousHint, nextHint),
 );

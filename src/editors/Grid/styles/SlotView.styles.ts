@@ -47,6 +47,17 @@ export const createStyles = ({
       borderColor: colors.iconMuted,
       borderRadius: radius.lg,
     },
+    dropMark: {
+      position: 'absolute',
+      top: -spacing.xs,
+      right: -spacing.xs,
+      padding: spacing.xxs,
+      borderWidth: sizes.hairline,
+      borderColor: colors.border,
+      borderRadius: radius.full,
+      backgroundColor: colors.surface,
+      pointerEvents: 'none',
+    },
     card: { flexGrow: 1, padding: 0 },
     cardTitle: {
       minHeight: sizes.touchTarget,

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { usePickImage } from '../../../cards/images/usePickImage';
 import { useSnackbar, type ModalProps } from '../../../components';
 import { usePlatform } from '../../../hooks/usePlatform';
+import type { DropTrigger } from '../../../models/automations/triggers';
 import {
+  findCell,
   MAX_GRID_SIZE,
   type GridAxis,
   type GridBody,
@@ -21,7 +23,9 @@ import {
   deleteTrack,
   insertTrack,
 } from '../../../services/grids/gridTracks';
+import { getAddress } from '../../../services/grids/trackIds';
 import type { EditorProps } from '../../EditorProps';
+import { useDropAutomations } from '../../shared/automations/useDropAutomations';
 import { useAddMembers } from '../../shared/members/useAddMembers';
 import type { GridSlot } from './gridSlots';
 
@@ -32,6 +36,9 @@ export interface GridActions {
   accessDialog: ModalProps;
   /** Every cell that is dragged or moved by menu goes through here. */
   moveCell: (cellId: string, target: GridPosition) => void;
+  getDropTrigger: (position: GridPosition) => DropTrigger;
+  /** Says what a drop runs, if anything. */
+  getDropHint: (position: GridPosition) => string | undefined;
   removeCell: (cellId: string) => void;
   setFieldKeys: (objectIds: string[], fieldKeys: string[]) => void;
   insertTrack: (axis: GridAxis, index: number) => void;
@@ -45,6 +52,7 @@ export function useGridActions(props: EditorProps<GridBody>): GridActions {
   const { showSnackbar } = useSnackbar();
   const { pickImage, accessDialog } = usePickImage();
   const addMembers = useAddMembers(props);
+  const { formatDropHint, runDropAutomations } = useDropAutomations();
 
   function updateGrid(applyUpdate: (body: GridBody) => GridBody): void {
     session.updateBody(body => applyUpdate(normalizeGrid(body)));
@@ -55,6 +63,30 @@ export function useGridActions(props: EditorProps<GridBody>): GridActions {
     position,
   }: GridSlot): GridPosition & { id: string } {
     return { ...position, id: cell?.id ?? idGenerator.createId() };
+  }
+
+  function getDropTrigger(position: GridPosition): DropTrigger {
+    return {
+      kind: 'gridDrop',
+      objectId: object.id,
+      ...getAddress(object.body, position),
+    };
+  }
+
+  /** The cell that a swap displaces fires no trigger. */
+  async function moveCellAndRunAutomations(
+    cellId: string,
+    target: GridPosition,
+  ): Promise<void> {
+    const { cells } = normalizeGrid(object.body);
+    const cell = cells.find(({ id }) => id === cellId);
+    if (cell === findCell(cells, target)) {
+      return;
+    }
+    updateGrid(body => moveCell(body, cellId, target));
+    if (cell?.kind === 'object' && (await session.flushDraft())) {
+      await runDropAutomations(getDropTrigger(target), cell.ref);
+    }
   }
 
   return {
@@ -83,8 +115,9 @@ export function useGridActions(props: EditorProps<GridBody>): GridActions {
         }),
       ),
     accessDialog,
-    moveCell: (cellId, target) =>
-      updateGrid(body => moveCell(body, cellId, target)),
+    moveCell: moveCellAndRunAutomations,
+    getDropTrigger,
+    getDropHint: position => formatDropHint(getDropTrigger(position)),
     removeCell: cellId => updateGrid(body => removeCell(body, cellId)),
     setFieldKeys: (objectIds, fieldKeys) =>
       updateGrid(body => setCardFieldKeys(body, objectIds, fieldKeys)),

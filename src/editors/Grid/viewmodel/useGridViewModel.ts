@@ -3,35 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar, type QueryResult } from '../../../components';
 import type { DropEvent } from '../../../components/drag';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useMemberObjects } from '../../../hooks/useMembers';
-import { useObjectTypes } from '../../../hooks/useObjectTypes';
-import { useRowColumns } from '../../../hooks/useRowColumns';
-import { getLocalDay } from '../../../models/dates';
-import {
-  listObjectIds,
-  type GridBody,
-  type GridPosition,
-} from '../../../models/objectTypes/grid';
+import type { GridBody, GridPosition } from '../../../models/objectTypes/grid';
 import {
   findFreePosition,
   normalizeGrid,
 } from '../../../services/grids/gridCells';
 import type { EditorProps } from '../../EditorProps';
 import { useModalState, type ModalState } from '../../shared/useModalState';
-import {
-  listCards,
-  listSlotRows,
-  type CardCell,
-  type GridSlot,
-} from './gridSlots';
+import { listCards, type CardCell, type GridSlot } from './gridSlots';
 import { useFieldEditing, type FieldEditing } from './useFieldEditing';
 import { useGridActions, type GridActions } from './useGridActions';
+import { useSlotRows } from './useSlotRows';
 
 type GridModal =
   | 'addObject'
   | 'cell'
   | 'col'
+  | 'dropAutomations'
   | 'fields'
   | 'header'
   | 'move'
@@ -59,16 +47,12 @@ export function useGridViewModel(props: EditorProps<GridBody>): GridViewModel {
   const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
   const { showSnackbar } = useSnackbar();
-  const { getType } = useObjectTypes();
-  const today = getLocalDay(useFormatters().now);
   const modals = useModalState<GridModal>();
   const actions = useGridActions(props);
   const [selectedPosition, selectPosition] = useState({ row: 0, col: 0 });
 
   const body = useMemo(() => normalizeGrid(object.body), [object.body]);
-  const query = useMemberObjects(listObjectIds(body));
-  const getRowColumns = useRowColumns([...(query.data?.values() ?? [])]);
-  const rows = listSlotRows(body, query.data, getType, getRowColumns, today);
+  const { query, rows } = useSlotRows(body);
   const slots = rows.flat();
   const cards = listCards(slots);
   const editing = useFieldEditing(

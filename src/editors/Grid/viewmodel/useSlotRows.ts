@@ -19,5 +19,8 @@ export function useSlotRows(body: GridBody): SlotRows {
   const query = useMemberObjects(listObjectIds(body));
   const getRowColumns = useRowColumns([...(query.data?.values() ?? [])]);
 
-  return { query, rows: listSlotRows(body, query.data, getType, getRowColumns, today) };
+  return {
+    query,
+    rows: listSlotRows(body, query.data, getType, getRowColumns, today),
+  };
 }

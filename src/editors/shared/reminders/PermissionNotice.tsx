@@ -9,7 +9,12 @@ interface PermissionNoticeProps extends PermissionState {
   message: string;
 }
 
-export function PermissionNotice({ message, status, requestPermission, openSettings }: PermissionNoticeProps): ReactElement | null {
+export function PermissionNotice({
+  message,
+  status,
+  requestPermission,
+  openSettings,
+}: PermissionNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
 

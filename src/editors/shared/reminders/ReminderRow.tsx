@@ -1,40 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ListRow, Notice, OptionSheet, useStyles } from '../../../components';
-import type { PermissionState } from '../../../hooks/usePermission';
+import { ListRow, OptionSheet } from '../../../components';
 import { ChoiceLabel } from '../fields/ChoiceLabel';
-import { createStyles } from './styles/ReminderRow.styles';
+import { PermissionNotice } from './PermissionNotice';
 import {
   useReminderViewModel,
   type ReminderRowProps,
 } from './useReminderViewModel';
-
-function PermissionNotice({
-  status,
-  requestPermission,
-  openSettings,
-}: PermissionState): ReactElement | null {
-  const { t } = useTranslation();
-  const styles = useStyles(createStyles);
-
-  if (status === null || status === 'granted') {
-    return null;
-  }
-  return (
-    <Notice
-      tone="warning"
-      title={t('reminders.denied.title')}
-      message={t('reminders.denied.message')}
-      action={
-        status === 'denied'
-          ? { label: t('reminders.denied.openSettings'), onPress: openSettings }
-          : { label: t('reminders.denied.allow'), onPress: requestPermission }
-      }
-      style={styles.notice}
-    />
-  );
-}
 
 export function ReminderRow(props: ReminderRowProps): ReactElement {
   const { t } = useTranslation();
@@ -58,7 +31,12 @@ export function ReminderRow(props: ReminderRowProps): ReactElement {
         hasChevron={hasDate}
         onPress={hasDate ? openSheet : undefined}
       />
-      {status === 'upcoming' && <PermissionNotice {...permission} />}
+      {status === 'upcoming' && (
+        <PermissionNotice
+          {...permission}
+          message={t('reminders.denied.message')}
+        />
+      )}
       <OptionSheet
         isVisible={isSheetVisible}
         title={t('reminders.title')}

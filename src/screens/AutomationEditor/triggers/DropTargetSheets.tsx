@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ObjectPickerSheet } from '../../../cards/picker/ObjectPickerSheet';
-import { BottomSheet, ListRow, Notice, QueryBoundary, RowGroup } from '../../../components';
+import {
+  BottomSheet,
+  ListRow,
+  Notice,
+  QueryBoundary,
+  RowGroup,
+} from '../../../components';
 import { SlotChooser } from '../../../editors/Grid/components/SlotChooser';
 import { useSlotLabels } from '../../../editors/Grid/viewmodel/useSlotLabels';
 import { useSlotRows } from '../../../editors/Grid/viewmodel/useSlotRows';
@@ -23,7 +29,13 @@ function ColumnChooser({ container, onChoose }: ChooserProps): ReactElement {
   const { columns } = container.body as BoardBody;
 
   if (columns.length === 0) {
-    return <Notice tone="info" title={t('triggers.noColumns.title')} message={t('triggers.noColumns.message')} />;
+    return (
+      <Notice
+        tone="info"
+        title={t('triggers.noColumns.title')}
+        message={t('triggers.noColumns.message')}
+      />
+    );
   }
   return (
     <RowGroup inset="icon">
@@ -32,7 +44,13 @@ function ColumnChooser({ container, onChoose }: ChooserProps): ReactElement {
           key={id}
           icon="view-column-outline"
           title={name}
-          onPress={() => onChoose({ kind: 'boardDrop', objectId: container.id, columnId: id })}
+          onPress={() =>
+            onChoose({
+              kind: 'boardDrop',
+              objectId: container.id,
+              columnId: id,
+            })
+          }
         />
       ))}
     </RowGroup>
@@ -50,7 +68,13 @@ function CellChooser({ container, onChoose }: ChooserProps): ReactElement {
         <SlotChooser
           rows={rows}
           formatLabel={formatLabel}
-          onChoose={({ position }) => onChoose({ kind: 'gridDrop', objectId: container.id, ...getAddress(body, position) })}
+          onChoose={({ position }) =>
+            onChoose({
+              kind: 'gridDrop',
+              objectId: container.id,
+              ...getAddress(body, position),
+            })
+          }
         />
       )}
     </QueryBoundary>
@@ -62,7 +86,10 @@ interface DropTargetSheetsProps {
   onChange: (trigger: DropTrigger) => void;
 }
 
-export function DropTargetSheets({ viewModel, onChange }: DropTargetSheetsProps): ReactElement {
+export function DropTargetSheets({
+  viewModel,
+  onChange,
+}: DropTargetSheetsProps): ReactElement {
   const { container, getModalProps, selectContainer } = viewModel;
   const { t } = useTranslation();
 
@@ -79,8 +106,14 @@ export function DropTargetSheets({ viewModel, onChange }: DropTargetSheetsProps)
         typeId="board"
         onPick={([{ id }]) => selectContainer(id, 'column')}
       />
-      <BottomSheet {...getModalProps('column')} title={t('triggers.choose.column')} subtitle={container?.title}>
-        {container?.typeId === 'board' && <ColumnChooser container={container} onChoose={chooseTarget} />}
+      <BottomSheet
+        {...getModalProps('column')}
+        title={t('triggers.choose.column')}
+        subtitle={container?.title}
+      >
+        {container?.typeId === 'board' && (
+          <ColumnChooser container={container} onChoose={chooseTarget} />
+        )}
       </BottomSheet>
       <ObjectPickerSheet
         {...getModalProps('gridDrop')}
@@ -88,8 +121,14 @@ export function DropTargetSheets({ viewModel, onChange }: DropTargetSheetsProps)
         typeId="grid"
         onPick={([{ id }]) => selectContainer(id, 'cell')}
       />
-      <BottomSheet {...getModalProps('cell')} title={t('triggers.choose.cell')} subtitle={container?.title}>
-        {container?.typeId === 'grid' && <CellChooser container={container} onChoose={chooseTarget} />}
+      <BottomSheet
+        {...getModalProps('cell')}
+        title={t('triggers.choose.cell')}
+        subtitle={container?.title}
+      >
+        {container?.typeId === 'grid' && (
+          <CellChooser container={container} onChoose={chooseTarget} />
+        )}
       </BottomSheet>
     </>
   );

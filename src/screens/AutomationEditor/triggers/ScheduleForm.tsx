@@ -2,48 +2,87 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useWeekdays } from '../../../cards/automations/useWeekdays';
-import { AppText, Button, Chip, ListRow, RowGroup, SegmentedControl, useStyles } from '../../../components';
+import {
+  AppText,
+  Button,
+  Chip,
+  ListRow,
+  RowGroup,
+  SegmentedControl,
+  useStyles,
+} from '../../../components';
 import { DatePickerButton } from '../../../editors/shared/items/DatePickerButton';
-import { getTimeOfDay, type Schedule } from '../../../models/automations/triggers';
+import {
+  getTimeOfDay,
+  type Schedule,
+} from '../../../models/automations/triggers';
 import { createStyles } from './styles/Triggers.styles';
 
 const FREQUENCIES = ['daily', 'weekly'] as const;
 const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-const DEFAULT_SCHEDULE: Schedule = { weekdays: ALL_WEEKDAYS, hour: 9, minute: 0 };
+const DEFAULT_SCHEDULE: Schedule = {
+  weekdays: ALL_WEEKDAYS,
+  hour: 9,
+  minute: 0,
+};
 
 interface ScheduleFormProps {
   initialSchedule?: Schedule;
   onSubmit: (schedule: Schedule) => void;
 }
 
-export function ScheduleForm({ initialSchedule = DEFAULT_SCHEDULE, onSubmit }: ScheduleFormProps): ReactElement {
+export function ScheduleForm({
+  initialSchedule = DEFAULT_SCHEDULE,
+  onSubmit,
+}: ScheduleFormProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const weekdays = useWeekdays();
   const [schedule, setSchedule] = useState(initialSchedule);
-  const [isDaily, setIsDaily] = useState(initialSchedule.weekdays.length === ALL_WEEKDAYS.length);
-  const [weeklyDays, setWeeklyDays] = useState(isDaily ? [weekdays[0].index] : initialSchedule.weekdays);
-  const selectedDays = ALL_WEEKDAYS.filter(index => isDaily || weeklyDays.includes(index));
+  const [isDaily, setIsDaily] = useState(
+    initialSchedule.weekdays.length === ALL_WEEKDAYS.length,
+  );
+  const [weeklyDays, setWeeklyDays] = useState(
+    isDaily ? [weekdays[0].index] : initialSchedule.weekdays,
+  );
+  const selectedDays = ALL_WEEKDAYS.filter(
+    index => isDaily || weeklyDays.includes(index),
+  );
 
   function toggleDay(index: number): void {
-    setWeeklyDays(days => (days.includes(index) ? days.filter(day => day !== index) : [...days, index]));
+    setWeeklyDays(days =>
+      days.includes(index)
+        ? days.filter(day => day !== index)
+        : [...days, index],
+    );
   }
 
   function setTime(time: number): void {
     const date = new Date(time);
-    setSchedule({ ...schedule, hour: date.getHours(), minute: date.getMinutes() });
+    setSchedule({
+      ...schedule,
+      hour: date.getHours(),
+      minute: date.getMinutes(),
+    });
   }
 
   return (
     <View style={styles.form}>
       <SegmentedControl
         label={t('triggers.schedule.repeat')}
-        options={FREQUENCIES.map(value => ({ value, label: t(`triggers.schedule.${value}`) }))}
+        options={FREQUENCIES.map(value => ({
+          value,
+          label: t(`triggers.schedule.${value}`),
+        }))}
         value={isDaily ? 'daily' : 'weekly'}
         onChange={frequency => setIsDaily(frequency === 'daily')}
       />
       {!isDaily && (
-        <View role="group" aria-label={t('triggers.schedule.days')} style={styles.days}>
+        <View
+          role="group"
+          aria-label={t('triggers.schedule.days')}
+          style={styles.days}
+        >
           {weekdays.map(({ index, name, shortName }) => (
             <Chip
               key={index}
@@ -66,7 +105,12 @@ export function ScheduleForm({ initialSchedule = DEFAULT_SCHEDULE, onSubmit }: S
           icon="clock-outline"
           title={t('triggers.schedule.time')}
           trailingControl={
-            <DatePickerButton mode="time" label={t('triggers.schedule.time')} time={getTimeOfDay(schedule)} onChange={setTime} />
+            <DatePickerButton
+              mode="time"
+              label={t('triggers.schedule.time')}
+              time={getTimeOfDay(schedule)}
+              onChange={setTime}
+            />
           }
         />
       </RowGroup>

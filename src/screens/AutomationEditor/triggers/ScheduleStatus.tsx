@@ -4,7 +4,10 @@ import { Button, ListRow } from '../../../components';
 import { PermissionNotice } from '../../../editors/shared/reminders/PermissionNotice';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { TriggerOfKind } from '../../../models/automations/triggers';
-import { getNextOccurrence, getOccurrenceTime } from '../../../services/triggers/occurrences';
+import {
+  getNextOccurrence,
+  getOccurrenceTime,
+} from '../../../services/triggers/occurrences';
 import { useGetInstallationIdQuery } from '../../../store/triggersApi';
 import type { TriggerViewModel } from './useTriggerViewModel';
 
@@ -13,7 +16,10 @@ interface ScheduleStatusProps {
   viewModel: TriggerViewModel;
 }
 
-export function ScheduleStatus({ schedule, viewModel }: ScheduleStatusProps): ReactElement {
+export function ScheduleStatus({
+  schedule,
+  viewModel,
+}: ScheduleStatusProps): ReactElement {
   const { t } = useTranslation();
   const { now, formatRelativeDayAndTime } = useFormatters();
   const { data: installationId } = useGetInstallationIdQuery();
@@ -24,7 +30,12 @@ export function ScheduleStatus({ schedule, viewModel }: ScheduleStatusProps): Re
         icon="cellphone-link"
         title={t('triggers.schedule.otherDevice')}
         trailingControl={
-          <Button isCompact variant="tinted" label={t('triggers.schedule.moveHere')} onPress={() => viewModel.claimSchedule(schedule)} />
+          <Button
+            isCompact
+            variant="tinted"
+            label={t('triggers.schedule.moveHere')}
+            onPress={() => viewModel.claimSchedule(schedule)}
+          />
         }
       />
     );
@@ -34,9 +45,14 @@ export function ScheduleStatus({ schedule, viewModel }: ScheduleStatusProps): Re
       <ListRow
         icon="calendar-clock-outline"
         title={t('triggers.schedule.nextRun')}
-        value={formatRelativeDayAndTime(getOccurrenceTime(getNextOccurrence(schedule, now)))}
+        value={formatRelativeDayAndTime(
+          getOccurrenceTime(getNextOccurrence(schedule, now)),
+        )}
       />
-      <PermissionNotice {...viewModel.permission} message={t('triggers.schedule.notificationsOff')} />
+      <PermissionNotice
+        {...viewModel.permission}
+        message={t('triggers.schedule.notificationsOff')}
+      />
     </>
   );
 }

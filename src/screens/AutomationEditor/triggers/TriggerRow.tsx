@@ -7,7 +7,10 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { ScheduleStatus } from './ScheduleStatus';
 import { createStyles } from './styles/Triggers.styles';
 import { TriggerSheets } from './TriggerSheets';
-import { useTriggerViewModel, type TriggerRowProps } from './useTriggerViewModel';
+import {
+  useTriggerViewModel,
+  type TriggerRowProps,
+} from './useTriggerViewModel';
 
 export function TriggerRow(props: TriggerRowProps): ReactElement {
   const { trigger } = props.automation;
@@ -29,9 +32,17 @@ export function TriggerRow(props: TriggerRowProps): ReactElement {
           icon={isBroken ? 'alert-circle-outline' : icon}
           title={t('triggers.title')}
           titleColor={isBroken ? 'error' : undefined}
-          aria-label={t('fields.labelAndValue', { label: t('triggers.title'), value: text })}
+          aria-label={t('fields.labelAndValue', {
+            label: t('triggers.title'),
+            value: text,
+          })}
           trailing={
-            <AppText variant="bodyMedium" color={isBroken ? 'error' : 'text'} numberOfLines={3} style={styles.value}>
+            <AppText
+              variant="bodyMedium"
+              color={isBroken ? 'error' : 'text'}
+              numberOfLines={3}
+              style={styles.value}
+            >
               {text}
             </AppText>
           }
@@ -39,9 +50,16 @@ export function TriggerRow(props: TriggerRowProps): ReactElement {
           onPress={openSheet}
         />
         {trigger.kind === 'shortcut' && (
-          <ListRow icon="link-variant" title={t('shortcuts.open')} hasChevron onPress={() => openScreen('Shortcuts')} />
+          <ListRow
+            icon="link-variant"
+            title={t('shortcuts.open')}
+            hasChevron
+            onPress={() => openScreen('Shortcuts')}
+          />
         )}
-        {trigger.kind === 'schedule' && <ScheduleStatus schedule={trigger} viewModel={viewModel} />}
+        {trigger.kind === 'schedule' && (
+          <ScheduleStatus schedule={trigger} viewModel={viewModel} />
+        )}
       </RowGroup>
       <TriggerSheets {...props} viewModel={viewModel} />
     </>

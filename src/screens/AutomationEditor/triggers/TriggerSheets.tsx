@@ -21,7 +21,11 @@ export function TriggerSheets({
   const { builtInTypes, listCustomTypes } = useObjectTypes();
   const types = [...listCustomTypes(universeId), ...builtInTypes];
   const scheduleModalProps = getModalProps('schedule');
-  const shortcutsAction: IconAction = { icon: 'link-variant', label: t('shortcuts.title'), onPress: viewModel.openShortcuts };
+  const shortcutsAction: IconAction = {
+    icon: 'link-variant',
+    label: t('shortcuts.title'),
+    onPress: viewModel.openShortcuts,
+  };
 
   return (
     <>
@@ -48,12 +52,19 @@ export function TriggerSheets({
         {...getModalProps('typeButton')}
         title={t('triggers.choose.type')}
         subtitle={t('triggers.choose.typeSubtitle')}
-        options={types.map(({ id, name, icon }) => ({ value: id, label: name, icon }))}
+        options={types.map(({ id, name, icon }) => ({
+          value: id,
+          label: name,
+          icon,
+        }))}
         value={trigger.kind === 'typeButton' ? trigger.typeId : null}
         onChange={typeId => onChange({ kind: 'typeButton', typeId })}
       />
       <DropTargetSheets viewModel={viewModel} onChange={onChange} />
-      <BottomSheet {...scheduleModalProps} title={t('triggers.kinds.schedule.name')}>
+      <BottomSheet
+        {...scheduleModalProps}
+        title={t('triggers.kinds.schedule.name')}
+      >
         <ScheduleForm
           initialSchedule={trigger.kind === 'schedule' ? trigger : undefined}
           onSubmit={schedule => {

@@ -1,13 +1,23 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState } from 'react';
 import { useDeferredAction, type ModalProps } from '../../../components';
-import { useModalState, type ModalState } from '../../../editors/shared/useModalState';
+import {
+  useModalState,
+  type ModalState,
+} from '../../../editors/shared/useModalState';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { usePermission, type PermissionState } from '../../../hooks/usePermission';
+import {
+  usePermission,
+  type PermissionState,
+} from '../../../hooks/usePermission';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useServices } from '../../../hooks/useServices';
-import type { Automation, Trigger, TriggerKind } from '../../../models/automations/automation';
+import type {
+  Automation,
+  Trigger,
+  TriggerKind,
+} from '../../../models/automations/automation';
 import type { Schedule } from '../../../models/automations/triggers';
 import type { DataObject } from '../../../models/records';
 import { useGetObjectQuery } from '../../../store/objectsApi';
@@ -17,7 +27,11 @@ export interface TriggerRowProps {
   onChange: (trigger: Trigger) => void;
 }
 
-type TriggerModal = Exclude<TriggerKind, 'manual' | 'shortcut'> | 'kind' | 'column' | 'cell';
+type TriggerModal =
+  | Exclude<TriggerKind, 'manual' | 'shortcut'>
+  | 'kind'
+  | 'column'
+  | 'cell';
 
 export interface TriggerViewModel extends ModalState<TriggerModal> {
   permission: PermissionState;
@@ -33,7 +47,10 @@ export interface TriggerViewModel extends ModalState<TriggerModal> {
 }
 
 /** The sheets open one after another, and the trigger changes only in the last. */
-export function useTriggerViewModel({ automation: { trigger }, onChange }: TriggerRowProps): TriggerViewModel {
+export function useTriggerViewModel({
+  automation: { trigger },
+  onChange,
+}: TriggerRowProps): TriggerViewModel {
   const { scheduleService } = useServices();
   const { openScreen } = useAppNavigation();
   const runAction = useActionRunner();
@@ -41,7 +58,9 @@ export function useTriggerViewModel({ automation: { trigger }, onChange }: Trigg
   const modals = useModalState<TriggerModal>();
   const { deferAction, runDeferredAction } = useDeferredAction();
   const [containerId, setContainerId] = useState<string>();
-  const { currentData: container = null } = useGetObjectQuery(containerId ?? skipToken);
+  const { currentData: container = null } = useGetObjectQuery(
+    containerId ?? skipToken,
+  );
 
   function getModalProps(name: TriggerModal): ModalProps {
     return { ...modals.getModalProps(name), onHidden: runDeferredAction };
@@ -63,13 +82,17 @@ export function useTriggerViewModel({ automation: { trigger }, onChange }: Trigg
     permission,
     container,
     selectKind: kind =>
-      kind === 'manual' || kind === 'shortcut' ? onChange({ kind }) : deferAction(() => modals.openModal(kind)),
+      kind === 'manual' || kind === 'shortcut'
+        ? onChange({ kind })
+        : deferAction(() => modals.openModal(kind)),
     selectContainer: (objectId, nextModal) => {
       setContainerId(objectId);
       deferAction(() => modals.openModal(nextModal));
     },
     saveSchedule: schedule =>
-      trigger.kind === 'schedule' ? onChange({ ...trigger, ...schedule }) : claimSchedule(schedule),
+      trigger.kind === 'schedule'
+        ? onChange({ ...trigger, ...schedule })
+        : claimSchedule(schedule),
     claimSchedule,
     openShortcuts: () => {
       deferAction(() => openScreen('Shortcuts'));

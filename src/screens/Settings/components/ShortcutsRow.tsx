@@ -8,5 +8,12 @@ export function ShortcutsRow(): ReactElement {
   const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
 
-  return <ListRow icon={TRIGGER_ICONS.shortcut} title={t('shortcuts.title')} hasChevron onPress={() => openScreen('Shortcuts')} />;
+  return (
+    <ListRow
+      icon={TRIGGER_ICONS.shortcut}
+      title={t('shortcuts.title')}
+      hasChevron
+      onPress={() => openScreen('Shortcuts')}
+    />
+  );
 }

@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatAutomationName } from '../../../cards/automations/labels';
 import { TRIGGER_ICONS } from '../../../cards/automations/useTriggerDescription';
-import { AppText, Button, Card, EmptyPlaceholder, IconTile, ListRow, RowGroup, useStyles } from '../../../components';
+import {
+  AppText,
+  Button,
+  Card,
+  EmptyPlaceholder,
+  IconTile,
+  ListRow,
+  RowGroup,
+  useStyles,
+} from '../../../components';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { Automation } from '../../../models/automations/automation';
 import { useListUniversesQuery } from '../../../store/universesApi';
@@ -19,13 +29,15 @@ export function LinkList({ automations, onCopy }: LinkListProps): ReactElement {
   const { data: universes = [] } = useListUniversesQuery();
 
   function renderRow(automation: Automation): ReactElement {
-    const name = automation.name || t('objects.untitled');
+    const name = formatAutomationName(automation.name);
     return (
       <ListRow
         key={automation.id}
         leading={<IconTile icon={TRIGGER_ICONS.shortcut} color="neutral" />}
         title={name}
-        subtitle={universes.find(({ id }) => id === automation.universeId)?.name}
+        subtitle={
+          universes.find(({ id }) => id === automation.universeId)?.name
+        }
         trailingControl={
           <Button
             isCompact
@@ -47,7 +59,10 @@ export function LinkList({ automations, onCopy }: LinkListProps): ReactElement {
           icon={TRIGGER_ICONS.shortcut}
           title={t('shortcuts.empty.title')}
           message={t('shortcuts.empty.message')}
-          action={{ label: t('shortcuts.empty.action'), onPress: () => openScreen('Automations') }}
+          action={{
+            label: t('shortcuts.empty.action'),
+            onPress: () => openScreen('Automations'),
+          }}
         />
       </Card>
     );

@@ -1,7 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { AppText, Card, Notice, SegmentedControl, useStyles } from '../../../components';
+import {
+  AppText,
+  Card,
+  Notice,
+  SegmentedControl,
+  useStyles,
+} from '../../../components';
 import { createStyles } from '../styles/ShortcutsScreen.styles';
 
 const SYSTEMS = ['ios', 'android'] as const;
@@ -10,13 +16,18 @@ const STEP_KEYS = ['create', 'paste', 'run'] as const;
 export function SetupSteps(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const [system, setSystem] = useState<(typeof SYSTEMS)[number]>(Platform.OS === 'android' ? 'android' : 'ios');
+  const [system, setSystem] = useState<(typeof SYSTEMS)[number]>(
+    Platform.OS === 'android' ? 'android' : 'ios',
+  );
 
   return (
     <Card style={styles.setup}>
       <SegmentedControl
         label={t('shortcuts.system')}
-        options={SYSTEMS.map(value => ({ value, label: t(`shortcuts.${value}.name`) }))}
+        options={SYSTEMS.map(value => ({
+          value,
+          label: t(`shortcuts.${value}.name`),
+        }))}
         value={system}
         onChange={setSystem}
       />
@@ -27,10 +38,16 @@ export function SetupSteps(): ReactElement {
               {t('common.number', { value: index + 1 })}
             </AppText>
           </View>
-          <AppText style={styles.stepText}>{t(`shortcuts.${system}.steps.${key}`)}</AppText>
+          <AppText style={styles.stepText}>
+            {t(`shortcuts.${system}.steps.${key}`)}
+          </AppText>
         </View>
       ))}
-      <Notice tone="info" title={t(`shortcuts.${system}.limitTitle`)} message={t(`shortcuts.${system}.limitMessage`)} />
+      <Notice
+        tone="info"
+        title={t(`shortcuts.${system}.limitTitle`)}
+        message={t(`shortcuts.${system}.limitMessage`)}
+      />
     </Card>
   );
 }

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSnackbar, type QueryResult } from '../../../components';
-import { useModalState, type ModalState } from '../../../editors/shared/useModalState';
+import {
+  useModalState,
+  type ModalState,
+} from '../../../editors/shared/useModalState';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useServices } from '../../../hooks/useServices';
@@ -27,10 +30,13 @@ export function useShortcutsViewModel(): ShortcutsViewModel {
   return {
     ...modals,
     query,
-    automations: query.data?.filter(({ trigger }) => trigger.kind === 'shortcut') ?? [],
+    automations:
+      query.data?.filter(({ trigger }) => trigger.kind === 'shortcut') ?? [],
     copyLink: automationId =>
       runAction(async () => {
-        await clipboard.writeText(await shortcutService.createLink(automationId));
+        await clipboard.writeText(
+          await shortcutService.createLink(automationId),
+        );
         showSnackbar({ message: t('shortcuts.copied') });
       }),
     resetLinks: async () => {

@@ -11,6 +11,7 @@ import { OBJECT_STEPS } from './objectSteps';
 import { TEXT_STEPS } from './textSteps';
 import { TIMELINE_STEPS } from './timelineSteps';
 import { TIMELOG_STEPS } from './timelogSteps';
+import { TOPIC_STEPS } from './topicSteps';
 
 /** In the order that screens list them. */
 export const STEP_DEFINITIONS: readonly StepDefinition[] = [
@@ -21,6 +22,7 @@ export const STEP_DEFINITIONS: readonly StepDefinition[] = [
   ...FIELD_STEPS,
   ...LINK_STEPS,
   ...TEXT_STEPS,
+  ...TOPIC_STEPS,
   ...CLIPBOARD_STEPS,
   ...COLLECTION_STEPS,
   ...DATA_STEPS,

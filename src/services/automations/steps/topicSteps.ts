@@ -11,7 +11,14 @@ const fetchFromTopic: StepDefinition = {
   objectTypeIds: [],
   parameters: [
     { key: 'topic', kind: 'text' },
-    { key: 'fetchCount', kind: 'number', min: 1, max: MAX_TOPIC_MESSAGE_COUNT, prefix: 'newest', placeholder: 'all' },
+    {
+      key: 'fetchCount',
+      kind: 'number',
+      min: 1,
+      max: MAX_TOPIC_MESSAGE_COUNT,
+      prefix: 'newest',
+      placeholder: 'all',
+    },
   ],
   output: 'text',
   async runStep({ args, signal, topicService }) {
@@ -40,7 +47,11 @@ const pushToTopic: StepDefinition = {
     if (text === '') {
       return { value: [], summary: i18n.t('topics.nothingToPush') };
     }
-    const count = await topicService.pushMessage(args.getText('topic'), text, signal);
+    const count = await topicService.pushMessage(
+      args.getText('topic'),
+      text,
+      signal,
+    );
     return {
       value: createTextValue(text),
       summary: i18n.t('topics.storedCount', { count }),
@@ -55,11 +66,22 @@ const shrinkTopic: StepDefinition = {
   objectTypeIds: [],
   parameters: [
     { key: 'topic', kind: 'text' },
-    { key: 'retainCount', kind: 'number', min: 0, max: MAX_TOPIC_MESSAGE_COUNT, prefix: 'to', defaultValue: 100 },
+    {
+      key: 'retainCount',
+      kind: 'number',
+      min: 0,
+      max: MAX_TOPIC_MESSAGE_COUNT,
+      prefix: 'to',
+      defaultValue: 100,
+    },
   ],
   output: 'previous',
   async runStep({ args, previousValue, signal, topicService }) {
-    const count = await topicService.shrinkTopic(args.getText('topic'), args.getNumber('retainCount'), signal);
+    const count = await topicService.shrinkTopic(
+      args.getText('topic'),
+      args.getNumber('retainCount'),
+      signal,
+    );
     return {
       value: previousValue,
       summary: i18n.t('topics.removedCount', { count }),
