@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TriggerRow } from '../triggers/TriggerRow';
 import { AppText, AutoGrowInput, Notice, useStyles } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { AutomationInput } from '../../../services/automations/AutomationService';
@@ -60,6 +61,12 @@ export function AutomationForm({
             action={viewModel.actions?.endSnooze}
           />
         )}
+        <TriggerRow
+          automation={automation}
+          onChange={nextTrigger =>
+            draft.applyEdit(() => ({ trigger: nextTrigger }))
+          }
+        />
       </View>
       <StepList
         draft={draft}

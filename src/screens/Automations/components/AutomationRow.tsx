@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatAutomationName } from '../../../cards/automations/labels';
 import { RUN_STATUS_ICONS } from '../../../cards/automations/runStatus';
 import { StatusLine } from '../../../cards/automations/StatusLine';
+import { useTriggerDescription } from '../../../cards/automations/useTriggerDescription';
 import {
   AppText,
   Button,
@@ -69,6 +70,7 @@ export function AutomationRow({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { now, formatTime } = useFormatters();
+  const trigger = useTriggerDescription(automation.trigger);
   const name = formatAutomationName(automation.name);
   const snoozeEnd = isSnoozed(automation, now) ? automation.snoozeUntil : null;
 
@@ -80,10 +82,20 @@ export function AutomationRow({
         onLongPress={onOpenMenu}
         style={styles.body}
       >
-        <IconTile icon="lightning-bolt-outline" color="neutral" />
+        <IconTile
+          icon={trigger.icon}
+          color={trigger.isBroken ? 'error' : 'neutral'}
+        />
         <View style={styles.labels}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {name}
+          </AppText>
+          <AppText
+            variant="secondary"
+            color={trigger.isBroken ? 'error' : 'textSecondary'}
+            numberOfLines={2}
+          >
+            {trigger.text}
           </AppText>
           <LastRunLine run={lastRun} />
           {snoozeEnd !== null && (
