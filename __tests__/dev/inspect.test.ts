@@ -13,6 +13,7 @@ beforeAll(() => {
   );
   writeFileSync(join(directory, 'vault/Tenmoku.md'), 'Rich in **iron**');
   writeFileSync(join(directory, 'prices.pdf'), '');
+  writeFileSync(join(directory, 'firings.csv'), 'Pot,Day\nBowl,03/04/2027');
 });
 
 afterAll(() => rmSync(directory, { recursive: true }));
@@ -48,7 +49,19 @@ test('fails with the reason when every file is skipped', async () => {
     outputLines: [],
     errorLines: [
       'Skipped prices.pdf: This kind of file can’t be imported.',
-      'No notes to import',
+      'Nothing to import',
+    ],
+  });
+});
+
+test('fails with the line, the value and the fix for an ambiguous cell', async () => {
+  const result = await runInspect(['firings.csv', '--search', 'a'], directory);
+
+  expect(result).toEqual({
+    exitCode: 1,
+    outputLines: [],
+    errorLines: [
+      'firings.csv, line 2: the date “03/04/2027” could have the day or the month first. Choose one in the preview, or write dates as YYYY-MM-DD.',
     ],
   });
 });

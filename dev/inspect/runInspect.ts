@@ -12,6 +12,11 @@ import {
   type Services,
 } from '../../src/services/createServices';
 import type { FileDiagnostic } from '../../src/services/import/ImportPlan';
+import {
+  countObjects,
+  formatLocation,
+  listWarnings,
+} from '../../src/services/import/planSummary';
 import { InvalidQueryError } from '../../src/services/query/queryErrors';
 import { executeStatement } from '../browser/JournalingSqlConnection';
 import { createNodePlatform } from '../node/createNodePlatform';
@@ -88,12 +93,9 @@ async function listMatches(
   return matches;
 }
 
-function formatDiagnostic({
-  path,
-  messageKey,
-  messageValues = {},
-}: FileDiagnostic): string {
-  return `${path}: ${i18n.t(messageKey, messageValues)}`;
+function formatDiagnostic(diagnostic: FileDiagnostic): string {
+  const { messageKey, messageValues = {} } = diagnostic;
+  return `${formatLocation(diagnostic)}: ${i18n.t(messageKey, messageValues)}`;
 }
 
 function formatError(error: unknown): string[] {
@@ -124,9 +126,9 @@ export async function runInspect(
     const plan = await importService.planImport(listDocuments(request.paths));
     errorLines = [
       ...plan.skippedFiles.map(file => `Skipped ${formatDiagnostic(file)}`),
-      ...plan.warnings.map(formatDiagnostic),
+      ...listWarnings(plan).map(formatDiagnostic),
     ];
-    if (plan.objects.length === 0) {
+    if (countObjects(plan) === 0) {
       throw new UserFacingError(
         'Import plan has no objects',
         'fileImport.nothingFound.title',

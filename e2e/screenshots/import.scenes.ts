@@ -1,8 +1,19 @@
 import type { Page } from '@playwright/test';
 import { strToU8, zipSync, type Zippable } from 'fflate';
+import { NOTION_FILES } from '../../__tests__/support/notionExport';
 import { PNG_BYTES } from '../../__tests__/support/sampleImage';
 import type { AppDriver } from '../support/AppDriver';
 import { defineScene } from './defineScene';
+
+const ORDERS_CSV = `Studio orders, spring
+Item;Price;Ordered;Status;Paid
+Stoneware, 25 kg;24,50 €;03/04/2027;Delivered;yes
+Tenmoku glaze from the old supplier;18,75 €;05/04/2027;Delivered;yes
+Kiln shelf;1.240,00 €;11/04/2027;Ordered;no
+Cones;tbc;02/05/2027;Ordered;no
+Sieve;9,90 €;06/05/2027;Delivered;yes
+Wax resist;6,20 €;07/05/2027;Ordered;no
+`;
 
 function createVault(noteCount: number) {
   const files: Zippable = {
@@ -77,6 +88,48 @@ defineScene('import errors', async ({ app, page, captureScreen }) => {
   await page.getByText('Nothing was imported').waitFor();
   await captureScreen('damaged-zip');
   await chooseFile(page, 'Clay price list.pdf', strToU8('%PDF'));
-  await page.getByText('No notes to import').waitFor();
+  await page.getByText('Nothing to import').waitFor();
   await captureScreen('nothing-found');
+});
+
+defineScene('import a spreadsheet', async ({ app, page, captureScreen }) => {
+  await openImport(app);
+  await chooseFile(page, 'Orders.csv', strToU8(ORDERS_CSV));
+  await page.getByText('Which date is 03/04/2027?').waitFor();
+  await captureScreen('csv-question');
+  await page.getByRole('radio', { name: /Day first/ }).tap();
+  await page.getByRole('button', { name: 'Price, Number' }).tap();
+  await captureScreen('csv-column-kind');
+  await page.getByRole('radio', { name: 'Number' }).tap();
+  await page.getByText('Orders.csv, line 6').scrollIntoViewIfNeeded();
+  await captureScreen('csv-warnings');
+  await page.getByRole('button', { name: /Header row/ }).tap();
+  await captureScreen('csv-header-row');
+  await page.getByRole('radio', { name: /Line 2/ }).tap();
+  await page.getByRole('button', { name: 'Import 1 table' }).tap();
+  await page.getByText('Import complete').waitFor();
+  await captureScreen('csv-result');
+});
+
+defineScene('import from Notion', async ({ app, page, captureScreen }) => {
+  const entries = Object.entries(NOTION_FILES).map(([path, content]) => [
+    path,
+    typeof content === 'string' ? strToU8(content) : content,
+  ]);
+  const part = zipSync(Object.fromEntries(entries));
+  await openImport(app);
+  await chooseFile(
+    page,
+    'Export-5f0c21ab.zip',
+    zipSync({ 'Export-5f0c21ab-Part-1.zip': part }),
+  );
+  await page.getByLabel('Universe name').waitFor();
+  await captureScreen('notion-preview');
+  await page.getByRole('button', { name: 'Import 2 notes and 1 table' }).tap();
+  await page.getByText('Import complete').waitFor();
+  await app.openTab('Search');
+  await page.getByRole('searchbox').fill('Bowl');
+  await page.getByRole('button', { name: /^Bowl/ }).tap();
+  await page.getByText('Goes with').first().waitFor();
+  await captureScreen('notion-row');
 });

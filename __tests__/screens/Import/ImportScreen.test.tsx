@@ -102,3 +102,41 @@ test('returns to the start when reading is cancelled', async () => {
     await screen.findByRole('button', { name: 'Choose files' }),
   ).toBeVisible();
 });
+
+test('imports a table with an ambiguous date only after the answer', async () => {
+  const { user, pressButton } = await chooseDocument(
+    createMemoryDocument('Pots.csv', 'Name,Fired\nBowl,03/04/2027'),
+  );
+  expect(
+    await screen.findByRole('button', { name: 'Answer 1 question to import' }),
+  ).toBeDisabled();
+
+  await user.press(screen.getByRole('radio', { name: /3 April 2027/ }));
+  await pressButton('Import 1 table');
+
+  expect(await screen.findByText('1 table is now in “Pots”.')).toBeVisible();
+});
+
+test('previews a column in its chosen kind', async () => {
+  const { user, pressButton } = await chooseDocument(
+    createMemoryDocument('Pots.csv', 'Name,Version\nBowl,1.10'),
+  );
+
+  await pressButton('Version, Number');
+  await user.press(await screen.findByRole('radio', { name: 'Text' }));
+
+  expect(await screen.findByText('1.10')).toBeVisible();
+});
+
+test('previews the table below the chosen header row', async () => {
+  const { user } = await chooseDocument(
+    createMemoryDocument('Pots.csv', 'Spring,Studio\nName,Glaze\nBowl,Tenmoku'),
+  );
+
+  await user.press(await screen.findByRole('button', { name: /Header row/ }));
+  await user.press(await screen.findByRole('radio', { name: /Line 2/ }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Glaze, Text' }),
+  ).toBeVisible();
+});

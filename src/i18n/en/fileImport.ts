@@ -1,11 +1,15 @@
 export const fileImport = {
   title: 'Import',
   intro: {
-    title: 'Bring your notes with you',
+    title: 'Bring your data with you',
     message:
       'You’ll see what was found before anything is added. Your files stay as they are.',
     markdownTitle: 'Markdown files',
     markdownDetail: 'One object each, with front matter as fields',
+    tableTitle: 'Spreadsheets saved as CSV or TSV',
+    tableDetail: 'A table each, with its numbers and dates',
+    notionTitle: 'A Notion export',
+    notionDetail: 'Export as Markdown & CSV, then pick the zip',
     zipTitle: 'A zipped folder or vault',
     zipDetail: 'Links and images come along',
     hint: 'Coming from Obsidian? In your Files app, press and hold the vault’s folder, choose Compress, then pick the zip here.',
@@ -20,25 +24,86 @@ export const fileImport = {
   found: 'Found',
   notes_one: 'Note',
   notes_other: 'Notes',
+  tables_one: 'Table',
+  tables_other: 'Tables',
+  rows_one: 'Row',
+  rows_other: 'Rows',
   images_one: 'Image',
   images_other: 'Images',
   skipped: 'Skipped',
   warningsTitle: 'Worth a look',
+  location: '{{path}}, line {{line}}: “{{value}}”',
+  locations:
+    '{{path}}, line {{line}}: “{{value}}” and {{otherCount, number}} more',
   nothingFound: {
-    title: 'No notes to import',
-    message: 'Choose Markdown files, or a zip that holds some.',
+    title: 'Nothing to import',
+    message: 'Choose Markdown, CSV or TSV files, or a zip that holds some.',
   },
   destination: 'Import into',
   newUniverse: 'New universe',
   universeName: 'Universe name',
   defaultUniverseName: 'Imported notes',
-  start_one: 'Import {{count, number}} note',
-  start_other: 'Import {{count, number}} notes',
+  noteCount_one: '{{count, number}} note',
+  noteCount_other: '{{count, number}} notes',
+  tableCount_one: '{{count, number}} table',
+  tableCount_other: '{{count, number}} tables',
+  notesAndTables: '{{notes}} and {{tables}}',
+  start: 'Import {{contents}}',
   finished: 'Import complete',
-  result_one: '{{count, number}} note is now in “{{name}}”.',
-  result_other: '{{count, number}} notes are now in “{{name}}”.',
+  result_one: '{{contents}} is now in “{{name}}”.',
+  result_other: '{{contents}} are now in “{{name}}”.',
   openUniverse: 'Open universe',
+  table: {
+    columnLabel: 'Column {{position}}',
+    imageLabel: 'Image {{position}}',
+    columnCount_one: '{{count, number}} column',
+    columnCount_other: '{{count, number}} columns',
+    rowTitle: 'Row title',
+    columnKind: '{{label}}, {{kind}}',
+    kindHint: 'Cells that don’t fit stay as text',
+    headerRow: 'Header row',
+    line: 'Line {{line}}',
+    noHeader: 'None',
+    noHeaderDetail: 'Every line is a row',
+    separator: 'Separator',
+    separators: {
+      tab: 'Tab',
+      semicolon: 'Semicolon',
+      comma: 'Comma',
+      bar: 'Vertical bar',
+    },
+  },
+  questions: {
+    count_one: '{{count, number}} question',
+    count_other: '{{count, number}} questions',
+    remaining_one: 'Answer {{count, number}} question to import',
+    remaining_other: 'Answer {{count, number}} questions to import',
+    source: 'From line {{line}}. Your answer applies to all of “{{label}}”.',
+    date: {
+      title: 'Which date is {{value}}?',
+      unanswered:
+        '{{path}}, line {{line}}: the date “{{value}}” could have the day or the month first. Choose one in the preview, or write dates as YYYY-MM-DD.',
+    },
+    number: {
+      title: 'Which number is {{value}}?',
+      unanswered:
+        '{{path}}, line {{line}}: the number “{{value}}” could have a decimal mark or a thousands mark. Choose one in the preview, or save it without thousands marks and with two or four decimals.',
+    },
+    dayFirst: 'Day first',
+    monthFirst: 'Month first',
+    thousands: 'The mark groups thousands',
+    decimals: 'The mark starts the decimals',
+    approximately: 'About {{value}}',
+  },
   reasons: {
+    emptyTable: 'This file is empty.',
+    rowTooLarge: 'A row can be up to 1 MB. Shorten its longest cells.',
+    spreadsheet: 'Save this spreadsheet as CSV (UTF-8), then import that file.',
+    tableNotUtf8:
+      'The text isn’t UTF-8. Open it in your spreadsheet app, choose Save As with the format “CSV UTF-8”, and import it again.',
+    tableTooLarge: 'A file can be up to 100 MB. Split it into smaller files.',
+    unclosedQuote:
+      'A cell starts with a quotation mark that isn’t closed properly. Correct the line, or save the file again from your spreadsheet app.',
     hidden: 'Hidden files and folders are left out.',
     nameNotUtf8:
       'The name can’t be read. Zip it again with UTF-8 names, or choose the file itself.',
@@ -50,6 +115,19 @@ export const fileImport = {
     unusedImage: 'None of the notes uses this image.',
   },
   warnings: {
+    aboveHeader: 'Lines above the header row are left out.',
+    extraCells:
+      'Some rows have more cells than the header, so they get extra columns.',
+    keptAsText: 'Cells that don’t fit their column’s kind stay as text.',
+    longTitle:
+      'A title can have up to 500 characters. The whole text goes in the row’s notes.',
+    renamedColumn:
+      'A repeated column name gets a number, and one over 100 characters is shortened.',
+    totalRow:
+      'The last row looks like a total. It’s imported like any other, so delete it before you add up a column.',
+    twoDigitYear: 'Two-digit years are read as 1950 to 2049.',
+    unknownCurrency:
+      'These amounts are imported without their symbol, which doesn’t name one currency. Choose it in the column’s settings.',
     frontMatterComments:
       'The front matter has comments, so it also stays at the top of the note.',
     invalidFrontMatter:

@@ -32,6 +32,7 @@ export async function exportTableCsv(
   const { columns, rows } = await readTable(sql, tableId, today);
   return exportCsv(sql, {
     labels: columns.map(column => column.label),
+    kinds: columns.map(column => column.kind),
     rows: rows.map(row => row.cells.map(omitError)),
   });
 }

@@ -8,13 +8,20 @@ import {
   type ScalarValue,
 } from '../../models/fields';
 import type { TitlesById } from '../../models/objectTypes/ObjectTypeDefinition';
+import type { ColumnKind } from '../../models/objectTypes/table';
+import { DELIMITERS } from './detectDelimiter';
 import { escapeFormula } from './formulaEscaping';
 
 /** Without it, Excel reads UTF-8 in the system's legacy encoding. */
-const BYTE_ORDER_MARK = '\uFEFF';
+export const BYTE_ORDER_MARK = '\uFEFF';
+
+/** Matches any text that an import could read as a number, a date or a boolean. */
+const CONVERTIBLE_TEXT_PATTERN = /\d|^(yes|no|true|false)$/i;
 
 export interface CsvContent {
   labels: readonly string[];
+  /** One per label. With them, a select column is imported as one again. */
+  kinds?: readonly ColumnKind[];
   /** One value per label. */
   rows: readonly (readonly FieldValue[])[];
 }
@@ -37,9 +44,10 @@ function isTextValue(value: FieldValue): boolean {
     : typeof value === 'object' && value !== null;
 }
 
-/** Quotes all text after the first column, which is how `parseCsv` tells the text "12" from the number. */
+/** Quotes text after the first column, which is how an import tells the text "12" from the number. */
 function formatRow(
   values: readonly FieldValue[],
+  kinds: readonly ColumnKind[],
   titlesById: TitlesById,
 ): string {
   const cells = values.map(value => {
@@ -51,17 +59,25 @@ function formatRow(
   });
   // Quotes also tell an empty row from a blank line.
   const isEmpty = cells.every(cell => cell.trim() === '');
-  const quotes = values.map((value, index) =>
-    index === 0 ? isEmpty : isTextValue(value),
-  );
+  const quotes = cells.map((cell, index) => {
+    if (
+      cell !== cell.trim() ||
+      DELIMITERS.some(delimiter => cell.includes(delimiter))
+    ) {
+      return true;
+    }
+    const isPlainOption =
+      kinds[index] === 'select' && !CONVERTIBLE_TEXT_PATTERN.test(cell);
+    return index === 0 ? isEmpty : isTextValue(values[index]) && !isPlainOption;
+  });
   return `${Papa.unparse([cells], { quotes })}\r\n`;
 }
 
 /** Returns the text of a CSV file. A link is written as its title in `titlesById`. */
 export function formatCsv(
-  { labels, rows }: CsvContent,
+  { labels, kinds = [], rows }: CsvContent,
   titlesById: TitlesById = new Map(),
 ): string {
-  const lines = [labels, ...rows].map(values => formatRow(values, titlesById));
-  return BYTE_ORDER_MARK + lines.join('');
+  const lines = rows.map(values => formatRow(values, kinds, titlesById));
+  return BYTE_ORDER_MARK + formatRow(labels, [], titlesById) + lines.join('');
 }

@@ -3,7 +3,7 @@ import type { SqlExecutor } from '../../database/SqlExecutor';
 import { RecordNotFoundError } from '../../models/errors';
 import type { ImageValue, LinkValue } from '../../models/fields';
 import type { OperationOptions } from '../../models/operations';
-import type { DataObject, Universe } from '../../models/records';
+import type { Universe } from '../../models/records';
 import type { Clock } from '../../platform/Clock';
 import type { PickedDocument } from '../../platform/DocumentPicker';
 import { ObjectTitleRepository } from '../../repositories/ObjectTitleRepository';
@@ -14,16 +14,21 @@ import {
   assertObjectCapacity,
   assertUniverseCapacity,
 } from '../objects/freeLimits';
-import { buildObject } from '../objects/recordFactory';
 import type { WriteTransaction } from '../objects/WriteTransaction';
 import { createUniverse } from '../universes/universeRecords';
 import { createImportPlan } from './createImportPlan';
-import type { ImportPlan, PlannedObject } from './ImportPlan';
+import type {
+  ImportPlan,
+  LinkResolver,
+  PlannedTable,
+  TablePreview,
+} from './ImportPlan';
+import { ImportWriter } from './ImportWriter';
 import { LinkTargetIndex } from './LinkTargetIndex';
+import { assertQuestionsAnswered, countObjects } from './planSummary';
 import { ProgressTracker } from './ProgressTracker';
-
-/** In characters of JSON. It bounds the memory of a batch and the time that it blocks the screen. */
-const BATCH_LENGTH = 100_000;
+import { readTablePreview } from './tables/planTable';
+import { saveTable } from './tables/saveTable';
 
 export type ImportDestination =
   | { universeId: string }
@@ -64,16 +69,22 @@ async function resolveDestination(
 async function savePlannedObjects(
   transaction: WriteTransaction,
   universeId: string,
-  objects: readonly PlannedObject[],
+  { objects, tables }: ImportPlan,
   targets: TargetIndex,
   tracker: ProgressTracker,
 ): Promise<void> {
-  const baseRecords = objects.map(() => transaction.createBaseRecord());
-  objects.forEach(({ path, aliases }, index) => {
-    const value = { objectId: baseRecords[index].id };
-    targets.addPath(path, value);
-    aliases.forEach(alias => targets.addAlias(alias, value));
-  });
+  const writer = new ImportWriter(transaction, universeId);
+  const rowPages = tables
+    .flatMap(table => table.rowPages)
+    .filter(page => page !== null);
+  for (const object of objects.concat(rowPages)) {
+    const value = { objectId: writer.getObjectId(object) };
+    targets.addPath(object.path, value);
+    object.aliases.forEach(alias => targets.addAlias(alias, value));
+  }
+  for (const table of tables) {
+    targets.addPath(table.file.path, { objectId: writer.getObjectId(table) });
+  }
   // A name that none of the files has may be a note from an earlier import.
   const storedNotes = await new ObjectTitleRepository(
     transaction.sql,
@@ -82,20 +93,19 @@ async function savePlannedObjects(
     targets.addAlias(note.title, { objectId: note.id }),
   );
 
-  let batch: DataObject[] = [];
-  let batchLength = 0;
-  for (const [index, { path, readContent }] of objects.entries()) {
-    const content = await readContent(link => targets.findTarget(link, path));
-    const object = buildObject(baseRecords[index], { ...content, universeId });
-    batch.push(object);
-    batchLength += JSON.stringify(object).length;
-    if (batchLength >= BATCH_LENGTH || index === objects.length - 1) {
-      await transaction.saveObjects(batch);
-      batch = [];
-      batchLength = 0;
-    }
+  function createResolver(sourcePath: string): LinkResolver {
+    return link => targets.findTarget(link, sourcePath);
+  }
+
+  for (const object of objects) {
+    const content = await object.readContent(createResolver(object.path));
+    await writer.addObject(writer.getObjectId(object), content);
     await tracker.completeStep();
   }
+  for (const table of tables) {
+    await saveTable(writer, table, createResolver, tracker);
+  }
+  await writer.saveRemainingRecords();
 }
 
 export class ImportService {
@@ -120,18 +130,28 @@ export class ImportService {
     );
   }
 
+  /** Reads the table's file again, with its current `choices`. */
+  previewTable(
+    table: PlannedTable,
+    options: OperationOptions = {},
+  ): Promise<TablePreview> {
+    return readTablePreview(table, new ProgressTracker(this.clock, options));
+  }
+
   /** Stores all of the plan's objects and images, or none. Resolves to the universe that holds them. */
   async runImport(
     plan: ImportPlan,
     destination: ImportDestination,
     options: OperationOptions = {},
   ): Promise<Universe> {
+    assertQuestionsAnswered(plan);
+    const objectCount = countObjects(plan);
     // The commit checks the limits too, but only after all the work.
     await this.dataStore.runRead(sql =>
-      assertCapacity(sql, destination, plan.objects.length),
+      assertCapacity(sql, destination, objectCount),
     );
     const tracker = new ProgressTracker(this.clock, options);
-    tracker.setTotalCount(plan.images.length + plan.objects.length);
+    tracker.setTotalCount(plan.images.length + objectCount);
 
     return this.assetService.runWithNewAssets(async storeImage => {
       const targets: TargetIndex = new LinkTargetIndex();
@@ -145,7 +165,7 @@ export class ImportService {
         await savePlannedObjects(
           transaction,
           universe.id,
-          plan.objects,
+          plan,
           targets,
           tracker,
         );

@@ -1,4 +1,5 @@
 import type { InlineLink } from '../../models/inlineLinks';
+import { findNotionId } from './notion/notionNames';
 import {
   getDirectory,
   getFileName,
@@ -6,6 +7,8 @@ import {
   normalizePath,
   removeExtension,
 } from './paths';
+
+const URL_SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:\/\//i;
 
 interface IndexEntry<Value> {
   path: string;
@@ -29,16 +32,21 @@ function appendEntry<Entry>(
   entriesByKey.set(key, entries);
 }
 
-/** Finds the file that a link names: by its full path, then by the end of its path, then by an alias. */
+/** Finds the file that a link names: by its full path, then by the end of its path, then by an alias or a Notion id. */
 export class LinkTargetIndex<Value> {
   private readonly entriesByPath = new Map<string, IndexEntry<Value>[]>();
   private readonly entriesByName = new Map<string, IndexEntry<Value>[]>();
   private readonly valuesByAlias = new Map<string, Value>();
+  private readonly valuesByNotionId = new Map<string, Value>();
 
   addPath(path: string, value: Value): void {
     const entry = { path, pathKey: createKey(path), value };
     appendEntry(this.entriesByPath, entry.pathKey, entry);
     appendEntry(this.entriesByName, getFileName(entry.pathKey), entry);
+    const notionId = findNotionId(path);
+    if (notionId !== null) {
+      this.valuesByNotionId.set(notionId, value);
+    }
   }
 
   /** The first value added for an alias is retained. */
@@ -50,12 +58,21 @@ export class LinkTargetIndex<Value> {
   }
 
   findTarget(link: InlineLink, sourcePath: string): Value | null {
+    if (URL_SCHEME_PATTERN.test(link.target)) {
+      return this.findByNotionId(link);
+    }
     const directory = getDirectory(sourcePath);
     const entry =
       this.findByPath(link, directory) ?? this.findBySuffix(link, directory);
     return (
-      entry?.value ?? this.valuesByAlias.get(createKey(link.target)) ?? null
+      entry?.value ??
+      this.valuesByAlias.get(createKey(link.target)) ??
+      this.findByNotionId(link)
     );
+  }
+
+  private findByNotionId({ target }: InlineLink): Value | null {
+    return this.valuesByNotionId.get(findNotionId(target) ?? '') ?? null;
   }
 
   private findByPath(

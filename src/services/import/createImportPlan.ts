@@ -1,13 +1,31 @@
 import { UserFacingError } from '../../models/errors';
+import type { InlineLink } from '../../models/inlineLinks';
 import { MAX_UNIVERSE_NAME_LENGTH } from '../../models/limits';
+import { OperationCancelledError } from '../../models/operations';
+import { truncateText } from '../../models/text';
 import type { PickedDocument } from '../../platform/DocumentPicker';
 import { assertImageSize, assertValidImage } from '../assets/imageValidation';
+import { CsvError } from '../csv/CsvError';
 import type { FileDiagnostic, ImportFile, ImportPlan } from './ImportPlan';
 import { LinkTargetIndex } from './LinkTargetIndex';
 import { listImportFiles } from './listImportFiles';
 import { planMarkdownFile } from './markdown/planMarkdownFile';
-import { isImagePath, isMarkdownPath, isZipPath } from './paths';
+import {
+  findNotionId,
+  isNotionExportName,
+  removeNotionId,
+} from './notion/notionNames';
+import { RowPageIndex } from './notion/RowPageIndex';
+import {
+  isImagePath,
+  isMarkdownPath,
+  isSpreadsheetPath,
+  isTablePath,
+  isZipPath,
+  removeExtension,
+} from './paths';
 import type { ProgressTracker } from './ProgressTracker';
+import { planTableFile } from './tables/planTable';
 import { ArchiveError } from './zip/ArchiveError';
 
 /** Rethrows an error that does not concern the one file alone. */
@@ -15,19 +33,45 @@ function describeFileError(
   { path }: ImportFile,
   error: unknown,
 ): FileDiagnostic {
-  if (!(error instanceof UserFacingError) || error instanceof ArchiveError) {
+  if (
+    !(error instanceof UserFacingError) ||
+    error instanceof ArchiveError ||
+    error instanceof OperationCancelledError
+  ) {
     throw error;
   }
   return {
     path,
     messageKey: error.messageKey,
     messageValues: error.messageValues,
+    location: error instanceof CsvError ? error.location : undefined,
   };
 }
 
 function describeUnsupportedFile({ path }: ImportFile): FileDiagnostic {
+  if (isSpreadsheetPath(path)) {
+    return { path, messageKey: 'fileImport.reasons.spreadsheet' };
+  }
   const reason = isZipPath(path) ? 'nestedZip' : 'unsupportedType';
   return { path, messageKey: `fileImport.reasons.${reason}` };
+}
+
+/** Omits the view of a Notion database when the file with all of its rows is there too. */
+function listTableFiles(files: readonly ImportFile[]): ImportFile[] {
+  const paths = new Set(files.map(file => file.path));
+  return files.filter(
+    ({ path }) =>
+      isTablePath(path) &&
+      (findNotionId(path) === null ||
+        !paths.has(`${removeExtension(path)}_all.csv`)),
+  );
+}
+
+function suggestUniverseName(rootName: string, { tables }: ImportPlan): string {
+  const name = isNotionExportName(rootName)
+    ? 'Notion'
+    : removeNotionId(rootName) || (tables[0]?.title ?? '');
+  return truncateText(name.trim(), MAX_UNIVERSE_NAME_LENGTH);
 }
 
 /** Reads and checks every file once, and writes nothing. */
@@ -37,34 +81,58 @@ export async function createImportPlan(
 ): Promise<ImportPlan> {
   const { rootName, files, skippedFiles } = await listImportFiles(documents);
   const markdownFiles = files.filter(file => isMarkdownPath(file.path));
+  const tableFiles = listTableFiles(files);
   const imageFiles = files.filter(file => isImagePath(file.path));
   const otherFiles = files.filter(
-    file => !isMarkdownPath(file.path) && !isImagePath(file.path),
+    ({ path }) =>
+      !isMarkdownPath(path) && !isTablePath(path) && !isImagePath(path),
   );
   const plan: ImportPlan = {
-    suggestedUniverseName: Array.from(rootName.trim())
-      .slice(0, MAX_UNIVERSE_NAME_LENGTH)
-      .join(''),
+    suggestedUniverseName: '',
     objects: [],
+    tables: [],
     images: [],
     skippedFiles: skippedFiles.concat(otherFiles.map(describeUnsupportedFile)),
     warnings: [],
   };
 
+  const rowPageIndex = new RowPageIndex();
   const imageIndex = new LinkTargetIndex<ImportFile>();
   imageFiles.forEach(file => imageIndex.addPath(file.path, file));
   const usedImages = new Set<ImportFile>();
 
-  async function addMarkdownFile(file: ImportFile): Promise<void> {
-    const { object, links, warnings } = await planMarkdownFile(file);
-    plan.objects.push(object);
-    plan.warnings.push(...warnings);
+  function markUsedImages(
+    links: readonly InlineLink[],
+    sourcePath: string,
+  ): void {
     for (const link of links) {
-      const image = imageIndex.findTarget(link, file.path);
+      const image = imageIndex.findTarget(link, sourcePath);
       if (image !== null) {
         usedImages.add(image);
       }
     }
+  }
+
+  async function addMarkdownFile(file: ImportFile): Promise<void> {
+    const { object, links, warnings, notionPage } = await planMarkdownFile(
+      file,
+    );
+    plan.objects.push(object);
+    plan.warnings.push(...warnings);
+    markUsedImages(links, file.path);
+    if (notionPage !== null) {
+      rowPageIndex.addPage(object, notionPage);
+    }
+  }
+
+  async function addTableFile(file: ImportFile): Promise<void> {
+    const { table, imageLinks } = await planTableFile(
+      file,
+      rowPageIndex,
+      tracker,
+    );
+    plan.tables.push(table);
+    markUsedImages(imageLinks, file.path);
   }
 
   async function addImageFile(file: ImportFile): Promise<void> {
@@ -94,8 +162,15 @@ export async function createImportPlan(
     }
   }
 
-  tracker.setTotalCount(markdownFiles.length + imageFiles.length);
+  tracker.setTotalCount(
+    markdownFiles.length + tableFiles.length + imageFiles.length,
+  );
   await addFiles(markdownFiles, addMarkdownFile);
+  await addFiles(tableFiles, addTableFile);
   await addFiles(imageFiles, addImageFile);
-  return plan;
+  return {
+    ...plan,
+    suggestedUniverseName: suggestUniverseName(rootName, plan),
+    objects: plan.objects.filter(object => !rowPageIndex.isJoined(object)),
+  };
 }

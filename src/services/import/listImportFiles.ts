@@ -1,5 +1,6 @@
 import type { PickedDocument } from '../../platform/DocumentPicker';
 import type { FileDiagnostic, ImportFile } from './ImportPlan';
+import { expandNotionParts } from './notion/expandNotionParts';
 import {
   findCommonDirectory,
   getFileName,
@@ -30,7 +31,7 @@ async function listDocumentFiles(
   if (!isZipPath(name)) {
     return [{ path: name, size, readBytes: () => document.readRange(0, size) }];
   }
-  const files = await listZipFiles(document);
+  const files = await expandNotionParts(document, await listZipFiles(document));
   return files.map(file => ({
     ...file,
     path: `${removeExtension(name)}/${file.path}`,

@@ -48,3 +48,11 @@ export function isImagePath(path: string): boolean {
 export function isZipPath(path: string): boolean {
   return /\.zip$/i.test(path);
 }
+
+export function isTablePath(path: string): boolean {
+  return /\.(csv|tsv|tab)$/i.test(path);
+}
+
+export function isSpreadsheetPath(path: string): boolean {
+  return /\.(xlsx?|xlsm|ods|numbers)$/i.test(path);
+}

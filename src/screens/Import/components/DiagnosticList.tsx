@@ -10,6 +10,7 @@ import {
   useStyles,
 } from '../../../components';
 import type { ImportPlan } from '../../../services/import/ImportPlan';
+import { listWarnings } from '../../../services/import/planSummary';
 import { createStyles } from '../styles/ImportScreen.styles';
 import {
   buildDiagnosticRows,
@@ -40,7 +41,9 @@ function DiagnosticListItem({ row }: { row: DiagnosticRow }): ReactElement {
                   row.diagnostic.messageValues ?? {},
                 )}
               </AppText>
-              <Pill label={t('common.number', { value: row.fileCount })} />
+              <Pill
+                label={t('common.number', { value: row.occurrenceCount })}
+              />
             </View>
           </RowGroupItem>
         </View>
@@ -53,7 +56,7 @@ function DiagnosticListItem({ row }: { row: DiagnosticRow }): ReactElement {
             color="textSecondary"
             style={styles.path}
           >
-            {row.path}
+            {row.location}
           </AppText>
         </RowGroupItem>
       );
@@ -69,7 +72,7 @@ export function DiagnosticList({
   const styles = useStyles(createStyles);
   const rows = useMemo(
     () => [
-      ...buildDiagnosticRows(t('fileImport.warningsTitle'), plan.warnings),
+      ...buildDiagnosticRows(t('fileImport.warningsTitle'), listWarnings(plan)),
       ...buildDiagnosticRows(t('fileImport.skipped'), plan.skippedFiles),
     ],
     [plan, t],

@@ -10,12 +10,14 @@ import {
   useStyles,
 } from '../../../components';
 import { createStyles } from '../styles/ImportScreen.styles';
+import { describeContents } from '../viewmodel/describeContents';
 import type { ImportViewModel } from '../viewmodel/useImportViewModel';
 import { DestinationSection } from './DestinationSection';
 import { DiagnosticList } from './DiagnosticList';
 import { ImportCounts } from './ImportCounts';
 import { ImportHeading } from './ImportHeading';
 import { ImportIntro } from './ImportIntro';
+import { TableCard } from './TableCard';
 
 export function ImportContent({
   viewModel,
@@ -24,7 +26,8 @@ export function ImportContent({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { step, progress, destinationForm, chooseFiles } = viewModel;
+  const { step, progress, tableChoices, destinationForm, chooseFiles } =
+    viewModel;
 
   if (progress !== null) {
     return (
@@ -44,6 +47,7 @@ export function ImportContent({
   }
 
   const { plan } = step;
+  const { count, contents } = describeContents(plan, t);
   if (step.name === 'result') {
     return (
       <DiagnosticList plan={plan}>
@@ -52,7 +56,8 @@ export function ImportContent({
           color="success"
           title={t('fileImport.finished')}
           message={t('fileImport.result', {
-            count: plan.objects.length,
+            count,
+            contents,
             name: step.universe.name,
           })}
         />
@@ -61,7 +66,7 @@ export function ImportContent({
     );
   }
 
-  if (plan.objects.length === 0) {
+  if (count === 0) {
     return (
       <DiagnosticList plan={plan}>
         <Notice
@@ -74,13 +79,24 @@ export function ImportContent({
     );
   }
 
+  const isSingleTable = count === 1 && plan.tables.length === 1;
   return (
     <DiagnosticList plan={plan}>
       <SectionHeader
         label={t('fileImport.found')}
         action={{ label: t('fileImport.changeFiles'), onPress: chooseFiles }}
       />
-      <ImportCounts plan={plan} />
+      {!isSingleTable && <ImportCounts plan={plan} />}
+      {plan.tables.map((table, index) => (
+        <View key={index} style={!isSingleTable && styles.nextGroup}>
+          <TableCard
+            table={table}
+            isExpanded={index === tableChoices.expandedIndex}
+            onToggle={() => tableChoices.toggleTable(index)}
+            onChange={changes => tableChoices.changeChoices(table, changes)}
+          />
+        </View>
+      ))}
       <DestinationSection form={destinationForm} />
     </DiagnosticList>
   );

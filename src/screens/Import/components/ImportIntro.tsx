@@ -25,6 +25,11 @@ export function ImportIntro(): ReactElement {
       />
       <RowGroup>
         <ListRow
+          leading={<IconTile icon="table" color="blue" />}
+          title={t('fileImport.intro.tableTitle')}
+          subtitle={t('fileImport.intro.tableDetail')}
+        />
+        <ListRow
           leading={<IconTile icon="language-markdown-outline" color="amber" />}
           title={t('fileImport.intro.markdownTitle')}
           subtitle={t('fileImport.intro.markdownDetail')}
@@ -33,6 +38,11 @@ export function ImportIntro(): ReactElement {
           leading={<IconTile icon="folder-zip-outline" color="slate" />}
           title={t('fileImport.intro.zipTitle')}
           subtitle={t('fileImport.intro.zipDetail')}
+        />
+        <ListRow
+          leading={<IconTile icon="file-tree-outline" color="violet" />}
+          title={t('fileImport.intro.notionTitle')}
+          subtitle={t('fileImport.intro.notionDetail')}
         />
       </RowGroup>
       <AppText variant="secondary" color="textSecondary" style={styles.hint}>

@@ -1,14 +1,15 @@
 import type { FileDiagnostic } from '../../../services/import/ImportPlan';
+import { formatLocation } from '../../../services/import/planSummary';
 
 export type DiagnosticRow =
   | { kind: 'section'; label: string }
   | {
       kind: 'reason';
       diagnostic: FileDiagnostic;
-      fileCount: number;
+      occurrenceCount: number;
       isFirstGroup: boolean;
     }
-  | { kind: 'file'; path: string; isLast: boolean };
+  | { kind: 'file'; location: string; isLast: boolean };
 
 /** Groups files by reason. Small groups come first, so that a long one does not hide them. */
 export function buildDiagnosticRows(
@@ -27,11 +28,18 @@ export function buildDiagnosticRows(
     rows.push({
       kind: 'reason',
       diagnostic: group[0],
-      fileCount: group.length,
+      occurrenceCount: group.reduce(
+        (total, { occurrenceCount = 1 }) => total + occurrenceCount,
+        0,
+      ),
       isFirstGroup: group === groups[0],
     });
-    group.forEach(({ path }, index) =>
-      rows.push({ kind: 'file', path, isLast: index === group.length - 1 }),
+    group.forEach((diagnostic, index) =>
+      rows.push({
+        kind: 'file',
+        location: formatLocation(diagnostic),
+        isLast: index === group.length - 1,
+      }),
     );
   }
   return rows;

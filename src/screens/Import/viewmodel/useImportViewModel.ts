@@ -12,9 +12,15 @@ import {
 } from '../../../models/operations';
 import type { Universe } from '../../../models/records';
 import type { PickedDocument } from '../../../platform/DocumentPicker';
-import type { ImportPlan } from '../../../services/import/ImportPlan';
+import type {
+  ImportPlan,
+  PlannedTable,
+} from '../../../services/import/ImportPlan';
+import { listOpenQuestions } from '../../../services/import/planSummary';
 import { describeError } from '../../../store/describeError';
+import { describeContents } from './describeContents';
 import { useDestinationForm, type DestinationForm } from './useDestinationForm';
+import { useTableChoices, type TableChoices } from './useTableChoices';
 
 const UNKNOWN_PROGRESS: Progress = { completedCount: 0, totalCount: 0 };
 
@@ -29,7 +35,13 @@ export interface ImportViewModel {
   progress: (Progress & { label: string; onCancel?: () => void }) | null;
   errorMessage: string | null;
   destinationForm: DestinationForm;
-  primaryAction: { label: string; onPress: () => void };
+  tableChoices: TableChoices;
+  primaryAction: {
+    label: string;
+    onPress: () => void;
+    disabled?: boolean;
+    isLoading?: boolean;
+  };
   chooseFiles: () => void;
   goBack: () => void;
 }
@@ -51,15 +63,30 @@ export function useImportViewModel(): ImportViewModel {
   const [step, setStep] = useState<ImportStep>({ name: 'intro' });
   const [progressLabel, setProgressLabel] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const tableChoices = useTableChoices({
+    onReplace: replaceTable,
+    onError: setErrorMessage,
+  });
 
+  const pickedDocuments = step.name === 'preview' ? step.documents : null;
   useEffect(
     () => () => {
-      if (step.name === 'preview') {
-        deleteCopies(step.documents);
-      }
+      deleteCopies(pickedDocuments ?? []);
     },
-    [step],
+    [pickedDocuments],
   );
+
+  function replaceTable(previous: PlannedTable, next: PlannedTable): void {
+    setStep(current => {
+      if (current.name !== 'preview') {
+        return current;
+      }
+      const tables = current.plan.tables.map(table =>
+        table === previous ? next : table,
+      );
+      return { ...current, plan: { ...current.plan, tables } };
+    });
+  }
 
   function startOperation(
     label: string,
@@ -99,6 +126,7 @@ export function useImportViewModel(): ImportViewModel {
         destinationForm.changeName(
           plan.suggestedUniverseName || t('fileImport.defaultUniverseName'),
         );
+        tableChoices.expandInitialTable(plan.tables);
         setStep({ name: 'preview', plan, documents });
       } catch (error) {
         await deleteCopies(documents);
@@ -138,12 +166,18 @@ export function useImportViewModel(): ImportViewModel {
         onPress: () => openUniverse(step.universe.id),
       };
     }
-    const count = step.plan.objects.length;
+    const { count, contents } = describeContents(step.plan, t);
     if (count === 0) {
       return { label: t('fileImport.chooseOtherFiles'), onPress: chooseFiles };
     }
+    const questionCount = step.plan.tables.flatMap(listOpenQuestions).length;
     return {
-      label: t('fileImport.start', { count }),
+      label:
+        questionCount > 0
+          ? t('fileImport.questions.remaining', { count: questionCount })
+          : t('fileImport.start', { contents }),
+      disabled: questionCount > 0,
+      isLoading: tableChoices.isUpdating,
       onPress: () => startImport(step.plan),
     };
   }
@@ -156,6 +190,7 @@ export function useImportViewModel(): ImportViewModel {
         : { ...(activeOperation ?? UNKNOWN_PROGRESS), label: progressLabel },
     errorMessage,
     destinationForm,
+    tableChoices,
     primaryAction: getPrimaryAction(),
     chooseFiles,
     goBack,

@@ -7,8 +7,9 @@ import {
   type FieldValues,
 } from '../../../models/fields';
 import { listInlineLinks, type InlineLink } from '../../../models/inlineLinks';
-import { MAX_OBJECT_BYTES } from '../../../models/limits';
+import { MAX_OBJECT_BYTES, MAX_TITLE_LENGTH } from '../../../models/limits';
 import type { MarkdownBody } from '../../../models/objectTypes/markdownBody';
+import { countCharacters } from '../../../models/text';
 import { buildObject, createBaseRecord } from '../../objects/recordFactory';
 import { validateObject } from '../../objects/validation';
 import { decodeText } from '../decodeText';
@@ -16,20 +17,31 @@ import type {
   FileDiagnostic,
   ImportFile,
   LinkResolver,
-  ImportedContent,
+  ImportedNote,
   PlannedObject,
 } from '../ImportPlan';
-import { getFileName, removeExtension } from '../paths';
+import { findNotionId, getFileTitle } from '../notion/notionNames';
+import {
+  listPropertyLines,
+  splitHeading,
+  type PageSummary,
+} from '../notion/notionPages';
 import { parseFrontMatter, type ParsedMarkdown } from './frontMatter';
 
 const ALIAS_KEY_PATTERN = /^alias(es)?$/i;
-const URL_SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:\/\//i;
 
 export interface PlannedMarkdownFile {
   object: PlannedObject;
   /** The links of the text and of the front matter. */
   links: InlineLink[];
   warnings: FileDiagnostic[];
+  notionPage: PageSummary | null;
+}
+
+interface MarkdownFileContent {
+  content: ImportedNote;
+  warning: ParsedMarkdown['warning'];
+  notionPage: PageSummary | null;
 }
 
 function buildBody(text: string, resolveLink: LinkResolver): MarkdownBody {
@@ -38,7 +50,7 @@ function buildBody(text: string, resolveLink: LinkResolver): MarkdownBody {
     listInlineLinks(text).map(link => [link.target, link]),
   );
   for (const [target, link] of linksByTarget) {
-    const value = URL_SCHEME_PATTERN.test(target) ? null : resolveLink(link);
+    const value = resolveLink(link);
     if (isLinkValue(value)) {
       body.links.push({ target, objectId: value.objectId });
     } else if (isImageValue(value)) {
@@ -51,7 +63,7 @@ function buildBody(text: string, resolveLink: LinkResolver): MarkdownBody {
 async function readMarkdownFile(
   file: ImportFile,
   resolveLink: LinkResolver,
-): Promise<{ content: ImportedContent; warning: ParsedMarkdown['warning'] }> {
+): Promise<MarkdownFileContent> {
   if (file.size > MAX_OBJECT_BYTES) {
     throw new UserFacingError(
       `Markdown file is too large: size=${file.size}, limit=${MAX_OBJECT_BYTES}`,
@@ -60,9 +72,21 @@ async function readMarkdownFile(
   }
   const markdown = decodeText(await file.readBytes());
   const { fields, text, warning } = parseFrontMatter(markdown, resolveLink);
-  const title = removeExtension(getFileName(file.path));
-  const body = buildBody(text, resolveLink);
-  return { content: { typeId: 'markdown', title, fields, body }, warning };
+  const heading = findNotionId(file.path) === null ? null : splitHeading(text);
+  // A heading that is too long for a title stays in the text.
+  const page =
+    heading !== null && countCharacters(heading.title) <= MAX_TITLE_LENGTH
+      ? heading
+      : { title: getFileTitle(file.path), text };
+  const body = buildBody(page.text, resolveLink);
+  return {
+    content: { typeId: 'markdown', title: page.title, fields, body },
+    warning,
+    notionPage: heading && {
+      title: heading.title,
+      propertyLines: listPropertyLines(heading.text),
+    },
+  };
 }
 
 function listAliases(fields: FieldValues): string[] {
@@ -93,10 +117,13 @@ export async function planMarkdownFile(
   const { path } = file;
   const links: InlineLink[] = [];
   // Ids are not assigned yet. Placeholders of their length give the object its largest size.
-  const { content, warning } = await readMarkdownFile(file, link => {
-    links.push(link);
-    return { objectId: PLACEHOLDER_ID };
-  });
+  const { content, warning, notionPage } = await readMarkdownFile(
+    file,
+    link => {
+      links.push(link);
+      return { objectId: PLACEHOLDER_ID };
+    },
+  );
   const baseRecord = createBaseRecord(PLACEHOLDER_ID, Number.MAX_SAFE_INTEGER);
   const { fields } = validateObject(
     buildObject(baseRecord, { ...content, universeId: PLACEHOLDER_ID }),
@@ -105,6 +132,7 @@ export async function planMarkdownFile(
   return {
     object: createPlannedObject(file, listAliases(fields)),
     links,
+    notionPage,
     warnings:
       warning === null
         ? []

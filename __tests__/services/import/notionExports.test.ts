@@ -1,0 +1,154 @@
+import { createLinkId } from '../../../src/models/links';
+import { LinkRepository } from '../../../src/repositories/LinkRepository';
+import { planFile } from '../../support/importCsv';
+import { createZip, importFiles } from '../../support/importFiles';
+import { BOWL, HOME, NOTION_FILES, POTS } from '../../support/notionExport';
+
+const IMAGE = { assetKey: expect.any(String) };
+
+/** Splits the files between two inner zips. */
+async function importExport() {
+  const entries = Object.entries(NOTION_FILES);
+  const context = await importFiles({
+    'Export-1-Part-1.zip': createZip(Object.fromEntries(entries.slice(0, 2))),
+    'Export-1-Part-2.zip': createZip(Object.fromEntries(entries.slice(2))),
+  });
+  const [home, glazes, pots, bowl, mug, otherMug] = context.objects;
+  const table = await context.tableService.readTable(pots.id);
+  return { ...context, home, glazes, pots, bowl, mug, otherMug, table };
+}
+
+/** Returns a zip whose one entry claims to expand to 768 MB. */
+function createLargePart() {
+  const bytes = Buffer.from(createZip({ 'A.md': '' }));
+  bytes.writeUInt32LE(768 * 1024 * 1024, bytes.indexOf('PK\x01\x02') + 24);
+  return bytes;
+}
+
+test('creates one object per page, database and row, without ids in the titles', async () => {
+  const { objects, plan } = await importExport();
+
+  expect(objects.map(({ typeId, title }) => `${typeId} ${title}`)).toEqual([
+    'markdown Studio',
+    'markdown Glazes: tests',
+    'table Pots',
+    'record Bowl',
+    'record Mug',
+    'record Mug',
+  ]);
+  expect(plan.skippedFiles).toEqual([]);
+});
+
+test('links a page to its subpage and its database', async () => {
+  const { home, glazes, pots } = await importExport();
+
+  expect(home.body.links).toMatchObject([
+    { objectId: glazes.id },
+    { objectId: pots.id },
+  ]);
+});
+
+test('resolves the Notion address and the image path in a page', async () => {
+  const { glazes, bowl } = await importExport();
+
+  expect(glazes.body).toMatchObject({
+    links: [{ objectId: bowl.id }],
+    images: [IMAGE],
+  });
+});
+
+test('converts the cells, including relations and images', async () => {
+  const { table, bowl, mug, otherMug } = await importExport();
+
+  expect(table.rows.map(row => row.cells)).toEqual([
+    [
+      'Bowl',
+      24.5,
+      '2027-03-04',
+      true,
+      [{ objectId: mug.id }, { objectId: otherMug.id }],
+      IMAGE,
+    ],
+    ['Mug', 12, '2027-03-05T20:30:00.000Z', false, { objectId: bowl.id }, null],
+    ['Mug', 14, null, false, null, null],
+  ]);
+});
+
+test('joins rows of the same title with their pages by their properties', async () => {
+  const { mug, otherMug } = await importExport();
+
+  expect([mug.body.text, otherMug.body.text]).toEqual([
+    'The small one.',
+    'Handle: pulled',
+  ]);
+});
+
+test('links a row to the pages that its page links to', async () => {
+  const { dataStore, bowl, glazes } = await importExport();
+
+  const link = await dataStore.runRead(sql =>
+    new LinkRepository(sql).findById(
+      createLinkId(bowl.id, glazes.id, 'reference'),
+    ),
+  );
+
+  expect(link).toMatchObject({ fromId: bowl.id, toId: glazes.id });
+});
+
+test('stores the images of a row’s page as fields', async () => {
+  const { bowl } = await importExport();
+
+  expect(bowl.fields['Image 1']).toEqual(IMAGE);
+});
+
+test.each([
+  ['a directory with the id', `Pots ${POTS}/`, 'Name,Size\nBowl,3'],
+  ['a directory with a short id', 'Pots cccc-cccc/', 'Name,Size\nBowl,3'],
+  ['no directories', '', 'Name,Size\nBowl,3'],
+  ['the title in the second column', 'Pots/', 'Size,Name\n3,Bowl'],
+])('joins a row in an export with %s', async (_description, directory, csv) => {
+  const { objects } = await importFiles({
+    [`Pots ${POTS}.csv`]: csv,
+    [`${directory}Bowl ${BOWL}.md`]: '# Bowl\n\nSize: 3\n\nChipped.',
+  });
+
+  expect(objects).toMatchObject([
+    { title: 'Pots' },
+    { title: 'Bowl', body: { text: 'Chipped.' } },
+  ]);
+});
+
+test('retains a relation to a page outside the export as text', async () => {
+  const cell = `Studio (https://www.notion.so/${HOME})`;
+
+  const { objects } = await importFiles({
+    [`Pots ${POTS}.csv`]: `Name,Made in\nBowl,${cell}`,
+  });
+
+  expect(Object.values(objects[1].fields)).toEqual([cell]);
+});
+
+test('skips a zip inside an inner zip', async () => {
+  const part = createZip({ 'Part-2.zip': createZip({ 'A.md': '' }) });
+
+  const plan = await planFile('Export.zip', createZip({ 'Part-1.zip': part }));
+
+  expect(plan.skippedFiles).toEqual([
+    { path: 'Part-2.zip', messageKey: 'fileImport.reasons.nestedZip' },
+  ]);
+});
+
+test.each([
+  ['unsafePath', createZip({ '../A.md': '' })],
+  ['expandedTooLarge', createLargePart()],
+  ['damaged', 'text'],
+])('refuses inner zips as %s', async (code, part) => {
+  const result = planFile(
+    'Export.zip',
+    createZip({ 'Part-1.zip': part, 'Part-2.zip': part }),
+  );
+
+  await expect(result).rejects.toMatchObject({
+    messageKey: `fileImport.archive.${code}`,
+  });
+});

@@ -1,0 +1,74 @@
+import type { FieldKind, FieldValue } from '../../models/fields';
+import type { NumberFormat } from '../../models/objectTypes/table';
+import { createExcerpt } from '../../models/text';
+import type { CellReadings, Convention } from './CellReadings';
+import type { CsvLocation } from './CsvError';
+import type { Delimiter } from './detectDelimiter';
+
+/** What the user decided. Anything that is missing is inferred. */
+export interface CsvChoices {
+  delimiter?: Delimiter;
+  headerLine?: number;
+  /** By `CsvColumn.sourceIndex`. */
+  kinds?: Partial<Record<number, FieldKind>>;
+  /** By `CsvColumn.sourceIndex`. */
+  conventions?: Partial<Record<number, Convention>>;
+}
+
+/** A column's first cell with two readings, when the file does not show which is meant. */
+export interface CsvQuestion extends CsvLocation {
+  kind: 'number' | 'date';
+  readings: CellReadings;
+}
+
+export interface CsvColumn {
+  /** The index among a record's cells. */
+  sourceIndex: number;
+  label: string;
+  kind: FieldKind;
+  options: string[];
+  format: NumberFormat;
+  /** Stays set after it is answered. */
+  question: CsvQuestion | null;
+}
+
+export interface CsvRow {
+  line: number;
+  /** The text and the value of each column. A cell that awaits an answer has its text as its value. */
+  cells: string[];
+  values: FieldValue[];
+}
+
+export interface CsvWarning {
+  code:
+    | 'aboveHeader'
+    | 'extraCells'
+    | 'keptAsText'
+    | 'longTitle'
+    | 'renamedColumn'
+    | 'totalRow'
+    | 'twoDigitYear'
+    | 'unknownCurrency';
+  /** The first occurrence. */
+  location: CsvLocation;
+  occurrenceCount: number;
+}
+
+export interface CsvTable {
+  headerLine: number;
+  columns: CsvColumn[];
+  rows: CsvRow[];
+  warnings: CsvWarning[];
+}
+
+/** Returns one warning for all of `locations`, or none when there are none. */
+export function createWarnings(
+  code: CsvWarning['code'],
+  locations: readonly CsvLocation[],
+): CsvWarning[] {
+  return locations.slice(0, 1).map(({ line, value }) => ({
+    code,
+    location: { line, value: createExcerpt(value) },
+    occurrenceCount: locations.length,
+  }));
+}

@@ -1,0 +1,101 @@
+import { splitIntoChunks } from '../../models/arrays';
+import type { FieldKind } from '../../models/fields';
+import { foldText } from '../../models/text';
+import { convertFieldValue } from '../fields/convertFieldValue';
+import type { ProgressTracker } from '../import/ProgressTracker';
+import { findUnit } from '../tables/cellValues';
+import type { CellReadings } from './CellReadings';
+import { readDateCell } from './readDateCell';
+import { POINT_SYMBOLS, readNumberCell } from './readNumberCell';
+
+const BATCH_CELL_COUNT = 100;
+const MAX_INFERRED_OPTION_COUNT = 12;
+const MAX_INFERRED_OPTION_LENGTH = 30;
+
+const CELL_READERS: Partial<Record<FieldKind, (text: string) => CellReadings>> =
+  {
+    number: readNumberCell,
+    date: readDateCell,
+  };
+
+export interface ColumnAnalysis {
+  kind: FieldKind;
+  /** For a number or date column, the texts that are valid in its kind. */
+  readingsByText: Map<string, CellReadings>;
+}
+
+export function readBooleanCell(text: string): boolean | null {
+  const value = convertFieldValue(text, 'bool', POINT_SYMBOLS);
+  return typeof value === 'boolean' ? value : null;
+}
+
+export function listUnits({ readingsByText }: ColumnAnalysis): string[] {
+  return [
+    ...new Set(
+      [...readingsByText.keys()].flatMap(text => findUnit(text) ?? []),
+    ),
+  ];
+}
+
+/** `texts` are trimmed and not empty. */
+export async function analyzeColumn(
+  texts: readonly string[],
+  kind: FieldKind,
+  tracker: ProgressTracker,
+): Promise<ColumnAnalysis> {
+  const readCell = CELL_READERS[kind];
+  const readingsByText = new Map<string, CellReadings>();
+  if (readCell === undefined) {
+    return { kind, readingsByText };
+  }
+  for (const batch of splitIntoChunks([...new Set(texts)], BATCH_CELL_COUNT)) {
+    for (const text of batch) {
+      const readings = readCell(text);
+      if (readings.length > 0) {
+        readingsByText.set(text, readings);
+      }
+    }
+    await tracker.yieldToEventLoop();
+  }
+  return { kind, readingsByText };
+}
+
+/** Returns null unless all of `texts` are booleans, or most are numbers or dates. */
+export async function inferValueColumn(
+  texts: readonly string[],
+  tracker: ProgressTracker,
+): Promise<ColumnAnalysis | null> {
+  function isMostlyValid({ readingsByText }: ColumnAnalysis): boolean {
+    return (
+      texts.filter(text => readingsByText.has(text)).length * 2 > texts.length
+    );
+  }
+
+  if (texts.length > 0 && texts.every(text => readBooleanCell(text) !== null)) {
+    return analyzeColumn(texts, 'bool', tracker);
+  }
+  const numbers = await analyzeColumn(texts, 'number', tracker);
+  if (isMostlyValid(numbers)) {
+    // One "00420" or 19-digit id shows that the other digits are codes too.
+    const hasCodes = texts.some(
+      text => !numbers.readingsByText.has(text) && /^\+?\d+$/.test(text),
+    );
+    return hasCodes || listUnits(numbers).length > 1 ? null : numbers;
+  }
+  const dates = await analyzeColumn(texts, 'date', tracker);
+  return isMostlyValid(dates) ? dates : null;
+}
+
+/** A few short values, which occur at least twice on average. */
+export function hasRepeatedOptions(texts: readonly string[]): boolean {
+  const options = [...new Set(texts)];
+  return (
+    options.length > 1 &&
+    options.length <= Math.min(MAX_INFERRED_OPTION_COUNT, texts.length / 2) &&
+    options.every(
+      option =>
+        option.length <= MAX_INFERRED_OPTION_LENGTH && !/\n|^\d+$/.test(option),
+    ) &&
+    new Set(options.map(foldText)).size === options.length
+  );
+}

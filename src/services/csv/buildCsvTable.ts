@@ -1,0 +1,235 @@
+import { i18n } from '../../i18n';
+import type { FieldKind, FieldValue } from '../../models/fields';
+import { MAX_TITLE_LENGTH } from '../../models/limits';
+import { removeNulCharacters, truncateText } from '../../models/text';
+import { MAX_DERIVED_OPTION_COUNT } from '../fields/changeFields';
+import { createUniqueName, MAX_NAME_LENGTH } from '../fields/validateName';
+import type { ProgressTracker } from '../import/ProgressTracker';
+import { assertColumnCount } from '../tables/columnWrites';
+import { assertRowCount } from '../tables/rowWrites';
+import {
+  analyzeColumn,
+  hasRepeatedOptions,
+  inferValueColumn,
+} from './analyzeColumn';
+import type { Convention } from './CellReadings';
+import {
+  convertCells,
+  findQuestion,
+  getNumberFormat,
+  listColumnWarnings,
+  listEvidentConventions,
+  listOptions,
+  type SourceColumn,
+} from './convertColumn';
+import {
+  createWarnings,
+  type CsvChoices,
+  type CsvTable,
+  type CsvWarning,
+} from './CsvTable';
+import { findHeaderLine } from './findHeaderLine';
+import type { CsvDocument, CsvRecord } from './parseCsv';
+
+const TOTAL_TITLE_PATTERN = /^(grand )?totals?:?$/i;
+/** The length of the longest suffix that makes a label unique, " 200". */
+const LABEL_SUFFIX_LENGTH = 4;
+
+/** Returns the indexes of the columns that have a label or a value. */
+function listUsedIndexes(records: readonly CsvRecord[]): number[] {
+  const indexes = new Set<number>();
+  for (const { cells } of records) {
+    cells.forEach((cell, index) => {
+      if (cell !== '') {
+        indexes.add(index);
+      }
+    });
+  }
+  return [...indexes].sort((first, second) => first - second);
+}
+
+function createLabels(headerTexts: readonly string[]): string[] {
+  const labels: string[] = [];
+  for (const text of headerTexts) {
+    const label =
+      text ||
+      i18n.t('fileImport.table.columnLabel', { position: labels.length + 1 });
+    const uniqueLabel = createUniqueName(label, labels);
+    const shortLabel = truncateText(
+      label,
+      MAX_NAME_LENGTH - LABEL_SUFFIX_LENGTH,
+    ).trim();
+    labels.push(
+      truncateText(uniqueLabel, MAX_NAME_LENGTH) === uniqueLabel
+        ? uniqueLabel
+        : createUniqueName(shortLabel, labels),
+    );
+  }
+  return labels;
+}
+
+async function readColumn(
+  { records, isAppExport }: CsvDocument,
+  sourceIndex: number,
+  chosenKind: FieldKind | undefined,
+  tracker: ProgressTracker,
+): Promise<SourceColumn> {
+  const isQuotedCellText = isAppExport && chosenKind === undefined;
+  const cells = records.map(record => {
+    const value = record.cells[sourceIndex] ?? '';
+    const isText = isQuotedCellText && record.quotedFlags[sourceIndex];
+    return {
+      line: record.line,
+      value,
+      convertibleText: isText ? '' : value.trim(),
+    };
+  });
+  const texts = cells
+    .map(cell => cell.convertibleText)
+    .filter(text => text !== '');
+  const analysis =
+    chosenKind === undefined
+      ? await inferValueColumn(texts, tracker)
+      : await analyzeColumn(texts, chosenKind, tracker);
+  if (analysis !== null) {
+    return { ...analysis, sourceIndex, cells };
+  }
+  const isSelect = isAppExport
+    ? texts.length > 0 && new Set(texts).size <= MAX_DERIVED_OPTION_COUNT
+    : hasRepeatedOptions(texts);
+  return {
+    kind: isSelect ? 'select' : 'text',
+    readingsByText: new Map(),
+    sourceIndex,
+    cells,
+  };
+}
+
+/** A file has one decimal mark, so the other number columns count when `column` has no evidence. */
+function inferConvention(
+  column: SourceColumn,
+  decimalConventions: readonly Convention[],
+): Convention | undefined {
+  const ownConventions = listEvidentConventions(column);
+  const conventions =
+    column.kind === 'number' && ownConventions.length === 0
+      ? decimalConventions
+      : ownConventions;
+  return new Set(conventions).size === 1 ? conventions[0] : undefined;
+}
+
+function listRecordWarnings(
+  records: readonly CsvRecord[],
+  header: CsvRecord | undefined,
+): CsvWarning[] {
+  if (header === undefined) {
+    return [];
+  }
+  const linesAbove = records
+    .filter(({ line }) => line < header.line)
+    .map(({ line, cells }) => ({ line, value: cells.join(' ') }));
+  const extraCells = records
+    .map(({ line, cells }) => ({
+      line,
+      value: cells.slice(header.cells.length).join(' ').trim(),
+    }))
+    .filter(({ line, value }) => line > header.line && value !== '');
+  return [
+    ...createWarnings('aboveHeader', linesAbove),
+    ...createWarnings('extraCells', extraCells),
+  ];
+}
+
+function listTitleWarnings({ cells }: SourceColumn): CsvWarning[] {
+  return [
+    ...createWarnings(
+      'longTitle',
+      cells.filter(
+        ({ value }) => truncateText(value, MAX_TITLE_LENGTH) !== value,
+      ),
+    ),
+    ...createWarnings(
+      'totalRow',
+      cells.slice(-1).filter(({ value }) => TOTAL_TITLE_PATTERN.test(value)),
+    ),
+  ];
+}
+
+/** Finds the header and converts each column to its kind. `document` must have a record. */
+export async function buildCsvTable(
+  document: CsvDocument,
+  choices: CsvChoices,
+  tracker: ProgressTracker,
+): Promise<CsvTable> {
+  const { records, isAppExport } = document;
+  const headerLine =
+    choices.headerLine ??
+    (isAppExport ? records[0].line : findHeaderLine(records));
+  const header = records.find(({ line }) => line === headerLine);
+  const body = {
+    ...document,
+    records: records.filter(({ line }) => line > headerLine),
+  };
+  const sourceIndexes = listUsedIndexes(
+    records.filter(({ line }) => line >= headerLine),
+  );
+  assertRowCount(body.records.length);
+  assertColumnCount(sourceIndexes.length);
+
+  const sourceColumns: SourceColumn[] = [];
+  for (const index of sourceIndexes) {
+    const kind = index === sourceIndexes[0] ? 'text' : choices.kinds?.[index];
+    sourceColumns.push(await readColumn(body, index, kind, tracker));
+    await tracker.yieldToEventLoop();
+  }
+  const decimalConventions: Convention[] = isAppExport
+    ? ['decimalPoint']
+    : sourceColumns
+        .filter(({ kind }) => kind === 'number')
+        .flatMap(listEvidentConventions);
+
+  const headerTexts = sourceIndexes.map(index =>
+    removeNulCharacters(header?.cells[index] ?? '')
+      .replace(/[\r\n]+/g, ' ')
+      .trim(),
+  );
+  const labels = createLabels(headerTexts);
+  const renamedLabels = headerTexts
+    .filter((text, index) => text !== '' && text !== labels[index])
+    .map(value => ({ line: headerLine, value }));
+  const table: CsvTable = {
+    headerLine,
+    columns: [],
+    rows: [],
+    warnings: [
+      ...listRecordWarnings(records, header),
+      ...createWarnings('renamedColumn', renamedLabels),
+      ...listTitleWarnings(sourceColumns[0]),
+    ],
+  };
+
+  const valuesByColumn: FieldValue[][] = [];
+  for (const [index, column] of sourceColumns.entries()) {
+    const { sourceIndex, kind } = column;
+    const convention = inferConvention(column, decimalConventions);
+    valuesByColumn.push(
+      convertCells(column, convention ?? choices.conventions?.[sourceIndex]),
+    );
+    table.columns.push({
+      sourceIndex,
+      label: labels[index],
+      kind,
+      options: listOptions(column),
+      format: getNumberFormat(column),
+      question: convention === undefined ? findQuestion(column) : null,
+    });
+    table.warnings.push(...listColumnWarnings(column));
+    await tracker.yieldToEventLoop();
+  }
+  table.rows = body.records.map(({ line }, rowIndex) => ({
+    line,
+    cells: sourceColumns.map(({ cells }) => cells[rowIndex].value),
+    values: valuesByColumn.map(values => values[rowIndex]),
+  }));
+  return table;
+}

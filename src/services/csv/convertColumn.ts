@@ -1,0 +1,130 @@
+import type { FieldValue } from '../../models/fields';
+import { buildColumn, type NumberFormat } from '../../models/objectTypes/table';
+import { MAX_DERIVED_OPTION_COUNT } from '../fields/changeFields';
+import { CURRENCY_BY_SYMBOL } from '../tables/cellValues';
+import {
+  listUnits,
+  readBooleanCell,
+  type ColumnAnalysis,
+} from './analyzeColumn';
+import type { CellReadings, Convention } from './CellReadings';
+import type { CsvLocation } from './CsvError';
+import { createWarnings, type CsvQuestion, type CsvWarning } from './CsvTable';
+import { hasTwoDigitYear } from './readDateCell';
+
+export interface SourceCell extends CsvLocation {
+  /** `value` without surrounding spaces. Empty for a cell that must not be converted. */
+  convertibleText: string;
+}
+
+export interface SourceColumn extends ColumnAnalysis {
+  sourceIndex: number;
+  /** One per row. */
+  cells: SourceCell[];
+}
+
+function isAmbiguous(readings: CellReadings): boolean {
+  return readings.some(({ value }) => value !== readings[0].value);
+}
+
+/** Lists the conventions of the cells that are valid in only one. */
+export function listEvidentConventions({
+  readingsByText,
+}: ColumnAnalysis): Convention[] {
+  const conventions = [...readingsByText.values()]
+    .filter(readings => readings.length === 1)
+    .map(([{ convention }]) => convention);
+  return [...new Set(conventions)];
+}
+
+export function findQuestion({
+  kind,
+  cells,
+  readingsByText,
+}: SourceColumn): CsvQuestion | null {
+  for (const { line, convertibleText } of cells) {
+    const readings = readingsByText.get(convertibleText) ?? [];
+    if (isAmbiguous(readings)) {
+      return {
+        kind: kind === 'date' ? 'date' : 'number',
+        line,
+        value: convertibleText,
+        readings,
+      };
+    }
+  }
+  return null;
+}
+
+/** A cell that does not fit the column's kind keeps its text. */
+export function convertCells(
+  { kind, cells, readingsByText }: SourceColumn,
+  convention: Convention | undefined,
+): FieldValue[] {
+  return cells.map(({ value, convertibleText }) => {
+    if (value === '') {
+      return null;
+    }
+    if (kind === 'bool') {
+      return readBooleanCell(convertibleText) ?? value;
+    }
+    const readings = readingsByText.get(convertibleText) ?? [];
+    const reading = isAmbiguous(readings)
+      ? readings.find(candidate => candidate.convention === convention)
+      : readings[0];
+    return reading?.value ?? value;
+  });
+}
+
+export function listOptions({ kind, cells }: SourceColumn): string[] {
+  const values = kind === 'select' ? cells.map(cell => cell.value) : [];
+  return [...new Set(values)]
+    .filter(value => value.trim() !== '')
+    .slice(0, MAX_DERIVED_OPTION_COUNT);
+}
+
+export function getNumberFormat(column: SourceColumn): NumberFormat {
+  const units = listUnits(column);
+  const unit = units.length === 1 ? units[0] : '';
+  const currency = CURRENCY_BY_SYMBOL[unit];
+  const { format } = buildColumn('default', { label: '' });
+  if (currency !== undefined) {
+    return { ...format, style: 'currency', currency };
+  }
+  return unit === '%' ? { ...format, style: 'percent' } : format;
+}
+
+export function listColumnWarnings(column: SourceColumn): CsvWarning[] {
+  const { kind, readingsByText } = column;
+  const cells = column.cells.filter(cell => cell.convertibleText !== '');
+  if (kind === 'bool') {
+    return createWarnings(
+      'keptAsText',
+      cells.filter(cell => readBooleanCell(cell.value) === null),
+    );
+  }
+  if (kind !== 'number' && kind !== 'date') {
+    return [];
+  }
+  const validCells = cells.filter(cell =>
+    readingsByText.has(cell.convertibleText),
+  );
+  const droppedUnits =
+    getNumberFormat(column).style === 'plain' ? listUnits(column) : [];
+  return [
+    ...createWarnings(
+      'keptAsText',
+      cells.filter(cell => !readingsByText.has(cell.convertibleText)),
+    ),
+    ...createWarnings(
+      'twoDigitYear',
+      validCells.filter(cell => hasTwoDigitYear(cell.convertibleText)),
+    ),
+    ...createWarnings(
+      'unknownCurrency',
+      validCells.filter(cell =>
+        droppedUnits.some(unit => cell.value.includes(unit)),
+      ),
+    ),
+  ];
+}

@@ -1,0 +1,41 @@
+import { parseFormattedNumber } from '../tables/cellValues';
+import type { CellReadings } from './CellReadings';
+
+export const POINT_SYMBOLS = { decimalMark: '.', groupMark: ',' };
+const COMMA_SYMBOLS = { decimalMark: ',', groupMark: '.' };
+
+const MAX_NUMBER_LENGTH = 40;
+/** No-break and thin spaces, and the Swiss apostrophe. */
+const GROUP_MARK_PATTERN = /(\d)[\u00a0\u2009\u202f'’](?=\d)/g;
+const ACCOUNTING_NEGATIVE_PATTERN = /^\((.*[.,].*)\)$|^(.*[.,].*)-$/;
+const PHONE_NUMBER_PATTERN = /^\+[\d ]{7,}$|^\d+( \d+){2,}$/;
+/** An IP address or a version, whose full stops could pass for group marks. */
+const DOTTED_CODE_PATTERN = /^\d+(\.[12]\d\d){3}$|\.\d\d\./;
+
+export function readNumberCell(text: string): CellReadings {
+  if (
+    text.length > MAX_NUMBER_LENGTH ||
+    !/\d/.test(text) ||
+    PHONE_NUMBER_PATTERN.test(text) ||
+    DOTTED_CODE_PATTERN.test(text)
+  ) {
+    return [];
+  }
+  const numberText = text
+    .replace(GROUP_MARK_PATTERN, '$1 ')
+    .replace(ACCOUNTING_NEGATIVE_PATTERN, '-$1$2')
+    .replace(/^(-\D)\s/, '$1')
+    .replace('E', 'e');
+  const pointValue = parseFormattedNumber(numberText, POINT_SYMBOLS);
+  const commaValue = parseFormattedNumber(numberText, COMMA_SYMBOLS);
+  const readings: CellReadings = [];
+  if (pointValue !== null) {
+    readings.push({ convention: 'decimalPoint', value: pointValue });
+  }
+  // `parseFormattedNumber` accepts a decimal point with any symbols.
+  const hasDecimalPoint = commaValue === pointValue && text.includes('.');
+  if (commaValue !== null && !hasDecimalPoint) {
+    readings.push({ convention: 'decimalComma', value: commaValue });
+  }
+  return readings;
+}

@@ -1,0 +1,134 @@
+import { i18n } from '../../../i18n';
+import type { FieldValue, FieldValues } from '../../../models/fields';
+import { MAX_TITLE_LENGTH } from '../../../models/limits';
+import type { MarkdownBody } from '../../../models/objectTypes/markdownBody';
+import {
+  ROW_TYPE_ID,
+  TABLE_TYPE_ID,
+  type ColumnInput,
+} from '../../../models/objectTypes/table';
+import { truncateText } from '../../../models/text';
+import type { CsvColumn, CsvRow, CsvTable } from '../../csv/CsvTable';
+import { createUniqueName } from '../../fields/validateName';
+import { buildRowContent } from '../../tables/cellValues';
+import { appendColumns } from '../../tables/columnWrites';
+import type { LinkResolver, PlannedTable } from '../ImportPlan';
+import type { ImportWriter } from '../ImportWriter';
+import { parseCellReferences } from '../notion/notionCells';
+import { removePropertyLines } from '../notion/notionPages';
+import type { ProgressTracker } from '../ProgressTracker';
+import { buildSourceTable, readCsvDocument } from './readTableFile';
+
+const EMPTY_PAGE: MarkdownBody = { text: '', links: [], images: [] };
+
+const WIDTH_SAMPLE_ROW_COUNT = 50;
+// In points.
+const CHARACTER_WIDTH = 8;
+const CELL_PADDING = 40;
+const MIN_INITIAL_WIDTH = 88;
+const MAX_INITIAL_WIDTH = 176;
+
+function listColumnInputs({ columns, rows }: CsvTable): ColumnInput[] {
+  const sample = rows.slice(0, WIDTH_SAMPLE_ROW_COUNT);
+  return columns.map(({ label, kind, options, format }, index) => {
+    const length = Math.max(
+      label.length,
+      ...sample.map(({ values }) => String(values[index] ?? '').length),
+    );
+    const textWidth = length * CHARACTER_WIDTH + CELL_PADDING;
+    const width = Math.min(
+      Math.max(textWidth, MIN_INITIAL_WIDTH),
+      MAX_INITIAL_WIDTH,
+    );
+    return { label, kind, options, format, width };
+  });
+}
+
+function resolveValues(
+  columns: readonly CsvColumn[],
+  { cells, values }: CsvRow,
+  resolveLink: LinkResolver,
+): FieldValue[] {
+  return columns.map(({ kind }, index) => {
+    const targets = parseCellReferences(cells[index], kind).map(
+      ({ link, text }) => resolveLink(link) ?? text,
+    );
+    return targets.length > 1 ? targets : targets[0] ?? values[index];
+  });
+}
+
+/** A row's notes are plain text, so the images of its page become extra fields. */
+function buildImageFields(
+  { images }: MarkdownBody,
+  labels: readonly string[],
+): FieldValues {
+  return Object.fromEntries(
+    images.map(({ assetKey }, index) => [
+      createUniqueName(
+        i18n.t('fileImport.table.imageLabel', { position: index + 1 }),
+        labels,
+      ),
+      { assetKey },
+    ]),
+  );
+}
+
+/** Completes one step of `tracker` for the table, and one for each row. */
+export async function saveTable(
+  writer: ImportWriter,
+  table: PlannedTable,
+  createResolver: (sourcePath: string) => LinkResolver,
+  tracker: ProgressTracker,
+): Promise<void> {
+  const document = await readCsvDocument(
+    table.file,
+    table.choices.delimiter,
+    tracker,
+  );
+  const content = await buildSourceTable(document, table, tracker);
+  const columns = appendColumns(
+    writer.transaction,
+    [],
+    listColumnInputs(content),
+  );
+  const labels = columns.map(column => column.label);
+  const tableId = writer.getObjectId(table);
+  const rowIds = content.rows.map((_, index) => {
+    const page = table.rowPages[index];
+    return page ? writer.getObjectId(page) : writer.transaction.createId();
+  });
+  await writer.addObject(tableId, {
+    typeId: TABLE_TYPE_ID,
+    title: table.title,
+    body: { columns, rowIds },
+  });
+  await tracker.completeStep();
+
+  const resolveLink = createResolver(table.file.path);
+  for (const [index, row] of content.rows.entries()) {
+    const page = table.rowPages[index];
+    const pageBody = page
+      ? (await page.readContent(createResolver(page.path))).body
+      : EMPTY_PAGE;
+    const { title, fields } = buildRowContent(
+      columns,
+      resolveValues(content.columns, row, resolveLink),
+    );
+    const shortTitle = truncateText(title, MAX_TITLE_LENGTH);
+    const paragraphs = [
+      shortTitle === title ? '' : title,
+      page ? removePropertyLines(pageBody.text, labels, row.cells) : '',
+    ];
+    await writer.addObject(rowIds[index], {
+      typeId: ROW_TYPE_ID,
+      containerId: tableId,
+      title: shortTitle,
+      fields: { ...fields, ...buildImageFields(pageBody, labels) },
+      body: { text: paragraphs.filter(text => text !== '').join('\n\n') },
+    });
+    pageBody.links.forEach(link =>
+      writer.addReference(rowIds[index], link.objectId),
+    );
+    await tracker.completeStep();
+  }
+}
