@@ -44,3 +44,10 @@ export async function pickDirectory(page: Page, name = 'Documents') {
 export async function revokeDirectoryAccess(app: AppDriver) {
   await app.evaluate(handle => handle.directoryPermission.setStatus('denied'));
 }
+
+/** Ends on Settings. */
+export async function selectDirectoryMode(app: AppDriver, name?: string) {
+  await app.openTab('Settings');
+  await app.page.getByRole('radio', { name: 'Own folder' }).tap();
+  await pickDirectory(app.page, name);
+}
