@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getStepName } from '../../../cards/automations/labels';
 import {
@@ -27,7 +27,21 @@ interface StepListProps {
   onChangeOpenStep: (stepId: string | undefined) => void;
 }
 
-export function StepList({
+interface FreezeProps {
+  isFrozen: boolean;
+  children: ReactNode;
+}
+
+/** More cards than this are too slow to render behind a step's form on each keystroke. */
+const MAX_LIVE_STEP_COUNT = 12;
+
+/** Keeps its previous children while `isFrozen`. */
+const Freeze = memo(
+  ({ children }: FreezeProps) => children,
+  (_previousProps, nextProps) => nextProps.isFrozen,
+);
+
+function StepListView({
   draft,
   workflow,
   openStepId,
@@ -36,9 +50,8 @@ export function StepList({
   const { t } = useTranslation();
   const { spacing } = useTheme();
   const viewModel = useStepListViewModel(draft, workflow, onChangeOpenStep);
-  // A keystroke in a step's form must not wait for the summaries of up to 200 steps.
-  const deferredWorkflow = useDeferredValue(workflow);
   const { steps } = workflow;
+  const isFormOpen = steps.some(({ id }) => id === openStepId);
 
   return (
     <>
@@ -46,24 +59,26 @@ export function StepList({
         label={t('automations.steps')}
         detail={t('automationEditor.stepsHint')}
       />
-      <SortableList
-        items={steps}
-        itemSpacing={spacing.sm}
-        getItemLabel={step => getStepName(step.kind)}
-        onMove={viewModel.reorderStep}
-        renderItem={({ item: step, index, handle }) => (
-          <StepCard
-            name={getStepName(step.kind)}
-            stepNumber={index + 1}
-            problem={viewModel.listProblems(step.id).at(0)}
-            handle={handle}
-            onOpen={() => onChangeOpenStep(step.id)}
-            onOpenMenu={() => viewModel.openMenu(step.id)}
-          >
-            <StepSummary workflow={deferredWorkflow} stepId={step.id} />
-          </StepCard>
-        )}
-      />
+      <Freeze isFrozen={isFormOpen && steps.length > MAX_LIVE_STEP_COUNT}>
+        <SortableList
+          items={steps}
+          itemSpacing={spacing.sm}
+          getItemLabel={step => getStepName(step.kind)}
+          onMove={viewModel.reorderStep}
+          renderItem={({ item: step, index, handle }) => (
+            <StepCard
+              name={getStepName(step.kind)}
+              stepNumber={index + 1}
+              problem={viewModel.listProblems(step.id).at(0)}
+              handle={handle}
+              onOpen={() => onChangeOpenStep(step.id)}
+              onOpenMenu={() => viewModel.openMenu(step.id)}
+            >
+              <StepSummary workflow={workflow} stepIndex={index} />
+            </StepCard>
+          )}
+        />
+      </Freeze>
       {viewModel.canAddStep ? (
         <AddStepRow
           isFirst={steps.length === 0}
@@ -87,3 +102,6 @@ export function StepList({
     </>
   );
 }
+
+/** Memoized, so that typing the automation's name renders no step. */
+export const StepList = memo(StepListView);

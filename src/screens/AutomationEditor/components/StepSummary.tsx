@@ -1,22 +1,18 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, useStyles, useTheme } from '../../../components';
-import type { Workflow } from '../../../models/automations/automation';
 import { listActiveParameters } from '../../../services/automations/stepProblems';
 import { findStepDefinition } from '../../../services/automations/steps';
 import { TONE_COLORS } from '../../../theme';
 import { createStyles } from '../styles/StepSummary.styles';
-import type { ParameterContext } from '../types';
+import type { FixedOption, ParameterContext, StepPosition } from '../types';
+import { useFixedOptions } from '../viewmodel/useFixedOptions';
 import {
+  OPTION_KINDS,
   useParameterTokens,
   type ParameterToken,
 } from '../viewmodel/useParameterTokens';
-
-interface StepSummaryProps {
-  workflow: Workflow;
-  stepId: string;
-}
 
 const MAX_TOKEN_COUNT = 5;
 
@@ -40,10 +36,13 @@ function Token({ label, icon, iconColor, tone }: ParameterToken): ReactElement {
   );
 }
 
-function ParameterSummary(context: ParameterContext): ReactElement {
+function ParameterSummary({
+  options = [],
+  ...context
+}: ParameterContext & { options?: FixedOption[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const tokens = useParameterTokens(context);
+  const tokens = useParameterTokens(context, options);
   const { prefix } = context.descriptor;
 
   return (
@@ -69,29 +68,38 @@ function ParameterSummary(context: ParameterContext): ReactElement {
   );
 }
 
-function StepSummaryView({
+/** A component of its own, so that the other kinds of parameter start no reads for options. */
+function OptionSummary(context: ParameterContext): ReactElement {
+  const options = useFixedOptions(context);
+  return <ParameterSummary {...context} options={options} />;
+}
+
+/** A step's parameters as chips. */
+export function StepSummary({
   workflow,
-  stepId,
-}: StepSummaryProps): ReactElement | null {
+  stepIndex,
+}: StepPosition): ReactElement | null {
   const styles = useStyles(createStyles);
-  const step = workflow.steps.find(({ id }) => id === stepId);
-  const definition = step && findStepDefinition(step.kind);
-  if (!step || !definition?.parameters.length) {
+  const step = workflow.steps[stepIndex];
+  const definition = findStepDefinition(step.kind);
+  if (!definition?.parameters.length) {
     return null;
   }
   return (
     <View style={styles.summary}>
-      {listActiveParameters(definition, step).map(descriptor => (
-        <ParameterSummary
-          key={descriptor.key}
-          workflow={workflow}
-          stepIndex={workflow.steps.indexOf(step)}
-          descriptor={descriptor}
-        />
-      ))}
+      {listActiveParameters(definition, step).map(descriptor => {
+        const Summary = OPTION_KINDS.includes(descriptor.kind)
+          ? OptionSummary
+          : ParameterSummary;
+        return (
+          <Summary
+            key={descriptor.key}
+            workflow={workflow}
+            stepIndex={stepIndex}
+            descriptor={descriptor}
+          />
+        );
+      })}
     </View>
   );
 }
-
-/** A step's parameters as chips. */
-export const StepSummary = memo(StepSummaryView);

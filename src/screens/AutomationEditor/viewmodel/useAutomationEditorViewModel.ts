@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import {
@@ -75,6 +75,14 @@ export function useAutomationEditorViewModel({
     }
   }, [automationId, navigation]);
 
+  const setOpenStepId = useCallback(
+    (stepId: string | undefined) => {
+      Keyboard.dismiss();
+      navigation.setParams({ stepId });
+    },
+    [navigation],
+  );
+
   async function runAutomation(): Promise<void> {
     Keyboard.dismiss();
     const isSaved = await draft.flushDraft();
@@ -113,10 +121,7 @@ export function useAutomationEditorViewModel({
     openStepId: route.params.stepId,
     isRunning: automationId !== null && manualRun.isRunning(automationId),
     runPickerProps: manualRun.pickerProps,
-    setOpenStepId: stepId => {
-      Keyboard.dismiss();
-      navigation.setParams({ stepId });
-    },
+    setOpenStepId,
     runAutomation,
     restoreAutomation: () => runAction(restoreAutomation),
   };

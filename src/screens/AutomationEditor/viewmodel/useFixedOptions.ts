@@ -2,7 +2,6 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../cards/joinDetails';
 import { FIELD_KIND_ICONS } from '../../../editors/shared/fields/fieldKinds';
-import { listLiveMembers, useMemberObjects } from '../../../hooks/useMembers';
 import { useObjectTypes } from '../../../hooks/useObjectTypes';
 import type { ParameterKey } from '../../../models/automations/ParameterDescriptor';
 import { listFixedStrings } from '../../../models/automations/parameters';
@@ -19,6 +18,7 @@ import {
 } from '../../../services/automations/fieldOptions';
 import { traceObjects } from '../../../services/automations/stepSources';
 import { useListStepFieldOptionsQuery } from '../../../store/automationsApi';
+import { useListMemberObjectsQuery } from '../../../store/membersApi';
 import type { FixedOption, ParameterContext, StepPosition } from '../types';
 
 /** Returns the bodies of the objects of type `typeId` that the parameter's owner is known to hold. */
@@ -31,7 +31,10 @@ export function useOwnerBodies<Body>(
       ? traceObjects(workflow, stepIndex, descriptor.ownerKey)
       : {};
   const ownerIds = (origin.typeIds?.includes(typeId) && origin.objectIds) || [];
-  return listLiveMembers(ownerIds, useMemberObjects(ownerIds).data)
+  const { currentData: owners = [] } = useListMemberObjectsQuery(
+    ownerIds.length > 0 ? ownerIds : skipToken,
+  );
+  return owners
     .filter(owner => owner.typeId === typeId)
     .map(owner => owner.body as Body);
 }

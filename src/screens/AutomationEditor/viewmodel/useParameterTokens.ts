@@ -14,16 +14,15 @@ import {
 } from '../../../models/fields';
 import { createExcerpt } from '../../../models/text';
 import type { Tone } from '../../../theme';
-import type { ParameterContext, ValueLabel } from '../types';
+import type { FixedOption, ParameterContext, ValueLabel } from '../types';
 import { describeReference } from './references';
-import { useFixedOptions } from './useFixedOptions';
 
 export interface ParameterToken extends ValueLabel {
   tone?: Tone;
 }
 
 /** The fixed values of these kinds are ids, which only an option can name. */
-const OPTION_KINDS: readonly ParameterKind[] = [
+export const OPTION_KINDS: readonly ParameterKind[] = [
   'choice',
   'type',
   'field',
@@ -34,6 +33,7 @@ const OPTION_KINDS: readonly ParameterKind[] = [
 /** Returns the chips that summarise one parameter. An omitted optional one has none. */
 export function useParameterTokens(
   context: ParameterContext,
+  options: readonly FixedOption[],
 ): ParameterToken[] {
   const { t } = useTranslation();
   const { getType } = useObjectTypes();
@@ -43,7 +43,6 @@ export function useParameterTokens(
     parameter?.source === 'cells'
       ? Object.values(parameter.cells)
       : [parameter];
-  const options = useFixedOptions(context);
   const { formatFieldValue, findLinkTarget } = useFieldFormatter(
     valueParameters.map(candidate =>
       candidate?.source === 'fixed' ? candidate.value : null,
