@@ -20,21 +20,36 @@ from asterism.log_redaction import install_log_filters
 from asterism.media.router import router as media_router
 from asterism.media.storage import MediaStorage
 from asterism.notifications import NotificationListener
+from asterism.purchases.router import router as purchases_router
+from asterism.purchases.service import create_verifiers
+from asterism.purchases.verification import PurchaseVerifiers
 from asterism.schemas import ErrorResponse
 from asterism.settings import Settings
 from asterism.sync.router import router as sync_router
 from asterism.topics.router import router as topics_router
 from asterism.users.router import router as users_router
 
-ROUTERS = [health_router, auth_router, users_router, sync_router, media_router, topics_router]
+ROUTERS = [
+    health_router,
+    auth_router,
+    users_router,
+    sync_router,
+    media_router,
+    topics_router,
+    purchases_router,
+]
 
 
 def get_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
 
 
-def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -> FastAPI:
-    """Create the API. By default it reads the environment and sends mail over SMTP."""
+def create_app(
+    settings: Settings | None = None,
+    mailer: Mailer | None = None,
+    purchase_verifiers: PurchaseVerifiers | None = None,
+) -> FastAPI:
+    """Create the API. By default it uses the environment, SMTP and the configured stores."""
     settings = settings or Settings()
     database = Database(settings.database_url)
     listener = NotificationListener(settings.database_url)
@@ -65,6 +80,7 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     app.state.listener = listener
     app.state.storage = storage
     app.state.mailer = mailer or SmtpMailer(parse_smtp_url(settings.smtp_url), settings.mail_from)
+    app.state.purchase_verifiers = purchase_verifiers or create_verifiers(settings)
     app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
     install_log_filters()

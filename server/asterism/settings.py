@@ -5,7 +5,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import AnyUrl, Field, HttpUrl, PositiveInt, UrlConstraints
+from pydantic import AnyUrl, Field, FilePath, HttpUrl, PositiveInt, UrlConstraints
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MEBIBYTE = 1024 * 1024
@@ -39,6 +39,11 @@ class Settings(DatabaseSettings):
     forwarded_allow_ips: str | None = None
     hourly_sign_in_limit_per_ip: PositiveInt = 100
     storage_quota_bytes: PositiveInt = 5120 * MEBIBYTE
+    # Without a store's file, `/purchases` responds with 503 and contacts nothing.
+    apple_root_certificate_file: FilePath | None = None
+    google_service_account_file: FilePath | None = None
+    google_play_api_url: HttpUrl = HttpUrl("https://androidpublisher.googleapis.com")
+    accept_test_purchases: bool = False
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

@@ -74,6 +74,12 @@ class Device:
     def download_asset(self, asset_key=ASSET_KEY):
         return self.send_request("GET", f"/media/{asset_key}")
 
+    def post_purchase(self, store, receipt):
+        return self.send_request("POST", "/purchases", json={"store": store, "receipt": receipt})
+
+    def get_entitlement(self):
+        return self.send_request("GET", "/me").json()["entitlement"]
+
     def post_topic(self, name, action, body):
         return self.send_request("POST", f"/topics/{quote(name, safe='')}/{action}", json=body)
 
