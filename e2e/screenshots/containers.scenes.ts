@@ -20,6 +20,7 @@ defineScene('board', async ({ app, page, touch, captureScreen }) => {
   await touch.moveTo({ x: 260, y: 360 });
   await captureScreen('board-dragging');
   await dropItem(touch, page);
+  await tapButtons(page, /^Done$/);
 
   await tapButtons(page, 'Actions for Order box');
   await captureScreen('board-card-menu');
