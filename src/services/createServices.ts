@@ -84,6 +84,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     assetService,
     clock,
     dataStore,
+    deviceIdentity,
     editingService,
     secureStorage: platform.secureStorage,
   });

@@ -14,6 +14,7 @@ import { PreferenceRepository } from '../../repositories/PreferenceRepository';
 import type { AssetService } from '../assets/AssetService';
 import type { EditingService } from '../editing/EditingService';
 import type { DataStore } from '../objects/DataStore';
+import type { DeviceIdentity } from '../sync/DeviceIdentity';
 import { resetSyncState } from '../sync/pushResults';
 import { isDifferentAccount, transferOwnership } from './ownership';
 import { SecureItem } from './SecureItem';
@@ -24,6 +25,7 @@ const storedSessionSchema = z.object({ token: z.string(), userId: z.string() });
 interface AccountServiceDependencies extends SignInFlowDependencies {
   assetService: AssetService;
   dataStore: DataStore;
+  deviceIdentity: DeviceIdentity;
   editingService: EditingService;
 }
 
@@ -107,6 +109,9 @@ export class AccountService {
     }
     // An editor under the sign-in screen saves when it closes, which would be in the new account.
     this.dependencies.editingService.discardPendingWrites();
+    // If the erased account returns, this device has no longer seen its own earlier writes.
+    const { dataStore, deviceIdentity } = this.dependencies;
+    dataStore.setDeviceId(await deviceIdentity.renewDeviceId());
     await this.startSession(this.unconfirmedSignIn);
     await this.dependencies.assetService.deleteUnusedAssets();
   }

@@ -26,6 +26,10 @@ export class DataStore {
     this.dependencies = dependencies;
   }
 
+  setDeviceId(deviceId: string): void {
+    this.dependencies.deviceId = deviceId;
+  }
+
   runRead<Result>(operation: SqlOperation<Result>): Promise<Result> {
     return this.dependencies.database.runExclusive(operation);
   }

@@ -20,11 +20,15 @@ export class DeviceIdentity {
   ) {}
 
   async loadDeviceId(): Promise<string> {
-    const { idGenerator, secureStorage } = this.platform;
-    const storedId = await secureStorage.getItem(DEVICE_ID_KEY);
+    const storedId = await this.platform.secureStorage.getItem(DEVICE_ID_KEY);
     if (storedId !== null && (await this.isCheckpointCurrent())) {
       return storedId;
     }
+    return this.renewDeviceId();
+  }
+
+  async renewDeviceId(): Promise<string> {
+    const { idGenerator, secureStorage } = this.platform;
     const deviceId = idGenerator.createId();
     await secureStorage.setItem(DEVICE_ID_KEY, deviceId);
     await this.renewCheckpoint();

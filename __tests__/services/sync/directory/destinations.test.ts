@@ -49,6 +49,26 @@ test('a returning account reads the files that this device wrote', async () => {
   expect(await phone.findTitle(note.id)).toBe('Draft');
 });
 
+test('a returning account keeps an erased edit that only the directory holds', async () => {
+  const { phone, tablet, note, pushTitle } = await createDirectoryContext();
+  await tablet.syncService.setMode('cloud');
+  await tablet.syncNow();
+  await pushTitle('Only in the directory');
+  await switchAccount(phone, OTHER_EMAIL);
+  await switchAccount(phone, EMAIL);
+  await phone.syncService.setMode('cloud');
+  await phone.syncNow();
+  phone.clock.advanceTime(1000);
+  await pushTitle('Based on the cloud');
+
+  await phone.syncService.setDirectory(DIRECTORY);
+  await phone.syncNow();
+
+  expect(await phone.conflictService.listConflicts()).toMatchObject([
+    { title: 'Only in the directory' },
+  ]);
+});
+
 test('a re-created account still syncs with its other devices', async () => {
   const { phone, tablet, note, pushTitle } = await createDirectoryContext();
   await phone.accountService.deleteAccount();
