@@ -1,7 +1,11 @@
 import type { AppDriver } from './support/AppDriver';
 import { pickImage, reopenSample, tapButtons } from './support/containers';
 import { expect, test } from './support/fixtures';
-import { openRecentObject, seedObject } from './support/objectEditor';
+import {
+  chooseEditorAction,
+  openRecentObject,
+  seedObject,
+} from './support/objectEditor';
 import { decodePng, exportPng } from './support/png';
 
 /** Opens a layout with the card of a one-cell grid, and `otherItems`. */
@@ -56,6 +60,20 @@ test('a moved and resized card is stored', async ({ app, page, touch }) => {
   ).toMatchObject({
     body: { items: [{ x: -60, y: -100, w: 240, h: 160 }] },
   });
+});
+
+test('a drag is one step of undo and redo', async ({ app, page, touch }) => {
+  await openLayout(app);
+  const card = page.getByTestId('viewport').getByLabel('Photos');
+  await card.scrollIntoViewIfNeeded();
+  const { x, y } = (await card.boundingBox())!;
+  await touch.swipe({ x: x + 80, y: y + 60 }, { x: x + 20, y: y - 40 });
+
+  await tapButtons(page, 'Undo');
+  await expect(card).toHaveCSS('left', '0px');
+
+  await chooseEditorAction(app, 'Redo');
+  await expect(card).toHaveCSS('left', '-60px');
 });
 
 test('in Pan mode, a drag on a card moves the viewport', async ({
