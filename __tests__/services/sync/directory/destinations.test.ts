@@ -50,7 +50,7 @@ test('a returning account reads the files that this device wrote', async () => {
 });
 
 test('a returning account keeps an erased edit that only the directory holds', async () => {
-  const { phone, tablet, note, pushTitle } = await createDirectoryContext();
+  const { phone, tablet, pushTitle } = await createDirectoryContext();
   await tablet.syncService.setMode('cloud');
   await tablet.syncNow();
   await pushTitle('Only in the directory');
