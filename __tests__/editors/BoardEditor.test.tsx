@@ -77,7 +77,9 @@ test('a restored card returns to its position after other cards moved', async ()
   const { context, ids, pressButtons } = await openBoard(4);
   await act(() => context.trashService.deleteObjects([ids[1]]));
   await pressButtons('Actions for Object 3', 'Move down');
-  await waitFor(() => expect(listTitles().at(-1)).toBe('Object 3'));
+  await waitFor(() =>
+    expect(listTitles()).toEqual(['Object 1', 'Object 4', 'Object 3']),
+  );
 
   await act(() => context.trashService.restoreObjects([ids[1]]));
 
