@@ -91,6 +91,7 @@ export function ScheduleForm({
               aria-label={name}
               isSelected={weeklyDays.includes(index)}
               onPress={() => toggleDay(index)}
+              style={styles.day}
             />
           ))}
         </View>

@@ -6,4 +6,6 @@ export const createStyles = ({ spacing }: Theme) =>
     value: { flexShrink: 1, textAlign: 'right' },
     form: { gap: spacing.md },
     days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+    // Four and three to a row.
+    day: { flexGrow: 1, flexBasis: '21%' },
   });
