@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { StepInput } from '../../../dev/buildSteps';
 import {
   createAutomationContext,
@@ -88,4 +88,30 @@ test('ends a snooze from the menu', async () => {
   await pressButton('End snooze');
 
   await waitFor(() => expect(snoozeLabel).not.toBeOnTheScreen());
+});
+
+test('offers Sign in after a topic step fails without an account', async () => {
+  const context = await createAutomationContext();
+  await context.createAutomation([
+    ['pushToTopic', { text: 'Hello', topic: 'inbox' }],
+  ]);
+  const { getCurrentRoute } = await renderScreen(context, 'Automations');
+  await pressButton('Run Routine');
+
+  await pressButton('Sign in');
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('SignIn'));
+});
+
+test('holds a result back until the open sheet has closed', async () => {
+  const context = await createAutomationContext();
+  const { id } = await context.createAutomation([GREETING]);
+  await renderScreen(context, 'Automations');
+  await pressButton('Actions for Routine');
+  await act(() => context.automationService.runAutomation(id));
+  expect(screen.queryByTestId('run-output')).toBeNull();
+
+  await pressButton('Close');
+
+  expect(await screen.findByTestId('run-output')).toHaveTextContent('Hello');
 });

@@ -47,6 +47,7 @@ export const automations = {
     earlierSteps: 'The steps before it have taken effect.',
     editStep: 'Edit step',
     upgrade: 'Upgrade',
+    signIn: 'Sign in',
   },
   snooze: {
     start: 'Snooze for 1 hour',

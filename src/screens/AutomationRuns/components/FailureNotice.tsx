@@ -19,7 +19,7 @@ export function FailureNotice({
 }: FailureNoticeProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { stepNumber, message, violation } = failure;
+  const { stepNumber, message, messageKey, violation } = failure;
 
   return (
     <View style={styles.stack}>
@@ -43,6 +43,14 @@ export function FailureNotice({
           icon="infinity"
           variant="tinted"
           onPress={() => onOpenScreen('Upgrade', { violation })}
+        />
+      )}
+      {messageKey === 'topics.errors.signedOut' && (
+        <Button
+          label={t('automations.result.signIn')}
+          icon="login"
+          variant="tinted"
+          onPress={() => onOpenScreen('SignIn')}
         />
       )}
     </View>
