@@ -10,6 +10,7 @@ test.each([
   '\u22121234.5',
   '(1,234.50)',
   '1234,5-',
+  '－１２３４．５',
   '-1.2345E+03',
   '-£1,234.50',
   '-1.234,50 €',
@@ -49,6 +50,7 @@ test.each([
 test.each([
   ['postcodes', ['10115', '00420', '20095']],
   ['long ids', ['1234567890123456789', '12', '13']],
+  ['more decimals than a number holds', ['46450.123456789012345']],
   ['phone numbers', ['+441234567890', '555 123 456']],
   ['IP addresses', ['192.168.100.200', '192.168.10.100']],
   ['several currencies', ['€5', '£5']],
@@ -117,4 +119,14 @@ test('retains the spelling of numbers in a column that is changed to text', asyn
   const { values } = await readCsvColumn(['1.10'], { kinds: { 1: 'text' } });
 
   expect(values).toEqual(['1.10']);
+});
+
+test('reads date serials in a column that is changed to date', async () => {
+  setTimeZone('UTC');
+
+  const { values } = await readCsvColumn(['46471', '46450.3958333333'], {
+    kinds: { 1: 'date' },
+  });
+
+  expect(values).toEqual(['2027-03-25', '2027-03-04T09:30:00.000Z']);
 });

@@ -64,6 +64,14 @@ test('reads years above numbers as labels', async () => {
   expect(labels).toEqual(['Town', '2026', '2027']);
 });
 
+test('skips a row of group names above the labels', async () => {
+  const { labels } = await readCsv(
+    'Pot,,Size,\nName,Clay,Width,Height\nBowl,Red,12,8',
+  );
+
+  expect(labels).toEqual(['Name', 'Clay', 'Width', 'Height']);
+});
+
 test('uses the chosen header line', async () => {
   const { labels } = await readCsv('a,b\nc,d\ne,f', { headerLine: 2 });
 
@@ -98,6 +106,7 @@ test('counts lines across batches and multi-line cells', async () => {
 
 test.each([
   ['aboveHeader', 'Report\nA,B\na,b', 1, 'Report'],
+  ['dateSerials', 'A,B\na,46450', 2, '46450'],
   ['extraCells', 'A,B\na,b\nc,d,e', 3, 'e'],
   ['renamedColumn', 'A,A\na,b', 1, 'A'],
   ['totalRow', 'A,B\na,1\nTotal,1', 3, 'Total'],

@@ -6,8 +6,8 @@ export const fileImport = {
       'You’ll see what was found before anything is added. Your files stay as they are.',
     markdownTitle: 'Markdown files',
     markdownDetail: 'One object each, with front matter as fields',
-    tableTitle: 'Spreadsheets saved as CSV or TSV',
-    tableDetail: 'A table each, with its numbers and dates',
+    tableTitle: 'Spreadsheets',
+    tableDetail: 'Each CSV or TSV file becomes a table',
     notionTitle: 'A Notion export',
     notionDetail: 'Export as Markdown & CSV, then pick the zip',
     zipTitle: 'A zipped folder or vault',
@@ -116,6 +116,8 @@ export const fileImport = {
   },
   warnings: {
     aboveHeader: 'Lines above the header row are left out.',
+    dateSerials:
+      'These numbers could be dates that a spreadsheet saved as day counts. If so, change the column’s kind to Date before you import.',
     extraCells:
       'Some rows have more cells than the header, so they get extra columns.',
     keptAsText: 'Cells that don’t fit their column’s kind stay as text.',

@@ -42,6 +42,7 @@ export interface CsvRow {
 export interface CsvWarning {
   code:
     | 'aboveHeader'
+    | 'dateSerials'
     | 'extraCells'
     | 'keptAsText'
     | 'longTitle'

@@ -32,7 +32,9 @@ export function readBooleanCell(text: string): boolean | null {
 export function listUnits({ readingsByText }: ColumnAnalysis): string[] {
   return [
     ...new Set(
-      [...readingsByText.keys()].flatMap(text => findUnit(text) ?? []),
+      [...readingsByText.keys()].flatMap(
+        text => findUnit(text.normalize('NFKC')) ?? [],
+      ),
     ),
   ];
 }
@@ -82,7 +84,9 @@ export async function inferValueColumn(
     );
     return hasCodes || listUnits(numbers).length > 1 ? null : numbers;
   }
-  const dates = await analyzeColumn(texts, 'date', tracker);
+  // A bare number is a date serial only in a column that the user changed to date.
+  const dateTexts = texts.filter(text => !/^\d+([.,]\d+)?$/.test(text));
+  const dates = await analyzeColumn(dateTexts, 'date', tracker);
   return isMostlyValid(dates) ? dates : null;
 }
 

@@ -12,6 +12,9 @@ import type { CsvLocation } from './CsvError';
 import { createWarnings, type CsvQuestion, type CsvWarning } from './CsvTable';
 import { hasTwoDigitYear } from './readDateCell';
 
+/** The numbers that spreadsheets store for the days from mid-2009 to late 2036. */
+const RECENT_SERIAL_PATTERN = /^4\d{4}([.,]\d+)?$/;
+
 export interface SourceCell extends CsvLocation {
   /** `value` without surrounding spaces. Empty for a cell that must not be converted. */
   convertibleText: string;
@@ -111,7 +114,11 @@ export function listColumnWarnings(column: SourceColumn): CsvWarning[] {
   );
   const droppedUnits =
     getNumberFormat(column).style === 'plain' ? listUnits(column) : [];
+  const mayBeDates =
+    kind === 'number' &&
+    validCells.every(cell => RECENT_SERIAL_PATTERN.test(cell.convertibleText));
   return [
+    ...createWarnings('dateSerials', mayBeDates ? validCells : []),
     ...createWarnings(
       'keptAsText',
       cells.filter(cell => !readingsByText.has(cell.convertibleText)),

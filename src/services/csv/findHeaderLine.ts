@@ -75,7 +75,11 @@ function findHeaderBelowDetails(
     const followsBlankLine =
       record.line > details[index - 1].line + countLines(details[index - 1]);
     if (details.every(detail => getWidth(detail) < tableWidth)) {
-      return followsBlankLine || details.some(hasValue);
+      return (
+        followsBlankLine ||
+        details.some(hasValue) ||
+        hasLabelAboveValue(record, nextRecord)
+      );
     }
     return (
       followsBlankLine &&

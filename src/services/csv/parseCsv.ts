@@ -2,6 +2,7 @@ import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 import { MAX_OBJECT_BYTES } from '../../models/limits';
 import type { ProgressTracker } from '../import/ProgressTracker';
+import { assertColumnCount } from '../tables/columnWrites';
 import { assertRowCount } from '../tables/rowWrites';
 import { CsvError } from './CsvError';
 import { DELIMITERS, detectDelimiter, type Delimiter } from './detectDelimiter';
@@ -11,7 +12,7 @@ import { unescapeFormula } from './formulaEscaping';
 /** The header is one of this many records at the start of a file. */
 export const LEADING_RECORD_COUNT = 30;
 
-const BATCH_ROW_COUNT = 2000;
+const BATCH_LINE_COUNT = 2000;
 /** Leaves space for the ids and the keys of 200 columns. */
 const MAX_ROW_BYTES = MAX_OBJECT_BYTES - 12_000;
 /** JSON writes a control character as `\u0000`. */
@@ -123,7 +124,7 @@ async function readRecords(
 
   function readBatch(): void {
     const startOffset = offset;
-    const endCount = records.length + BATCH_ROW_COUNT;
+    const endLine = line + BATCH_LINE_COUNT;
     Papa.parse<string[]>(text.slice(startOffset), {
       delimiter,
       newline: '\n',
@@ -136,11 +137,12 @@ async function readRecords(
         }
         const record = createRecord(data, source, line);
         if (!isBlank(record)) {
+          assertColumnCount(record.cells.filter(cell => cell !== '').length);
           records.push(record);
         }
         offset += source.length;
         line += countOccurrences(source, '\n');
-        if (records.length === endCount) {
+        if (line >= endLine) {
           parser.abort();
         }
       },

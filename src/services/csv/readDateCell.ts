@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { parseDateText, type DateOrder } from '../fields/dateText';
 import { parseInstant } from '../import/markdown/scalarValues';
 import type { CellReadings } from './CellReadings';
@@ -13,6 +14,23 @@ const ZONE_PATTERN = /^\(?(?:Z|UTC|GMT)?(?:([+-])(\d{1,2}):?(\d\d)?)?\)?$/;
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
 const SHORT_YEAR_PATTERN =
   /^(\d\d?\/\d\d?\/|\d\d\.\d\d\.|\d\d?[ -][a-z]{3}[ -])(\d\d)(?=$|,? )/i;
+
+/** Spreadsheets count days from this one. */
+const SERIAL_EPOCH = '1899-12-30';
+const SERIAL_PATTERN = /^[1-7]\d{4}([.,]\d+)?$/;
+const SECONDS_PER_DAY = 86_400;
+
+/** Returns a date serial, such as 46450.5, as a day with an optional local time. Other text is unchanged. */
+function expandSerial(text: string): string {
+  if (!SERIAL_PATTERN.test(text)) {
+    return text;
+  }
+  const dayCount = Number(text.replace(',', '.'));
+  return moment
+    .utc(SERIAL_EPOCH)
+    .add(Math.round(dayCount * SECONDS_PER_DAY), 'seconds')
+    .format(Number.isInteger(dayCount) ? 'YYYY-MM-DD' : 'YYYY-MM-DD HH:mm:ss');
+}
 
 export function hasTwoDigitYear(text: string): boolean {
   return SHORT_YEAR_PATTERN.test(text);
@@ -61,7 +79,8 @@ function formatIsoTime([, hourText, minutes, meridiem, zone]: RegExpExecArray):
 }
 
 /** Reads a calendar day or an instant. A time without an offset is in the device's time zone. */
-export function readDateCell(text: string): CellReadings {
+export function readDateCell(cell: string): CellReadings {
+  const text = expandSerial(cell);
   if (text.length > MAX_DATE_LENGTH || !/\d\D+\d/.test(text)) {
     return [];
   }

@@ -5,6 +5,8 @@ export const POINT_SYMBOLS = { decimalMark: '.', groupMark: ',' };
 const COMMA_SYMBOLS = { decimalMark: ',', groupMark: '.' };
 
 const MAX_NUMBER_LENGTH = 40;
+/** Normalizing the whole cell would also turn "5²" into "52". */
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]+/g;
 /** No-break and thin spaces, and the Swiss apostrophe. */
 const GROUP_MARK_PATTERN = /(\d)[\u00a0\u2009\u202f'’](?=\d)/g;
 const ACCOUNTING_NEGATIVE_PATTERN = /^\((.*[.,].*)\)$|^(.*[.,].*)-$/;
@@ -12,7 +14,8 @@ const PHONE_NUMBER_PATTERN = /^\+[\d ]{7,}$|^\d+( \d+){2,}$/;
 /** An IP address or a version, whose full stops could pass for group marks. */
 const DOTTED_CODE_PATTERN = /^\d+(\.[12]\d\d){3}$|\.\d\d\./;
 
-export function readNumberCell(text: string): CellReadings {
+export function readNumberCell(cell: string): CellReadings {
+  const text = cell.replace(FULL_WIDTH_PATTERN, part => part.normalize('NFKC'));
   if (
     text.length > MAX_NUMBER_LENGTH ||
     !/\d/.test(text) ||

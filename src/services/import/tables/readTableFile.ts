@@ -1,7 +1,7 @@
 import { UserFacingError } from '../../../models/errors';
 import { moveItem } from '../../../models/moveItem';
 import { buildCsvTable } from '../../csv/buildCsvTable';
-import type { CsvChoices, CsvTable } from '../../csv/CsvTable';
+import type { CsvTable } from '../../csv/CsvTable';
 import type { Delimiter } from '../../csv/detectDelimiter';
 import { parseCsv, type CsvDocument } from '../../csv/parseCsv';
 import { decodeExactText } from '../decodeText';
