@@ -9,6 +9,7 @@ import { ThemeProvider } from './src/components';
 import { useSystemColorScheme } from './src/hooks/useSystemColorScheme';
 import { AppProviders } from './src/navigation/AppProviders';
 import { CalendarImportScheduler } from './src/navigation/CalendarImportScheduler';
+import { PurchaseMonitor } from './src/navigation/PurchaseMonitor';
 import { PurgeScheduler } from './src/navigation/PurgeScheduler';
 import { ReminderScheduler } from './src/navigation/ReminderScheduler';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -37,6 +38,7 @@ function AppContent({ platform, loadServices }: AppProps): ReactElement {
         store={startup.store}
       >
         <RootNavigator />
+        <PurchaseMonitor />
         <PurgeScheduler />
         <ReminderScheduler />
         <CalendarImportScheduler />

@@ -1,6 +1,7 @@
 import type { Platform } from '../../src/platform/Platform';
 import { uuidGenerator } from '../../src/platform/uuidGenerator';
 import { createServerConnection } from '../../src/platform/ServerConnection';
+import { browserBilling } from './browserBilling';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDeepLinks } from './browserDeepLinks';
 import { browserDeviceCalendar } from './browserDeviceCalendar';
@@ -21,6 +22,7 @@ import { getServerUrl } from './getServerUrl';
 export function createBrowserPlatform(storage: BrowserStorage): Platform {
   const fileStorage = createBrowserFileStorage(storage);
   return {
+    billing: browserBilling,
     clipboard: createBrowserClipboard(),
     clock: { getTime: () => Date.now() },
     DatePicker: BrowserDatePicker,

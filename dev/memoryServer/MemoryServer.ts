@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Socket } from '../../src/platform/ServerConnection';
 import { HttpError } from './HttpError';
 import { MemoryAccount } from './MemoryAccount';
+import { PurchaseStore } from './PurchaseStore';
 import type { Switches } from './schemas';
 import { SignInStore, type SignInMail } from './SignInStore';
 
@@ -9,6 +10,7 @@ const UPDATE_MESSAGE = JSON.stringify({ type: 'sync' });
 
 /** The state of the in-memory server. `routes.ts` maps requests onto it. */
 export class MemoryServer {
+  readonly purchaseStore = new PurchaseStore();
   readonly signInStore: SignInStore;
 
   private switches: Switches = {
@@ -42,6 +44,7 @@ export class MemoryServer {
   }
 
   deleteAccount(email: string): void {
+    this.purchaseStore.deletePurchases(this.getOrCreateAccount(email).user.id);
     this.accountsByEmail.delete(email);
     for (const [token, sessionEmail] of this.emailsByToken) {
       if (sessionEmail === email) {
@@ -82,7 +85,7 @@ export class MemoryServer {
     this.tokensBySocket.delete(socket);
   }
 
-  private notifySockets(email: string): void {
+  notifySockets(email: string): void {
     for (const [socket, token] of this.tokensBySocket) {
       if (this.emailsByToken.get(token) === email) {
         socket.send(UPDATE_MESSAGE);

@@ -1,7 +1,8 @@
 import { z, ZodError } from 'zod';
-import type { ErrorResponse, ResponseBody } from '../../src/api/types';
+import type { ErrorResponse, ResponseBody, User } from '../../src/api/types';
 import { HttpError } from './HttpError';
 import type { MemoryServer } from './MemoryServer';
+import { purchaseRequestSchema } from './PurchaseStore';
 import {
   codeRequestSchema,
   fetchRequestSchema,
@@ -66,6 +67,19 @@ function verifySignIn(
   };
 }
 
+function recordPurchase(
+  server: MemoryServer,
+  user: User,
+  request: ServerRequest,
+): ResponseBody<'/purchases'> {
+  const response = server.purchaseStore.recordPurchase(
+    user,
+    parseBody(purchaseRequestSchema, request),
+  );
+  server.notifySockets(user.email);
+  return response;
+}
+
 function routeTopicRequest(store: TopicStore, request: ServerRequest): unknown {
   const [encodedName, action] = request.url
     .slice(TOPICS_PATH.length)
@@ -111,6 +125,8 @@ async function routeAccountRequest(
   switch (`${method} ${url}`) {
     case 'POST /sync':
       return account.syncRecords(parseBody(syncRequestSchema, request));
+    case 'POST /purchases':
+      return recordPurchase(server, account.user, request);
     case 'POST /auth/logout':
       return server.deleteSession(token);
     case 'GET /me':

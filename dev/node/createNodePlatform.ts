@@ -3,6 +3,7 @@ import { uuidGenerator } from '../../src/platform/uuidGenerator';
 import type { SecureStorage } from '../../src/platform/SecureStorage';
 import type { SqlDriver } from '../../src/platform/SqlDriver';
 import { createMemoryClipboard } from '../shared/createMemoryClipboard';
+import { FakeBilling } from '../shared/FakeBilling';
 import { MemoryDeepLinks } from '../shared/MemoryDeepLinks';
 import { MemoryDeviceCalendar } from '../shared/MemoryDeviceCalendar';
 import { MemoryNotifications } from '../shared/MemoryNotifications';
@@ -33,6 +34,7 @@ function createMemorySecureStorage(): SecureStorage {
 export function createNodePlatform(sqlDriver: SqlDriver): Platform {
   const fileStorage = createMemoryFileStorage();
   return {
+    billing: new FakeBilling(),
     clipboard: createMemoryClipboard(),
     clock: { getTime: () => Date.now() },
     DatePicker: NodeDatePicker,

@@ -2,6 +2,7 @@ import type { Entitlement } from '../../src/models/limits';
 import type { Platform } from '../../src/platform/Platform';
 import type { Services } from '../../src/services/createServices';
 import type { SampleIds } from '../sampleData/SampleWriter';
+import type { FakeBilling } from '../shared/FakeBilling';
 import type { FileStore } from '../shared/KeyValueFileStorage';
 import type { MemoryDeviceCalendar } from '../shared/MemoryDeviceCalendar';
 import type { MemoryNotifications } from '../shared/MemoryNotifications';
@@ -11,6 +12,7 @@ import type { SimulatedPermission } from '../shared/SimulatedPermission';
 export interface PreviewHandle {
   platform: Platform;
   services: Services;
+  billing: FakeBilling;
   deviceCalendar: MemoryDeviceCalendar;
   /** `denied` revokes access to every picked directory, until one is picked again. */
   directoryPermission: SimulatedPermission;
@@ -21,6 +23,7 @@ export interface PreviewHandle {
   hasPhotoAccess(): boolean;
   setPhotoAccess(isGranted: boolean): void;
   getEntitlement(): Promise<Entitlement>;
+  /** `free` also removes the purchase from the device and the fake store. */
   setEntitlement(entitlement: Entitlement): Promise<void>;
 }
 

@@ -1,6 +1,8 @@
 import { entitlementPreference } from '../../src/models/preferences';
+import { purchasePreference } from '../../src/models/purchases';
 import type { Platform } from '../../src/platform/Platform';
 import type { Services } from '../../src/services/createServices';
+import { browserBilling } from '../browser/browserBilling';
 import { browserDeepLinks } from '../browser/browserDeepLinks';
 import { browserDeviceCalendar } from '../browser/browserDeviceCalendar';
 import { directoryPermission } from '../browser/browserExternalStorage';
@@ -17,6 +19,7 @@ export function createPreviewHandle(
   return {
     platform,
     services,
+    billing: browserBilling,
     deviceCalendar: browserDeviceCalendar,
     directoryPermission,
     notifications: browserNotifications,
@@ -26,7 +29,12 @@ export function createPreviewHandle(
     setPhotoAccess,
     getEntitlement: async () =>
       preferenceService.getPreference(entitlementPreference),
-    setEntitlement: entitlement =>
-      preferenceService.setPreference(entitlementPreference, entitlement),
+    async setEntitlement(entitlement) {
+      if (entitlement === 'free') {
+        browserBilling.deleteOrder();
+        await preferenceService.setPreference(purchasePreference, null);
+      }
+      await preferenceService.setPreference(entitlementPreference, entitlement);
+    },
   };
 }

@@ -14,11 +14,13 @@ export function useOpenNewObject(): OpenNewObject {
 
   return useCallback(
     async newObject => {
-      const canCreate = await runAction(() =>
-        objectService.assertCanCreateObject(newObject.universeId),
+      const openEditor = (): void => openScreen('ObjectEditor', { newObject });
+      const canCreate = await runAction(
+        () => objectService.assertCanCreateObject(newObject.universeId),
+        { onUnlock: openEditor },
       );
       if (canCreate) {
-        openScreen('ObjectEditor', { newObject });
+        openEditor();
       }
     },
     [objectService, openScreen, runAction],

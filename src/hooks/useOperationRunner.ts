@@ -10,7 +10,7 @@ export interface ActiveOperation extends Progress {
 interface OperationRunner {
   /** Stays null for an operation that completes in one step, so its progress does not flash. */
   activeOperation: ActiveOperation | null;
-  /** Handles failures as `useActionRunner` does. Does nothing while another operation runs. */
+  /** Handles failures as `useActionRunner` does, and runs again after an upgrade. Does nothing while another operation runs. */
   runOperation: (
     title: string,
     operation: (options: OperationOptions) => Promise<unknown>,
@@ -25,30 +25,33 @@ export function useOperationRunner(): OperationRunner {
   const controllerRef = useRef<AbortController | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  return {
-    activeOperation,
-    runOperation: async (title, operation) => {
-      if (controllerRef.current !== null) {
-        return;
-      }
-      const controller = new AbortController();
-      controllerRef.current = controller;
+  const runOperation: OperationRunner['runOperation'] = async (
+    title,
+    operation,
+  ) => {
+    if (controllerRef.current !== null) {
+      return;
+    }
+    const controller = new AbortController();
+    controllerRef.current = controller;
 
-      function onProgress(progress: Progress): void {
-        if (progress.completedCount < progress.totalCount) {
-          setActiveOperation({
-            ...progress,
-            title,
-            onCancel: () => controller.abort(),
-          });
-        }
+    function onProgress(progress: Progress): void {
+      if (progress.completedCount < progress.totalCount) {
+        setActiveOperation({
+          ...progress,
+          title,
+          onCancel: () => controller.abort(),
+        });
       }
+    }
 
-      await runAction(() =>
-        operation({ signal: controller.signal, onProgress }),
-      );
-      controllerRef.current = null;
-      setActiveOperation(null);
-    },
+    await runAction(
+      () => operation({ signal: controller.signal, onProgress }),
+      { onUnlock: () => runOperation(title, operation) },
+    );
+    controllerRef.current = null;
+    setActiveOperation(null);
   };
+
+  return { activeOperation, runOperation };
 }

@@ -1,3 +1,4 @@
+import type { Billing } from './Billing';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { DatePicker } from './DatePicker';
@@ -21,6 +22,7 @@ import type { WebView } from './WebView';
 
 /** The device capabilities that the app uses. The entry point passes them in. */
 export interface Platform {
+  billing: Billing;
   clipboard: Clipboard;
   clock: Clock;
   DatePicker: DatePicker;

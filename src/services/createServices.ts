@@ -4,6 +4,7 @@ import type { Platform } from '../platform/Platform';
 import { AccountService } from './account/AccountService';
 import { AssetService } from './assets/AssetService';
 import { AutomationService } from './automations/AutomationService';
+import { BillingService } from './billing/BillingService';
 import { CalendarImportService } from './calendar/CalendarImportService';
 import { CalendarService } from './calendar/CalendarService';
 import { GraphService } from './graph/GraphService';
@@ -36,6 +37,7 @@ export interface Services {
   accountService: AccountService;
   assetService: AssetService;
   automationService: AutomationService;
+  billingService: BillingService;
   conflictService: ConflictService;
   calendarImportService: CalendarImportService;
   calendarService: CalendarService;
@@ -117,6 +119,13 @@ export async function createServices(platform: Platform): Promise<Services> {
     accountService,
     assetService,
     automationService,
+    billingService: new BillingService({
+      accountService,
+      apiClient,
+      billing: platform.billing,
+      dataStore,
+      networkStatus: platform.networkStatus,
+    }),
     conflictService: new ConflictService(dataStore),
     calendarImportService: new CalendarImportService(
       dataStore,

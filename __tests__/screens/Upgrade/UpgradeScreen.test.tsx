@@ -1,6 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import {
+  FakeBilling,
+  type BillingResult,
+} from '../../../dev/shared/FakeBilling';
 import { createTestContext } from '../../support/createTestContext';
 import { renderScreen } from '../../support/renderApp';
+
+async function renderUpgrade(result: BillingResult) {
+  const billing = new FakeBilling({ result, order: null });
+  const context = await createTestContext({ platform: { billing } });
+  const app = await renderScreen(context, 'Upgrade');
+  const pressButton = async (name: string) =>
+    app.user.press(
+      await screen.findByRole('button', { name, disabled: false }),
+    );
+  return { ...app, billing, context, pressButton };
+}
 
 test.each([
   [47, '47 of 50 objects'],
@@ -45,4 +60,61 @@ test('returns to the previous screen when closed', async () => {
   await user.press(await screen.findByRole('button', { name: 'Close' }));
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Settings' });
+});
+
+test.each([
+  ['pending', 'Payment pending'],
+  ['failed', 'The payment didn’t go through'],
+  ['cancelled', 'Purchase cancelled'],
+] as const)('explains a %s purchase', async (result, expected) => {
+  const { pressButton } = await renderUpgrade(result);
+
+  await pressButton('Unlock Asterism');
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('reports a pending purchase that the store declines', async () => {
+  const { billing, context, pressButton } = await renderUpgrade('pending');
+  await pressButton('Unlock Asterism');
+  await screen.findByRole('button', {
+    name: 'Unlock Asterism',
+    disabled: true,
+    busy: false,
+  });
+  billing.deleteOrder();
+
+  await act(() => context.billingService.refreshPurchase());
+
+  expect(
+    await screen.findByText('The payment didn’t go through'),
+  ).toBeOnTheScreen();
+});
+
+test('loads the price again after the store was unavailable', async () => {
+  const { billing, pressButton } = await renderUpgrade('unavailable');
+  await screen.findByText('The store isn’t available');
+  billing.setResult('paid');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('€24.99')).toBeOnTheScreen();
+});
+
+test('explains a restore that finds no purchase', async () => {
+  const { pressButton } = await renderUpgrade('paid');
+
+  await pressButton('Restore purchase');
+
+  expect(await screen.findByText('No purchase found')).toBeOnTheScreen();
+});
+
+test('closes after restoring a purchase', async () => {
+  const { billing, getCurrentRoute, pressButton } = await renderUpgrade('paid');
+  await billing.purchase();
+
+  await pressButton('Restore purchase');
+
+  await screen.findByText('Asterism is unlocked. Thank you!');
+  expect(getCurrentRoute()).toMatchObject({ name: 'Universes' });
 });

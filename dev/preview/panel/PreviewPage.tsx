@@ -9,6 +9,7 @@ import { PhotosSection } from './sections/PhotosSection';
 import { SampleDataSection } from './sections/SampleDataSection';
 import { SignInSection } from './sections/SignInSection';
 import { StorageSection } from './sections/StorageSection';
+import { StoreSection } from './sections/StoreSection';
 
 /** The app at phone size, beside the controls for its stand-ins. */
 export function PreviewPage(): ReactElement {
@@ -46,6 +47,7 @@ export function PreviewPage(): ReactElement {
         {handle && <SignInSection handle={handle} />}
         <NetworkSection />
         {handle && <EntitlementSection handle={handle} />}
+        {handle && <StoreSection handle={handle} />}
         {handle && <PhotosSection handle={handle} />}
         {handle && <DirectorySection handle={handle} />}
         {handle && <SampleDataSection handle={handle} />}

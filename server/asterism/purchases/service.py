@@ -65,7 +65,8 @@ def record_purchase(
 ) -> PurchaseResponse:
     user = lock_user(session, user_id)
     purchase = get_or_create_purchase(session, user_id, store, verified.transaction_id)
-    purchase.status = max(purchase.status, verified.status, key=STATUS_ORDER.index)
+    if STATUS_ORDER.index(verified.status) > STATUS_ORDER.index(purchase.status):
+        purchase.status = verified.status
     if verified.price:
         purchase.amount = verified.price.amount
         purchase.currency = verified.price.currency

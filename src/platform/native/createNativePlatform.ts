@@ -9,6 +9,7 @@ import { AndroidDatePicker } from './AndroidDatePicker';
 import { createNativeNetworkStatus } from './createNativeNetworkStatus';
 import { IosDatePicker } from './IosDatePicker';
 import { KeychainStorage } from './KeychainStorage';
+import { nativeBilling } from './nativeBilling';
 import { nativeClipboard } from './nativeClipboard';
 import { nativeDeepLinks } from './nativeDeepLinks';
 import { nativeDeviceCalendar } from './nativeDeviceCalendar';
@@ -24,6 +25,7 @@ import { NotifeeNotifications } from './NotifeeNotifications';
 
 export function createNativePlatform(serverUrl: string): Platform {
   return {
+    billing: nativeBilling,
     clipboard: nativeClipboard,
     clock: { getTime: () => Date.now() },
     DatePicker:

@@ -13,7 +13,9 @@ import {
 } from '../../components';
 import { FREE_OBJECT_LIMIT, FREE_UNIVERSE_LIMIT } from '../../models/limits';
 import type { ScreenProps } from '../../navigation/types';
+import { AccountNotice } from './components/AccountNotice';
 import { BenefitList } from './components/BenefitList';
+import { PurchasePanel } from './components/PurchasePanel';
 import { UsageCard } from './components/UsageCard';
 import { createStyles } from './styles/UpgradeScreen.styles';
 import { useUpgradeViewModel } from './viewmodel/useUpgradeViewModel';
@@ -21,7 +23,9 @@ import { useUpgradeViewModel } from './viewmodel/useUpgradeViewModel';
 export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { universesQuery, hasFullVersion, goBack } = useUpgradeViewModel();
+  const { universesQuery, initialEntitlement, goBack } = useUpgradeViewModel();
+  const isFreePlan = initialEntitlement === 'free';
+  const hasFullVersion = initialEntitlement === 'full';
   const violation = route.params?.violation;
 
   return (
@@ -29,6 +33,7 @@ export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>): ReactElement {
       isScrollable
       background="surface"
       header={<ScreenHeader isModal hasBorder={false} onBack={goBack} />}
+      footer={isFreePlan && <PurchasePanel />}
     >
       <View style={styles.introduction}>
         <AsterismMark />
@@ -44,7 +49,8 @@ export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>): ReactElement {
               })}
         </AppText>
       </View>
-      {!hasFullVersion && (
+      {hasFullVersion && <AccountNotice />}
+      {isFreePlan && (
         <View style={styles.usage}>
           {violation && (
             <Notice

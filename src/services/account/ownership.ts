@@ -8,6 +8,7 @@ import {
   appearancePreference,
   entitlementPreference,
 } from '../../models/preferences';
+import { purchasePreference } from '../../models/purchases';
 import {
   checkpointPreference,
   lastFileNumberPreference,
@@ -27,6 +28,7 @@ const DEVICE_PREFERENCES = [
   entitlementPreference,
   isUnlockedByAccountPreference,
   lastFileNumberPreference,
+  purchasePreference,
   syncModePreference,
 ];
 

@@ -13,15 +13,18 @@ export function EntitlementSection({
   const [isFull, setIsFull] = useState(false);
 
   useEffect(() => {
-    handle
-      .getEntitlement()
-      .then(entitlement => setIsFull(entitlement === 'full'));
+    async function loadEntitlement(): Promise<void> {
+      setIsFull((await handle.getEntitlement()) === 'full');
+    }
+    loadEntitlement();
+    return handle.services.dataStore.subscribeToChanges(
+      ({ preferenceKeys }) => {
+        if (preferenceKeys.size > 0) {
+          loadEntitlement();
+        }
+      },
+    );
   }, [handle]);
-
-  async function changeEntitlement(isChecked: boolean): Promise<void> {
-    await handle.setEntitlement(isChecked ? 'full' : 'free');
-    setIsFull(isChecked);
-  }
 
   return (
     <PanelSection title="Entitlement">
@@ -29,7 +32,9 @@ export function EntitlementSection({
         title="Full version"
         description="Unlimited universes and objects"
         isChecked={isFull}
-        onChange={changeEntitlement}
+        onChange={isChecked =>
+          handle.setEntitlement(isChecked ? 'full' : 'free')
+        }
       />
     </PanelSection>
   );

@@ -38,8 +38,9 @@ export function useUniversesViewModel(): UniversesViewModel {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   async function openCreateDialog(): Promise<void> {
-    const canCreate = await runAction(() =>
-      universeService.assertCanCreateUniverse(),
+    const canCreate = await runAction(
+      () => universeService.assertCanCreateUniverse(),
+      { onUnlock: () => setIsCreateDialogVisible(true) },
     );
     setIsCreateDialogVisible(canCreate);
   }

@@ -8,5 +8,6 @@ export const createStyles = ({ spacing }: Theme) =>
     introduction: { alignItems: 'center', gap: spacing.xs },
     title: { marginTop: spacing.md, textAlign: 'center' },
     message: { maxWidth: MAX_MESSAGE_WIDTH, textAlign: 'center' },
+    accountNotice: { marginTop: spacing.lg },
     usage: { gap: spacing.md, marginTop: spacing.lg },
   });

@@ -1,0 +1,44 @@
+import { expect, test } from './support/fixtures';
+import { seedUniverse } from './support/seedUniverse';
+
+test('opens the editor of the 51st object after paying', async ({
+  app,
+  page,
+}) => {
+  await seedUniverse(app, 'Studio', 50);
+  await page.getByRole('button', { name: 'Studio' }).tap();
+  await page.getByRole('button', { name: 'New object' }).tap();
+  await page.getByRole('button', { name: 'Task', exact: true }).tap();
+
+  await page.getByRole('button', { name: 'Unlock Asterism' }).tap();
+
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
+});
+
+test('completes the duplication of a universe after paying', async ({
+  app,
+  page,
+  touch,
+}) => {
+  for (const name of ['Studio', 'Garden', 'Kitchen']) {
+    await seedUniverse(app, name, 1);
+  }
+  await touch.longPress(page.getByRole('button', { name: 'Studio' }));
+  await page.getByRole('button', { name: 'Duplicate' }).tap();
+
+  await page.getByRole('button', { name: 'Unlock Asterism' }).tap();
+
+  await expect(page.getByRole('button', { name: 'Studio' })).toHaveCount(2);
+});
+
+test('unlocks at launch when the store account owns the product', async ({
+  app,
+}) => {
+  await app.evaluate(({ billing }) => billing.purchase());
+
+  await app.reload();
+
+  await expect
+    .poll(() => app.evaluate(handle => handle.getEntitlement()))
+    .toBe('full');
+});
