@@ -12,6 +12,7 @@ import {
   useStyles,
 } from '../../../components';
 import { DatePickerButton } from '../../../editors/shared/items/DatePickerButton';
+import { toggleElement } from '../../../models/arrays';
 import {
   getTimeOfDay,
   type Schedule,
@@ -50,11 +51,7 @@ export function ScheduleForm({
   );
 
   function toggleDay(index: number): void {
-    setWeeklyDays(days =>
-      days.includes(index)
-        ? days.filter(day => day !== index)
-        : [...days, index],
-    );
+    setWeeklyDays(days => toggleElement(days, index));
   }
 
   function setTime(time: number): void {
