@@ -65,3 +65,37 @@ test('fails with the line, the value and the fix for an ambiguous cell', async (
     ],
   });
 });
+
+test('prints a Markdown export', async () => {
+  const result = await runInspect(
+    ['vault/Tenmoku.md', '--export', 'markdown'],
+    directory,
+  );
+
+  expect(result.outputLines).toEqual(['Rich in **iron**']);
+});
+
+test('prints a table as CSV', async () => {
+  writeFileSync(join(directory, 'cones.csv'), 'Pot,Cone\nBowl,6');
+
+  const result = await runInspect(['cones.csv', '--export', 'csv'], directory);
+
+  expect(result.outputLines[0].trim()).toBe('Pot,"Cone"\r\nBowl,6');
+});
+
+test('takes its own JSON export as input', async () => {
+  const { outputLines } = await runInspect(
+    ['vault', '--export', 'json'],
+    directory,
+  );
+  writeFileSync(join(directory, 'vault.json'), outputLines[0]);
+
+  const result = await runInspect(
+    ['vault.json', '--search', 'iron'],
+    directory,
+  );
+
+  expect(result.outputLines).toEqual([
+    '{"typeId":"markdown","title":"Tenmoku","fields":{}}',
+  ]);
+});

@@ -1,4 +1,8 @@
-import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import {
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+} from '@react-native-documents/picker';
 import { nativeDocumentPicker } from '../../src/platform/native/nativeDocumentPicker';
 import { nativeFileStorage } from '../../src/platform/native/nativeFileStorage';
 import { deleteAllFiles } from './support/mockNativeFs';
@@ -11,6 +15,7 @@ jest.mock('@react-native-documents/picker', () => ({
   isErrorWithCode: error => 'code' in error,
   keepLocalCopy: jest.fn(),
   pick: jest.fn(),
+  saveDocuments: jest.fn(),
 }));
 
 afterEach(deleteAllFiles);
@@ -85,4 +90,45 @@ test('leaves no copies when one file cannot be copied', async () => {
   await expect(pickDocuments()).rejects.toThrow('No space left');
 
   expect(await nativeFileStorage.hasFile('cache/1/document')).toBe(false);
+});
+
+describe('saveDocument', () => {
+  const file = {
+    uri: 'file:///cache/Studio.json',
+    fileName: 'Studio.json',
+    mimeType: 'application/json',
+  };
+
+  test('asks the system for a copy with the name and type', async () => {
+    saveDocuments.mockResolvedValueOnce([{ name: null, error: null }]);
+
+    await nativeDocumentPicker.saveDocument(file);
+
+    expect(saveDocuments).toHaveBeenLastCalledWith({
+      sourceUris: ['file:///cache/Studio.json'],
+      fileName: 'Studio.json',
+      mimeType: 'application/json',
+      copy: true,
+    });
+  });
+
+  test('returns the name that the user chose', async () => {
+    saveDocuments.mockResolvedValueOnce([{ name: 'Mine.json', error: null }]);
+
+    expect(await nativeDocumentPicker.saveDocument(file)).toBe('Mine.json');
+  });
+
+  test('returns null when the user cancels', async () => {
+    saveDocuments.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
+
+    expect(await nativeDocumentPicker.saveDocument(file)).toBeNull();
+  });
+
+  test('rejects when the response reports a failed write', async () => {
+    saveDocuments.mockResolvedValueOnce([{ name: null, error: 'No space' }]);
+
+    await expect(nativeDocumentPicker.saveDocument(file)).rejects.toThrow(
+      'No space',
+    );
+  });
 });

@@ -13,9 +13,9 @@ function closeDatabases() {
 beforeEach(closeDatabases);
 afterAll(closeDatabases);
 
-/** An empty SQLite 3.22 database that is closed after the test. */
-export function createTestSqlDriver() {
-  const sqlDriver = createAndroidSqlDriver();
+/** A SQLite 3.22 database, empty by default, that is closed after the test. */
+export function createTestSqlDriver(fileBytes?: Uint8Array) {
+  const sqlDriver = createAndroidSqlDriver(fileBytes);
   openDrivers.push(sqlDriver);
   return sqlDriver;
 }

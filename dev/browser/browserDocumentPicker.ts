@@ -2,12 +2,19 @@ import type {
   DocumentPicker,
   PickedDocument,
 } from '../../src/platform/DocumentPicker';
+import { browserShareSheet } from './browserShareSheet';
 import { chooseFiles } from './chooseFiles';
 
 export const browserDocumentPicker: DocumentPicker = {
   async pickDocuments({ allowMultiple }) {
     const files = await chooseFiles({ multiple: allowMultiple });
     return files.map(createPickedDocument);
+  },
+
+  /** Downloads the file, as sharing does. */
+  async saveDocument(file) {
+    await browserShareSheet.shareFile(file);
+    return file.fileName;
   },
 };
 

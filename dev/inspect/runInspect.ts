@@ -6,6 +6,7 @@ import { UserFacingError } from '../../src/models/errors';
 import { entitlementPreference } from '../../src/models/preferences';
 import type { ObjectHeader } from '../../src/models/records';
 import type { SearchCursor } from '../../src/models/search';
+import type { PickedDocument } from '../../src/platform/DocumentPicker';
 import type { SqlConnection } from '../../src/platform/SqlDriver';
 import {
   createServices,
@@ -20,16 +21,18 @@ import {
 import { InvalidQueryError } from '../../src/services/query/queryErrors';
 import { executeStatement } from '../browser/JournalingSqlConnection';
 import { createNodePlatform } from '../node/createNodePlatform';
+import { formatExport, INSPECT_FORMATS } from './formatExport';
 import { formatObjects } from './formatObjects';
-import { listDocuments } from './listDocuments';
+import { restoreBackups } from './restoreBackups';
 
 const USAGE =
-  'Usage: npm run -s inspect -- <path>... (--query <text> | --search <text>)';
+  'Usage: npm run -s inspect -- <path>... (--query <text> | --search <text> | --export json|csv|markdown)';
 const SEARCH_PAGE_SIZE = 500;
 
 interface InspectRequest {
   paths: string[];
-  mode: 'query' | 'search';
+  mode: 'query' | 'search' | 'export';
+  /** The query, the search text or the export format. */
   text: string;
 }
 
@@ -46,19 +49,24 @@ function parseRequest(
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
-    options: { query: { type: 'string' }, search: { type: 'string' } },
+    options: {
+      query: { type: 'string' },
+      search: { type: 'string' },
+      export: { type: 'string' },
+    },
   });
-  const text = values.query ?? values.search;
+  const text = values.query ?? values.search ?? values.export;
   if (
     positionals.length === 0 ||
     text === undefined ||
-    Object.keys(values).length > 1
+    Object.keys(values).length > 1 ||
+    (values.export !== undefined && !INSPECT_FORMATS.includes(text))
   ) {
     throw new Error(USAGE);
   }
   return {
     paths: positionals.map(path => resolve(workingDirectory, path)),
-    mode: values.query === undefined ? 'search' : 'query',
+    mode: Object.keys(values)[0] as InspectRequest['mode'],
     text,
   };
 }
@@ -109,38 +117,54 @@ function formatError(error: unknown): string[] {
   return [error instanceof Error ? error.message : String(error)];
 }
 
-/** Imports files into an empty in-memory database, then runs a query or a search on them. */
+/** Appends the skipped files and the warnings to `errorLines`. */
+async function importDocuments(
+  { importService }: Services,
+  documents: readonly PickedDocument[],
+  errorLines: string[],
+): Promise<void> {
+  const plan = await importService.planImport(documents);
+  errorLines.push(
+    ...plan.skippedFiles.map(file => `Skipped ${formatDiagnostic(file)}`),
+    ...listWarnings(plan).map(formatDiagnostic),
+  );
+  if (countObjects(plan) === 0) {
+    throw new UserFacingError(
+      'Import plan has no objects',
+      'fileImport.nothingFound.title',
+    );
+  }
+  await importService.runImport(plan, {
+    newUniverseName:
+      plan.suggestedUniverseName || i18n.t('fileImport.defaultUniverseName'),
+  });
+}
+
+/** Imports or restores files into an empty in-memory database, then queries, searches or exports them. */
 export async function runInspect(
   args: string[],
   workingDirectory: string,
 ): Promise<InspectResult> {
-  let errorLines: string[] = [];
+  const errorLines: string[] = [];
   try {
     const request = parseRequest(args, workingDirectory);
-    const services = await createServices(
-      createNodePlatform({ openConnection }),
+    const platform = createNodePlatform({ openConnection });
+    const services = await createServices(platform);
+    await services.preferenceService.setPreference(
+      entitlementPreference,
+      'full',
     );
-    const { importService, preferenceService } = services;
-    await preferenceService.setPreference(entitlementPreference, 'full');
 
-    const plan = await importService.planImport(listDocuments(request.paths));
-    errorLines = [
-      ...plan.skippedFiles.map(file => `Skipped ${formatDiagnostic(file)}`),
-      ...listWarnings(plan).map(formatDiagnostic),
-    ];
-    if (countObjects(plan) === 0) {
-      throw new UserFacingError(
-        'Import plan has no objects',
-        'fileImport.nothingFound.title',
-      );
+    const documents = await restoreBackups(services, request.paths);
+    const universes = await services.universeService.listUniverses();
+    if (documents.length > 0 || universes.length === 0) {
+      await importDocuments(services, documents, errorLines);
     }
-    await importService.runImport(plan, {
-      newUniverseName:
-        plan.suggestedUniverseName || i18n.t('fileImport.defaultUniverseName'),
-    });
 
-    const matches = await listMatches(services, request);
-    const outputLines = await formatObjects(services, matches);
+    const outputLines =
+      request.mode === 'export'
+        ? await formatExport(services, platform.fileStorage, request.text)
+        : await formatObjects(services, await listMatches(services, request));
     return { exitCode: 0, outputLines, errorLines };
   } catch (error) {
     return {

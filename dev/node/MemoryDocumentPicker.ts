@@ -2,9 +2,11 @@ import type {
   DocumentPicker,
   PickedDocument,
 } from '../../src/platform/DocumentPicker';
+import type { SharedFile } from '../../src/platform/ShareSheet';
 
 /** Returns queued selections in order. With none queued, it acts as a cancelled picker. */
 export class MemoryDocumentPicker implements DocumentPicker {
+  readonly savedFiles: SharedFile[] = [];
   private readonly selections: PickedDocument[][] = [];
 
   enqueueSelection(documents: PickedDocument[]): void {
@@ -13,6 +15,11 @@ export class MemoryDocumentPicker implements DocumentPicker {
 
   async pickDocuments(): Promise<PickedDocument[]> {
     return this.selections.shift() ?? [];
+  }
+
+  async saveDocument(file: SharedFile): Promise<string | null> {
+    this.savedFiles.push(file);
+    return file.fileName;
   }
 }
 

@@ -8,6 +8,8 @@ const MAX_ROW_BYTES = 2 * 1024 * 1024;
 const TYPED_BINDING_PATTERN = /^\s*(INSERT|UPDATE|DELETE)\s/i;
 
 export interface ClosableSqlDriver extends SqlDriver {
+  /** Returns the content of the database's file. */
+  exportDatabase(): Uint8Array;
   closeDatabase(): void;
 }
 
@@ -34,8 +36,10 @@ function assertRowSize(row: SqlRow): void {
  * An in-memory database that behaves like the oldest supported phone: SQLite 3.22
  * behind Android's parameter binding. Every connection opens the same database.
  */
-export function createAndroidSqlDriver(): ClosableSqlDriver {
-  const database = new sqlite.Database();
+export function createAndroidSqlDriver(
+  fileBytes?: Uint8Array,
+): ClosableSqlDriver {
+  const database = new sqlite.Database(fileBytes);
   // The emulated file system makes a journal file slow.
   database.run('PRAGMA journal_mode = MEMORY');
 
@@ -59,6 +63,7 @@ export function createAndroidSqlDriver(): ClosableSqlDriver {
 
   return {
     openConnection: async () => ({ executeSql }),
+    exportDatabase: () => database.export(),
     closeDatabase: () => database.close(),
   };
 }

@@ -11,6 +11,7 @@ declare module 'sql.js-3.22' {
   export interface Database {
     prepare(sql: string): Statement;
     run(sql: string): void;
+    export(): Uint8Array;
     close(): void;
   }
 

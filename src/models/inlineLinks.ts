@@ -15,7 +15,8 @@ const URL_LINK =
 const LINK_DEFINITION =
   /^ {0,3}\[(?!\^)[^[\]\n]+\]: *(<[^<>\n]*>|[^\s[]\S*)(?: +".*")? *$/;
 const HTML_IMAGE = /<img\s(?=[^<>]*>)[^<>]*?\bsrc=["']([^"'<>]*)["'][^<>]*>/;
-const LINK_PATTERN = new RegExp(
+/** Its groups are a wiki link's content, a label, its URL, a definition's URL and an image's URL. */
+export const LINK_PATTERN = new RegExp(
   [ESCAPE, WIKI_LINK, URL_LINK, LINK_DEFINITION, HTML_IMAGE]
     .map(pattern => pattern.source)
     .join('|'),

@@ -5,11 +5,13 @@ import { AutomationRunsScreen } from '../screens/AutomationRuns/AutomationRunsSc
 import { AutomationsScreen } from '../screens/Automations/AutomationsScreen';
 import { CalendarImportScreen } from '../screens/CalendarImport/CalendarImportScreen';
 import { ConflictsScreen } from '../screens/Conflicts/ConflictsScreen';
+import { ExportScreen } from '../screens/Export/ExportScreen';
 import { GraphScreen } from '../screens/Graph/GraphScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
 import { ObjectEditorScreen } from '../screens/ObjectEditor/ObjectEditorScreen';
 import { ObjectListScreen } from '../screens/ObjectList/ObjectListScreen';
 import { RejectionsScreen } from '../screens/Rejections/RejectionsScreen';
+import { RestoreScreen } from '../screens/Restore/RestoreScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { ShortcutsScreen } from '../screens/Shortcuts/ShortcutsScreen';
@@ -40,6 +42,7 @@ export const screens: ScreenRegistry = {
   Automations: { getComponent: () => AutomationsScreen },
   CalendarImport: { getComponent: () => CalendarImportScreen },
   Conflicts: { getComponent: () => ConflictsScreen },
+  Export: { getComponent: () => ExportScreen },
   Graph: { getComponent: () => GraphScreen, options: CANVAS_OPTIONS },
   Import: { getComponent: () => ImportScreen },
   ObjectEditor: {
@@ -48,6 +51,7 @@ export const screens: ScreenRegistry = {
   },
   ObjectList: { getComponent: () => ObjectListScreen },
   Rejections: { getComponent: () => RejectionsScreen },
+  Restore: { getComponent: () => RestoreScreen },
   Search: { getComponent: () => SearchScreen },
   Settings: { getComponent: () => SettingsScreen },
   Shortcuts: { getComponent: () => ShortcutsScreen },

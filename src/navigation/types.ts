@@ -26,6 +26,8 @@ export type TabStackParamList = {
   Conflicts: undefined;
   Rejections: undefined;
   Import: undefined;
+  Export: undefined;
+  Restore: undefined;
 };
 
 /** The screens that cover the tab bar. */
@@ -69,6 +71,8 @@ export const TAB_BY_SCREEN: Record<TabScreenName, TabName> = {
   Conflicts: 'SettingsTab',
   Rejections: 'SettingsTab',
   Import: 'SettingsTab',
+  Export: 'SettingsTab',
+  Restore: 'SettingsTab',
 };
 
 export const ROOT_STACK_ID = 'RootStack';

@@ -1,3 +1,5 @@
+import type { SharedFile } from './ShareSheet';
+
 export interface PickedDocument {
   /** The file name with its extension. */
   name: string;
@@ -19,4 +21,6 @@ export interface DocumentPicker {
    * It has no type filter, because providers disagree on the type of `.md` and `.csv` files.
    */
   pickDocuments(options: DocumentPickerOptions): Promise<PickedDocument[]>;
+  /** Lets the user save a copy of `file`. Resolves to its name there, or to null when the user cancels. */
+  saveDocument(file: SharedFile): Promise<string | null>;
 }

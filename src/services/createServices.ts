@@ -5,8 +5,10 @@ import { AccountService } from './account/AccountService';
 import { AssetService } from './assets/AssetService';
 import { AutomationService } from './automations/AutomationService';
 import { BillingService } from './billing/BillingService';
+import { RestoreService } from './backup/RestoreService';
 import { CalendarImportService } from './calendar/CalendarImportService';
 import { CalendarService } from './calendar/CalendarService';
+import { ExportService } from './export/ExportService';
 import { GraphService } from './graph/GraphService';
 import { ImportService } from './import/ImportService';
 import { LinkService } from './links/LinkService';
@@ -44,6 +46,7 @@ export interface Services {
   customTypeService: CustomTypeService;
   dataStore: DataStore;
   editingService: EditingService;
+  exportService: ExportService;
   historyService: HistoryService;
   importService: ImportService;
   graphService: GraphService;
@@ -54,6 +57,7 @@ export interface Services {
   preferenceService: PreferenceService;
   queryService: QueryService;
   reminderService: ReminderService;
+  restoreService: RestoreService;
   savedQueryService: SavedQueryService;
   scheduleService: ScheduleService;
   searchService: SearchService;
@@ -107,12 +111,22 @@ export async function createServices(platform: Platform): Promise<Services> {
     accountService,
     platform.networkStatus,
   );
+  const exportService = new ExportService({
+    assetService,
+    dataStore,
+    editingService,
+    platform,
+  });
   const automationService = new AutomationService({
     clock,
     dataStore,
     deviceLocale: platform.deviceLocale,
     editingService,
-    stepServices: { clipboard: platform.clipboard, topicService },
+    stepServices: {
+      clipboard: platform.clipboard,
+      exportService,
+      topicService,
+    },
   });
   const preferenceService = new PreferenceService(dataStore);
   return {
@@ -136,6 +150,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     customTypeService: new CustomTypeService(dataStore, platform.deviceLocale),
     dataStore,
     editingService,
+    exportService,
     historyService: new HistoryService(dataStore),
     importService: new ImportService(dataStore, assetService, clock),
     graphService: new GraphService(dataStore),
@@ -150,6 +165,7 @@ export async function createServices(platform: Platform): Promise<Services> {
       platform.notifications,
       clock,
     ),
+    restoreService: new RestoreService(dataStore, assetService, clock),
     savedQueryService: new SavedQueryService(dataStore),
     scheduleService: new ScheduleService({
       automationService,

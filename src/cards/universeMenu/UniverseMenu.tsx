@@ -7,6 +7,7 @@ import {
   PromptDialog,
 } from '../../components';
 import type { UniverseSummary } from '../../models/universes';
+import { ExportSheet } from '../export/ExportSheet';
 import { DeleteUniverseDialog } from './DeleteUniverseDialog';
 import { useUniverseActions } from './useUniverseActions';
 
@@ -24,7 +25,7 @@ export function UniverseMenu({
 }: UniverseMenuProps): ReactElement {
   const { t } = useTranslation();
   const [visibleDialog, setVisibleDialog] = useState<
-    'rename' | 'delete' | null
+    'rename' | 'export' | 'delete' | null
   >(null);
   const { activeOperation, renameUniverse, duplicateUniverse, deleteUniverse } =
     useUniverseActions(universe);
@@ -47,6 +48,11 @@ export function UniverseMenu({
             onPress: duplicateUniverse,
           },
           {
+            icon: 'tray-arrow-up',
+            label: t('fileExport.universeAction'),
+            onPress: () => setVisibleDialog('export'),
+          },
+          {
             icon: 'trash-can-outline',
             label: t('common.delete'),
             isDestructive: true,
@@ -62,6 +68,12 @@ export function UniverseMenu({
         initialValue={universe.name}
         confirmLabel={t('common.save')}
         onSubmit={renameUniverse}
+        onClose={() => setVisibleDialog(null)}
+      />
+      <ExportSheet
+        isVisible={visibleDialog === 'export'}
+        subject={{ kind: 'universe', universeId: universe.id }}
+        subtitle={universe.name}
         onClose={() => setVisibleDialog(null)}
       />
       <DeleteUniverseDialog

@@ -8,6 +8,7 @@ export const steps = {
     collections: 'Collections',
     data: 'Data',
     diagrams: 'Diagrams',
+    files: 'Files',
     logic: 'Logic',
   },
   // `output` names the step's value where a later step refers to it.
@@ -167,6 +168,17 @@ export const steps = {
       description: 'Sets the fill, border or text size',
       output: 'Shapes',
     },
+    backUpUniverse: {
+      name: 'Back up universe',
+      description: 'Saves a backup to your folder for automatic backups',
+      output: 'File name',
+    },
+    exportUniverse: {
+      name: 'Export universe',
+      description:
+        'Saves JSON or Markdown to your folder for automatic backups',
+      output: 'File name',
+    },
     countItems: {
       name: 'Count',
       description: 'Passes on the number of items',
@@ -193,6 +205,7 @@ export const steps = {
     document: 'Document',
     fetchCount: 'Newest messages',
     field: 'Field',
+    fileFormat: 'Format',
     fill: 'Fill',
     filter: 'Text in the shape',
     grid: 'Grid',

@@ -4,6 +4,7 @@ import {
   isErrorWithCode,
   keepLocalCopy,
   pick,
+  saveDocuments,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import type { DocumentPicker, PickedDocument } from '../DocumentPicker';
@@ -24,17 +25,40 @@ export const nativeDocumentPicker: DocumentPicker = {
       return documents;
     } catch (error) {
       await Promise.all(documents.map(document => document.deleteCopy()));
-      if (!isErrorWithCode(error)) {
-        throw error;
+      rethrowUnlessCancelled(error);
+      return [];
+    }
+  },
+
+  async saveDocument({ uri, fileName, mimeType }) {
+    try {
+      // Without `copy`, iOS moves the file.
+      const [saved] = await saveDocuments({
+        sourceUris: [uri],
+        fileName,
+        mimeType,
+        copy: true,
+      });
+      if (saved.error) {
+        throw new Error(`Document save failed: error=${saved.error}`);
       }
-      if (error.code === errorCodes.OPERATION_CANCELED) {
-        return [];
-      }
-      // On iOS the rejection may be a plain object.
-      throw new Error(`Document picker failed: code=${error.code}`);
+      return saved.name ?? fileName;
+    } catch (error) {
+      rethrowUnlessCancelled(error);
+      return null;
     }
   },
 };
+
+function rethrowUnlessCancelled(error: unknown): void {
+  if (!isErrorWithCode(error)) {
+    throw error;
+  }
+  if (error.code !== errorCodes.OPERATION_CANCELED) {
+    // On iOS the rejection may be a plain object.
+    throw new Error(`Document picker failed: code=${error.code}`);
+  }
+}
 
 /** An Android `content://` URI supports neither `stat` nor ranged reads, so the file is copied. */
 async function copyDocument({

@@ -3,7 +3,11 @@ import type { IdGenerator } from '../../platform/IdGenerator';
 import { AssetUsageRepository } from '../../repositories/AssetUsageRepository';
 import type { EditingService } from '../editing/EditingService';
 import type { DataStore } from '../objects/DataStore';
-import { assertValidImage } from './imageValidation';
+import {
+  assertValidImage,
+  getImageFormat,
+  SIGNATURE_LENGTH,
+} from './imageValidation';
 
 const ASSET_DIRECTORY = 'documents/assets';
 
@@ -12,6 +16,12 @@ const ASSET_EXTENSION = '.image';
 
 /** Validates and stores an image, and resolves to its new asset key. */
 export type StoreImage = (bytes: Uint8Array) => Promise<string>;
+
+/** Stores an image under its existing key, unless this device already has it. */
+type RestoreImage = (
+  assetKey: string,
+  readBytes: () => Promise<Uint8Array>,
+) => Promise<void>;
 
 function getAssetPath(assetKey: string): FilePath {
   return `${ASSET_DIRECTORY}/${assetKey}${ASSET_EXTENSION}`;
@@ -42,6 +52,16 @@ export class AssetService {
     return this.fileStorage.readFile(getAssetPath(assetKey));
   }
 
+  async readImageFormat(assetKey: string): Promise<string> {
+    return getImageFormat(
+      await this.fileStorage.readRange(
+        getAssetPath(assetKey),
+        0,
+        SIGNATURE_LENGTH,
+      ),
+    );
+  }
+
   getAssetUri(assetKey: string): Promise<string> {
     return this.fileStorage.getFileUri(getAssetPath(assetKey));
   }
@@ -60,15 +80,12 @@ export class AssetService {
     return [...usedKeys].filter(key => !storedKeys.has(key));
   }
 
-  /** Announces the image in a change set. An interrupted write leaves it missing, not truncated. */
+  /** Announces the image in a change set. */
   async storeDownloadedAsset(
     assetKey: string,
     bytes: Uint8Array,
   ): Promise<void> {
-    assertValidImage(bytes);
-    const temporaryPath: FilePath = `cache/sync/${assetKey}`;
-    await this.fileStorage.writeFile(temporaryPath, bytes);
-    await this.fileStorage.moveFile(temporaryPath, getAssetPath(assetKey));
+    await this.writeAsset(assetKey, bytes, `cache/sync/${assetKey}`);
     await this.dataStore.runWrite(async ({ changes }) => {
       changes.assetKeys.add(assetKey);
     });
@@ -96,6 +113,32 @@ export class AssetService {
     }
   }
 
+  /** Retains `usedKeys` until `operation` has saved its objects. If it throws, the images that it added are deleted. */
+  async runWithRestoredAssets<Result>(
+    usedKeys: ReadonlySet<string>,
+    operation: (restoreImage: RestoreImage) => Promise<Result>,
+  ): Promise<Result> {
+    const addedKeys: string[] = [];
+    usedKeys.forEach(assetKey => this.pendingKeys.add(assetKey));
+    try {
+      return await operation(async (assetKey, readBytes) => {
+        if (!(await this.fileStorage.hasFile(getAssetPath(assetKey)))) {
+          addedKeys.push(assetKey);
+          await this.writeAsset(
+            assetKey,
+            await readBytes(),
+            `cache/restore/${assetKey}`,
+          );
+        }
+      });
+    } catch (error) {
+      await this.deleteAssets(addedKeys);
+      throw error;
+    } finally {
+      usedKeys.forEach(assetKey => this.pendingKeys.delete(assetKey));
+    }
+  }
+
   /** Reads the database, so it must be called outside a transaction. */
   async deleteUnusedAssets(): Promise<void> {
     const storedKeys = await this.listStoredKeys();
@@ -106,6 +149,17 @@ export class AssetService {
       usedKeys.add(assetKey);
     }
     await this.deleteAssets(committedKeys.filter(key => !usedKeys.has(key)));
+  }
+
+  /** An interrupted write leaves the image missing, not truncated. */
+  private async writeAsset(
+    assetKey: string,
+    bytes: Uint8Array,
+    temporaryPath: FilePath,
+  ): Promise<void> {
+    assertValidImage(bytes);
+    await this.fileStorage.writeFile(temporaryPath, bytes);
+    await this.fileStorage.moveFile(temporaryPath, getAssetPath(assetKey));
   }
 
   private listUsedKeys(): Promise<Set<string>> {

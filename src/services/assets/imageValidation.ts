@@ -2,7 +2,7 @@ import { fromByteArray } from 'base64-js';
 import { UserFacingError } from '../../models/errors';
 
 const MAX_IMAGE_BYTES = 20 * 1024 * 1024;
-const SIGNATURE_LENGTH = 12;
+export const SIGNATURE_LENGTH = 12;
 
 /** Each pattern matches the hexadecimal form of a file's first bytes. */
 const RASTER_SIGNATURES = {

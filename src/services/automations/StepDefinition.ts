@@ -10,6 +10,7 @@ import type {
 } from '../../models/automations/values';
 import type { BuiltInTypeId } from '../../models/objectTypes';
 import type { Clipboard } from '../../platform/Clipboard';
+import type { ExportService } from '../export/ExportService';
 import type { DataStore } from '../objects/DataStore';
 import type { TopicService } from '../topics/TopicService';
 import type { StepArguments } from './StepArguments';
@@ -21,6 +22,7 @@ export type StepCategory = keyof typeof steps.categories;
 /** What steps use besides the database. */
 export interface StepServices {
   clipboard: Clipboard;
+  exportService: ExportService;
   topicService: TopicService;
 }
 

@@ -27,8 +27,8 @@ export class ProgressTracker {
   }
 
   /** Throws `OperationCancelledError` once the signal is aborted. */
-  completeStep(): Promise<void> {
-    this.completedCount += 1;
+  completeStep(stepCount = 1): Promise<void> {
+    this.completedCount += stepCount;
     return this.yieldToEventLoop();
   }
 

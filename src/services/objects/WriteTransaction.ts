@@ -118,11 +118,11 @@ export class WriteTransaction {
     return records;
   }
 
-  async saveObjects(objects: readonly DataObject[]): Promise<DataObject[]> {
-    const records = await this.storeRevisions(
-      'object',
-      objects.map(validateObject),
-    );
+  async saveObjects(
+    objects: readonly DataObject[],
+    validate = validateObject,
+  ): Promise<DataObject[]> {
+    const records = await this.storeRevisions('object', objects.map(validate));
     for (const observer of this.objectWriteObservers) {
       await observer(records);
     }

@@ -13,9 +13,10 @@ import {
   assertObjectCapacity,
   assertUniverseCapacity,
 } from '../objects/freeLimits';
+import { validateSyncedObject } from '../objects/validation';
 import type { WriteTransaction } from '../objects/WriteTransaction';
 
-const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+export const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 export interface SourcePage {
   objects: readonly DataObject[];
@@ -106,8 +107,10 @@ export async function copyUniverse(
     source.automations.map(automation => remapAutomationIds(automation, mapId)),
   );
   await source.forEachPage(async ({ objects, links }) => {
+    // An object that was valid in the time zone that wrote it must be copied too.
     await transaction.saveObjects(
       objects.map(object => remapObjectIds(object, mapId)),
+      validateSyncedObject,
     );
     await transaction.saveLinks(links.map(link => remapLinkIds(link, mapId)));
   });

@@ -1,15 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useOperationRunner } from '../../../hooks/useOperationRunner';
+import {
+  useInlineOperation,
+  type InlineOperationState,
+} from '../../../hooks/useInlineOperation';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useServices } from '../../../hooks/useServices';
-import { FreeLimitError } from '../../../models/errors';
-import {
-  OperationCancelledError,
-  type OperationOptions,
-  type Progress,
-} from '../../../models/operations';
 import type { Universe } from '../../../models/records';
 import type { PickedDocument } from '../../../platform/DocumentPicker';
 import type {
@@ -17,23 +14,17 @@ import type {
   PlannedTable,
 } from '../../../services/import/ImportPlan';
 import { listOpenQuestions } from '../../../services/import/planSummary';
-import { describeError } from '../../../store/describeError';
 import { describeContents } from './describeContents';
 import { useDestinationForm, type DestinationForm } from './useDestinationForm';
 import { useTableChoices, type TableChoices } from './useTableChoices';
-
-const UNKNOWN_PROGRESS: Progress = { completedCount: 0, totalCount: 0 };
 
 type ImportStep =
   | { name: 'intro' }
   | { name: 'preview'; plan: ImportPlan; documents: PickedDocument[] }
   | { name: 'result'; plan: ImportPlan; universe: Universe };
 
-export interface ImportViewModel {
+export interface ImportViewModel extends InlineOperationState {
   step: ImportStep;
-  /** Set while files are being read or imported. */
-  progress: (Progress & { label: string; onCancel?: () => void }) | null;
-  errorMessage: string | null;
   destinationForm: DestinationForm;
   tableChoices: TableChoices;
   primaryAction: {
@@ -58,11 +49,10 @@ export function useImportViewModel(): ImportViewModel {
   const { documentPicker } = usePlatform();
   const { importService } = useServices();
   const { openScreen, goBack } = useAppNavigation();
-  const { activeOperation, runOperation } = useOperationRunner();
+  const { progress, errorMessage, setErrorMessage, startOperation } =
+    useInlineOperation();
   const destinationForm = useDestinationForm();
   const [step, setStep] = useState<ImportStep>({ name: 'intro' });
-  const [progressLabel, setProgressLabel] = useState<string | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const tableChoices = useTableChoices({
     onReplace: replaceTable,
     onError: setErrorMessage,
@@ -85,31 +75,6 @@ export function useImportViewModel(): ImportViewModel {
         table === previous ? next : table,
       );
       return { ...current, plan: { ...current.plan, tables } };
-    });
-  }
-
-  function startOperation(
-    label: string,
-    operation: (options: OperationOptions) => Promise<void>,
-  ): void {
-    runOperation(label, async options => {
-      setProgressLabel(label);
-      setErrorMessage(null);
-      try {
-        await operation(options);
-      } catch (error) {
-        // `runOperation` opens Upgrade or shows a snackbar. Other messages stay on the screen.
-        if (
-          error instanceof FreeLimitError ||
-          error instanceof OperationCancelledError
-        ) {
-          throw error;
-        }
-        const { messageKey, messageValues } = describeError(error);
-        setErrorMessage(t(messageKey, messageValues));
-      } finally {
-        setProgressLabel(null);
-      }
     });
   }
 
@@ -184,10 +149,7 @@ export function useImportViewModel(): ImportViewModel {
 
   return {
     step,
-    progress:
-      progressLabel === null
-        ? null
-        : { ...(activeOperation ?? UNKNOWN_PROGRESS), label: progressLabel },
+    progress,
     errorMessage,
     destinationForm,
     tableChoices,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExportSheet } from '../../../cards/export/ExportSheet';
 import { UniversePickerSheet } from '../../../cards/UniversePickerSheet';
 import { ActionSheet, useDeferredAction } from '../../../components';
 import {
@@ -40,6 +41,12 @@ export function EditorMenu({
         onChange={universeId => deferAction(() => moveObject(universeId))}
         onClose={closeSheet}
         onHidden={runDeferredAction}
+      />
+      <ExportSheet
+        isVisible={visibleSheet === 'export'}
+        subject={{ kind: 'object', objectId: object.id }}
+        subtitle={object.title || t('objects.untitled')}
+        onClose={closeSheet}
       />
       <HistorySheet
         isVisible={visibleSheet === 'history'}

@@ -22,7 +22,7 @@ export interface EditorMenuInput {
   initialConflictId?: string;
 }
 
-type MenuSheet = 'move' | 'history' | null;
+type MenuSheet = 'move' | 'history' | 'export' | null;
 
 interface EditorMenuViewModel {
   actions: SheetAction[];
@@ -83,6 +83,11 @@ export function useEditorMenuViewModel({
     });
   }
 
+  async function openExportSheet(): Promise<void> {
+    await session.ensureStored();
+    setVisibleSheet('export');
+  }
+
   async function leaveAndDelete(): Promise<void> {
     if (!(await session.flushDraft())) {
       session.discardDraft();
@@ -124,6 +129,11 @@ export function useEditorMenuViewModel({
         icon: 'history',
         label: t('history.title'),
         onPress: () => setVisibleSheet('history'),
+      },
+      {
+        icon: 'tray-arrow-up',
+        label: t('fileExport.objectAction'),
+        onPress: () => runAction(openExportSheet),
       },
       ...(editorAction ? [editorAction] : []),
       {

@@ -6,6 +6,7 @@ import type { SavedQuery, Universe } from '../../../models/records';
 import { useQueryResults } from '../viewmodel/useQueryResults';
 import type { QuerySearch } from '../viewmodel/useQuerySearch';
 import { useUniverseLookup } from '../viewmodel/useUniverseLookup';
+import { ExportResultsButton } from './ExportResultsButton';
 import { QueryHelp } from './QueryHelp';
 import { QueryPanel } from './QueryPanel';
 import { QueryResultRow } from './QueryResultRow';
@@ -62,13 +63,21 @@ export function QueryRunner({
               resultCount={resultCount}
               universeName={findUniverse(universeId)?.name}
               control={
-                <SaveQueryButton
-                  query={{
-                    universeId: universe.id,
-                    scope,
-                    text: submittedText,
-                  }}
-                />
+                <>
+                  {items.length > 0 && (
+                    <ExportResultsButton
+                      text={submittedText}
+                      universeId={universeId}
+                    />
+                  )}
+                  <SaveQueryButton
+                    query={{
+                      universeId: universe.id,
+                      scope,
+                      text: submittedText,
+                    }}
+                  />
+                </>
               }
             />
           )}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, Notice } from '../../../components';
 import { useAccountSwitchViewModel } from '../viewmodel/useAccountSwitchViewModel';
+import { BackupOffer } from './BackupOffer';
 
 export function AccountSwitchDialog(): ReactElement {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ export function AccountSwitchDialog(): ReactElement {
           message={t('account.switch.unsyncedHint')}
         />
       )}
+      <BackupOffer />
     </ConfirmDialog>
   );
 }

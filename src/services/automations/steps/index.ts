@@ -5,6 +5,7 @@ import { DATA_STEPS } from './dataSteps';
 import { DATE_STEPS } from './dateSteps';
 import { DIAGRAM_STEPS } from './diagramSteps';
 import { FIELD_STEPS } from './fieldSteps';
+import { FILE_STEPS } from './fileSteps';
 import { LINK_STEPS } from './linkSteps';
 import { LOGIC_STEPS } from './logicSteps';
 import { OBJECT_STEPS } from './objectSteps';
@@ -27,6 +28,7 @@ export const STEP_DEFINITIONS: readonly StepDefinition[] = [
   ...COLLECTION_STEPS,
   ...DATA_STEPS,
   ...DIAGRAM_STEPS,
+  ...FILE_STEPS,
   ...LOGIC_STEPS,
 ];
 

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components';
+import type { RestoreOutcome } from '../../../services/backup/RestoreService';
+import { ImportHeading } from '../../Import/components/ImportHeading';
+
+export function RestoreResult({
+  universe,
+  objectCount,
+  droppedDependencyCount,
+}: RestoreOutcome & { objectCount: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ImportHeading
+        icon="check"
+        color="success"
+        title={t('restore.finished')}
+        message={t('restore.result', {
+          count: objectCount,
+          name: universe.name,
+        })}
+      />
+      {droppedDependencyCount > 0 && (
+        <Notice
+          tone="warning"
+          title={t('trash.droppedDependencies', {
+            count: droppedDependencyCount,
+          })}
+        />
+      )}
+    </>
+  );
+}
