@@ -95,6 +95,12 @@ test('links a row to the pages that its page links to', async () => {
   expect(link).toMatchObject({ fromId: bowl.id, toId: glazes.id });
 });
 
+test('replaces the file paths in a row’s notes with names', async () => {
+  const { bowl } = await importExport();
+
+  expect(bowl.body.text).toBe('See tests.\n\n[Image 1]');
+});
+
 test('stores the images of a row’s page as fields', async () => {
   const { bowl } = await importExport();
 

@@ -1,3 +1,8 @@
+import { parseUrlLink } from '../../../models/linkSyntax';
+import type { MarkdownBody } from '../../../models/objectTypes/markdownBody';
+
+/** The one form of link that Notion writes. It leaves parentheses in a path unencoded. */
+const LINK_PATTERN = /!?\[([^[\]\n]*)\]\(((?:[^\s()]|\([^\s()]*\))+)\)/g;
 const HEADING_PATTERN = /^# ?(.*)\n*/;
 
 /** What identifies the row that a page belongs to. */
@@ -50,4 +55,19 @@ export function removePropertyLines(
     }
   }
   return lines.join('\n').replace(/^\n+/, '').trimEnd();
+}
+
+/** Replaces each resolved link with its label, and each stored image with its element of `imageLabels`. */
+export function replaceResolvedLinks(
+  { text, links, images }: MarkdownBody,
+  imageLabels: readonly string[],
+): string {
+  return text.replace(LINK_PATTERN, (source, label: string, url: string) => {
+    const { target } = parseUrlLink(url, label);
+    const imageIndex = images.findIndex(image => image.target === target);
+    if (imageIndex !== -1) {
+      return `[${imageLabels[imageIndex]}] ${label}`.trimEnd();
+    }
+    return links.some(link => link.target === target) ? label : source;
+  });
 }

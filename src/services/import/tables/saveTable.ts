@@ -15,7 +15,10 @@ import { appendColumns } from '../../tables/columnWrites';
 import type { LinkResolver, PlannedTable } from '../ImportPlan';
 import type { ImportWriter } from '../ImportWriter';
 import { parseCellReferences } from '../notion/notionCells';
-import { removePropertyLines } from '../notion/notionPages';
+import {
+  removePropertyLines,
+  replaceResolvedLinks,
+} from '../notion/notionPages';
 import type { ProgressTracker } from '../ProgressTracker';
 import { buildSourceTable, readCsvDocument } from './readTableFile';
 
@@ -58,19 +61,27 @@ function resolveValues(
 }
 
 /** A row's notes are plain text, so the images of its page become extra fields. */
-function buildImageFields(
-  { images }: MarkdownBody,
+function convertRowPage(
+  page: MarkdownBody,
   labels: readonly string[],
-): FieldValues {
-  return Object.fromEntries(
-    images.map(({ assetKey }, index) => [
-      createUniqueName(
-        i18n.t('fileImport.table.imageLabel', { position: index + 1 }),
-        labels,
-      ),
-      { assetKey },
-    ]),
+  { cells }: CsvRow,
+): { notes: string; imageFields: FieldValues } {
+  const imageLabels = page.images.map((_, index) =>
+    createUniqueName(
+      i18n.t('fileImport.table.imageLabel', { position: index + 1 }),
+      labels,
+    ),
   );
+  const text = removePropertyLines(page.text, labels, cells);
+  return {
+    notes: replaceResolvedLinks({ ...page, text }, imageLabels),
+    imageFields: Object.fromEntries(
+      page.images.map(({ assetKey }, index) => [
+        imageLabels[index],
+        { assetKey },
+      ]),
+    ),
+  };
 }
 
 /** Completes one step of `tracker` for the table, and one for each row. */
@@ -115,15 +126,13 @@ export async function saveTable(
       resolveValues(content.columns, row, resolveLink),
     );
     const shortTitle = truncateText(title, MAX_TITLE_LENGTH);
-    const paragraphs = [
-      shortTitle === title ? '' : title,
-      page ? removePropertyLines(pageBody.text, labels, row.cells) : '',
-    ];
+    const { notes, imageFields } = convertRowPage(pageBody, labels, row);
+    const paragraphs = [shortTitle === title ? '' : title, notes];
     await writer.addObject(rowIds[index], {
       typeId: ROW_TYPE_ID,
       containerId: tableId,
       title: shortTitle,
-      fields: { ...fields, ...buildImageFields(pageBody, labels) },
+      fields: { ...fields, ...imageFields },
       body: { text: paragraphs.filter(text => text !== '').join('\n\n') },
     });
     pageBody.links.forEach(link =>
