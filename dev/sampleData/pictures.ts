@@ -17,7 +17,7 @@ function sampleCurve(getPoint: (fraction: number) => Polygon[number]): Polygon {
   );
 }
 
-function createBand(
+export function createBand(
   top: number,
   bottom: number,
   left = 0,
@@ -31,7 +31,7 @@ function createBand(
   ];
 }
 
-function createEllipse(
+export function createEllipse(
   x: number,
   y: number,
   radiusX: number,
@@ -43,7 +43,7 @@ function createEllipse(
   ]);
 }
 
-function createArch(
+export function createArch(
   x: number,
   radius: number,
   top: number,

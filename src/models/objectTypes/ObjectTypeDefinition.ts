@@ -18,6 +18,9 @@ export type TypeGroup = keyof typeof TYPE_GROUP_COLORS;
 /** Returns the id that replaces `id` in a copy, or `id` itself when it was not copied. */
 export type IdMapper = (id: string) => string;
 
+/** Maps a calendar day to a calendar day, and an instant to an instant. */
+export type DateMapper = (dateText: string) => string;
+
 /** The titles of the live objects that a body refers to. */
 export type TitlesById = ReadonlyMap<string, string>;
 
@@ -37,6 +40,8 @@ export interface BodyDefinition<Body = unknown> {
   /** Define this and `remapIds` when the body mentions other objects. */
   getReferencedIds?(body: Body): string[];
   remapIds?(body: Body, mapId: IdMapper): Body;
+  /** Define this when the body holds dates, so that a template can move them to the day of use. */
+  remapDates?(body: Body, mapDate: DateMapper): Body;
   /** The referenced objects are members: each shows a backlink, and the container lists no link. */
   isContainer?: boolean;
   /** The objects that have this one as their `containerId` are deleted and restored with it. */

@@ -86,6 +86,13 @@ export const timelineType: ObjectTypeDefinition<TimelineBody> = {
     body.entries.flatMap(({ title, text }) => [title, text]).join('\n'),
   getSummary,
   convertToMarkdown,
+  remapDates: (body, mapDate) => ({
+    ...body,
+    entries: body.entries.map(entry => ({
+      ...entry,
+      date: mapDate(entry.date),
+    })),
+  }),
   getReferencedIds: body => listEntryObjectIds(body.entries),
   remapIds: (body, mapId) => ({
     ...body,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { formatClockDuration } from '../durations';
 import type { BodySummary } from '../records';
 import { formatListDate, formatListItem } from './markdownList';
-import type { ObjectTypeDefinition } from './ObjectTypeDefinition';
+import type { DateMapper, ObjectTypeDefinition } from './ObjectTypeDefinition';
 
 // The range of an ECMAScript Date, in milliseconds from the epoch.
 const MAX_TIME = 8.64e15;
@@ -90,6 +90,19 @@ function formatSession(session: TimelogSession): string {
   );
 }
 
+function remapDates(body: TimelogBody, mapDate: DateMapper): TimelogBody {
+  function mapTime(time: number): number {
+    return Date.parse(mapDate(new Date(time).toISOString()));
+  }
+
+  const sessions = body.sessions.map(session => ({
+    ...session,
+    start: mapTime(session.start),
+    end: session.end === undefined ? undefined : mapTime(session.end),
+  }));
+  return { sessions };
+}
+
 export const timelogType: ObjectTypeDefinition<TimelogBody> = {
   group: 'time',
   icon: 'timer-outline',
@@ -102,6 +115,7 @@ export const timelogType: ObjectTypeDefinition<TimelogBody> = {
   getSearchText: body =>
     body.sessions.flatMap(session => session.text || []).join('\n'),
   getSummary,
+  remapDates,
   convertToMarkdown: body =>
     sortNewestFirst(body.sessions).map(formatSession).join('\n'),
 };

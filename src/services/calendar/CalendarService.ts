@@ -1,4 +1,8 @@
-import type { CalendarEvent, EventFilter } from '../../models/calendar';
+import type {
+  CalendarEvent,
+  EventFilter,
+  EventHeader,
+} from '../../models/calendar';
 import { convertToLocalDate, MILLISECONDS_PER_DAY } from '../../models/dates';
 import { getEventRange, overlapsDays } from '../../models/eventRange';
 import type { ObjectHeader } from '../../models/records';
@@ -13,6 +17,19 @@ function sortByStart(events: readonly CalendarEvent[]): CalendarEvent[] {
     }))
     .sort((left, right) => left.startTime - right.startTime)
     .map(({ event }) => event);
+}
+
+/** Returns the `headers` that fall on any of the filter's local days, ordered by start. */
+export function selectEvents(
+  headers: readonly EventHeader[],
+  filter: EventFilter,
+): CalendarEvent[] {
+  return sortByStart(
+    headers.flatMap(header => {
+      const range = getEventRange(header.fields);
+      return range && overlapsDays(range, filter) ? { ...header, range } : [];
+    }),
+  );
 }
 
 export class CalendarService {
@@ -40,11 +57,6 @@ export class CalendarService {
         endTime,
       ),
     );
-    return sortByStart(
-      headers.flatMap(header => {
-        const range = getEventRange(header.fields);
-        return range && overlapsDays(range, filter) ? { ...header, range } : [];
-      }),
-    );
+    return selectEvents(headers, filter);
   }
 }

@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import { indexById } from '../../models/arrays';
 import type { TableColumn } from '../../models/objectTypes/table';
+import type { ObjectHeader } from '../../models/records';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
 import { TableRowRepository } from '../../repositories/TableRowRepository';
 import type { CellValue } from '../formulas/values';
@@ -16,6 +17,18 @@ export interface TableContent {
   rowCount: number;
 }
 
+export function readRows(
+  columns: TableColumn[],
+  headers: readonly ObjectHeader[],
+  today: string,
+): TableContent['rows'] {
+  const reader = new CellReader(columns, today);
+  return headers.map(row => ({
+    id: row.id,
+    cells: columns.map(column => reader.readCell(row, column.id)),
+  }));
+}
+
 export async function readTable(
   sql: SqlExecutor,
   tableId: string,
@@ -28,12 +41,7 @@ export async function readTable(
   const headersById = indexById(
     await new ObjectRepository(sql).findHeadersByIds(ids),
   );
-  const reader = new CellReader(columns, today);
-  const rows = ids
-    .flatMap(id => headersById.get(id) ?? [])
-    .map(row => ({
-      id: row.id,
-      cells: columns.map(column => reader.readCell(row, column.id)),
-    }));
+  const headers = ids.flatMap(id => headersById.get(id) ?? []);
+  const rows = readRows(columns, headers, today);
   return { columns, rows, rowCount: liveIds.length };
 }
