@@ -124,7 +124,7 @@ function createFingerPair({ x, y }: Point, radius: number): Point[] {
 }
 
 /** For an element, first waits until it has stopped moving and is in view. */
-async function getActionablePoint(target: TouchTarget): Promise<Point> {
+export async function getActionablePoint(target: TouchTarget): Promise<Point> {
   if (!('x' in target)) {
     await target.scrollIntoViewIfNeeded();
   }
