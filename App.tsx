@@ -10,6 +10,7 @@ import { useSystemColorScheme } from './src/hooks/useSystemColorScheme';
 import { AppProviders } from './src/navigation/AppProviders';
 import { CalendarImportScheduler } from './src/navigation/CalendarImportScheduler';
 import { PurchaseMonitor } from './src/navigation/PurchaseMonitor';
+import { CatalogueScheduler } from './src/navigation/CatalogueScheduler';
 import { PurgeScheduler } from './src/navigation/PurgeScheduler';
 import { ReminderScheduler } from './src/navigation/ReminderScheduler';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -42,6 +43,7 @@ function AppContent({ platform, loadServices }: AppProps): ReactElement {
         <PurgeScheduler />
         <ReminderScheduler />
         <CalendarImportScheduler />
+        <CatalogueScheduler />
         <SyncScheduler />
       </AppProviders>
     );

@@ -19,6 +19,7 @@ const CONTENT_SECURITY_POLICY = [
   "style-src 'unsafe-inline'",
   'img-src data:',
   'font-src data:',
+  'media-src blob: data:',
 ].join('; ');
 
 function getEntryPath(pageName: string): string {

@@ -2,6 +2,7 @@ import type { Platform } from '../../src/platform/Platform';
 import { uuidGenerator } from '../../src/platform/uuidGenerator';
 import { createServerConnection } from '../../src/platform/ServerConnection';
 import { browserBilling } from './browserBilling';
+import { browserBundledVideos } from './browserBundledVideos';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDeepLinks } from './browserDeepLinks';
 import { browserDeviceCalendar } from './browserDeviceCalendar';
@@ -23,6 +24,7 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
   const fileStorage = createBrowserFileStorage(storage);
   return {
     billing: browserBilling,
+    bundledVideos: browserBundledVideos,
     clipboard: createBrowserClipboard(),
     clock: { getTime: () => Date.now() },
     DatePicker: BrowserDatePicker,

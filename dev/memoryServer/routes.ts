@@ -1,5 +1,6 @@
 import { z, ZodError } from 'zod';
 import type { ErrorResponse, ResponseBody, User } from '../../src/api/types';
+import { readCatalogue, readTutorialFile } from './content';
 import { HttpError } from './HttpError';
 import type { MemoryServer } from './MemoryServer';
 import { purchaseRequestSchema } from './PurchaseStore';
@@ -17,6 +18,7 @@ import type { TopicStore } from './TopicStore';
 
 const MEDIA_PATH = '/media/';
 const TOPICS_PATH = '/topics/';
+const TUTORIAL_FILES_PATH = '/tutorials/';
 
 export interface ServerRequest {
   method: string;
@@ -29,7 +31,7 @@ export interface ServerRequest {
 
 export interface ServerResponse {
   status: number;
-  /** JSON text, the bytes of an image, or an empty string. */
+  /** JSON text, the bytes of a file, or an empty string. */
   body: string | Uint8Array;
 }
 
@@ -129,6 +131,10 @@ async function routeAccountRequest(
       return recordPurchase(server, account.user, request);
     case 'POST /auth/logout':
       return server.deleteSession(token);
+    case 'GET /templates':
+      return readCatalogue('templates');
+    case 'GET /tutorials':
+      return readCatalogue('tutorials');
     case 'GET /me':
       return account.user;
     case 'DELETE /me':
@@ -152,6 +158,9 @@ async function routeRequest(
     throw new HttpError(refusalStatus, 'refused_by_switch');
   }
   const [path, query] = request.url.split('?');
+  if (request.method === 'GET' && path.startsWith(TUTORIAL_FILES_PATH)) {
+    return readTutorialFile(path);
+  }
   switch (`${request.method} ${path}`) {
     case 'GET /health':
       return { status: 'ok' };

@@ -35,6 +35,7 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
   const fileStorage = createMemoryFileStorage();
   return {
     billing: new FakeBilling(),
+    bundledVideos: { readVideo: async () => null },
     clipboard: createMemoryClipboard(),
     clock: { getTime: () => Date.now() },
     DatePicker: NodeDatePicker,

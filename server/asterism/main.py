@@ -12,6 +12,7 @@ from asterism.auth.mail import Mailer
 from asterism.auth.router import router as auth_router
 from asterism.auth.smtp import SmtpMailer, parse_smtp_url
 from asterism.body_limit import BodyLimitMiddleware
+from asterism.content.router import router as content_router
 from asterism.database import Database
 from asterism.errors import register_error_handlers
 from asterism.health.router import router as health_router
@@ -37,6 +38,7 @@ ROUTERS = [
     media_router,
     topics_router,
     purchases_router,
+    content_router,
 ]
 
 

@@ -35,6 +35,7 @@ class Settings(DatabaseSettings):
     mail_from: Annotated[str, Field(pattern=r"^.+@.+$")]
     public_url: HttpUrl
     media_directory: Path
+    content_directory: Path = Path(__file__).parents[2] / "content"
     # uvicorn reads the same variable and applies the forwarded headers.
     forwarded_allow_ips: str | None = None
     hourly_sign_in_limit_per_ip: PositiveInt = 100

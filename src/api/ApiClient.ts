@@ -1,3 +1,4 @@
+import type { CatalogueName } from '../models/catalogues';
 import { isJsonObject } from '../models/json';
 import type {
   ServerConnection,
@@ -8,7 +9,7 @@ import { ApiError } from './ApiError';
 import { HttpClient, type RequestOptions, type Session } from './HttpClient';
 import { encodeFileField } from './multipart';
 import type { paths } from './schema';
-import type { RequestBody, ResponseBody } from './types';
+import type { CatalogueResponse, RequestBody, ResponseBody } from './types';
 
 interface JsonRequestOptions extends RequestOptions {
   /** The values of the path's `{placeholders}`. */
@@ -74,15 +75,36 @@ export class ApiClient {
     );
   }
 
-  async downloadMedia(
+  downloadMedia(
     assetKey: string,
     options: RequestOptions,
   ): Promise<Uint8Array> {
+    return this.downloadFile(`/media/${assetKey}`, options);
+  }
+
+  async downloadFile(
+    path: string,
+    options: RequestOptions = {},
+  ): Promise<Uint8Array> {
     const buffer = await this.httpClient.sendRequest<ArrayBuffer>(
-      { method: 'GET', url: `/media/${assetKey}`, responseType: 'arraybuffer' },
+      { method: 'GET', url: path, responseType: 'arraybuffer' },
       options,
     );
     return new Uint8Array(buffer);
+  }
+
+  async getCatalogue(
+    name: CatalogueName,
+    session: Session,
+  ): Promise<unknown[]> {
+    const body = await this.httpClient.sendRequest<CatalogueResponse | null>(
+      { method: 'GET', url: `/${name}` satisfies keyof paths },
+      { session },
+    );
+    if (!Array.isArray(body?.entries)) {
+      throw new ApiError('server');
+    }
+    return body.entries;
   }
 
   /** The server sends a message after each commit. The token is not in the URL, which proxies log. */

@@ -16,6 +16,7 @@ export type ResponseBody<Path extends keyof paths> = paths[Path] extends {
 
 export type TopicPath = Extract<keyof paths, `/topics/${string}`>;
 
+export type CatalogueResponse = components['schemas']['CatalogueResponse'];
 export type ErrorResponse = components['schemas']['ErrorResponse'];
 export type SignInResult = ResponseBody<'/auth/verify'>;
 export type User = SignInResult['user'];

@@ -19,6 +19,8 @@ import { SignInCodeScreen } from '../screens/SignIn/SignInCodeScreen';
 import { SignInLinkScreen } from '../screens/SignIn/SignInLinkScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { TrashScreen } from '../screens/Trash/TrashScreen';
+import { TutorialPlayerScreen } from '../screens/TutorialPlayer/TutorialPlayerScreen';
+import { TutorialsScreen } from '../screens/Tutorials/TutorialsScreen';
 import { TypeEditorScreen } from '../screens/TypeEditor/TypeEditorScreen';
 import { UniverseHomeScreen } from '../screens/UniverseHome/UniverseHomeScreen';
 import { UniversesScreen } from '../screens/Universes/UniversesScreen';
@@ -62,6 +64,11 @@ export const screens: ScreenRegistry = {
   SignInCode: { getComponent: () => SignInCodeScreen },
   SignInLink: { getComponent: () => SignInLinkScreen },
   Trash: { getComponent: () => TrashScreen },
+  TutorialPlayer: {
+    getComponent: () => TutorialPlayerScreen,
+    options: { ...CANVAS_OPTIONS, animation: 'slide_from_bottom' },
+  },
+  Tutorials: { getComponent: () => TutorialsScreen },
   TypeEditor: { getComponent: () => TypeEditorScreen },
   UniverseHome: { getComponent: () => UniverseHomeScreen },
   Universes: { getComponent: () => UniversesScreen },

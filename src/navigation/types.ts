@@ -23,6 +23,7 @@ export type TabStackParamList = {
   /** A new `scrollResetKey` returns the screen to its top. */
   Settings: { scrollResetKey: string } | undefined;
   Trash: undefined;
+  Tutorials: undefined;
   Conflicts: undefined;
   Rejections: undefined;
   Import: undefined;
@@ -49,6 +50,7 @@ export type FullScreenParamList = {
   SignIn: undefined;
   SignInCode: { email: string };
   SignInLink: { linkToken: string };
+  TutorialPlayer: { tutorialId: string };
   TypeEditor: { universeId: string; typeId?: string };
   Upgrade: { violation?: FreeLimitViolation } | undefined;
 };
@@ -68,6 +70,7 @@ export const TAB_BY_SCREEN: Record<TabScreenName, TabName> = {
   Automations: 'AutomationsTab',
   Settings: 'SettingsTab',
   Trash: 'SettingsTab',
+  Tutorials: 'SettingsTab',
   Conflicts: 'SettingsTab',
   Rejections: 'SettingsTab',
   Import: 'SettingsTab',

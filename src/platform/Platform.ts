@@ -1,4 +1,5 @@
 import type { Billing } from './Billing';
+import type { BundledVideos } from './BundledVideos';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { DatePicker } from './DatePicker';
@@ -23,6 +24,7 @@ import type { WebView } from './WebView';
 /** The device capabilities that the app uses. The entry point passes them in. */
 export interface Platform {
   billing: Billing;
+  bundledVideos: BundledVideos;
   clipboard: Clipboard;
   clock: Clock;
   DatePicker: DatePicker;

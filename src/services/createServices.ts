@@ -9,6 +9,7 @@ import { RestoreService } from './backup/RestoreService';
 import { CalendarImportService } from './calendar/CalendarImportService';
 import { CalendarService } from './calendar/CalendarService';
 import { ExportService } from './export/ExportService';
+import { CatalogueService } from './catalogues/CatalogueService';
 import { GraphService } from './graph/GraphService';
 import { ImportService } from './import/ImportService';
 import { LinkService } from './links/LinkService';
@@ -32,6 +33,7 @@ import { SearchService } from './search/SearchService';
 import { ConflictService } from './sync/ConflictService';
 import { DeviceIdentity } from './sync/DeviceIdentity';
 import { SyncService } from './sync/SyncService';
+import { TutorialService } from './tutorials/TutorialService';
 import { CustomTypeService } from './types/CustomTypeService';
 import { UniverseService } from './universes/UniverseService';
 
@@ -43,6 +45,7 @@ export interface Services {
   conflictService: ConflictService;
   calendarImportService: CalendarImportService;
   calendarService: CalendarService;
+  catalogueService: CatalogueService;
   customTypeService: CustomTypeService;
   dataStore: DataStore;
   editingService: EditingService;
@@ -67,6 +70,7 @@ export interface Services {
   tableService: TableService;
   topicService: TopicService;
   trashService: TrashService;
+  tutorialService: TutorialService;
   universeService: UniverseService;
 }
 
@@ -129,6 +133,13 @@ export async function createServices(platform: Platform): Promise<Services> {
     },
   });
   const preferenceService = new PreferenceService(dataStore);
+  const catalogueService = new CatalogueService({
+    accountService,
+    apiClient,
+    clock,
+    networkStatus: platform.networkStatus,
+    preferenceService,
+  });
   return {
     accountService,
     assetService,
@@ -147,6 +158,7 @@ export async function createServices(platform: Platform): Promise<Services> {
       clock,
     ),
     calendarService: new CalendarService(dataStore),
+    catalogueService,
     customTypeService: new CustomTypeService(dataStore, platform.deviceLocale),
     dataStore,
     editingService,
@@ -181,6 +193,12 @@ export async function createServices(platform: Platform): Promise<Services> {
     topicService,
     trashService: new TrashService(dataStore, assetService),
     timelogService: new TimelogService(dataStore),
+    tutorialService: new TutorialService(
+      dataStore,
+      catalogueService,
+      platform.bundledVideos,
+      apiClient,
+    ),
     universeService: new UniverseService(dataStore),
   };
 }

@@ -57,6 +57,7 @@ export { timelog } from './timelog';
 export { topics } from './topics';
 export { trash } from './trash';
 export { triggers } from './triggers';
+export { tutorials } from './tutorials';
 export { typeEditor } from './typeEditor';
 export { universes } from './universes';
 export { upgrade } from './upgrade';

@@ -52,6 +52,9 @@ export function NativeWebView({
       onMessage={event => onMessage(event.nativeEvent.data)}
       onContentProcessDidTerminate={restartView}
       onRenderProcessGone={restartView}
+      allowsFullscreenVideo
+      allowsInlineMediaPlayback
+      mediaPlaybackRequiresUserAction={false}
       allowsLinkPreview={false}
       dataDetectorTypes={['none']}
       hideKeyboardAccessoryView

@@ -10,6 +10,7 @@ import { createNativeNetworkStatus } from './createNativeNetworkStatus';
 import { IosDatePicker } from './IosDatePicker';
 import { KeychainStorage } from './KeychainStorage';
 import { nativeBilling } from './nativeBilling';
+import { nativeBundledVideos } from './nativeBundledVideos';
 import { nativeClipboard } from './nativeClipboard';
 import { nativeDeepLinks } from './nativeDeepLinks';
 import { nativeDeviceCalendar } from './nativeDeviceCalendar';
@@ -26,6 +27,7 @@ import { NotifeeNotifications } from './NotifeeNotifications';
 export function createNativePlatform(serverUrl: string): Platform {
   return {
     billing: nativeBilling,
+    bundledVideos: nativeBundledVideos,
     clipboard: nativeClipboard,
     clock: { getTime: () => Date.now() },
     DatePicker:

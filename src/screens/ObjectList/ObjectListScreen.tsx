@@ -13,6 +13,7 @@ import {
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenParamList, ScreenProps } from '../../navigation/types';
 import { SortBar } from './components/SortBar';
+import { TutorialBanner } from './components/TutorialBanner';
 import { useObjectListViewModel } from './viewmodel/useObjectListViewModel';
 
 function ObjectList({
@@ -21,7 +22,7 @@ function ObjectList({
 }: ScreenParamList['ObjectList']): ReactElement {
   const { formatRelativeTime } = useFormatters();
   const viewModel = useObjectListViewModel(universeId, typeId);
-  const { type, universeName, objects, menu, createObject } = viewModel;
+  const { type, universeName, objects, menu, hint, createObject } = viewModel;
   const tile = { icon: type.icon, color: type.color };
 
   return (
@@ -38,16 +39,21 @@ function ObjectList({
       <QueryBoundary query={objects}>
         {items =>
           items.length === 0 ? (
-            <EmptyPlaceholder
-              {...tile}
-              title={type.formatEmptyTitle(universeName)}
-              message={type.description}
-              action={{
-                icon: 'plus',
-                label: type.createLabel,
-                onPress: createObject,
-              }}
-            />
+            <>
+              {hint && (
+                <TutorialBanner hint={hint} pluralName={type.pluralName} />
+              )}
+              <EmptyPlaceholder
+                {...tile}
+                title={type.formatEmptyTitle(universeName)}
+                message={type.description}
+                action={{
+                  icon: 'plus',
+                  label: type.createLabel,
+                  onPress: createObject,
+                }}
+              />
+            </>
           ) : (
             <>
               <RowList

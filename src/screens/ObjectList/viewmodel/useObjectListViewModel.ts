@@ -21,6 +21,7 @@ import {
 import { useListObjectsInfiniteQuery } from '../../../store/objectListApi';
 import { useListUniversesQuery } from '../../../store/universesApi';
 import { useObjectMenu, type ObjectMenu } from './useObjectMenu';
+import { useTutorialHint, type TutorialHint } from './useTutorialHint';
 
 interface ObjectListViewModel {
   type: ObjectTypeInfo;
@@ -30,6 +31,7 @@ interface ObjectListViewModel {
   sort: ObjectSort;
   headerActions: IconAction[];
   menu: ObjectMenu;
+  hint: TutorialHint | undefined;
   selectSortKey: (key: SortKey) => void;
   openObject: (objectId: string) => void;
   createObject: () => void;
@@ -50,6 +52,7 @@ export function useObjectListViewModel(
   const universeName = universe?.name ?? '';
   const count = universe?.typeCounts[typeId] ?? 0;
   const isCustomType = type.group === 'custom';
+  const hint = useTutorialHint(typeId);
   const menu = useObjectMenu(universeName);
 
   const sortPreference = useMemo(() => createSortPreference(typeId), [typeId]);
@@ -83,6 +86,7 @@ export function useObjectListViewModel(
       ? [searchAction, editTypeAction]
       : [searchAction],
     menu,
+    hint,
     selectSortKey: key => runAction(() => setValue(getNextSort(sort, key))),
     openObject: objectId => openScreen('ObjectEditor', { objectId }),
     createObject: () => openNewObject({ universeId, typeId }),

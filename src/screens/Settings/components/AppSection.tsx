@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup, SectionHeader } from '../../../components';
 import { AppearanceRow } from './AppearanceRow';
+import { TutorialsRow } from './TutorialsRow';
 import { ShortcutsRow } from './ShortcutsRow';
 
 export function AppSection(): ReactElement {
@@ -11,6 +12,7 @@ export function AppSection(): ReactElement {
     <>
       <SectionHeader label={t('settings.appSection')} />
       <RowGroup inset="icon">
+        <TutorialsRow />
         <AppearanceRow />
         <ShortcutsRow />
       </RowGroup>

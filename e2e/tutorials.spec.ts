@@ -1,0 +1,30 @@
+import { tapButtons } from './support/containers';
+import { expect, test } from './support/fixtures';
+import { expectPlayback } from './support/tutorials';
+
+test.beforeEach(async ({ app, page }) => {
+  await app.openTab('Settings');
+  await tapButtons(page, 'Tutorials');
+  await expect(page.locator('img')).toHaveCount(6);
+});
+
+test('a video plays offline and signed out', async ({ context, page }) => {
+  await page.waitForFunction(() =>
+    [...document.images].every(image => image.complete),
+  );
+  await context.setOffline(true);
+
+  await tapButtons(page, 'Tables and formulas');
+
+  await expectPlayback(page);
+});
+
+test('a damaged video shows an error', async ({ app, page }) => {
+  await app.evaluate(({ platform }) => {
+    platform.bundledVideos.readVideo = async () => btoa('Not a video');
+  });
+
+  await tapButtons(page, 'Tables and formulas');
+
+  await expect(page.getByText('This video can’t be played')).toBeVisible();
+});

@@ -1,0 +1,5 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../../theme';
+
+export const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({ notice: { marginTop: spacing.lg } });
