@@ -5,11 +5,11 @@ import type { Frame } from './frames';
 // Each is a multiple of the video's frame interval, 40 ms.
 const DURATIONS_MS = {
   caption: 1000,
-  beforeTouch: 600,
-  touch: 520,
+  beforeTouch: 480,
+  touch: 720,
   keystroke: 120,
   dragStep: 80,
-  result: 2000,
+  result: 2200,
 };
 
 const CHARACTERS_PER_FRAME = 2;

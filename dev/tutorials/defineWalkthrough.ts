@@ -46,7 +46,7 @@ export const defineWalkthrough = test.extend<{ recorder: Recorder }>({
     );
     const json = await readFile(entryPath, 'utf8');
     const { id, thumbnailUrl, videoUrl } = JSON.parse(json);
-    const seconds = Math.round(getTotalDuration(recorder.frames) / 1000);
+    const seconds = Math.floor(getTotalDuration(recorder.frames) / 1000);
     const videoPath = await encodeVideo(recorder.frames, testInfo.outputDir);
     await copyFile(videoPath, path.join(CONTENT_DIRECTORY, videoUrl));
     // Replacing the text keeps the file's formatting.

@@ -26,7 +26,7 @@ const OUTPUT_OPTIONS = {
   '-profile:v': 'main',
   '-level': '4.0',
   '-preset': 'veryfast',
-  '-crf': '27',
+  '-crf': '23',
   '-colorspace': 'bt709',
   '-color_primaries': 'bt709',
   '-color_trc': 'iec61966-2-1',
