@@ -1,5 +1,5 @@
-import { expect, test } from './support/fixtures';
 import { seedUniverse } from './support/seedUniverse';
+import { expect, test } from './support/serverFixtures';
 
 test('opens the editor of the 51st object after paying', async ({
   app,
@@ -41,4 +41,24 @@ test('unlocks at launch when the store account owns the product', async ({
   await expect
     .poll(() => app.evaluate(handle => handle.getEntitlement()))
     .toBe('full');
+});
+
+test('explains a purchase that another account has used', async ({
+  device,
+  memoryServer,
+}) => {
+  const { purchase } = await device.app.evaluate(({ billing }) =>
+    billing.purchase(),
+  );
+  const { user } = memoryServer.getOrCreateAccount('other@example.com');
+  memoryServer.purchaseStore.recordPurchase(user, purchase!);
+  await device.app.evaluate(({ services }) =>
+    services.billingService.refreshPurchase(),
+  );
+
+  await device.submitValidCode();
+
+  await expect(
+    device.page.getByText('Your purchase is linked to another account'),
+  ).toBeVisible();
 });

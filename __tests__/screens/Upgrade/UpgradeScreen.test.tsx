@@ -46,7 +46,7 @@ test('confirms the full version', async () => {
   );
 
   expect(
-    await screen.findByText('You have the full version, with no limits.'),
+    await screen.findByText('You have the full version.'),
   ).toBeOnTheScreen();
 });
 

@@ -2,7 +2,7 @@ export const upgrade = {
   title: 'Room for everything',
   freePlan:
     'The free plan holds {{universeLimit}} universes with {{objectLimit}} objects in each.',
-  fullVersion: 'You have the full version, with no limits.',
+  fullVersion: 'You have the full version.',
   violation: {
     universes: 'That would make {{requiredCount, number}} universes',
     objects:

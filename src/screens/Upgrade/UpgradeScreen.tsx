@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   AppText,
   AsterismMark,
@@ -20,12 +20,16 @@ import { UsageCard } from './components/UsageCard';
 import { createStyles } from './styles/UpgradeScreen.styles';
 import { useUpgradeViewModel } from './viewmodel/useUpgradeViewModel';
 
+/** With larger text the purchase panel could fill a small screen, so it scrolls with the content. */
+const MAX_FOOTER_FONT_SCALE = 1.3;
+
 export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { universesQuery, initialEntitlement, goBack } = useUpgradeViewModel();
   const isFreePlan = initialEntitlement === 'free';
   const hasFullVersion = initialEntitlement === 'full';
+  const hasFooter = useWindowDimensions().fontScale <= MAX_FOOTER_FONT_SCALE;
   const violation = route.params?.violation;
 
   return (
@@ -33,7 +37,7 @@ export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>): ReactElement {
       isScrollable
       background="surface"
       header={<ScreenHeader isModal hasBorder={false} onBack={goBack} />}
-      footer={isFreePlan && <PurchasePanel />}
+      footer={isFreePlan && hasFooter && <PurchasePanel />}
     >
       <View style={styles.introduction}>
         <AsterismMark />
@@ -70,6 +74,11 @@ export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>): ReactElement {
         </View>
       )}
       <BenefitList />
+      {isFreePlan && !hasFooter && (
+        <View style={styles.inlinePanel}>
+          <PurchasePanel />
+        </View>
+      )}
     </Screen>
   );
 }

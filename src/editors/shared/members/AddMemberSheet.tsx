@@ -66,11 +66,16 @@ export function AddMemberSheet({
   }
 
   async function requestTitle(selectedTypeId: string): Promise<void> {
-    if (
-      await runAction(() => objectService.assertCanCreateObject(universeId))
-    ) {
+    function openPrompt(): void {
       setTypeId(selectedTypeId);
       setNextStep('title');
+    }
+    const canCreate = await runAction(
+      () => objectService.assertCanCreateObject(universeId),
+      { onUnlock: openPrompt },
+    );
+    if (canCreate) {
+      openPrompt();
     }
   }
 

@@ -98,6 +98,10 @@ export function useEditorMenuViewModel({
     }
   }
 
+  function runResumableAction(action: () => Promise<void>): Promise<boolean> {
+    return runAction(action, { onUnlock: () => runAction(action) });
+  }
+
   return {
     actions: [
       {
@@ -114,7 +118,7 @@ export function useEditorMenuViewModel({
       {
         icon: 'content-copy',
         label: t('common.duplicate'),
-        onPress: () => runAction(duplicateObject),
+        onPress: () => runResumableAction(duplicateObject),
       },
       {
         icon: 'orbit',
@@ -145,6 +149,6 @@ export function useEditorMenuViewModel({
     ],
     visibleSheet,
     closeSheet: () => setVisibleSheet(null),
-    moveObject: universeId => runAction(() => moveObject(universeId)),
+    moveObject: universeId => runResumableAction(() => moveObject(universeId)),
   };
 }

@@ -9,5 +9,6 @@ export const createStyles = ({ spacing }: Theme) =>
     title: { marginTop: spacing.md, textAlign: 'center' },
     message: { maxWidth: MAX_MESSAGE_WIDTH, textAlign: 'center' },
     accountNotice: { marginTop: spacing.lg },
+    inlinePanel: { gap: spacing.sm, marginTop: spacing.sm },
     usage: { gap: spacing.md, marginTop: spacing.lg },
   });
