@@ -85,6 +85,9 @@ export function useLinkPicker({
         focusText();
       }
     },
-    createLinkedNote: title => runAction(() => createLinkedNote(title)),
+    createLinkedNote: title =>
+      runAction(() => createLinkedNote(title), {
+        onUnlock: () => runAction(() => createLinkedNote(title)),
+      }),
   };
 }
