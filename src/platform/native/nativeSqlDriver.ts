@@ -14,6 +14,9 @@ export const nativeSqlDriver: SqlDriver = {
     // The native connection outlives a JavaScript reload, possibly inside a
     // transaction. Without one, ROLLBACK fails, which is the usual case.
     await executeSql(database, 'ROLLBACK', []).catch(() => {});
+    // The library enables WAL only on iOS. The pragma leaves Android's pool at
+    // one connection, and Android resets the mode each time it opens the file.
+    await executeSql(database, 'PRAGMA journal_mode = WAL', []);
     return {
       executeSql: (sql, parameters) => executeSql(database, sql, parameters),
     };
