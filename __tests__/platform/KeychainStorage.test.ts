@@ -62,12 +62,14 @@ test('returns null for an item that cannot be decrypted', async () => {
   expect(await storage.getItem('token')).toBeNull();
 });
 
-test('rejects when the storage cannot be accessed', async () => {
-  getGenericPassword.mockRejectedValueOnce({ code: 'E_STORAGE_ACCESS_ERROR' });
+test.each([
+  'E_STORAGE_ACCESS_ERROR',
+  'E_AUTH_INTERACTION_NOT_ALLOWED',
+  'E_AUTH_INVALIDATED',
+])('does not mistake the failure %s for a missing item', async code => {
+  getGenericPassword.mockRejectedValueOnce({ code });
 
-  await expect(storage.getItem('token')).rejects.toEqual({
-    code: 'E_STORAGE_ACCESS_ERROR',
-  });
+  await expect(storage.getItem('token')).rejects.toEqual({ code });
 });
 
 test('deletes an item', async () => {

@@ -120,3 +120,14 @@ test.each([
     expect(await adapter.requestPermission()).toBe(expectedStatus);
   },
 );
+
+test('rejects when the library refuses the trigger', async () => {
+  const { library, adapter } = await scheduleReminder();
+  library.createTriggerNotification.mockRejectedValue(
+    new Error('timestamp must be in the future'),
+  );
+
+  await expect(
+    adapter.scheduleNotification(REMINDER, 'Reminders'),
+  ).rejects.toThrow('timestamp must be in the future');
+});

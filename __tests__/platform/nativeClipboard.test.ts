@@ -11,6 +11,9 @@ test.each([
   ['android', 'tea', 'tea'],
   ['android', 'null', ''],
   ['ios', 'null', 'null'],
+  // A read that the user or the system denies is empty.
+  ['ios', '', ''],
+  ['android', '', ''],
 ])('on %s, reads the clip %j as %j', async (OS, clip, expectedText) => {
   Object.assign(Platform, { OS });
   jest.mocked(SystemClipboard.getString).mockResolvedValue(clip);

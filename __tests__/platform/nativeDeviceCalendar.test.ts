@@ -236,3 +236,33 @@ test('restricted access counts as denied', async () => {
 
   expect(await nativeDeviceCalendar.getPermission()).toBe('denied');
 });
+
+test.each([
+  ['authorized', 'granted'],
+  ['denied', 'denied'],
+] as const)('the answer %s to the request is %s', async (answer, expected) => {
+  mockDevice('android', [], []);
+  jest.mocked(CalendarEvents.requestPermissions).mockResolvedValue(answer);
+
+  expect(await nativeDeviceCalendar.requestPermission()).toBe(expected);
+});
+
+test('rejects when the permission dialog is interrupted', async () => {
+  mockDevice('android', [], []);
+  jest
+    .mocked(CalendarEvents.requestPermissions)
+    .mockRejectedValue(new Error('Request was cancelled'));
+
+  await expect(nativeDeviceCalendar.requestPermission()).rejects.toThrow(
+    'Request was cancelled',
+  );
+});
+
+test('does not mistake a read without permission for an empty calendar', async () => {
+  mockDevice('android', [], []);
+  jest
+    .mocked(CalendarEvents.fetchAllEvents)
+    .mockRejectedValue({ code: 'find event error' });
+
+  await expect(listEntries()).rejects.toEqual({ code: 'find event error' });
+});

@@ -72,11 +72,15 @@ test('returns no documents when the user cancels', async () => {
   expect(await pickDocuments()).toEqual([]);
 });
 
-test('converts a plain-object failure to an Error', async () => {
-  pick.mockRejectedValueOnce({ code: 'NULL_PRESENTER' });
+test.each([
+  'ASYNC_OP_IN_PROGRESS',
+  'UNABLE_TO_OPEN_FILE_TYPE',
+  'NULL_PRESENTER',
+])('converts the plain-object failure %s to an Error', async code => {
+  pick.mockRejectedValueOnce({ code });
 
   await expect(pickDocuments()).rejects.toThrow(
-    'Document picker failed: code=NULL_PRESENTER',
+    `Document picker failed: code=${code}`,
   );
 });
 

@@ -75,10 +75,27 @@ test('returns null when the user cancels', async () => {
   expect(await nativeImagePicker.pickImage()).toBeNull();
 });
 
+test('returns null when the user cancels cropping', async () => {
+  ImageCropPicker.openCropper.mockRejectedValueOnce({
+    code: 'E_PICKER_CANCELLED',
+  });
+
+  const image = await nativeImagePicker.cropImage('file:///photo.image', {
+    width: 100,
+    height: 100,
+    isAspectRatioLocked: false,
+  });
+
+  expect(image).toBeNull();
+});
+
 test.each([
   ['E_NO_LIBRARY_PERMISSION', PhotoAccessDeniedError],
   ['E_NO_IMAGE_DATA_FOUND', UserFacingError],
   ['E_LOW_MEMORY_ERROR', 'Image picker failed: code=E_LOW_MEMORY_ERROR'],
+  ['E_NO_CAMERA_PERMISSION', 'code=E_NO_CAMERA_PERMISSION'],
+  ['E_CROPPER_IMAGE_NOT_FOUND', 'code=E_CROPPER_IMAGE_NOT_FOUND'],
+  ['E_CANNOT_SAVE_IMAGE', 'code=E_CANNOT_SAVE_IMAGE'],
 ])('converts the failure %s', async (code, expectedError) => {
   ImageCropPicker.openPicker.mockRejectedValueOnce({ code });
 

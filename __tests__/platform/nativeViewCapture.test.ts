@@ -23,3 +23,11 @@ test('uses the iOS strategy that supports views larger than the screen', async (
     useRenderInContext: true,
   });
 });
+
+test('rejects when the capture fails', async () => {
+  jest.mocked(captureRef).mockRejectedValueOnce(new Error('Snapshot failed'));
+
+  await expect(nativeViewCapture.capturePng(view)).rejects.toThrow(
+    'Snapshot failed',
+  );
+});
