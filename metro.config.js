@@ -1,18 +1,16 @@
 const { execFileSync } = require('node:child_process');
-const { existsSync, writeFileSync } = require('node:fs');
+const { writeFileSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
-const { getBuildSettings } = require('./scripts/buildSettings');
-
-const environmentPath = path.join(__dirname, '.env');
-if (existsSync(environmentPath)) {
-  process.loadEnvFile(environmentPath);
-}
+const {
+  getBuildSettings,
+  loadEnvironment,
+} = require('./scripts/buildSettings');
 
 // Metro's cache follows a file's content, and would miss a change to an inlined variable.
 writeFileSync(
   path.join(__dirname, 'buildSettings.json'),
-  JSON.stringify(getBuildSettings(process.env), null, 2) + '\n',
+  JSON.stringify(getBuildSettings(loadEnvironment()), null, 2) + '\n',
 );
 
 // Xcode and Gradle start Metro without an npm script, and must not bundle stale pages.

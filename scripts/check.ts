@@ -70,6 +70,7 @@ function listSteps(): CheckStep[] {
       name: 'codegen',
       command: `react-native codegen --outputPath ${CACHE_DIRECTORY}/codegen`,
     },
+    { name: 'autolinking', command: 'tsx scripts/checkAutolinking.ts' },
     { name: 'mypy', cwd: 'server', command: '.venv/bin/mypy' },
     {
       name: 'ruff',
