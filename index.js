@@ -1,14 +1,14 @@
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
-import { serverUrl } from './buildSettings.json';
+import buildSettings from './buildSettings.json';
 import { reconcileReminders } from './src/navigation/reconcileReminders';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
 import { createServices } from './src/services/createServices';
 import { REMINDER_CATEGORY } from './src/services/reminders/ReminderService';
 import { SCHEDULE_CATEGORY } from './src/services/triggers/ScheduleService';
 
-const platform = createNativePlatform(serverUrl);
+const platform = createNativePlatform(buildSettings);
 
 let servicesPromise = null;
 

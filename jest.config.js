@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
+  '@sentry',
   '@shopify',
   'd3-[^/]*',
   'immer',

@@ -1,3 +1,4 @@
+import { noopCrashReporter } from '../../src/platform/CrashReporter';
 import type { Platform } from '../../src/platform/Platform';
 import { uuidGenerator } from '../../src/platform/uuidGenerator';
 import { createServerConnection } from '../../src/platform/ServerConnection';
@@ -27,6 +28,7 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
     bundledVideos: browserBundledVideos,
     clipboard: createBrowserClipboard(),
     clock: { getTime: () => Date.now() },
+    crashReporter: noopCrashReporter,
     DatePicker: BrowserDatePicker,
     deepLinks: browserDeepLinks,
     deviceCalendar: browserDeviceCalendar,

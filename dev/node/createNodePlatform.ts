@@ -1,3 +1,4 @@
+import { noopCrashReporter } from '../../src/platform/CrashReporter';
 import type { Platform } from '../../src/platform/Platform';
 import { uuidGenerator } from '../../src/platform/uuidGenerator';
 import type { SecureStorage } from '../../src/platform/SecureStorage';
@@ -38,6 +39,7 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
     bundledVideos: { readVideo: async () => null },
     clipboard: createMemoryClipboard(),
     clock: { getTime: () => Date.now() },
+    crashReporter: noopCrashReporter,
     DatePicker: NodeDatePicker,
     deepLinks: new MemoryDeepLinks(),
     deviceCalendar: new MemoryDeviceCalendar(),

@@ -2,6 +2,7 @@ import type { Billing } from './Billing';
 import type { BundledVideos } from './BundledVideos';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
+import type { CrashReporter } from './CrashReporter';
 import type { DatePicker } from './DatePicker';
 import type { DeepLinks } from './DeepLinks';
 import type { DeviceCalendar } from './DeviceCalendar';
@@ -27,6 +28,7 @@ export interface Platform {
   bundledVideos: BundledVideos;
   clipboard: Clipboard;
   clock: Clock;
+  crashReporter: CrashReporter;
   DatePicker: DatePicker;
   deepLinks: DeepLinks;
   deviceCalendar: DeviceCalendar;

@@ -11,6 +11,7 @@ import { CalendarService } from './calendar/CalendarService';
 import { ExportService } from './export/ExportService';
 import { CatalogueService } from './catalogues/CatalogueService';
 import { GraphService } from './graph/GraphService';
+import { startCrashReporting } from './crashReports/startCrashReporting';
 import { ImportService } from './import/ImportService';
 import { LinkService } from './links/LinkService';
 import { EditingService } from './editing/EditingService';
@@ -140,6 +141,11 @@ export async function createServices(platform: Platform): Promise<Services> {
     networkStatus: platform.networkStatus,
     preferenceService,
   });
+  startCrashReporting(
+    platform.crashReporter,
+    accountService,
+    automationService,
+  );
   return {
     accountService,
     assetService,

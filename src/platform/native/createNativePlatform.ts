@@ -2,6 +2,7 @@
 import 'react-native-get-random-values';
 import { Appearance, Platform as OperatingSystem } from 'react-native';
 import { getLocales, uses24HourClock } from 'react-native-localize';
+import { noopCrashReporter } from '../CrashReporter';
 import type { Platform } from '../Platform';
 import { uuidGenerator } from '../uuidGenerator';
 import { createServerConnection } from '../ServerConnection';
@@ -23,13 +24,25 @@ import { nativeSqlDriver } from './nativeSqlDriver';
 import { nativeViewCapture } from './nativeViewCapture';
 import { NativeWebView } from './NativeWebView';
 import { NotifeeNotifications } from './NotifeeNotifications';
+import { SentryCrashReporter } from './SentryCrashReporter';
 
-export function createNativePlatform(serverUrl: string): Platform {
+interface BuildSettings {
+  serverUrl: string;
+  sentryDsn: string | null;
+}
+
+export function createNativePlatform({
+  serverUrl,
+  sentryDsn,
+}: BuildSettings): Platform {
   return {
     billing: nativeBilling,
     bundledVideos: nativeBundledVideos,
     clipboard: nativeClipboard,
     clock: { getTime: () => Date.now() },
+    crashReporter: sentryDsn
+      ? new SentryCrashReporter(sentryDsn)
+      : noopCrashReporter,
     DatePicker:
       OperatingSystem.OS === 'android' ? AndroidDatePicker : IosDatePicker,
     deepLinks: nativeDeepLinks,
