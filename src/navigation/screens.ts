@@ -18,6 +18,8 @@ import { ShortcutsScreen } from '../screens/Shortcuts/ShortcutsScreen';
 import { SignInCodeScreen } from '../screens/SignIn/SignInCodeScreen';
 import { SignInLinkScreen } from '../screens/SignIn/SignInLinkScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { TemplatePreviewScreen } from '../screens/Templates/TemplatePreviewScreen';
+import { TemplatesScreen } from '../screens/Templates/TemplatesScreen';
 import { TrashScreen } from '../screens/Trash/TrashScreen';
 import { TutorialPlayerScreen } from '../screens/TutorialPlayer/TutorialPlayerScreen';
 import { TutorialsScreen } from '../screens/Tutorials/TutorialsScreen';
@@ -63,6 +65,8 @@ export const screens: ScreenRegistry = {
   },
   SignInCode: { getComponent: () => SignInCodeScreen },
   SignInLink: { getComponent: () => SignInLinkScreen },
+  TemplatePreview: { getComponent: () => TemplatePreviewScreen },
+  Templates: { getComponent: () => TemplatesScreen },
   Trash: { getComponent: () => TrashScreen },
   TutorialPlayer: {
     getComponent: () => TutorialPlayerScreen,

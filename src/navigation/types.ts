@@ -18,6 +18,8 @@ export type TabStackParamList = {
   Universes: undefined;
   UniverseHome: { universeId: string };
   ObjectList: { universeId: string; typeId: string };
+  Templates: undefined;
+  TemplatePreview: { templateId: string };
   Search: { universeId?: string; typeId?: string } | undefined;
   Automations: undefined;
   /** A new `scrollResetKey` returns the screen to its top. */
@@ -66,6 +68,8 @@ export const TAB_BY_SCREEN: Record<TabScreenName, TabName> = {
   Universes: 'UniversesTab',
   UniverseHome: 'UniversesTab',
   ObjectList: 'UniversesTab',
+  Templates: 'UniversesTab',
+  TemplatePreview: 'UniversesTab',
   Search: 'SearchTab',
   Automations: 'AutomationsTab',
   Settings: 'SettingsTab',

@@ -24,6 +24,7 @@ import { QueryService } from './query/QueryService';
 import { SavedQueryService } from './query/SavedQueryService';
 import { ReminderService } from './reminders/ReminderService';
 import { TableService } from './tables/TableService';
+import { TemplateService } from './templates/TemplateService';
 import { TimelogService } from './timelogs/TimelogService';
 import { TopicService } from './topics/TopicService';
 import { ObjectTransferService } from './transfer/ObjectTransferService';
@@ -69,6 +70,7 @@ export interface Services {
   syncService: SyncService;
   timelogService: TimelogService;
   tableService: TableService;
+  templateService: TemplateService;
   topicService: TopicService;
   trashService: TrashService;
   tutorialService: TutorialService;
@@ -197,6 +199,12 @@ export async function createServices(platform: Platform): Promise<Services> {
     tableService: new TableService(dataStore, clock),
     syncService,
     topicService,
+    templateService: new TemplateService({
+      assetService,
+      catalogueService,
+      clock,
+      dataStore,
+    }),
     trashService: new TrashService(dataStore, assetService),
     timelogService: new TimelogService(dataStore),
     tutorialService: new TutorialService(

@@ -51,6 +51,7 @@ export { steps } from './steps';
 export { storage } from './storage';
 export { syncStatus } from './syncStatus';
 export { table } from './table';
+export { templates } from './templates';
 export { time } from './time';
 export { timeline } from './timeline';
 export { timelog } from './timelog';

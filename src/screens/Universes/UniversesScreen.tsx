@@ -5,6 +5,7 @@ import { UniverseMenu } from '../../cards/universeMenu/UniverseMenu';
 import {
   AddButton,
   AppBar,
+  Button,
   EmptyPlaceholder,
   PromptDialog,
   QueryBoundary,
@@ -27,6 +28,11 @@ export function UniversesScreen(): ReactElement {
     label: t('universes.create.action'),
     onPress: viewModel.openCreateDialog,
   };
+  const templateAction = {
+    label: t('templates.open'),
+    icon: 'shape-outline',
+    onPress: viewModel.openTemplates,
+  } as const;
 
   return (
     <Screen
@@ -48,6 +54,7 @@ export function UniversesScreen(): ReactElement {
               title={t('universes.empty.title')}
               message={t('universes.empty.message')}
               action={{ ...createAction, icon: 'plus' }}
+              secondaryAction={templateAction}
             />
           ) : (
             <>
@@ -61,6 +68,7 @@ export function UniversesScreen(): ReactElement {
                       onLongPress={() => viewModel.openMenu(universe)}
                     />
                   ))}
+                  <Button {...templateAction} variant="outlined" />
                 </View>
                 {viewModel.isFreePlan && (
                   <FreePlanSection

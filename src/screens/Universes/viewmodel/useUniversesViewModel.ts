@@ -12,6 +12,7 @@ interface UniversesViewModel {
   universesQuery: QueryResult<UniverseSummary[]>;
   isFreePlan: boolean;
   openUniverse: (universeId: string) => void;
+  openTemplates: () => void;
   openUpgrade: () => void;
   isCreateDialogVisible: boolean;
   /** Opens Upgrade instead at the free limit. */
@@ -54,6 +55,7 @@ export function useUniversesViewModel(): UniversesViewModel {
     universesQuery,
     isFreePlan,
     openUniverse: universeId => openScreen('UniverseHome', { universeId }),
+    openTemplates: () => openScreen('Templates'),
     openUpgrade: () => openScreen('Upgrade'),
     isCreateDialogVisible,
     openCreateDialog,

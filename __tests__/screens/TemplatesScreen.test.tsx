@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+import { createTestContext } from '../support/createTestContext';
+import { renderApp, renderScreen } from '../support/renderApp';
+
+function findButton(name: string) {
+  return screen.findByRole('button', { name });
+}
+
+test('creates and opens a named universe from a template', async () => {
+  const context = await createTestContext();
+  const { user, getCurrentRoute } = await renderApp(context);
+  await user.press(await findButton('From template'));
+  await user.press(await findButton('Habit tracker, 8 objects'));
+  await user.paste(await screen.findByLabelText('Universe name'), 'Mornings');
+
+  await user.press(await findButton('Use template'));
+
+  expect(
+    await screen.findByRole('heading', { name: 'Mornings' }),
+  ).toBeOnTheScreen();
+  expect(getCurrentRoute()).toMatchObject({ name: 'UniverseHome' });
+});
+
+test('previews the computed cells of a table that is not stored', async () => {
+  const context = await createTestContext();
+
+  await renderScreen(context, 'TemplatePreview', { templateId: 'home-budget' });
+
+  expect(await screen.findByText('€135')).toBeOnTheScreen();
+  expect(await context.universeService.listUniverses()).toHaveLength(1);
+});
+
+test('opens Upgrade at the free limit', async () => {
+  const context = await createTestContext();
+  await context.createUniverse('Two');
+  await context.createUniverse('Three');
+  const { user } = await renderScreen(context, 'TemplatePreview', {
+    templateId: 'home-budget',
+  });
+
+  await user.press(await findButton('Use template'));
+
+  expect(await screen.findByText('Room for everything')).toBeOnTheScreen();
+});

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTriggerDescription } from '../../../cards/automations/useTriggerDescription';
+import { ObjectCard } from '../../../cards/ObjectCard';
+import {
+  Button,
+  ListRow,
+  RowGroup,
+  SectionHeader,
+  useStyles,
+} from '../../../components';
+import type { Automation } from '../../../models/automations/automation';
+import type { TemplatePayload } from '../../../models/templates';
+import { createStyles } from '../styles/TemplateContents.styles';
+import { CardGrid } from './CardGrid';
+
+const INITIAL_CARD_COUNT = 6;
+
+function AutomationSummary({
+  automation,
+}: {
+  automation: Automation;
+}): ReactElement {
+  const { icon, text } = useTriggerDescription(automation.trigger);
+  return <ListRow icon={icon} title={automation.name} subtitle={text} />;
+}
+
+export function TemplateContents({
+  payload,
+}: {
+  payload: TemplatePayload;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const [cardCount, setCardCount] = useState(INITIAL_CARD_COUNT);
+  // A row or an event shows on the card of its table or calendar.
+  const objects = payload.objects.filter(
+    ({ containerId }) => containerId === null,
+  );
+
+  return (
+    <>
+      <SectionHeader
+        label={t('templates.preview.objects')}
+        detail={t('templates.objectCount', { count: payload.objects.length })}
+      />
+      <CardGrid
+        items={objects.slice(0, cardCount)}
+        renderItem={object => (
+          <ObjectCard object={object} style={styles.card} />
+        )}
+      />
+      {cardCount < objects.length && (
+        <Button
+          variant="text"
+          label={t('templates.preview.showAll')}
+          onPress={() => setCardCount(objects.length)}
+        />
+      )}
+      <SectionHeader label={t('templates.preview.automations')} />
+      <RowGroup inset="icon">
+        {payload.automations.map(automation => (
+          <AutomationSummary key={automation.id} automation={automation} />
+        ))}
+      </RowGroup>
+      <SectionHeader label={t('templates.preview.savedQueries')} />
+      <RowGroup inset="icon">
+        {payload.savedQueries.map(({ id, name }) => (
+          <ListRow key={id} icon="database-search-outline" title={name} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../../theme';
+
+export const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    card: { flexGrow: 1, padding: 0, overflow: 'hidden' },
+    illustration: { height: 118 },
+    labels: { gap: spacing.xs, padding: spacing.md },
+    details: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+    },
+    icons: { flexDirection: 'row', gap: spacing.xxs },
+  });
