@@ -10,6 +10,7 @@ const MAIN_OBJECT_TITLES = {
 };
 
 defineScene('gallery', async ({ page, captureScreen }) => {
+  await captureScreen('universes-empty');
   await page.getByRole('button', { name: 'From template' }).tap();
   await page.getByRole('button', { name: 'Habit tracker' }).waitFor();
   await captureScreen('gallery');
@@ -21,6 +22,10 @@ defineScene('gallery', async ({ page, captureScreen }) => {
   await page.getByRole('button', { name: 'Show everything' }).tap();
   await page.getByText('Due in the next 7 days').scrollIntoViewIfNeeded();
   await captureScreen('preview-end');
+  await page.getByRole('button', { name: 'Use template' }).tap();
+  await page.getByRole('switch', { name: 'Hide unused types' }).waitFor();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await captureScreen('universes');
 });
 
 for (const [name, titles] of Object.entries(MAIN_OBJECT_TITLES)) {

@@ -17,20 +17,18 @@ const GOLD = 0xe9a23b;
 const SEA_GREEN = 0x6aa5a9;
 const RUST = 0xc4573a;
 
-/** A loaf that rises like the sun over water, beside the colours of the brand. */
+/** A loaf on a round badge, above the colours of the brand. */
 export const LOGO_PICTURE: Picture = {
   width: 720,
   height: 480,
   shapes: [
     [CREAM, createBand(0, 67)],
     [NAVY, createEllipse(50, 28, 21, 21)],
-    [GOLD, createArch(50, 13, 15, 30)],
+    [GOLD, createArch(50, 14, 18, 35)],
     ...[44, 50, 56].map((x): Picture['shapes'][number] => [
       CREAM,
-      createEllipse(x, 23, 0.9, 3.4),
+      createEllipse(x, 26.5, 0.9, 3.4),
     ]),
-    [SEA_GREEN, createBand(33, 35, 36, 64)],
-    [SEA_GREEN, createBand(38, 40, 42, 58)],
     ...[NAVY, GOLD, SEA_GREEN, RUST].map(
       (color, index): Picture['shapes'][number] => [
         color,

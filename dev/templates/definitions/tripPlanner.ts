@@ -137,7 +137,7 @@ export const tripPlanner: TemplateDefinition = {
       buildNote('Start here', [
         'Swap Japan for wherever you are going.',
         '',
-        '1. Pin the places you want to see on [[Route]].',
+        '1. Open [[Route]] and pin the places you want to see.',
         '2. Put flights, trains and check-ins in [[Itinerary]].',
         '3. Arrange both in [[Stop by stop]] to see the whole trip at once.',
         '4. Open a location and tap **Plan a visit** to get a task for it.',
