@@ -31,7 +31,7 @@ describe.each(entries)('$id', ({ durationSeconds, videoUrl }) => {
   const video = readFile(videoUrl);
 
   test('states the duration of its video', () => {
-    expect(Math.round(readDurationSeconds(video))).toBe(durationSeconds);
+    expect(Math.floor(readDurationSeconds(video))).toBe(durationSeconds);
   });
 
   test('lasts 20 to 60 seconds', () => {
