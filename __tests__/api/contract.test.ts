@@ -37,6 +37,27 @@ describe.each([
 
   afterAll(() => server?.stopServer());
 
+  describe('catalogues', () => {
+    test('lists the tutorials in order', async () => {
+      const { api, session } = await createClient().signIn();
+
+      const entries = await api.getCatalogue('tutorials', session);
+
+      expect(entries.slice(0, 2)).toMatchObject([
+        { id: 'first-universe' },
+        { id: 'boards' },
+      ]);
+    });
+
+    test('serves a video without a session', async () => {
+      const { api } = createClient();
+
+      const bytes = await api.downloadFile('/tutorials/boards.mp4');
+
+      expect(Buffer.from(bytes).toString('ascii', 4, 8)).toBe('ftyp');
+    });
+  });
+
   describe('sign-in', () => {
     test('exchanges the link token for a free account', async () => {
       const { api, email, requestCode } = createClient();

@@ -12,9 +12,11 @@ import { emulateNativeDragGestures } from '../browser/emulateNativeDragGestures'
 import { suppressClicksOnNewModals } from '../browser/suppressClicksOnNewModals';
 import { createPageRoot } from './createPageRoot';
 import { createPreviewHandle } from './createPreviewHandle';
+import { preloadThumbnails } from './preloadThumbnails';
 
 /** The browser's counterpart of `index.js`. */
 export async function startApp(): Promise<void> {
+  preloadThumbnails();
   const root = createPageRoot();
   root.render(
     <p className="lock-notice">
