@@ -1,6 +1,6 @@
 import { createMemoryDocument } from '../../dev/node/MemoryDocumentPicker';
 import { buildCsvTable } from '../../src/services/csv/buildCsvTable';
-import type { CsvChoices } from '../../src/services/csv/CsvTable';
+import type { CsvSettings } from '../../src/services/csv/CsvTable';
 import { parseCsv } from '../../src/services/csv/parseCsv';
 import { createImportPlan } from '../../src/services/import/createImportPlan';
 import { ProgressTracker } from '../../src/services/import/ProgressTracker';
@@ -12,15 +12,19 @@ function createTracker() {
 export function planFile(name: string, content: string | Uint8Array) {
   return createImportPlan(
     [createMemoryDocument(name, content)],
+    'en-GB',
     createTracker(),
   );
 }
 
-export async function readCsv(text: string, choices: CsvChoices = {}) {
+export async function readCsv(
+  text: string,
+  settings: Partial<CsvSettings> = {},
+) {
   const tracker = createTracker();
   const table = await buildCsvTable(
-    await parseCsv(text, tracker, choices.delimiter),
-    choices,
+    await parseCsv(text, tracker, settings.delimiter),
+    { languageTag: 'en-GB', ...settings },
     tracker,
   );
   return {
@@ -31,8 +35,11 @@ export async function readCsv(text: string, choices: CsvChoices = {}) {
 }
 
 /** Reads `cells` as the second column of a file. */
-export async function readCsvColumn(cells: string[], choices?: CsvChoices) {
+export async function readCsvColumn(
+  cells: string[],
+  settings?: Partial<CsvSettings>,
+) {
   const lines = ['Name\tValue', ...cells.map(cell => `Row\t${cell}`)];
-  const { columns, rows, warnings } = await readCsv(lines.join('\n'), choices);
+  const { columns, rows, warnings } = await readCsv(lines.join('\n'), settings);
   return { ...columns[1], values: rows.map(row => row.values[1]), warnings };
 }

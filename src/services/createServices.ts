@@ -172,7 +172,12 @@ export async function createServices(platform: Platform): Promise<Services> {
     editingService,
     exportService,
     historyService: new HistoryService(dataStore),
-    importService: new ImportService(dataStore, assetService, clock),
+    importService: new ImportService(
+      dataStore,
+      assetService,
+      clock,
+      platform.deviceLocale,
+    ),
     graphService: new GraphService(dataStore),
     linkService: new LinkService(dataStore),
     objectListService: new ObjectListService(dataStore),

@@ -9,6 +9,8 @@ test.each([
   "-1'234.5",
   '\u22121234.5',
   '(1,234.50)',
+  '$ (1,234.50)',
+  '-R$ 1.234,50',
   '1234,5-',
   '－１２３４．５',
   '-1.2345E+03',
@@ -54,6 +56,7 @@ test.each([
   ['phone numbers', ['+441234567890', '555 123 456']],
   ['IP addresses', ['192.168.100.200', '192.168.10.100']],
   ['several currencies', ['€5', '£5']],
+  ['a bare number among percentages', ['12%', '15', '20%']],
   ['impossible days', ['2027-02-30', '31/31/2027']],
   ['unknown time zones', ['2027-03-04 09:30 PST']],
 ])('leaves %s as text', async (_description, cells) => {
@@ -74,6 +77,7 @@ test.each([
     { format: { style: 'currency', currency: 'GBP' }, values: [5, 6] },
   ],
   [['Wet', 'Dry', 'Wet', 'Dry'], { kind: 'select', options: ['Wet', 'Dry'] }],
+  [['$5', '($30)', '$ -'], { values: [5, -30, 0], warnings: [] }],
   [['12', '13', 'tbc'], { kind: 'number', values: [12, 13, 'tbc'] }],
   [
     ['03/04/2027', '25/04/2027'],
@@ -83,6 +87,21 @@ test.each([
 ])('infers the column %j', async (cells, expectedColumn) => {
   expect(await readCsvColumn(cells)).toMatchObject(expectedColumn);
 });
+
+test.each([
+  ['$5', 'en-GB', 'USD'],
+  ['$5', 'fr-CA', 'CAD'],
+  ['US$5', 'en-AU', 'USD'],
+  ['￥5', 'en-US', 'JPY'],
+  ['¥5', 'zh-Hans-CN', 'CNY'],
+])(
+  'formats %s on a device in %s as %s',
+  async (cell, languageTag, currency) => {
+    const { format } = await readCsvColumn([cell], { languageTag });
+
+    expect(format).toMatchObject({ style: 'currency', currency });
+  },
+);
 
 test('takes the decimal mark from another column', async () => {
   const { values } = await readCsv('Item;Count;Price\ntea;1.234;3,75');

@@ -109,10 +109,11 @@ test.each([
   ['dateSerials', 'A,B\na,46450', 2, '46450'],
   ['extraCells', 'A,B\na,b\nc,d,e', 3, 'e'],
   ['renamedColumn', 'A,A\na,b', 1, 'A'],
-  ['totalRow', 'A,B\na,1\nTotal,1', 3, 'Total'],
+  ['totalRow', 'A,B\na,1\nTotal,1', 3, 'Total 1'],
+  ['unmatchedTotal', 'A,B\na,1\nTotal,7', 3, 'Total'],
   ['keptAsText', 'A,B\na,1\nb,2\n\nc,tbc', 5, 'tbc'],
   ['twoDigitYear', 'A,B\na,25/3/27', 2, '25/3/27'],
-  ['unknownCurrency', 'A,B\na,$5', 2, '$5'],
+  ['droppedUnit', 'A,B\na,₿5', 2, '₿5'],
 ])(
   'warns of %s with the line and the value',
   async (code, text, line, value) => {

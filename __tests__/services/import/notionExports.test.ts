@@ -5,6 +5,16 @@ import { createZip, importFiles } from '../../support/importFiles';
 import { BOWL, HOME, NOTION_FILES, POTS } from '../../support/notionExport';
 
 const IMAGE = { assetKey: expect.any(String) };
+const VIEW = '1'.repeat(32);
+
+/** Imports a page that embeds a CSV file of one row, and a database of two. */
+function importEmbeddedTable(row: string) {
+  return importFiles({
+    [`Studio ${HOME}.md`]: `# Studio\n\n[Pots](Studio/Pots%20${VIEW}.csv)`,
+    [`Pots ${POTS}_all.csv`]: `Name,Size,Made in\nBowl,3,Studio (Studio%20${HOME}.md)\nMug,2,`,
+    [`Studio/Pots ${VIEW}.csv`]: `Name,Made in,Size\n${row}`,
+  });
+}
 
 /** Splits the files between two inner zips. */
 async function importExport() {
@@ -132,6 +142,39 @@ test('retains a relation to a page outside the export as text', async () => {
   });
 
   expect(Object.values(objects[1].fields)).toEqual([cell]);
+});
+
+test('stores only the title of a relation to a file outside the export', async () => {
+  const { objects } = await importFiles({
+    [`Pots ${POTS}.csv`]: `Name,Made in\nBowl,Studio (../Studio%20${HOME}.md)`,
+  });
+
+  expect(Object.values(objects[1].fields)).toEqual(['Studio']);
+});
+
+test('imports the rows of a linked view only in their database', async () => {
+  const { objects } = await importEmbeddedTable(
+    `Bowl,Studio (../Studio%20${HOME}.md),3`,
+  );
+
+  expect(objects.map(({ title }) => title)).toEqual([
+    'Studio',
+    'Pots',
+    'Bowl',
+    'Mug',
+  ]);
+});
+
+test('resolves a link to a linked view to its database', async () => {
+  const { objects } = await importEmbeddedTable('Mug,,2');
+
+  expect(objects[0].body.links).toMatchObject([{ objectId: objects[1].id }]);
+});
+
+test('retains a table that differs from a database in one cell', async () => {
+  const { plan } = await importEmbeddedTable('Mug,,9');
+
+  expect(plan.tables).toHaveLength(2);
 });
 
 test('skips a zip inside an inner zip', async () => {

@@ -17,6 +17,7 @@ function pasteText(
       rowIds: rowIds.slice(rowIndex),
       columnId: columnIds[label],
       dateOrder: 'dayFirst',
+      languageTag: 'en-GB',
       createColumnLabel: position => `Column ${position}`,
     }),
   );

@@ -105,6 +105,8 @@ export const fileImport = {
     unclosedQuote:
       'A cell starts with a quotation mark that isn’t closed properly. Correct the line, or save the file again from your spreadsheet app.',
     hidden: 'Hidden files and folders are left out.',
+    linkedView:
+      'A linked view only repeats rows of a database. Links to it open that database’s table.',
     nameNotUtf8:
       'The name can’t be read. Zip it again with UTF-8 names, or choose the file itself.',
     nestedZip: 'This zip is inside another. Import it by itself.',
@@ -118,6 +120,8 @@ export const fileImport = {
     aboveHeader: 'Lines above the header row are left out.',
     dateSerials:
       'These numbers could be dates that a spreadsheet saved as day counts. If so, change the column’s kind to Date before you import.',
+    droppedUnit:
+      'These numbers are imported without their symbol. You can choose a currency in the column’s settings.',
     extraCells:
       'Some rows have more cells than the header, so they get extra columns.',
     keptAsText: 'Cells that don’t fit their column’s kind stay as text.',
@@ -126,10 +130,10 @@ export const fileImport = {
     renamedColumn:
       'A repeated column name gets a number, and one over 100 characters is shortened.',
     totalRow:
-      'The last row looks like a total. It’s imported like any other, so delete it before you add up a column.',
+      'Rows of totals are left out. The table adds up those columns itself.',
     twoDigitYear: 'Two-digit years are read as 1950 to 2049.',
-    unknownCurrency:
-      'These amounts are imported without their symbol, which doesn’t name one currency. Choose it in the column’s settings.',
+    unmatchedTotal:
+      'The last row is named like a total, but is imported like any other. Check it before you add up a column.',
     frontMatterComments:
       'The front matter has comments, so it also stays at the top of the note.',
     invalidFrontMatter:

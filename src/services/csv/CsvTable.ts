@@ -1,5 +1,5 @@
 import type { FieldKind, FieldValue } from '../../models/fields';
-import type { NumberFormat } from '../../models/objectTypes/table';
+import type { NumberFormat, TotalKind } from '../../models/objectTypes/table';
 import { createExcerpt } from '../../models/text';
 import type { CellReadings, Convention } from './CellReadings';
 import type { CsvLocation } from './CsvError';
@@ -15,6 +15,13 @@ export interface CsvChoices {
   conventions?: Partial<Record<number, Convention>>;
 }
 
+export interface CsvSettings extends CsvChoices {
+  /** The device's. It selects the currency for "$" and "¥". */
+  languageTag: string;
+  /** False when each row is known to be an object, even one that adds up the others. */
+  mayHaveTotalRows?: boolean;
+}
+
 /** A column's first cell with two readings, when the file does not show which is meant. */
 export interface CsvQuestion extends CsvLocation {
   kind: 'number' | 'date';
@@ -28,6 +35,7 @@ export interface CsvColumn {
   kind: FieldKind;
   options: string[];
   format: NumberFormat;
+  total: TotalKind;
   /** Stays set after it is answered. */
   question: CsvQuestion | null;
 }
@@ -43,13 +51,14 @@ export interface CsvWarning {
   code:
     | 'aboveHeader'
     | 'dateSerials'
+    | 'droppedUnit'
     | 'extraCells'
     | 'keptAsText'
     | 'longTitle'
     | 'renamedColumn'
     | 'totalRow'
     | 'twoDigitYear'
-    | 'unknownCurrency';
+    | 'unmatchedTotal';
   /** The first occurrence. */
   location: CsvLocation;
   occurrenceCount: number;

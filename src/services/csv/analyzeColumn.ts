@@ -3,7 +3,7 @@ import type { FieldKind } from '../../models/fields';
 import { foldText } from '../../models/text';
 import { convertFieldValue } from '../fields/convertFieldValue';
 import type { ProgressTracker } from '../import/ProgressTracker';
-import { findUnit } from '../tables/cellValues';
+import { hasMixedUnits } from '../tables/numberUnits';
 import type { CellReadings } from './CellReadings';
 import { readDateCell } from './readDateCell';
 import { POINT_SYMBOLS, readNumberCell } from './readNumberCell';
@@ -27,16 +27,6 @@ export interface ColumnAnalysis {
 export function readBooleanCell(text: string): boolean | null {
   const value = convertFieldValue(text, 'bool', POINT_SYMBOLS);
   return typeof value === 'boolean' ? value : null;
-}
-
-export function listUnits({ readingsByText }: ColumnAnalysis): string[] {
-  return [
-    ...new Set(
-      [...readingsByText.keys()].flatMap(
-        text => findUnit(text.normalize('NFKC')) ?? [],
-      ),
-    ),
-  ];
 }
 
 /** `texts` are trimmed and not empty. */
@@ -82,7 +72,9 @@ export async function inferValueColumn(
     const hasCodes = texts.some(
       text => !numbers.readingsByText.has(text) && /^\+?\d+$/.test(text),
     );
-    return hasCodes || listUnits(numbers).length > 1 ? null : numbers;
+    return hasCodes || hasMixedUnits([...numbers.readingsByText.keys()])
+      ? null
+      : numbers;
   }
   // A bare number is a date serial only in a column that the user changed to date.
   const dateTexts = texts.filter(text => !/^\d+([.,]\d+)?$/.test(text));

@@ -22,16 +22,17 @@ import {
   listOptions,
   type SourceColumn,
 } from './convertColumn';
+import type { CsvLocation } from './CsvError';
 import {
   createWarnings,
-  type CsvChoices,
+  type CsvSettings,
   type CsvTable,
   type CsvWarning,
 } from './CsvTable';
 import { findHeaderLine } from './findHeaderLine';
 import type { CsvDocument, CsvRecord } from './parseCsv';
+import { findTotalRows, isTotalLabel, NO_TOTAL_ROWS } from './totalRows';
 
-const TOTAL_TITLE_PATTERN = /^(grand )?totals?:?$/i;
 /** The length of the longest suffix that makes a label unique, " 200". */
 const LABEL_SUFFIX_LENGTH = 4;
 
@@ -118,6 +119,10 @@ function inferConvention(
   return new Set(conventions).size === 1 ? conventions[0] : undefined;
 }
 
+function getRecordLocation({ line, cells }: CsvRecord): CsvLocation {
+  return { line, value: cells.filter(cell => cell !== '').join(' ') };
+}
+
 function listRecordWarnings(
   records: readonly CsvRecord[],
   header: CsvRecord | undefined,
@@ -127,7 +132,7 @@ function listRecordWarnings(
   }
   const linesAbove = records
     .filter(({ line }) => line < header.line)
-    .map(({ line, cells }) => ({ line, value: cells.join(' ') }));
+    .map(getRecordLocation);
   const extraCells = records
     .map(({ line, cells }) => ({
       line,
@@ -149,8 +154,8 @@ function listTitleWarnings({ cells }: SourceColumn): CsvWarning[] {
       ),
     ),
     ...createWarnings(
-      'totalRow',
-      cells.slice(-1).filter(({ value }) => TOTAL_TITLE_PATTERN.test(value)),
+      'unmatchedTotal',
+      cells.slice(-1).filter(({ value }) => isTotalLabel(value)),
     ),
   ];
 }
@@ -158,7 +163,11 @@ function listTitleWarnings({ cells }: SourceColumn): CsvWarning[] {
 /** Finds the header and converts each column to its kind. `document` must have a record. */
 export async function buildCsvTable(
   document: CsvDocument,
-  choices: CsvChoices,
+  {
+    languageTag,
+    mayHaveTotalRows = !document.isAppExport,
+    ...choices
+  }: CsvSettings,
   tracker: ProgressTracker,
 ): Promise<CsvTable> {
   const { records, isAppExport } = document;
@@ -166,15 +175,20 @@ export async function buildCsvTable(
     choices.headerLine ??
     (isAppExport ? records[0].line : findHeaderLine(records));
   const header = records.find(({ line }) => line === headerLine);
-  const body = {
-    ...document,
-    records: records.filter(({ line }) => line > headerLine),
-  };
+  const bodyRecords = records.filter(({ line }) => line > headerLine);
   const sourceIndexes = listUsedIndexes(
     records.filter(({ line }) => line >= headerLine),
   );
-  assertRowCount(body.records.length);
   assertColumnCount(sourceIndexes.length);
+  const totalRows = mayHaveTotalRows
+    ? await findTotalRows(bodyRecords, sourceIndexes[0], tracker)
+    : NO_TOTAL_ROWS;
+  const totalRecords = new Set(totalRows.records);
+  const body = {
+    ...document,
+    records: bodyRecords.filter(record => !totalRecords.has(record)),
+  };
+  assertRowCount(body.records.length);
 
   const sourceColumns: SourceColumn[] = [];
   for (const index of sourceIndexes) {
@@ -204,6 +218,7 @@ export async function buildCsvTable(
     warnings: [
       ...listRecordWarnings(records, header),
       ...createWarnings('renamedColumn', renamedLabels),
+      ...createWarnings('totalRow', totalRows.records.map(getRecordLocation)),
       ...listTitleWarnings(sourceColumns[0]),
     ],
   };
@@ -212,6 +227,9 @@ export async function buildCsvTable(
   for (const [index, column] of sourceColumns.entries()) {
     const { sourceIndex, kind } = column;
     const convention = inferConvention(column, decimalConventions);
+    const format = getNumberFormat(column, languageTag);
+    const isSummed =
+      kind === 'number' && totalRows.summedIndexes.includes(sourceIndex);
     valuesByColumn.push(
       convertCells(column, convention ?? choices.conventions?.[sourceIndex]),
     );
@@ -220,10 +238,11 @@ export async function buildCsvTable(
       label: labels[index],
       kind,
       options: listOptions(column),
-      format: getNumberFormat(column),
+      format,
+      total: isSummed ? 'sum' : 'none',
       question: convention === undefined ? findQuestion(column) : null,
     });
-    table.warnings.push(...listColumnWarnings(column));
+    table.warnings.push(...listColumnWarnings(column, format));
     await tracker.yieldToEventLoop();
   }
   table.rows = body.records.map(({ line }, rowIndex) => ({

@@ -1,12 +1,8 @@
 import type { FieldValue } from '../../models/fields';
 import { buildColumn, type NumberFormat } from '../../models/objectTypes/table';
 import { MAX_DERIVED_OPTION_COUNT } from '../fields/changeFields';
-import { CURRENCY_BY_SYMBOL } from '../tables/cellValues';
-import {
-  listUnits,
-  readBooleanCell,
-  type ColumnAnalysis,
-} from './analyzeColumn';
+import { findUnit, inferNumberFormat } from '../tables/numberUnits';
+import { readBooleanCell, type ColumnAnalysis } from './analyzeColumn';
 import type { CellReadings, Convention } from './CellReadings';
 import type { CsvLocation } from './CsvError';
 import { createWarnings, type CsvQuestion, type CsvWarning } from './CsvTable';
@@ -86,18 +82,18 @@ export function listOptions({ kind, cells }: SourceColumn): string[] {
     .slice(0, MAX_DERIVED_OPTION_COUNT);
 }
 
-export function getNumberFormat(column: SourceColumn): NumberFormat {
-  const units = listUnits(column);
-  const unit = units.length === 1 ? units[0] : '';
-  const currency = CURRENCY_BY_SYMBOL[unit];
-  const { format } = buildColumn('default', { label: '' });
-  if (currency !== undefined) {
-    return { ...format, style: 'currency', currency };
-  }
-  return unit === '%' ? { ...format, style: 'percent' } : format;
+export function getNumberFormat(
+  { readingsByText }: SourceColumn,
+  languageTag: string,
+): NumberFormat {
+  const format = inferNumberFormat([...readingsByText.keys()], languageTag);
+  return buildColumn('default', { label: '', format }).format;
 }
 
-export function listColumnWarnings(column: SourceColumn): CsvWarning[] {
+export function listColumnWarnings(
+  column: SourceColumn,
+  format: NumberFormat,
+): CsvWarning[] {
   const { kind, readingsByText } = column;
   const cells = column.cells.filter(cell => cell.convertibleText !== '');
   if (kind === 'bool') {
@@ -112,8 +108,6 @@ export function listColumnWarnings(column: SourceColumn): CsvWarning[] {
   const validCells = cells.filter(cell =>
     readingsByText.has(cell.convertibleText),
   );
-  const droppedUnits =
-    getNumberFormat(column).style === 'plain' ? listUnits(column) : [];
   const mayBeDates =
     kind === 'number' &&
     validCells.every(cell => RECENT_SERIAL_PATTERN.test(cell.convertibleText));
@@ -128,9 +122,11 @@ export function listColumnWarnings(column: SourceColumn): CsvWarning[] {
       validCells.filter(cell => hasTwoDigitYear(cell.convertibleText)),
     ),
     ...createWarnings(
-      'unknownCurrency',
-      validCells.filter(cell =>
-        droppedUnits.some(unit => cell.value.includes(unit)),
+      'droppedUnit',
+      validCells.filter(
+        cell =>
+          format.style === 'plain' &&
+          findUnit(cell.convertibleText) !== undefined,
       ),
     ),
   ];

@@ -42,6 +42,7 @@ export interface PlannedObject {
 export interface TableSource {
   file: ImportFile;
   choices: CsvChoices;
+  languageTag: string;
   /** The index of a Notion database's title column. Null for any other file. */
   notionTitleIndex: number | null;
 }
@@ -58,6 +59,8 @@ export interface PlannedTable extends TableSource {
   title: string;
   /** The Notion page of each row. Empty for any other file. */
   rowPages: (PlannedObject | null)[];
+  /** The files of a Notion database's linked views. Links to them lead to this table. */
+  viewPaths: string[];
   preview: TablePreview;
 }
 

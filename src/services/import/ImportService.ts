@@ -5,6 +5,7 @@ import type { ImageValue, LinkValue } from '../../models/fields';
 import type { OperationOptions } from '../../models/operations';
 import type { Universe } from '../../models/records';
 import type { Clock } from '../../platform/Clock';
+import type { DeviceLocale } from '../../platform/DeviceLocale';
 import type { PickedDocument } from '../../platform/DocumentPicker';
 import { ObjectTitleRepository } from '../../repositories/ObjectTitleRepository';
 import { UniverseRepository } from '../../repositories/UniverseRepository';
@@ -83,7 +84,9 @@ async function savePlannedObjects(
     object.aliases.forEach(alias => targets.addAlias(alias, value));
   }
   for (const table of tables) {
-    targets.addPath(table.file.path, { objectId: writer.getObjectId(table) });
+    for (const path of [table.file.path, ...table.viewPaths]) {
+      targets.addPath(path, { objectId: writer.getObjectId(table) });
+    }
   }
   // A name that none of the files has may be a note from an earlier import.
   const storedNotes = await new ObjectTitleRepository(
@@ -112,11 +115,18 @@ export class ImportService {
   private readonly dataStore: DataStore;
   private readonly assetService: AssetService;
   private readonly clock: Clock;
+  private readonly deviceLocale: DeviceLocale;
 
-  constructor(dataStore: DataStore, assetService: AssetService, clock: Clock) {
+  constructor(
+    dataStore: DataStore,
+    assetService: AssetService,
+    clock: Clock,
+    deviceLocale: DeviceLocale,
+  ) {
     this.dataStore = dataStore;
     this.assetService = assetService;
     this.clock = clock;
+    this.deviceLocale = deviceLocale;
   }
 
   /** `documents` must stay readable until the plan has run. */
@@ -126,6 +136,7 @@ export class ImportService {
   ): Promise<ImportPlan> {
     return createImportPlan(
       documents,
+      this.deviceLocale.getLanguageTag(),
       new ProgressTracker(this.clock, options),
     );
   }

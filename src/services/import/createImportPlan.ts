@@ -10,7 +10,9 @@ import type { FileDiagnostic, ImportFile, ImportPlan } from './ImportPlan';
 import { LinkTargetIndex } from './LinkTargetIndex';
 import { listImportFiles } from './listImportFiles';
 import { planMarkdownFile } from './markdown/planMarkdownFile';
+import { mergeLinkedViews } from './notion/linkedViews';
 import {
+  ALL_ROWS_SUFFIX,
   findNotionId,
   isNotionExportName,
   removeNotionId,
@@ -63,7 +65,7 @@ function listTableFiles(files: readonly ImportFile[]): ImportFile[] {
     ({ path }) =>
       isTablePath(path) &&
       (findNotionId(path) === null ||
-        !paths.has(`${removeExtension(path)}_all.csv`)),
+        !paths.has(removeExtension(path) + ALL_ROWS_SUFFIX)),
   );
 }
 
@@ -77,6 +79,7 @@ function suggestUniverseName(rootName: string, { tables }: ImportPlan): string {
 /** Reads and checks every file once, and writes nothing. */
 export async function createImportPlan(
   documents: readonly PickedDocument[],
+  languageTag: string,
   tracker: ProgressTracker,
 ): Promise<ImportPlan> {
   const { rootName, files, skippedFiles } = await listImportFiles(documents);
@@ -129,6 +132,7 @@ export async function createImportPlan(
     const { table, imageLinks } = await planTableFile(
       file,
       rowPageIndex,
+      languageTag,
       tracker,
     );
     plan.tables.push(table);
@@ -167,6 +171,13 @@ export async function createImportPlan(
   );
   await addFiles(markdownFiles, addMarkdownFile);
   await addFiles(tableFiles, addTableFile);
+  plan.tables = await mergeLinkedViews(plan.tables, tracker);
+  for (const path of plan.tables.flatMap(table => table.viewPaths)) {
+    plan.skippedFiles.push({
+      path,
+      messageKey: 'fileImport.reasons.linkedView',
+    });
+  }
   await addFiles(imageFiles, addImageFile);
   return {
     ...plan,

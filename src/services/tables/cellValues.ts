@@ -21,22 +21,9 @@ import {
   shiftDecimalPoint,
   type CellValue,
 } from '../formulas/values';
+import { UNIT_PATTERN } from './numberUnits';
 
 type ColumnFormat = Pick<TableColumn, 'kind' | 'format'>;
-
-const UNIT_PATTERN = /\p{Sc}|%$/u;
-
-// Many currencies share "$" and "¥", so those symbols name none.
-export const CURRENCY_BY_SYMBOL: Partial<Record<string, string>> = {
-  '€': 'EUR',
-  '£': 'GBP',
-  '₹': 'INR',
-};
-
-/** Returns the currency symbol or the percent sign of `text`. */
-export function findUnit(text: string): string | undefined {
-  return UNIT_PATTERN.exec(text)?.[0];
-}
 
 /** Accepts a currency symbol or a percent sign. Returns null for text that is not a number. */
 export function parseFormattedNumber(

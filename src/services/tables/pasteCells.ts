@@ -15,8 +15,6 @@ import {
 import type { NumberSymbols } from '../fields/numberText';
 import { createUniqueName } from '../fields/validateName';
 import {
-  CURRENCY_BY_SYMBOL,
-  findUnit,
   parseCellText,
   parseFormattedNumber,
   setCellValue,
@@ -26,6 +24,7 @@ import {
   assertColumnCount,
   type TableWriteContext,
 } from './columnWrites';
+import { hasMixedUnits, inferNumberFormat } from './numberUnits';
 import { insertRows, updateRows } from './rowWrites';
 import { getLiveTable, saveTableBody } from './tableRecords';
 
@@ -38,6 +37,8 @@ export interface PasteRequest {
   columnId: string;
   /** The order of the device's locale. */
   dateOrder: DateOrder | null;
+  /** The device's. It selects the currency for "$" and "¥". */
+  languageTag: string;
   /** Names a column that is added. `position` counts from 1. */
   createColumnLabel: (position: number) => string;
 }
@@ -61,6 +62,7 @@ function inferColumn(
   texts: readonly string[],
   symbols: NumberSymbols,
   dateOrder: DateOrder | null,
+  languageTag: string,
 ): Partial<ColumnInput> {
   if (texts.length === 0) {
     return {};
@@ -71,21 +73,9 @@ function inferColumn(
   const isNumeric = texts.every(
     text => parseFormattedNumber(text, symbols) !== null,
   );
-  const units = new Set(texts.flatMap(text => findUnit(text) ?? []));
-  // A number drops its unit, which loses information when the units differ.
-  if (!isNumeric || units.size > 1) {
-    return {};
-  }
-  const [unit = ''] = units;
-  const currency = CURRENCY_BY_SYMBOL[unit];
-  if (currency !== undefined) {
-    return { kind: 'number', format: { style: 'currency', currency } };
-  }
-  const isPercentage = texts.every(text => text.endsWith('%'));
-  return {
-    kind: 'number',
-    format: { style: isPercentage ? 'percent' : 'plain' },
-  };
+  return isNumeric && !hasMixedUnits(texts)
+    ? { kind: 'number', format: inferNumberFormat(texts, languageTag) }
+    : {};
 }
 
 function addOptions(
@@ -139,6 +129,7 @@ export async function pasteCells(
         listColumnTexts(block, index - startIndex),
         numberSymbols,
         dateOrder,
+        request.languageTag,
       ),
     });
   }

@@ -107,6 +107,7 @@ export function useCellActions(state: TableState): CellActions {
           : [],
         columnId: (selectedCell?.column ?? columns[0]).id,
         dateOrder: getDateOrder(deviceLocale.getLanguageTag()),
+        languageTag: deviceLocale.getLanguageTag(),
         createColumnLabel: position =>
           t('table.column.defaultName', { position }),
       }),

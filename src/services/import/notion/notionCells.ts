@@ -22,7 +22,8 @@ function parseRelations(cell: string): CellReference[] {
     const [title, target] = parts.slice(index, index + 2);
     references.push({
       link: parseUrlLink(target, title),
-      text: `${title} (${target})`,
+      // An address still opens the page in Notion, but a path leads nowhere.
+      text: target.startsWith('https://') ? `${title} (${target})` : title,
     });
   }
   const isRelationList =

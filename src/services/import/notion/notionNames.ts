@@ -1,5 +1,7 @@
 import { getFileName, removeExtension } from '../paths';
 
+export const ALL_ROWS_SUFFIX = '_all.csv';
+
 // Notion names a page "Title <id>.md", and a database "Title <id>.csv" (its view) or "Title <id>_all.csv".
 const FILE_ID_PATTERN = /(?:^|[ /])([0-9a-f]{32})(?:\.md|(?:_all)?\.csv)$/;
 const URL_ID_PATTERN =

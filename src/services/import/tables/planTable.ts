@@ -63,6 +63,7 @@ function listImageLinks({ columns, rows }: CsvTable): InlineLink[] {
 export async function planTableFile(
   file: ImportFile,
   rowPageIndex: RowPageIndex,
+  languageTag: string,
   tracker: ProgressTracker,
 ): Promise<{ table: PlannedTable; imageLinks: InlineLink[] }> {
   const isFromNotion = findNotionId(file.path) !== null;
@@ -73,7 +74,7 @@ export async function planTableFile(
     assertColumnCount(document.records[0].cells.length);
     notionTitleIndex = rowPageIndex.findTitleIndex(file.path, document.records);
   }
-  const source = { file, choices, notionTitleIndex };
+  const source = { file, choices, languageTag, notionTitleIndex };
   const content = await buildSourceTable(document, source, tracker);
   return {
     table: {
@@ -82,6 +83,7 @@ export async function planTableFile(
       rowPages: isFromNotion
         ? await rowPageIndex.joinRows(file.path, content, tracker)
         : [],
+      viewPaths: [],
       preview: createPreview(document, content),
     },
     imageLinks: listImageLinks(content),

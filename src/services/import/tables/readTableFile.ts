@@ -39,11 +39,11 @@ export async function readCsvDocument(
 /** For a Notion database, this puts the title column first and finds the link and image columns. */
 export function buildSourceTable(
   document: CsvDocument,
-  { choices, notionTitleIndex }: TableSource,
+  { choices, languageTag, notionTitleIndex }: TableSource,
   tracker: ProgressTracker,
 ): Promise<CsvTable> {
   if (notionTitleIndex === null) {
-    return buildCsvTable(document, choices, tracker);
+    return buildCsvTable(document, { ...choices, languageTag }, tracker);
   }
   const records = document.records.map(record =>
     record.cells.length > notionTitleIndex
@@ -58,7 +58,13 @@ export function buildSourceTable(
   );
   return buildCsvTable(
     { ...document, records, isAppExport: false },
-    { ...choices, headerLine: header.line, kinds },
+    {
+      ...choices,
+      headerLine: header.line,
+      kinds,
+      languageTag,
+      mayHaveTotalRows: false,
+    },
     tracker,
   );
 }

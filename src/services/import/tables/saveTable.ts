@@ -33,7 +33,7 @@ const MAX_INITIAL_WIDTH = 176;
 
 function listColumnInputs({ columns, rows }: CsvTable): ColumnInput[] {
   const sample = rows.slice(0, WIDTH_SAMPLE_ROW_COUNT);
-  return columns.map(({ label, kind, options, format }, index) => {
+  return columns.map(({ label, kind, options, format, total }, index) => {
     const length = Math.max(
       label.length,
       ...sample.map(({ values }) => String(values[index] ?? '').length),
@@ -43,7 +43,7 @@ function listColumnInputs({ columns, rows }: CsvTable): ColumnInput[] {
       Math.max(textWidth, MIN_INITIAL_WIDTH),
       MAX_INITIAL_WIDTH,
     );
-    return { label, kind, options, format, width };
+    return { label, kind, options, format, total, width };
   });
 }
 
