@@ -13,13 +13,15 @@ const GROUP_MARK_PATTERN = /(\d)[\u00a0\u2009\u202f'’](?=\d)/g;
 const ACCOUNTING_NEGATIVE_PATTERN = /^\((.*[.,\p{Sc}].*)\)$|^(.*[.,].*)-$/u;
 // Excel's Accounting format writes -3 as "$ (3.00)", and zero as "$ -".
 const ACCOUNTING_SYMBOL_PATTERN = /^(\p{Sc})\s*\(/u;
-const ACCOUNTING_ZERO_PATTERN = /^(\p{Sc})\s*-$|^-\s*(\p{Sc})$/u;
+const ACCOUNTING_ZERO_PATTERN = /^\p{Sc}\s*-$|^-\s*\p{Sc}$/u;
 const PHONE_NUMBER_PATTERN = /^\+[\d ]{7,}$|^\d+( \d+){2,}$/;
 /** An IP address or a version, whose full stops could pass for group marks. */
 const DOTTED_CODE_PATTERN = /^\d+(\.[12]\d\d){3}$|\.\d\d\./;
 
 export function readNumberCell(cell: string): CellReadings {
-  const text = cell.replace(FULL_WIDTH_PATTERN, part => part.normalize('NFKC'));
+  const text = cell
+    .replace(FULL_WIDTH_PATTERN, part => part.normalize('NFKC'))
+    .replace(ACCOUNTING_ZERO_PATTERN, '0');
   if (
     text.length > MAX_NUMBER_LENGTH ||
     !/\d/.test(text) ||
@@ -30,10 +32,9 @@ export function readNumberCell(cell: string): CellReadings {
   }
   const numberText = text
     .replace(GROUP_MARK_PATTERN, '$1 ')
-    .replace(ACCOUNTING_ZERO_PATTERN, '0$1$2')
     .replace(ACCOUNTING_SYMBOL_PATTERN, '($1')
     .replace(ACCOUNTING_NEGATIVE_PATTERN, '-$1$2')
-    .replace(/^(-\D)\s/, '$1')
+    .replace(/^(-\D{1,3})\s/, '$1')
     .replace('E', 'e');
   const pointValue = parseFormattedNumber(numberText, POINT_SYMBOLS);
   const commaValue = parseFormattedNumber(numberText, COMMA_SYMBOLS);
