@@ -152,6 +152,20 @@ describe('steps', () => {
     expect(plan.contents.objectIds.size).toBe(1);
   });
 
+  test('an interrupted backup leaves no partial file', async () => {
+    const { exportService, files, platform, universe } =
+      await createContextWithDirectory();
+    platform.externalStorage.writeFault = 'interrupt';
+
+    const result = exportService.storeExport({
+      subject: { kind: 'universe', universeId: universe.id },
+      format: 'backup',
+    });
+
+    await expect(result).rejects.toThrow('interrupt');
+    expect([...files.keys()]).toEqual([]);
+  });
+
   test('"Export universe" never replaces an earlier file', async () => {
     const context = await createContextWithDirectory();
     const params = { fileFormat: createFixedParameter('json') };

@@ -201,7 +201,13 @@ export class ExportService {
           extension,
           this.formatSuffix(request.format),
         );
-        await directory.copyFile(path, fileName);
+        try {
+          await directory.copyFile(path, fileName);
+        } catch (error) {
+          // A partial file would look like the latest backup. The copy's error is the one to report.
+          await directory.deleteFile(fileName).catch(() => undefined);
+          throw error;
+        }
         return { fileName, missingImageCount };
       },
     );
