@@ -44,6 +44,15 @@ test('front matter has the fields by label, and a title that the file name canno
   );
 });
 
+test('the empty properties of an imported note are exported again', async () => {
+  const text = '---\ngenre: []\nartist: ""\nyear:\n---\nAlbum';
+  const context = await importFiles({ 'Template.md': text });
+
+  expect(await exportObjectText(context, context.note.id, 'markdown')).toBe(
+    text,
+  );
+});
+
 test.each([
   ['[[Old]]', '[[New (2)]]'],
   ['![[Old#Part|alias]]', '![[New (2)#Part|alias]]'],

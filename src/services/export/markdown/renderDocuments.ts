@@ -36,7 +36,7 @@ export interface VaultContext extends ExportContext {
 
 /** Includes the title when the file name could not hold it. */
 function formatFields(
-  { title }: DataObject,
+  { title, fields: storedFields }: DataObject,
   fields: readonly LabeledValue[],
   context: RenderContext,
 ): string {
@@ -49,10 +49,15 @@ function formatFields(
   if (title !== removeExtension(getFileName(context.path))) {
     values.push(['title', title]);
   }
-  const filledValues = values.filter(([, value]) => !isEmptyValue(value));
-  return filledValues.length === 0
+  // An empty extra field is retained, because no type would bring it back. Its key is its label.
+  const storedKeys = Object.keys(storedFields);
+  const exportedValues = values.filter(
+    ([label, value]) => !isEmptyValue(value) || storedKeys.includes(label),
+  );
+  return exportedValues.length === 0
     ? ''
-    : formatYaml(indexByLabel(filledValues), {
+    : formatYaml(indexByLabel(exportedValues), {
+        nullStr: '',
         lineWidth: 0,
         blockQuote: false,
       });
