@@ -7,7 +7,7 @@ test.each([
   ['two\nlines. ', 'two lines.png'],
   ['CON', 'CON_.png'],
   ['...', 'Asterism.png'],
-  ['🙂'.repeat(200), `${'🙂'.repeat(60)}.png`],
+  ['🙂'.repeat(200), `${'🙂'.repeat(54)}.png`],
 ])('the title %j gives the file name %j', (title, expectedName) => {
   expect(createSafeFileName(title, 'png')).toBe(expectedName);
 });

@@ -3,8 +3,8 @@ const RESERVED_CHARACTER_PATTERN =
   /[<>:"/\\|?*\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
 const RESERVED_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
 
-/** In code points. At 4 bytes each, a name and its extension stay below the limit of 255 bytes. */
-const MAX_BASE_NAME_LENGTH = 60;
+/** In code points. At 4 bytes each, a name, a timestamp and an extension stay below the limit of 255 bytes. */
+const MAX_BASE_NAME_LENGTH = 54;
 const DEFAULT_BASE_NAME = 'Asterism';
 
 /** Returns a name that is valid on every common file system. `extension` has no dot. */
