@@ -1,4 +1,6 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Depends
 
 from asterism.auth.dependencies import BearerClaims
 from asterism.auth.sessions import authenticate_user
@@ -6,15 +8,23 @@ from asterism.database import AppDatabase
 from asterism.purchases import service
 from asterism.purchases.schemas import PurchaseRequest, PurchaseResponse
 from asterism.purchases.verification import AppVerifiers
+from asterism.users.models import User
 
 router = APIRouter(tags=["purchases"])
 
 
+async def authenticate_buyer(claims: BearerClaims, database: AppDatabase) -> User:
+    """Unlike `CurrentUser`, hold no database connection while the store responds."""
+    return await database.run_in_session(authenticate_user, claims)
+
+
+Buyer = Annotated[User, Depends(authenticate_buyer)]
+
+
 @router.post("/purchases")
 async def record_purchase(
-    request: PurchaseRequest, claims: BearerClaims, database: AppDatabase, verifiers: AppVerifiers
+    request: PurchaseRequest, buyer: Buyer, database: AppDatabase, verifiers: AppVerifiers
 ) -> PurchaseResponse:
     """Verify a receipt and record it. A paid one unlocks the account. The call is idempotent."""
-    user = await database.run_in_session(authenticate_user, claims)
     verified = await service.verify_receipt(verifiers, request.store, request.receipt)
-    return await database.run_in_session(service.record_purchase, user.id, request.store, verified)
+    return await database.run_in_session(service.record_purchase, buyer.id, request.store, verified)
