@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { StepInput } from '../../../dev/buildSteps';
+import { ObjectRepository } from '../../../src/repositories/ObjectRepository';
 import {
   createAutomationContext,
   TRIGGER,
@@ -114,4 +115,19 @@ test('holds a result back until the open sheet has closed', async () => {
   await pressButton('Close');
 
   expect(await screen.findByTestId('run-output')).toHaveTextContent('Hello');
+});
+
+test('reads the objects of all triggers at once', async () => {
+  const context = await createAutomationContext();
+  for (const title of ['Invoice', 'Quote', 'Receipt']) {
+    const { id } = await context.createObject('task', title);
+    await context.createAutomation([], { kind: 'objectButton', objectId: id });
+  }
+  const findByIds = jest.spyOn(ObjectRepository.prototype, 'findByIds');
+
+  await renderScreen(context, 'Automations');
+  await screen.findByText('Button on Receipt');
+
+  expect(findByIds).toHaveBeenCalledTimes(1);
+  findByIds.mockRestore();
 });

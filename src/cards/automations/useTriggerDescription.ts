@@ -1,8 +1,8 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useObjectTypes } from '../../hooks/useObjectTypes';
+import { indexById } from '../../models/arrays';
 import type { Trigger, TriggerKind } from '../../models/automations/automation';
 import {
   getTimeOfDay,
@@ -14,10 +14,8 @@ import type { DataObject } from '../../models/records';
 import { DAYS_PER_WEEK } from '../../models/weeks';
 import { normalizeGrid } from '../../services/grids/gridCells';
 import { findPosition } from '../../services/grids/trackIds';
-import {
-  useGetObjectQuery,
-  useListCustomTypesQuery,
-} from '../../store/objectsApi';
+import { useListMemberObjectsQuery } from '../../store/membersApi';
+import { useListCustomTypesQuery } from '../../store/objectsApi';
 import { useGetInstallationIdQuery } from '../../store/triggersApi';
 import { useWeekdays } from './useWeekdays';
 
@@ -42,17 +40,27 @@ export interface TriggerDescription {
 
 type ObjectTrigger = TriggerOfKind<'objectButton' | 'boardDrop' | 'gridDrop'>;
 
-export function useTriggerDescription(trigger: Trigger): TriggerDescription {
+/** Pass every trigger that will be described: their objects load in one read. */
+export function useTriggerFormatter(
+  triggers: readonly Trigger[],
+): (trigger: Trigger) => TriggerDescription {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { getType } = useObjectTypes();
   const weekdays = useWeekdays();
   const { data: customTypes = [] } = useListCustomTypesQuery();
   const { data: installationId } = useGetInstallationIdQuery();
-  const { currentData: object } = useGetObjectQuery(
-    'objectId' in trigger ? trigger.objectId : skipToken,
+  const objectIds = new Set(
+    triggers.flatMap(trigger =>
+      'objectId' in trigger ? trigger.objectId : [],
+    ),
   );
-  const icon = TRIGGER_ICONS[trigger.kind];
+  const { data: objects = [], currentData } = useListMemberObjectsQuery(
+    [...objectIds],
+    { skip: objectIds.size === 0 },
+  );
+  const objectsById = indexById(objects);
+  const areObjectsLoaded = currentData !== undefined;
 
   function formatSchedule(schedule: TriggerOfKind<'schedule'>): string {
     const days = weekdays.filter(({ index }) =>
@@ -103,31 +111,42 @@ export function useTriggerDescription(trigger: Trigger): TriggerDescription {
       : null;
   }
 
-  if (trigger.kind === 'schedule') {
-    return { icon, text: formatSchedule(trigger), isBroken: false };
-  }
-  if (trigger.kind === 'typeButton') {
-    const { name } = getType(trigger.typeId);
-    const isBroken = customTypes.some(
-      ({ id, deletedAt }) => id === trigger.typeId && deletedAt !== null,
-    );
-    const text = isBroken
-      ? t('triggers.deleted.typeButton')
-      : t('triggers.descriptions.typeButton', { name });
-    return { icon, text, isBroken };
-  }
-  if ('objectId' in trigger && object !== undefined) {
-    const text =
-      object?.deletedAt === null ? formatTarget(trigger, object) : null;
+  return trigger => {
+    const icon = TRIGGER_ICONS[trigger.kind];
+    if (trigger.kind === 'schedule') {
+      return { icon, text: formatSchedule(trigger), isBroken: false };
+    }
+    if (trigger.kind === 'typeButton') {
+      const { name } = getType(trigger.typeId);
+      const isBroken = customTypes.some(
+        ({ id, deletedAt }) => id === trigger.typeId && deletedAt !== null,
+      );
+      const text = isBroken
+        ? t('triggers.deleted.typeButton')
+        : t('triggers.descriptions.typeButton', { name });
+      return { icon, text, isBroken };
+    }
+    if (
+      'objectId' in trigger &&
+      (areObjectsLoaded || objectsById.has(trigger.objectId))
+    ) {
+      const object = objectsById.get(trigger.objectId);
+      const text = object ? formatTarget(trigger, object) : null;
+      return {
+        icon,
+        text: text ?? t(`triggers.deleted.${trigger.kind}`),
+        isBroken: text === null,
+      };
+    }
     return {
       icon,
-      text: text ?? t(`triggers.deleted.${trigger.kind}`),
-      isBroken: text === null,
+      text: t(`triggers.kinds.${trigger.kind}.name`),
+      isBroken: false,
     };
-  }
-  return {
-    icon,
-    text: t(`triggers.kinds.${trigger.kind}.name`),
-    isBroken: false,
   };
+}
+
+export function useTriggerDescription(trigger: Trigger): TriggerDescription {
+  const describeTrigger = useTriggerFormatter([trigger]);
+  return describeTrigger(trigger);
 }

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { RowGroupItem, SectionHeader, useStyles } from '../../../components';
 import { createStyles } from '../../../components/styles/RowList.styles';
 import type {
@@ -8,6 +9,9 @@ import type {
   AutomationsViewModel,
 } from '../viewmodel/useAutomationsViewModel';
 import { AutomationRow } from './AutomationRow';
+
+/** In a narrower window, the labels need the width of the tile. */
+const MIN_WINDOW_WIDTH_FOR_TILES = 350;
 
 interface AutomationListProps {
   items: readonly AutomationItem[];
@@ -20,6 +24,8 @@ export function AutomationList({
 }: AutomationListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const hasTiles = width >= MIN_WINDOW_WIDTH_FOR_TILES * fontScale;
   const { manualRun } = viewModel;
 
   return (
@@ -27,7 +33,14 @@ export function AutomationList({
       data={items}
       keyExtractor={item => item.automation.id}
       renderItem={({
-        item: { automation, lastRun, universeName, groupIndex, groupSize },
+        item: {
+          automation,
+          trigger,
+          lastRun,
+          universeName,
+          groupIndex,
+          groupSize,
+        },
       }) => (
         <>
           {groupIndex === 0 && (
@@ -39,9 +52,12 @@ export function AutomationList({
           <RowGroupItem
             isFirst={groupIndex === 0}
             isLast={groupIndex === groupSize - 1}
+            inset={hasTiles ? 'tile' : 'none'}
           >
             <AutomationRow
               automation={automation}
+              trigger={trigger}
+              hasTile={hasTiles}
               lastRun={lastRun}
               isRunning={manualRun.isRunning(automation.id)}
               onRun={() => manualRun.startRun(automation.id, automation)}

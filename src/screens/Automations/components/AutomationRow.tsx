@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatAutomationName } from '../../../cards/automations/labels';
 import { RUN_STATUS_ICONS } from '../../../cards/automations/runStatus';
 import { StatusLine } from '../../../cards/automations/StatusLine';
-import { useTriggerDescription } from '../../../cards/automations/useTriggerDescription';
+import type { TriggerDescription } from '../../../cards/automations/useTriggerDescription';
 import {
   AppText,
   Button,
@@ -23,6 +23,8 @@ import { createStyles } from '../styles/AutomationRow.styles';
 
 interface AutomationRowProps {
   automation: Automation;
+  trigger: TriggerDescription;
+  hasTile: boolean;
   lastRun: RunLog | undefined;
   isRunning: boolean;
   onRun: () => void;
@@ -61,6 +63,8 @@ function LastRunLine({ run }: { run: RunLog | undefined }): ReactElement {
 
 export function AutomationRow({
   automation,
+  trigger,
+  hasTile,
   lastRun,
   isRunning,
   onRun,
@@ -70,7 +74,6 @@ export function AutomationRow({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { now, formatTime } = useFormatters();
-  const trigger = useTriggerDescription(automation.trigger);
   const name = formatAutomationName(automation.name);
   const snoozeEnd = isSnoozed(automation, now) ? automation.snoozeUntil : null;
 
@@ -82,10 +85,12 @@ export function AutomationRow({
         onLongPress={onOpenMenu}
         style={styles.body}
       >
-        <IconTile
-          icon={trigger.icon}
-          color={trigger.isBroken ? 'error' : 'neutral'}
-        />
+        {hasTile && (
+          <IconTile
+            icon={trigger.icon}
+            color={trigger.isBroken ? 'error' : 'neutral'}
+          />
+        )}
         <View style={styles.labels}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {name}

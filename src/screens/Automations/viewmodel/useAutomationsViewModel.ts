@@ -6,6 +6,10 @@ import {
   useManualRun,
   type ManualRun,
 } from '../../../cards/automations/useManualRun';
+import {
+  useTriggerFormatter,
+  type TriggerDescription,
+} from '../../../cards/automations/useTriggerDescription';
 import type { UniversePickerSheet } from '../../../cards/UniversePickerSheet';
 import {
   useDeferredAction,
@@ -18,6 +22,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import {
   isSnoozed,
   type Automation,
+  type Trigger,
 } from '../../../models/automations/automation';
 import type { RunLog } from '../../../models/automations/runs';
 import type { Universe } from '../../../models/records';
@@ -29,6 +34,7 @@ import { useListUniversesQuery } from '../../../store/universesApi';
 
 export interface AutomationItem {
   automation: Automation;
+  trigger: TriggerDescription;
   lastRun: RunLog | undefined;
   universeName: string;
   /** The position among the automations of the universe. */
@@ -52,6 +58,7 @@ function listItems(
   universes: Universe[],
   automations: Automation[],
   runs: RunLog[],
+  describeTrigger: (trigger: Trigger) => TriggerDescription,
 ): AutomationItem[] {
   const runsByAutomationId = new Map(runs.map(run => [run.automationId, run]));
   return universes.flatMap(universe =>
@@ -59,6 +66,7 @@ function listItems(
       .filter(({ universeId }) => universeId === universe.id)
       .map((automation, groupIndex, group) => ({
         automation,
+        trigger: describeTrigger(automation.trigger),
         lastRun: runsByAutomationId.get(automation.id),
         universeName: universe.name,
         groupIndex,
@@ -74,6 +82,9 @@ export function useAutomationsViewModel(): AutomationsViewModel {
   const universes = useListUniversesQuery();
   const automations = useListAutomationsQuery();
   const runs = useListLatestRunsQuery();
+  const describeTrigger = useTriggerFormatter(
+    automations.data?.map(({ trigger }) => trigger) ?? [],
+  );
   const createActions = useAutomationActions();
   const manualRun = useManualRun();
   const { deferAction, runDeferredAction } = useDeferredAction();
@@ -114,7 +125,7 @@ export function useAutomationsViewModel(): AutomationsViewModel {
         universes.data &&
         automations.data &&
         runs.data &&
-        listItems(universes.data, automations.data, runs.data),
+        listItems(universes.data, automations.data, runs.data, describeTrigger),
       error: queries.find(query => query.error)?.error,
       refetch: () => queries.forEach(query => query.refetch()),
     },
