@@ -1,8 +1,11 @@
 import SystemClipboard from '@react-native-clipboard/clipboard';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { nativeClipboard } from '../../src/platform/native/nativeClipboard';
 
-jest.mock('react-native', () => ({ Platform: {} }));
+jest.mock('react-native', () => ({
+  AppState: { addEventListener: jest.fn() },
+  Platform: {},
+}));
 jest.mock('@react-native-clipboard/clipboard', () => ({
   getString: jest.fn(),
 }));
@@ -19,4 +22,22 @@ test.each([
   jest.mocked(SystemClipboard.getString).mockResolvedValue(clip);
 
   expect(await nativeClipboard.readText()).toBe(expectedText);
+});
+
+test('on Android, reads an empty clipboard again once the window has focus', async () => {
+  Object.assign(Platform, { OS: 'android' });
+  const getString = jest
+    .mocked(SystemClipboard.getString)
+    .mockResolvedValue('');
+  jest
+    .mocked(AppState.addEventListener)
+    .mockImplementation((_type, listener) => {
+      setImmediate(() => {
+        getString.mockResolvedValue('tea');
+        listener('active');
+      });
+      return { remove: jest.fn() };
+    });
+
+  expect(await nativeClipboard.readText()).toBe('tea');
 });
