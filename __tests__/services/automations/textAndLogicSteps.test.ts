@@ -148,6 +148,31 @@ describe('stopUnless', () => {
     },
   );
 
+  test.each([
+    ['12.50', 12.5, 'ok'],
+    ['5 March 2027', '2027-03-05', 'ok'],
+    ['never', '2027-03-05', 'stopped'],
+  ])(
+    'the text %j equals the field value %j with the status %s',
+    async (text, value, expected) => {
+      const { createObject, runSteps } = await createAutomationContext();
+      const record = await createObject('record', 'Sample', {
+        fields: { value },
+      });
+
+      const result = await runSteps(
+        ['composeText', { text }],
+        ['getField', { objects: chooseObjects(record), field: 'value' }],
+        [
+          'stopUnless',
+          { value: referToStep(1), operator: 'equals', operand: PREVIOUS },
+        ],
+      );
+
+      expect(result.steps[2].status).toBe(expected);
+    },
+  );
+
   test('ends the run successfully and skips the later steps', async () => {
     const { runSteps } = await createAutomationContext();
 

@@ -79,6 +79,16 @@ export class ValueConverter {
       .join(i18n.t('fields.listSeparator'));
   }
 
+  /** Returns `text` as a number or a date if `otherItem` is one and `text` can be read as such. */
+  parseComparableItem(text: string, otherItem: ValueItem): ValueItem | null {
+    if (otherItem.kind === 'number' || otherItem.kind === 'duration') {
+      const number = parseFormattedNumber(text, this.numberSymbols);
+      return number === null ? null : { kind: 'number', number };
+    }
+    const date = otherItem.kind === 'date' ? this.parseDate(text) : null;
+    return date === null ? null : { kind: 'date', date };
+  }
+
   /** A duration counts in hours. */
   convertToNumber(item: ValueItem): number {
     const value =
@@ -93,7 +103,7 @@ export class ValueConverter {
 
   convertToDate(item: ValueItem): string {
     const text = item.kind === 'date' ? item.date : this.formatItem(item);
-    const date = isDateText(text) ? text : parseDateText(text, this.dateOrder);
+    const date = this.parseDate(text);
     if (date === null) {
       throw this.createKindError(item, 'date');
     }
@@ -117,6 +127,10 @@ export class ValueConverter {
       `steps.errors.wrongKind.${expectedKind}`,
       { text: createExcerpt(this.formatItem(item)) },
     );
+  }
+
+  private parseDate(text: string): string | null {
+    return isDateText(text) ? text : parseDateText(text, this.dateOrder);
   }
 
   private convertItem(

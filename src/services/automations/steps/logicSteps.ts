@@ -43,6 +43,13 @@ function areItemsEqual(
   if (left.kind === 'object' && right.kind === 'object') {
     return left.id === right.id;
   }
+  const parsedLeft =
+    left.kind === 'text'
+      ? converter.parseComparableItem(left.text, right)
+      : null;
+  if (parsedLeft !== null) {
+    return getDifference(parsedLeft, right, converter) === 0;
+  }
   switch (left.kind) {
     case 'number':
     case 'duration':
