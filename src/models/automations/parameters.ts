@@ -66,7 +66,37 @@ export function listReferences(parameter: Parameter | undefined): Reference[] {
   }
 }
 
-function listFixedValues(parameter: Parameter | undefined): ScalarValue[] {
+export function mapReferences(
+  parameter: Parameter,
+  mapReference: (reference: Reference) => Reference,
+): Parameter {
+  function mapValue(value: ValueParameter): ValueParameter {
+    switch (value.source) {
+      case 'fixed':
+        return value;
+      case 'text':
+        return createTextParameter(
+          ...value.parts.map(part =>
+            typeof part === 'string' ? part : mapReference(part),
+          ),
+        );
+      default:
+        return mapReference(value);
+    }
+  }
+
+  if (parameter.source !== 'cells') {
+    return mapValue(parameter);
+  }
+  const cells = Object.fromEntries(
+    Object.entries(parameter.cells).map(([id, cell]) => [id, mapValue(cell)]),
+  );
+  return { source: 'cells', cells };
+}
+
+export function listFixedValues(
+  parameter: Parameter | undefined,
+): ScalarValue[] {
   if (parameter?.source === 'cells') {
     return Object.values(parameter.cells).flatMap(listFixedValues);
   }

@@ -6,7 +6,13 @@ import {
 import {
   moveStep,
   setStepParameter,
+  duplicateStep,
 } from '../../../../src/services/automations/editing/stepEdits';
+import {
+  PREVIOUS,
+  referToStep,
+  TRIGGER,
+} from '../../../support/createAutomationContext';
 
 const BOARD_STEPS = buildSteps([
   ['addToBoard', { board: createObjectsParameter(['a']), column: 'doing' }],
@@ -51,4 +57,23 @@ test('choosing another field clears the value', () => {
 
 test('moving a step that was deleted elsewhere changes nothing', () => {
   expect(moveStep(BOARD_STEPS, 'deleted', 0)).toEqual(BOARD_STEPS);
+});
+
+test.each([
+  [PREVIOUS, referToStep(1)],
+  [TRIGGER, TRIGGER],
+  [
+    { source: 'text', parts: ['At ', PREVIOUS] },
+    { source: 'text', parts: ['At ', referToStep(1)] },
+  ],
+  [
+    { source: 'cells', cells: { due: PREVIOUS } },
+    { source: 'cells', cells: { due: referToStep(1) } },
+  ],
+])('the copy of a second step that reads %j reads %j', (value, expected) => {
+  const steps = buildSteps([['getCurrentDate'], ['countItems', { value }]]);
+
+  const [, , copy] = duplicateStep(steps, 'step-2', 'copy');
+
+  expect(copy).toMatchObject({ id: 'copy', params: { value: expected } });
 });

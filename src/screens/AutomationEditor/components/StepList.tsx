@@ -61,7 +61,7 @@ function StepListView({
       />
       <Freeze isFrozen={isFormOpen && steps.length > MAX_LIVE_STEP_COUNT}>
         <SortableList
-          items={steps}
+          items={viewModel.renderedSteps}
           itemSpacing={spacing.sm}
           getItemLabel={step => getStepName(step.kind)}
           onMove={viewModel.reorderStep}
@@ -74,7 +74,11 @@ function StepListView({
               onOpen={() => onChangeOpenStep(step.id)}
               onOpenMenu={() => viewModel.openMenu(step.id)}
             >
-              <StepSummary workflow={workflow} stepIndex={index} />
+              <StepSummary
+                workflow={workflow}
+                stepIndex={index}
+                formatter={viewModel.formatter}
+              />
             </StepCard>
           )}
         />

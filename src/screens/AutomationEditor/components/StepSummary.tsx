@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, useStyles, useTheme } from '../../../components';
+import type { FieldFormatter } from '../../../hooks/useFieldFormatter';
 import { listActiveParameters } from '../../../services/automations/stepProblems';
 import { findStepDefinition } from '../../../services/automations/steps';
 import { TONE_COLORS } from '../../../theme';
@@ -13,6 +14,13 @@ import {
   useParameterTokens,
   type ParameterToken,
 } from '../viewmodel/useParameterTokens';
+
+interface StepSummaryProps extends StepPosition {
+  /** Shared by all steps, so that their objects load in one read. */
+  formatter: FieldFormatter;
+}
+
+type ParameterSummaryProps = StepSummaryProps & ParameterContext;
 
 const MAX_TOKEN_COUNT = 5;
 
@@ -38,11 +46,12 @@ function Token({ label, icon, iconColor, tone }: ParameterToken): ReactElement {
 
 function ParameterSummary({
   options = [],
+  formatter,
   ...context
-}: ParameterContext & { options?: FixedOption[] }): ReactElement {
+}: ParameterSummaryProps & { options?: FixedOption[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const tokens = useParameterTokens(context, options);
+  const tokens = useParameterTokens(context, options, formatter);
   const { prefix } = context.descriptor;
 
   return (
@@ -69,16 +78,17 @@ function ParameterSummary({
 }
 
 /** A component of its own, so that the other kinds of parameter start no reads for options. */
-function OptionSummary(context: ParameterContext): ReactElement {
-  const options = useFixedOptions(context);
-  return <ParameterSummary {...context} options={options} />;
+function OptionSummary(props: ParameterSummaryProps): ReactElement {
+  const options = useFixedOptions(props);
+  return <ParameterSummary {...props} options={options} />;
 }
 
 /** A step's parameters as chips. */
 export function StepSummary({
   workflow,
   stepIndex,
-}: StepPosition): ReactElement | null {
+  formatter,
+}: StepSummaryProps): ReactElement | null {
   const styles = useStyles(createStyles);
   const step = workflow.steps[stepIndex];
   const definition = findStepDefinition(step.kind);
@@ -97,6 +107,7 @@ export function StepSummary({
             workflow={workflow}
             stepIndex={stepIndex}
             descriptor={descriptor}
+            formatter={formatter}
           />
         );
       })}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFieldFormatter } from '../../../hooks/useFieldFormatter';
+import type { FieldFormatter } from '../../../hooks/useFieldFormatter';
 import { useObjectTypes } from '../../../hooks/useObjectTypes';
 import {
   isEmptyParameter,
@@ -34,20 +34,12 @@ export const OPTION_KINDS: readonly ParameterKind[] = [
 export function useParameterTokens(
   context: ParameterContext,
   options: readonly FixedOption[],
+  { formatFieldValue, findLinkTarget }: FieldFormatter,
 ): ParameterToken[] {
   const { t } = useTranslation();
   const { getType } = useObjectTypes();
   const { workflow, stepIndex, descriptor } = context;
   const parameter = workflow.steps[stepIndex].params[descriptor.key];
-  const valueParameters =
-    parameter?.source === 'cells'
-      ? Object.values(parameter.cells)
-      : [parameter];
-  const { formatFieldValue, findLinkTarget } = useFieldFormatter(
-    valueParameters.map(candidate =>
-      candidate?.source === 'fixed' ? candidate.value : null,
-    ),
-  );
   const unsetToken: ParameterToken = {
     label: t(`steps.parameters.${descriptor.key}`),
     tone: 'warning',

@@ -1,4 +1,4 @@
-import { useState, type ComponentProps } from 'react';
+import { useDeferredValue, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { getStepName } from '../../../cards/automations/labels';
@@ -8,6 +8,10 @@ import {
   type ActionSheet,
   type SheetAction,
 } from '../../../components';
+import {
+  useFieldFormatter,
+  type FieldFormatter,
+} from '../../../hooks/useFieldFormatter';
 import { usePlatform } from '../../../hooks/usePlatform';
 import {
   MAX_STEP_COUNT,
@@ -15,9 +19,13 @@ import {
   type Workflow,
 } from '../../../models/automations/automation';
 import type { ParameterDescriptor } from '../../../models/automations/ParameterDescriptor';
-import { isEmptyParameter } from '../../../models/automations/parameters';
+import {
+  isEmptyParameter,
+  listFixedValues,
+} from '../../../models/automations/parameters';
 import type { AutomationDraft } from '../../../services/automations/editing/AutomationDraft';
 import {
+  duplicateStep,
   insertStep,
   moveStep,
   removeStep,
@@ -30,7 +38,13 @@ import { useListAutomationProblemsQuery } from '../../../store/automationsApi';
 import type { AddStepSheetProps } from '../components/AddStepSheet';
 import type { StepSheetProps } from '../components/StepSheet';
 
+/** Enough cards to fill a screen. */
+const INITIAL_STEP_COUNT = 12;
+
 interface StepListViewModel {
+  /** A long automation opens with its first steps. A background render adds the rest. */
+  renderedSteps: Step[];
+  formatter: FieldFormatter;
   canAddStep: boolean;
   addSheetProps: AddStepSheetProps;
   menuProps: ComponentProps<typeof ActionSheet>;
@@ -59,6 +73,12 @@ export function useStepListViewModel(
   const { showSnackbar } = useSnackbar();
   const { deferAction, runDeferredAction } = useDeferredAction();
   const { data: problems } = useListAutomationProblemsQuery(workflow);
+  const formatter = useFieldFormatter(
+    workflow.steps
+      .flatMap(step => Object.values(step.params))
+      .flatMap(listFixedValues),
+  );
+  const renderedStepCount = useDeferredValue(Infinity, INITIAL_STEP_COUNT);
   const [insertionIndex, setInsertionIndex] = useState<number | null>(null);
   const [menuStepId, setMenuStepId] = useState<string | null>(null);
   const menuStep = workflow.steps.find(({ id }) => id === menuStepId);
@@ -92,9 +112,9 @@ export function useStepListViewModel(
     }
   }
 
-  function duplicateStep(step: Step, index: number): void {
-    const copy = { ...step, id: idGenerator.createId() };
-    editSteps(steps => insertStep(steps, copy, index + 1));
+  function addStepCopy(stepId: string): void {
+    const copyId = idGenerator.createId();
+    editSteps(steps => duplicateStep(steps, stepId, copyId));
   }
 
   function deleteStep(step: Step, index: number): void {
@@ -125,7 +145,7 @@ export function useStepListViewModel(
         icon: 'content-copy',
         label: t('common.duplicate'),
         disabled,
-        onPress: () => duplicateStep(step, index),
+        onPress: () => addStepCopy(step.id),
       },
       {
         icon: 'trash-can-outline',
@@ -137,6 +157,8 @@ export function useStepListViewModel(
   }
 
   return {
+    renderedSteps: workflow.steps.slice(0, renderedStepCount),
+    formatter,
     canAddStep,
     addSheetProps: {
       isVisible: insertionIndex !== null,

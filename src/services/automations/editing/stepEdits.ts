@@ -3,7 +3,11 @@ import type {
   ParameterDescriptor,
   ParameterKey,
 } from '../../../models/automations/ParameterDescriptor';
-import type { Parameter } from '../../../models/automations/parameters';
+import {
+  mapReferences,
+  type Parameter,
+  type Reference,
+} from '../../../models/automations/parameters';
 import { isJsonEqual } from '../../../models/json';
 import { findStepDefinition } from '../steps';
 
@@ -28,6 +32,32 @@ export function moveStep(
 ): Step[] {
   const step = steps.find(({ id }) => id === stepId);
   return step ? insertStep(steps, step, index) : [...steps];
+}
+
+/** Inserts a copy after the step. The copy reads the same values as the step, not the step's output. */
+export function duplicateStep(
+  steps: readonly Step[],
+  stepId: string,
+  copyId: string,
+): Step[] {
+  const index = steps.findIndex(({ id }) => id === stepId);
+  if (index < 0) {
+    return [...steps];
+  }
+
+  function pinReference(reference: Reference): Reference {
+    return reference.source === 'previous' && index > 0
+      ? { source: 'step', stepId: steps[index - 1].id }
+      : reference;
+  }
+
+  const params = Object.fromEntries(
+    Object.entries(steps[index].params).map(([key, parameter]) => [
+      key,
+      parameter && mapReferences(parameter, pinReference),
+    ]),
+  );
+  return insertStep(steps, { ...steps[index], id: copyId, params }, index + 1);
 }
 
 /** Whether the parameter's value was chosen from what the parameter `key` names. */
