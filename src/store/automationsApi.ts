@@ -31,8 +31,8 @@ export const {
     listAutomationProblems: defineQuery(build, {
       read: ({ automationService }, workflow: Workflow) =>
         automationService.listProblems(workflow),
-      getTags: ({ steps, trigger }) => [
-        ...listTargetIds(steps, trigger).map(tags.object),
+      getTags: ({ steps }) => [
+        ...listTargetIds(steps).map(tags.object),
         tags.recordKind('objectType'),
         tags.objectsOfType(TABLE_TYPE_ID),
       ],

@@ -156,7 +156,7 @@ export class AutomationService {
     return this.dataStore.runRead(async sql =>
       listWorkflowProblems(
         workflow,
-        await loadTargetCatalog(sql, workflow.steps, workflow.trigger),
+        await loadTargetCatalog(sql, workflow.steps),
       ),
     );
   }

@@ -1,15 +1,12 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import { indexById } from '../../models/arrays';
-import type { Step, Trigger } from '../../models/automations/automation';
+import type { Step } from '../../models/automations/automation';
 import { listFixedObjectIds } from '../../models/automations/parameters';
 import type { BoardBody } from '../../models/objectTypes/board';
 import type { DiagramBody } from '../../models/objectTypes/diagram';
-import type { GridBody } from '../../models/objectTypes/grid';
 import type { TableBody } from '../../models/objectTypes/table';
 import type { DataObject } from '../../models/records';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
-import { normalizeGrid } from '../grids/gridCells';
-import { findPosition, type GridAddress } from '../grids/trackIds';
 import { loadSchemaCatalog, type SchemaCatalog } from './SchemaCatalog';
 
 function listElements({ typeId, body }: DataObject): { id: string }[] {
@@ -24,7 +21,7 @@ function listElements({ typeId, body }: DataObject): { id: string }[] {
   }
 }
 
-/** What still exists of the things that some steps and a trigger name. */
+/** What still exists of the things that some steps name. */
 export class TargetCatalog {
   /** Live objects only. */
   readonly objectsById: ReadonlyMap<string, DataObject>;
@@ -45,38 +42,23 @@ export class TargetCatalog {
       listElements(object).some(({ id }) => id === elementId)
     );
   }
-
-  hasGridPosition(objectId: string, address: GridAddress): boolean {
-    const object = this.objectsById.get(objectId);
-    return (
-      object?.typeId === 'grid' &&
-      findPosition(normalizeGrid(object.body as GridBody), address) !== null
-    );
-  }
 }
 
-export function listTargetIds(
-  steps: readonly Step[],
-  trigger?: Trigger,
-): string[] {
+export function listTargetIds(steps: readonly Step[]): string[] {
   const ids = new Set(
     steps
       .flatMap(step => Object.values(step.params))
       .flatMap(listFixedObjectIds),
   );
-  if (trigger && 'objectId' in trigger) {
-    ids.add(trigger.objectId);
-  }
   return [...ids];
 }
 
 export async function loadTargetCatalog(
   sql: SqlExecutor,
   steps: readonly Step[],
-  trigger?: Trigger,
 ): Promise<TargetCatalog> {
   return new TargetCatalog(
-    await new ObjectRepository(sql).findByIds(listTargetIds(steps, trigger)),
+    await new ObjectRepository(sql).findByIds(listTargetIds(steps)),
     await loadSchemaCatalog(sql),
   );
 }

@@ -1,9 +1,5 @@
 import { i18n } from '../../i18n';
-import type {
-  Step,
-  Trigger,
-  Workflow,
-} from '../../models/automations/automation';
+import type { Step, Workflow } from '../../models/automations/automation';
 import type {
   ParameterDescriptor,
   ParameterKey,
@@ -33,7 +29,6 @@ export interface StepProblem {
 }
 
 export interface WorkflowProblems {
-  isTriggerTargetDeleted: boolean;
   problemsByStepId: Partial<Record<string, StepProblem[]>>;
 }
 
@@ -156,30 +151,11 @@ export function listStepProblems(
   });
 }
 
-function hasLiveTriggerTarget(
-  trigger: Trigger,
-  targets: TargetCatalog,
-): boolean {
-  switch (trigger.kind) {
-    case 'objectButton':
-      return targets.objectsById.has(trigger.objectId);
-    case 'typeButton':
-      return targets.schemas.hasType(trigger.typeId);
-    case 'boardDrop':
-      return targets.hasElement(trigger.objectId, trigger.columnId);
-    case 'gridDrop':
-      return targets.hasGridPosition(trigger.objectId, trigger);
-    default:
-      return true;
-  }
-}
-
 export function listWorkflowProblems(
   workflow: Workflow,
   targets: TargetCatalog,
 ): WorkflowProblems {
   return {
-    isTriggerTargetDeleted: !hasLiveTriggerTarget(workflow.trigger, targets),
     problemsByStepId: Object.fromEntries(
       workflow.steps.map((step, index) => [
         step.id,
