@@ -6,6 +6,7 @@ import { indexById } from '../../models/arrays';
 import type { Trigger, TriggerKind } from '../../models/automations/automation';
 import {
   getTimeOfDay,
+  NO_INSTALLATION_ID,
   type TriggerOfKind,
 } from '../../models/automations/triggers';
 import type { BoardBody } from '../../models/objectTypes/board';
@@ -74,6 +75,9 @@ export function useTriggerFormatter(
           : names.join(t('fields.listSeparator')),
       time: formatTime(getTimeOfDay(schedule)),
     });
+    if (schedule.installationId === NO_INSTALLATION_ID) {
+      return t('triggers.descriptions.paused', { schedule: text });
+    }
     return installationId && installationId !== schedule.installationId
       ? t('triggers.descriptions.otherDevice', { schedule: text })
       : text;

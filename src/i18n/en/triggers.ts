@@ -48,6 +48,7 @@ export const triggers = {
     gridDrop: 'Drop on {{title}}, row {{row}}, column {{col}}',
     schedule: '{{days}} at {{time}}',
     otherDevice: '{{schedule}}, on another device',
+    paused: '{{schedule}}, paused',
   },
   deleted: {
     objectButton: 'Button on a deleted object',
@@ -67,6 +68,8 @@ export const triggers = {
       'A schedule runs on one phone. Android runs it in the background. An iPhone notifies you, and runs it when you next open Asterism.',
     otherDevice: 'Runs on another device',
     moveHere: 'Move here',
+    paused: 'Paused',
+    turnOn: 'Turn on',
     notificationsOff:
       'Until you allow them, this schedule runs only when Asterism is open.',
   },

@@ -11,6 +11,16 @@ export type Schedule = Pick<
   'weekdays' | 'hour' | 'minute'
 >;
 
+/** The `installationId` of a paused schedule, which no installation runs. */
+export const NO_INSTALLATION_ID = '';
+
+/** Returns other triggers unchanged. */
+export function pauseSchedule(trigger: Trigger): Trigger {
+  return trigger.kind === 'schedule'
+    ? { ...trigger, installationId: NO_INSTALLATION_ID }
+    : trigger;
+}
+
 export function hasButtonOn(
   { trigger, universeId }: Automation,
   object: Pick<ObjectHeader, 'id' | 'typeId' | 'universeId'>,

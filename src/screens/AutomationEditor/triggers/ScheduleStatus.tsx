@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListRow } from '../../../components';
 import { PermissionNotice } from '../../../editors/shared/reminders/PermissionNotice';
 import { useFormatters } from '../../../hooks/useFormatters';
-import type { TriggerOfKind } from '../../../models/automations/triggers';
+import {
+  NO_INSTALLATION_ID,
+  type TriggerOfKind,
+} from '../../../models/automations/triggers';
 import {
   getNextOccurrence,
   getOccurrenceTime,
@@ -25,15 +28,16 @@ export function ScheduleStatus({
   const { data: installationId } = useGetInstallationIdQuery();
 
   if (installationId && installationId !== schedule.installationId) {
+    const isPaused = schedule.installationId === NO_INSTALLATION_ID;
     return (
       <ListRow
-        icon="cellphone-link"
-        title={t('triggers.schedule.otherDevice')}
+        icon={isPaused ? 'pause-circle-outline' : 'cellphone-link'}
+        title={t(`triggers.schedule.${isPaused ? 'paused' : 'otherDevice'}`)}
         trailingControl={
           <Button
             isCompact
             variant="tinted"
-            label={t('triggers.schedule.moveHere')}
+            label={t(`triggers.schedule.${isPaused ? 'turnOn' : 'moveHere'}`)}
             onPress={() => viewModel.claimSchedule(schedule)}
           />
         }
