@@ -45,19 +45,25 @@ test('a grid cell is chosen with taps', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the schedule of another device can be moved to this one', async () => {
-  const pressControl = await openAutomation({
-    kind: 'schedule',
-    weekdays: [1],
-    hour: 8,
-    minute: 0,
-    installationId: 'other',
-  });
+test.each([
+  ['other', 'Move here'],
+  ['', 'Turn on'],
+])(
+  'this device takes the schedule of installation %j with "%s"',
+  async (installationId, buttonName) => {
+    const pressControl = await openAutomation({
+      kind: 'schedule',
+      weekdays: [1],
+      hour: 8,
+      minute: 0,
+      installationId,
+    });
 
-  await pressControl('Move here');
+    await pressControl(buttonName);
 
-  expect(await screen.findByText('Monday at 08:00')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Monday at 08:00')).toBeOnTheScreen();
+  },
+);
 
 test('a trigger whose object is missing says so', async () => {
   await openAutomation({ kind: 'objectButton', objectId: 'missing' });

@@ -79,6 +79,18 @@ test('runs a schedule that was missed for days once, at the next launch', async 
   expect(await listRunTimes()).toEqual(['2027-03-10T15:00Z']);
 });
 
+test('does not also run the schedule in a copy of the universe', async () => {
+  const { automationService, checkAt, id, universe, universeService } =
+    await createSchedule();
+  await universeService.duplicateUniverse(universe.id, 'Copy');
+
+  await checkAt('2027-03-06T07:59Z', '2027-03-06T08:00Z');
+
+  expect(await automationService.listLatestRuns()).toMatchObject([
+    { automationId: id },
+  ]);
+});
+
 test('runs once for concurrent checks', async () => {
   const { checkAt, listRunTimes } = await createSchedule();
 

@@ -1,4 +1,5 @@
 import type { Automation } from '../../models/automations/automation';
+import { pauseSchedule } from '../../models/automations/triggers';
 import { remapLinkIds } from '../../models/links';
 import { remapObjectIds } from '../../models/objectReferences';
 import type { IdMapper } from '../../models/objectTypes/ObjectTypeDefinition';
@@ -78,6 +79,12 @@ function remapAutomationIds(
   return JSON.parse(JSON.stringify(automation).replace(UUID_PATTERN, mapId));
 }
 
+/** Pauses a schedule, which would otherwise run twice: in the source and in the copy. */
+function copyAutomation(automation: Automation, mapId: IdMapper): Automation {
+  const trigger = pauseSchedule(automation.trigger);
+  return remapAutomationIds({ ...automation, trigger }, mapId);
+}
+
 /** Stores `source` as a new universe. Every record gets a new id, and references follow. */
 export async function copyUniverse(
   transaction: WriteTransaction,
@@ -104,7 +111,7 @@ export async function copyUniverse(
     source.savedQueries.map(query => remapSavedQueryIds(query, mapId)),
   );
   await transaction.saveAutomations(
-    source.automations.map(automation => remapAutomationIds(automation, mapId)),
+    source.automations.map(automation => copyAutomation(automation, mapId)),
   );
   await source.forEachPage(async ({ objects, links }) => {
     // An object that was valid in the time zone that wrote it must be copied too.
