@@ -157,3 +157,15 @@ test('"Edit step" reuses the open editor', async () => {
   await screen.findByRole('heading', { name: 'Start timelog' });
   expect(getCurrentRoute()?.key).toBe(editorKey);
 });
+
+test('a form offers the values of the three nearest steps first', async () => {
+  await renderEditor(await createAutomationContext(), [
+    ...Array(5).fill(['pasteFromClipboard']),
+    ['countItems'],
+  ]);
+
+  await userEvent.press(await screen.findByText('Count'));
+
+  await screen.findByRole('radio', { name: 'Text from step 5' });
+  expect(screen.getAllByRole('radio')).toHaveLength(3);
+});

@@ -44,5 +44,7 @@ export interface FixedOption extends ValueLabel {
 export interface ChipOption extends ValueLabel {
   id: string;
   isSelected: boolean;
+  /** Offered only after the user expands the options. */
+  isSecondary?: boolean;
   onSelect: () => void;
 }

@@ -18,6 +18,9 @@ type ReferenceOptionsRequest = Omit<InputProps, 'onChange'> & {
   onChange: (reference: Reference) => void;
 };
 
+/** More would push the fixed values and the next parameter off the screen. */
+const PRIMARY_STEP_REFERENCE_COUNT = 3;
+
 /** "Duration from step 2" or "Dropped object". */
 export function getReferenceLabel(
   { workflow, stepIndex }: StepPosition,
@@ -67,10 +70,12 @@ export function listReferenceOptions(
     parameter.stepId === workflow.steps[stepIndex - 1]?.id;
   const selectedParameter = isPrevious ? { source: 'previous' } : parameter;
   return listSources(workflow, stepIndex, descriptor, fieldKind).map(
-    reference => ({
+    (reference, index) => ({
       ...describeReference(request, reference),
       id: JSON.stringify(reference),
       isSelected: isJsonEqual(reference, selectedParameter),
+      isSecondary:
+        reference.source === 'step' && index >= PRIMARY_STEP_REFERENCE_COUNT,
       onSelect: () => onChange(reference),
     }),
   );

@@ -23,9 +23,12 @@ export function OptionChips({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const [isExpanded, setIsExpanded] = useState(false);
+  const primaryOptions = options
+    .filter(option => !option.isSecondary)
+    .slice(0, COLLAPSED_OPTION_COUNT);
   const visibleOptions = options.filter(
-    (option, index) =>
-      isExpanded || index < COLLAPSED_OPTION_COUNT || option.isSelected,
+    option =>
+      isExpanded || primaryOptions.includes(option) || option.isSelected,
   );
   const hiddenCount = options.length - visibleOptions.length;
 
