@@ -1,11 +1,20 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
-import { Card, IconTile, useStyles, useTheme } from '../../../components';
+import {
+  AsterismMark,
+  Card,
+  IconTile,
+  useStyles,
+  useTheme,
+} from '../../../components';
 import { createStyles } from '../styles/UniverseIllustration.styles';
 
 const SIZE = 244;
 const CENTER = SIZE / 2;
+const MARK_SIZE = 72;
+/** In a shorter window, the drawing would push the buttons below it out of view. */
+const MIN_WINDOW_HEIGHT = 660;
 
 /** In the order that the line joins them. */
 const NODES = [
@@ -23,7 +32,11 @@ const ORBIT_DOTS = [
 export function UniverseIllustration(): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const { height } = useWindowDimensions();
 
+  if (height < MIN_WINDOW_HEIGHT) {
+    return <AsterismMark size={MARK_SIZE} hasTile />;
+  }
   return (
     <View aria-hidden>
       <Svg width={SIZE} height={SIZE}>
