@@ -8,6 +8,11 @@ export function createPlaceholders(count: number): string {
   return new Array<string>(count).fill('?').join(',');
 }
 
+/** Recent SQLite versions compile a statement again on each run if its limit is a bare parameter. */
+export function createLimitClause(placeholder = '?'): string {
+  return `LIMIT CAST(${placeholder} AS INTEGER)`;
+}
+
 /** Runs statements on the connection. Only valid inside the `Database` callback that received it. */
 export class SqlExecutor {
   private readonly connection: SqlConnection;
@@ -68,9 +73,11 @@ export class SqlExecutor {
     const rowsPerStatement = Math.floor(MAX_PARAMETER_COUNT / columnCount);
     for (const chunk of splitIntoChunks(rows, rowsPerStatement)) {
       const values = chunk.map(() => rowPlaceholder).join(',');
+      // `flat` takes several times as long as `concat`.
+      const parameters = ([] as SqlValue[]).concat(...chunk);
       await this.executeStatement(
         `${insertClause} VALUES ${values}`,
-        chunk.flat(),
+        parameters,
       );
     }
   }

@@ -1,4 +1,4 @@
-import { createPlaceholders } from '../database/SqlExecutor';
+import { createLimitClause, createPlaceholders } from '../database/SqlExecutor';
 import type { RelationCounts } from '../models/graph';
 import type { Relation, RelationDirection } from '../models/links';
 import {
@@ -92,7 +92,9 @@ export class RelationRepository extends Repository {
     offset: number,
   ): Promise<Relation[]> {
     const rows = await this.sql.selectRows<RelationRow>(
-      `${buildOrderedSelect(direction, '?1')} LIMIT ?2 OFFSET ?3`,
+      `${buildOrderedSelect(direction, '?1')} ${createLimitClause(
+        '?2',
+      )} OFFSET ?3`,
       [objectId, limit, offset],
     );
     return rows.map(parseRelationRow);
@@ -112,7 +114,7 @@ export class RelationRepository extends Repository {
     const selects = objectIds.flatMap((_, index) =>
       DIRECTIONS.map(direction => {
         const select = buildOrderedSelect(direction, `?${index + 2}`);
-        return `SELECT * FROM (${select} LIMIT ?1)`;
+        return `SELECT * FROM (${select} ${createLimitClause('?1')})`;
       }),
     );
     const rows = await this.sql.selectRows<RelationRow>(

@@ -1,3 +1,4 @@
+import { createLimitClause } from '../database/SqlExecutor';
 import type { ObjectHeader } from '../models/records';
 import type { MatchKind } from '../models/search';
 import {
@@ -47,13 +48,13 @@ const EXACT_TITLE_SQL = `SELECT ${OBJECT_HEADER_COLUMNS}
     AND objects.type_id = type_counts.type_id AND objects.title_sort_key = ?
     AND ? IN ('', type_counts.universe_id) AND ? IN ('', type_counts.type_id)
     AND objects.row_id < ?
-  ORDER BY objects.row_id DESC LIMIT ?`;
+  ORDER BY objects.row_id DESC ${createLimitClause()}`;
 
 const TITLE_SQL = `SELECT ${OBJECT_HEADER_COLUMNS}
   FROM title_search CROSS JOIN objects ON objects.row_id = title_search.docid
   WHERE title_search MATCH ? AND objects.title_sort_key != ?
     AND title_search.docid < CAST(? AS INTEGER)
-  ORDER BY title_search.docid DESC LIMIT ?`;
+  ORDER BY title_search.docid DESC ${createLimitClause()}`;
 
 const CONTENT_SQL = `SELECT ${OBJECT_HEADER_COLUMNS}, object_bodies.body
   FROM body_search CROSS JOIN objects ON objects.row_id = body_search.docid
@@ -61,7 +62,7 @@ const CONTENT_SQL = `SELECT ${OBJECT_HEADER_COLUMNS}, object_bodies.body
   WHERE body_search MATCH ?
     AND body_search.docid NOT IN (SELECT docid FROM title_search WHERE title_search MATCH ?)
     AND body_search.docid < CAST(? AS INTEGER)
-  ORDER BY body_search.docid DESC LIMIT ?`;
+  ORDER BY body_search.docid DESC ${createLimitClause()}`;
 
 /** Without search tokens the expression is empty, which matches nothing. */
 function buildMatchExpression(terms: SearchTerms): string {
@@ -118,7 +119,7 @@ export class SearchRepository extends Repository {
   ): Promise<TypeMatchCount[]> {
     return this.sql.selectRows<TypeMatchCount>(
       `SELECT objects.type_id AS typeId, count(*) AS matchCount
-       FROM (SELECT docid FROM body_search WHERE body_search MATCH ? LIMIT ?) AS matches
+       FROM (SELECT docid FROM body_search WHERE body_search MATCH ? ${createLimitClause()}) AS matches
          CROSS JOIN objects ON objects.row_id = matches.docid
        GROUP BY objects.type_id ORDER BY matchCount DESC, typeId`,
       [buildMatchExpression(terms), limit],

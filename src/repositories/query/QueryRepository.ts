@@ -1,3 +1,4 @@
+import { createLimitClause } from '../../database/SqlExecutor';
 import type { ObjectHeader } from '../../models/records';
 import {
   OBJECT_HEADER_COLUMNS,
@@ -88,10 +89,10 @@ export class QueryRepository extends Repository {
       return new Map();
     }
     const context = createContext(scope);
-    const limit = context.parameters.bindValue(maxCount);
+    const limit = createLimitClause(context.parameters.bindValue(maxCount));
     const columns = comparisons.map((comparison, index) => {
       const candidates = compileCandidates(context, [comparison]);
-      return `(SELECT count(*) FROM (${candidates} LIMIT ${limit})) AS count_${index}`;
+      return `(SELECT count(*) FROM (${candidates} ${limit})) AS count_${index}`;
     });
     const [row] = await this.sql.selectRows<Record<string, number>>(
       `SELECT ${columns.join(', ')}`,
@@ -153,7 +154,7 @@ export class QueryRepository extends Repository {
        FROM ${compileTables(query, plan, usesSortTable)}
        WHERE ${compileFilter(context, query, plan)} AND (${joinWithAnd(terms)})
        ORDER BY sort_value ${direction}, ${rowIdColumn} ${direction}
-       LIMIT ${parameters.bindValue(rowCount)}`,
+       ${createLimitClause(parameters.bindValue(rowCount))}`,
       parameters.listValues(),
     );
     return rows.map(row => ({
