@@ -1,4 +1,5 @@
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+const SURROGATE_PATTERN = /[\ud800-\udfff]/;
 
 // Latin, Greek and Cyrillic accents, then Hebrew points and Arabic vowel marks.
 // Other scripts' marks, such as Devanagari vowels, are part of the word.
@@ -26,6 +27,8 @@ const REPLACED_LETTER_PATTERN = new RegExp(
 );
 
 const EXCERPT_LENGTH = 140;
+// Any run of white space other than a single space, which needs no replacement.
+const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g;
 
 /** iOS truncates a bound string at its first NUL. */
 export function removeNulCharacters(text: string): string {
@@ -51,18 +54,18 @@ export function createExcerpt(text: string): string {
   const line = text
     .trimStart()
     .slice(0, EXCERPT_LENGTH * 4)
-    .replace(/\s+/g, ' ');
+    .replace(IRREGULAR_SPACE_PATTERN, ' ');
   return truncateText(line, EXCERPT_LENGTH).trimEnd();
 }
 
 /** Counts code points, so that an emoji outside the Basic Multilingual Plane counts once. */
 export function countCharacters(text: string): number {
-  return Array.from(text).length;
+  return SURROGATE_PATTERN.test(text) ? Array.from(text).length : text.length;
 }
 
 /** `maxLength` is in code points, so no surrogate pair is split. */
 export function truncateText(text: string, maxLength: number): string {
-  return text.length <= maxLength
-    ? text
-    : Array.from(text).slice(0, maxLength).join('');
+  return SURROGATE_PATTERN.test(text)
+    ? Array.from(text).slice(0, maxLength).join('')
+    : text.slice(0, maxLength);
 }

@@ -85,3 +85,23 @@ test('equals a rebuild after creations, edits and deletions', async () => {
 
   expect(await dumpDerivedTables(selectRows)).toEqual(maintainedTables);
 });
+
+test.each([
+  ['body', { body: { text: 'Ask for a quote' } }],
+  ['title', { title: 'Write' }],
+  ['fields', { fields: { status: 'done' } }],
+  ['type', { typeId: 'record' }],
+])('equals a rebuild after an edit of only the %s', async (_name, changes) => {
+  const { createObject, dataStore, objectService, selectRows } =
+    await createTestContext();
+  const task = await createObject('task', 'Call');
+  await objectService.updateObject(task.id, object => ({
+    ...object,
+    ...changes,
+  }));
+  const maintainedTables = await dumpDerivedTables(selectRows);
+
+  await dataStore.runWrite(({ sql }) => rebuildDerivedTables(sql));
+
+  expect(await dumpDerivedTables(selectRows)).toEqual(maintainedTables);
+});

@@ -13,7 +13,11 @@ import {
 } from '../../repositories/TypeCountRepository';
 import { updateCellIndexes } from '../tables/cellIndex';
 import { updateFieldCounts } from './fieldCounts';
-import { buildIndexEntry } from './indexEntries';
+import {
+  buildBodyEntry,
+  buildHeaderEntry,
+  hasSameHeaderEntry,
+} from './indexEntries';
 
 const REBUILD_PAGE_SIZE = 500;
 
@@ -51,24 +55,37 @@ function computeCountDeltas(writes: readonly ObjectWrite[]): TypeCount[] {
   return Array.from(deltas.values()).filter(delta => delta.objectCount !== 0);
 }
 
+function listIndexedRowIds(writes: readonly ObjectWrite[]): number[] {
+  return writes
+    .filter(write => write.previous?.deletedAt === null)
+    .map(write => write.rowId);
+}
+
+function isLiveWrite({ object }: ObjectWrite): boolean {
+  return object.deletedAt === null;
+}
+
 export async function updateDerivedTables(
   sql: SqlExecutor,
   writes: readonly ObjectWrite[],
 ): Promise<DerivedTableUpdate> {
-  const indexRepository = new ObjectIndexRepository(sql);
-  const indexedRowIds = writes
-    .filter(write => write.previous?.deletedAt === null)
-    .map(write => write.rowId);
-  const entries = writes
-    .filter(write => write.object.deletedAt === null)
-    .map(buildIndexEntry);
-
-  const previousTargetIds = await indexRepository.listReferencedIds(
-    indexedRowIds,
+  const repository = new ObjectIndexRepository(sql);
+  // Typing in a body, the most frequent write, changes no header entry.
+  const headerWrites = writes.filter(
+    ({ previous, object }) => !hasSameHeaderEntry(previous, object),
   );
-  await indexRepository.deleteEntries(indexedRowIds);
-  await indexRepository.insertEntries(entries);
-  await updateFieldCounts(sql, writes);
+  await repository.deleteHeaderEntries(listIndexedRowIds(headerWrites));
+  await repository.insertHeaderEntries(
+    headerWrites.filter(isLiveWrite).map(buildHeaderEntry),
+  );
+
+  const indexedRowIds = listIndexedRowIds(writes);
+  const bodyEntries = writes.filter(isLiveWrite).map(buildBodyEntry);
+  const previousTargetIds = await repository.listReferencedIds(indexedRowIds);
+  await repository.deleteBodyEntries(indexedRowIds);
+  await repository.insertBodyEntries(bodyEntries);
+
+  await updateFieldCounts(sql, headerWrites);
   await updateCellIndexes(sql, writes);
 
   const countDeltas = computeCountDeltas(writes);
@@ -76,7 +93,7 @@ export async function updateDerivedTables(
     await new TypeCountRepository(sql).adjustCount(delta);
   }
 
-  const targetIds = entries.flatMap(entry =>
+  const targetIds = bodyEntries.flatMap(entry =>
     entry.references.map(reference => reference.targetId),
   );
   return { countDeltas, referencedIds: previousTargetIds.concat(targetIds) };

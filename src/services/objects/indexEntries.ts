@@ -4,13 +4,15 @@ import {
   type FieldValues,
 } from '../../models/fields';
 import { convertToIndexedValue } from '../../models/indexedValues';
+import { isJsonEqual } from '../../models/json';
 import { getIndexedRange, getObjectReminder } from '../../models/objectDates';
 import { listObjectReferences } from '../../models/objectReferences';
 import { getTableId } from '../../models/objectTypes/table';
-import type { DataObject } from '../../models/records';
+import type { DataObject, ObjectHeader } from '../../models/records';
 import type {
+  BodyIndexEntry,
   FieldValueEntry,
-  ObjectIndexEntry,
+  HeaderIndexEntry,
 } from '../../repositories/ObjectIndexRepository';
 import type { StoredObject } from '../../repositories/ObjectRepository';
 import { listBodyDependencies } from '../links/bodyDependencies';
@@ -37,26 +39,52 @@ function getOwnFields(object: DataObject): FieldValues {
       );
 }
 
-/** The entry depends on the object alone, so the order in which records sync cannot change it. */
-export function buildIndexEntry({
+function listTitleTokens(object: DataObject): string[] {
+  return tokenizeText(object.title).concat(createFilterTokens(object));
+}
+
+/** Compares every attribute that `buildHeaderEntry` reads, and whether the object is deleted. */
+export function hasSameHeaderEntry(
+  previous: ObjectHeader | null,
+  object: DataObject,
+): boolean {
+  return (
+    previous !== null &&
+    previous.deletedAt === object.deletedAt &&
+    previous.universeId === object.universeId &&
+    previous.typeId === object.typeId &&
+    previous.containerId === object.containerId &&
+    previous.title === object.title &&
+    isJsonEqual(previous.fields, object.fields)
+  );
+}
+
+/** An entry depends on the object alone, so the order in which records sync cannot change it. */
+export function buildHeaderEntry({
   rowId,
   object,
-}: StoredObject): ObjectIndexEntry {
-  const titleTokens = tokenizeText(object.title).concat(
-    createFilterTokens(object),
-  );
+}: StoredObject): HeaderIndexEntry {
+  return {
+    rowId,
+    fieldValues: buildFieldValueEntries(getOwnFields(object)),
+    range: getIndexedRange(object),
+    trigger: getObjectReminder(object)?.trigger ?? null,
+    tokens: listTitleTokens(object),
+  };
+}
+
+export function buildBodyEntry({
+  rowId,
+  object,
+}: StoredObject): BodyIndexEntry {
   // The title is repeated here, so that a search can match words from both.
-  const bodyTokens = titleTokens.concat(
+  const tokens = listTitleTokens(object).concat(
     tokenizeText(getSearchableText(object)),
   );
   return {
     rowId,
-    fieldValues: buildFieldValueEntries(getOwnFields(object)),
     references: listObjectReferences(object),
-    range: getIndexedRange(object),
-    trigger: getObjectReminder(object)?.trigger ?? null,
     dependencies: listBodyDependencies(object),
-    titleTokens,
-    bodyTokens: Array.from(new Set(bodyTokens)),
+    tokens: Array.from(new Set(tokens)),
   };
 }
