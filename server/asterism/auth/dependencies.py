@@ -5,7 +5,7 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from asterism.auth.sessions import TokenClaims, authenticate_user, decode_token
-from asterism.database import DatabaseSession
+from asterism.database import AppDatabase, DatabaseSession
 from asterism.errors import UnauthorizedError
 from asterism.settings import AppSettings
 from asterism.users.models import User
@@ -33,6 +33,14 @@ def get_current_user(claims: BearerClaims, session: DatabaseSession) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_detached_user(claims: BearerClaims, database: AppDatabase) -> User:
+    return await database.run_in_session(authenticate_user, claims)
+
+
+# For a route that waits on the network: unlike `CurrentUser`, it holds no database connection.
+DetachedUser = Annotated[User, Depends(get_detached_user)]
 
 
 def normalize_ip(host: str) -> str:

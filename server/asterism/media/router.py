@@ -5,8 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Request
 from fastapi.responses import FileResponse
 
-from asterism.auth.dependencies import BearerClaims, CurrentUser
-from asterism.auth.sessions import authenticate_user
+from asterism.auth.dependencies import CurrentUser, DetachedUser
 from asterism.database import AppDatabase, DatabaseSession
 from asterism.errors import ApiError
 from asterism.media import service
@@ -24,22 +23,20 @@ AssetKey = Annotated[UUID, Path(alias="assetKey")]
 router = APIRouter(prefix="/media/{assetKey}", tags=["media"])
 
 
-# FastAPI would read an `UploadFile` parameter before it checks the token, and `CurrentUser` would
-# hold a database connection during the transfer.
+# FastAPI would read an `UploadFile` parameter before it checks the token.
 @router.put(
     "", status_code=HTTPStatus.NO_CONTENT, openapi_extra={"requestBody": UPLOAD_REQUEST_BODY}
 )
 async def upload_asset(
     asset_key: AssetKey,
     request: Request,
-    claims: BearerClaims,
+    user: DetachedUser,
     database: AppDatabase,
     storage: AppStorage,
     settings: AppSettings,
 ) -> None:
     """Store a raster image of at most 20 MB. The first upload of a key is final."""
     quota_bytes = settings.storage_quota_bytes
-    user = await database.run_in_session(authenticate_user, claims)
     await database.run_in_session(
         service.check_quota, user, asset_key, get_minimum_file_size(request), quota_bytes
     )
