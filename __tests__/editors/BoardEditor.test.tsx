@@ -106,6 +106,19 @@ test('a card over the free limit opens Upgrade and keeps its typed title', async
   expect(screen.getByLabelText('New task')).toHaveDisplayValue('Print labels');
 });
 
+test('a card that was typed at the free limit can be added after paying', async () => {
+  const { context, user, pressButtons } = await openBoard(1);
+  await act(() => context.createObjects('note', 48));
+  await pressButtons('Add card to Next');
+  await user.paste(screen.getByLabelText('New task'), 'Print labels');
+  await pressButtons('Add');
+  await screen.findByText('€24.99');
+
+  await pressButtons('Unlock Asterism', 'Add');
+
+  expect(await screen.findByText('Print labels')).toBeOnTheScreen();
+});
+
 test('a long column mounts one page, and a card that is added to it', async () => {
   const { user } = await openBoard(22);
 

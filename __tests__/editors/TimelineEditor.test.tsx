@@ -33,6 +33,17 @@ test('switches to oldest first', async () => {
   ).toHaveTextContent('November 2026');
 });
 
+test('saves an entry at the free limit, because an entry is not an object', async () => {
+  const { createObjects, user } = await renderTimeline();
+  await act(() => createObjects('note', 48));
+  await user.press(screen.getByRole('button', { name: 'Add entry' }));
+  await user.paste(await screen.findByLabelText('What happened'), 'Grade 3');
+
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByText('Grade 3')).toBeOnTheScreen();
+});
+
 test('an entry returns when its object is restored', async () => {
   const { trashService, task } = await renderTimeline();
   await act(() => trashService.deleteObjects([task.id]));
