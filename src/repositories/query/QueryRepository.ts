@@ -50,9 +50,8 @@ function createContext(scope: QueryScope, plan?: QueryPlan): SqlContext {
 function compileTables(
   query: ResolvedQuery,
   plan: QueryPlan,
-  usesSortTable: boolean,
+  sortJoin = '',
 ): string {
-  const sortJoin = usesSortTable ? 'CROSS JOIN field_values AS sort' : '';
   switch (plan.index) {
     case 'sort':
       return 'field_values AS sort INDEXED BY field_values_by_value CROSS JOIN objects NOT INDEXED';
@@ -110,7 +109,7 @@ export class QueryRepository extends Repository {
   async countMatches(query: ResolvedQuery, plan: QueryPlan): Promise<number> {
     const context = createContext(query.scope);
     const [row] = await this.sql.selectRows<{ match_count: number }>(
-      `SELECT count(*) AS match_count FROM ${compileTables(query, plan, false)}
+      `SELECT count(*) AS match_count FROM ${compileTables(query, plan)}
        WHERE ${compileFilter(context, query, plan)}`,
       context.parameters.listValues(),
     );
@@ -125,7 +124,7 @@ export class QueryRepository extends Repository {
     const { condition, sortField } = query;
     const context = createContext(query.scope, plan);
     const { parameters, rowIdColumn } = context;
-    const { membership, sortValue, usesSortTable } = compilePartition(
+    const { membership, sortValue, sortJoin } = compilePartition(
       context,
       sortField,
       partition,
@@ -151,7 +150,7 @@ export class QueryRepository extends Repository {
     // The parentheses keep the two AND chains from adding up to SQLite's depth limit of 1,000.
     const rows = await this.sql.selectRows<MatchRow>(
       `SELECT ${OBJECT_HEADER_COLUMNS}, ${sortValue} AS sort_value
-       FROM ${compileTables(query, plan, usesSortTable)}
+       FROM ${compileTables(query, plan, sortJoin)}
        WHERE ${compileFilter(context, query, plan)} AND (${joinWithAnd(terms)})
        ORDER BY sort_value ${direction}, ${rowIdColumn} ${direction}
        ${createLimitClause(parameters.bindValue(rowCount))}`,

@@ -65,14 +65,29 @@ function compileAlternatives(
   }
 }
 
+function isEquality(condition: Condition): boolean {
+  return (
+    condition.kind === 'comparison' &&
+    !condition.isNegated &&
+    condition.tests.every(({ constraints }) =>
+      constraints.some(({ operator }) => operator === '='),
+    )
+  );
+}
+
 /**
  * SQLite's parser stack has 100 entries. A nested group takes one entry when it
- * is the first operand, and up to five when it is the last.
+ * is the first operand, and up to five when it is the last. Equalities follow the
+ * groups, because they usually reject more objects than ranges do.
  */
-function sortLargestFirst(operands: readonly Condition[]): Condition[] {
+function sortOperands(operands: readonly Condition[]): Condition[] {
   return operands
     .map(operand => ({ operand, size: listComparisons(operand).length }))
-    .sort((left, right) => right.size - left.size)
+    .sort(
+      (left, right) =>
+        right.size - left.size ||
+        Number(isEquality(right.operand)) - Number(isEquality(left.operand)),
+    )
     .map(({ operand }) => operand);
 }
 
@@ -85,7 +100,7 @@ export function compileCondition(
     const expression = joinWithOr(compileAlternatives(context, condition));
     return condition.isNegated ? `NOT ${expression}` : expression;
   }
-  const terms = sortLargestFirst(condition.operands).map(operand =>
+  const terms = sortOperands(condition.operands).map(operand =>
     compileCondition(context, operand),
   );
   return condition.kind === 'OR' ? joinWithOr(terms) : joinWithAnd(terms);

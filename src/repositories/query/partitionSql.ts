@@ -19,9 +19,17 @@ interface PartitionSql {
   /** True for the objects of the partition. */
   membership: string;
   sortValue: string;
-  /** Whether the expressions need `field_values AS sort` in the FROM clause. */
-  usesSortTable: boolean;
+  /** The tables that the expressions need after `objects` in the FROM clause. */
+  sortJoin: string;
 }
+
+const SORT_JOIN = 'CROSS JOIN field_values AS sort';
+
+// A join reads each link's target once. A subquery would run for each use of its title.
+const LINKED_SORT_JOIN = `${SORT_JOIN} LEFT JOIN objects AS linked
+  ON +sort.value_kind = 'link' AND linked.id = sort.value AND linked.deleted_at IS NULL`;
+const LINKED_SORT_VALUE =
+  "CASE sort.value_kind WHEN 'link' THEN linked.title_sort_key ELSE sort.value END";
 
 /** The expression is null for a link to a deleted or missing object. */
 function compileValueOrTitle(alias: 'sort' | 'element'): string {
@@ -35,7 +43,7 @@ function createEmptyPartition(membership: string): PartitionSql {
   return {
     membership,
     sortValue: 'objects.title_sort_key',
-    usesSortTable: false,
+    sortJoin: '',
   };
 }
 
@@ -64,24 +72,23 @@ function compileUserFieldPartition(
   partition: Partition,
 ): PartitionSql {
   const sortElement = compileSortElement(context, field);
-  const valueOrTitle = compileValueOrTitle('sort');
-  const liveSortElement = `${sortElement} AND ${valueOrTitle} IS NOT NULL`;
   if (partition === 'empty') {
+    const valueOrTitle = compileValueOrTitle('sort');
     return createEmptyPartition(
-      `NOT EXISTS (SELECT 1 FROM field_values AS sort WHERE ${liveSortElement})`,
+      `NOT EXISTS (SELECT 1 FROM field_values AS sort WHERE ${sortElement} AND ${valueOrTitle} IS NOT NULL)`,
     );
   }
   if (partition === 'text' && field.kinds.includes('link')) {
     return {
-      membership: `+sort.value_kind IN ('text', 'link') AND ${liveSortElement}`,
-      sortValue: valueOrTitle,
-      usesSortTable: true,
+      membership: `+sort.value_kind IN ('text', 'link') AND ${sortElement} AND ${LINKED_SORT_VALUE} IS NOT NULL`,
+      sortValue: LINKED_SORT_VALUE,
+      sortJoin: LINKED_SORT_JOIN,
     };
   }
   return {
     membership: `sort.value_kind = '${partition}' AND ${sortElement}`,
     sortValue: 'sort.value',
-    usesSortTable: true,
+    sortJoin: SORT_JOIN,
   };
 }
 
@@ -102,7 +109,7 @@ export function compilePartition(
     : {
         membership: `${sortValue} IS NOT ${emptyValue}`,
         sortValue,
-        usesSortTable: false,
+        sortJoin: '',
       };
 }
 

@@ -56,6 +56,19 @@ function hasSortIndex(field: ResolvedField): boolean {
   );
 }
 
+/** The scope's index then filters and sorts in one pass, which counting would repeat. */
+function isSortColumnFilter(
+  condition: Condition,
+  sortField: ResolvedField,
+): boolean {
+  return (
+    condition.kind === 'comparison' &&
+    condition.field === sortField &&
+    sortField.source === 'column' &&
+    condition.tests.length === 1
+  );
+}
+
 /**
  * With m matches among n objects, the filter's index visits m rows. An index in
  * sort order visits about pageSize * n / m, each at about a quarter of the cost.
@@ -70,7 +83,7 @@ export async function choosePlan(
   { scope, condition, sortField }: ResolvedQuery,
   pageSize: number,
 ): Promise<QueryPlan> {
-  if (condition !== null) {
+  if (condition !== null && !isSortColumnFilter(condition, sortField)) {
     const maxCount = getBreakEvenCount(pageSize, scope.objectCount);
     // An index lists the objects that have a value, not those that lack it.
     const indexedComparisons = listComparisons(condition)
