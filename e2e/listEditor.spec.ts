@@ -6,7 +6,7 @@ test('a drag reorders the list', async ({ app, page, touch }) => {
   await openSample(app, 'Japan trip', 'Before we go');
   const rows = page.getByTestId('draggable-item');
 
-  await dragItem(touch, rows.nth(2), page.getByText('5 items'));
+  await dragItem(touch, rows.nth(2), page.getByText('5 items · 1 done'));
 
   await reopenSample(app, 'Japan trip', 'Before we go');
   await expect(rows).toContainText([
