@@ -119,6 +119,21 @@ test('a card that was typed at the free limit can be added after paying', async 
   expect(await screen.findByText('Print labels')).toBeOnTheScreen();
 });
 
+test('the name of a new note is kept when the universe fills up during typing', async () => {
+  const { context, user, pressButtons } = await openBoard(1);
+  await pressButtons('Add card to Next', 'Another type', 'Note');
+  await user.paste(await screen.findByLabelText('Name'), 'Label sizes');
+  await act(() => context.createObjects('note', 48));
+  await pressButtons('Add');
+  await screen.findByText('€24.99');
+
+  await pressButtons('Unlock Asterism', 'Another type', 'Note');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue(
+    'Label sizes',
+  );
+});
+
 test('a long column mounts one page, and a card that is added to it', async () => {
   const { user } = await openBoard(22);
 

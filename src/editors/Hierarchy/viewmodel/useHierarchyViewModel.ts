@@ -38,7 +38,7 @@ export interface HierarchyViewModel extends ModalState<SheetName> {
   /** Keeps its identity, so that rows can be memoized. */
   rowHandlers: RowHandlers;
   openAddSheet: (addMode: AddMode) => void;
-  addNodes: (source: MemberSource) => Promise<void>;
+  addNodes: (source: MemberSource) => Promise<boolean>;
 }
 
 export function useHierarchyViewModel(
@@ -55,7 +55,7 @@ export function useHierarchyViewModel(
   const selectedRow = rows.find(row => row.id === selectedId) ?? rows.at(0);
   const actions = useNodeActions(session, rows, selectedRow, setSelectedId);
 
-  async function addNodes(source: MemberSource): Promise<void> {
+  async function addNodes(source: MemberSource): Promise<boolean> {
     let addedId: string | undefined;
     const isAdded = await addMembers(source, (body, objectIds) => {
       addedId = objectIds.at(-1);
@@ -66,6 +66,7 @@ export function useHierarchyViewModel(
     if (isAdded) {
       setSelectedId(addedId);
     }
+    return isAdded;
   }
 
   const pressRow = useLatestCallback((row: NodeRowData) => {

@@ -21,7 +21,7 @@ import { useAddMembers } from '../../shared/members/useAddMembers';
 
 export interface LayoutActions {
   textForm: ItemForm<TextContent>;
-  addObjects: (source: MemberSource) => Promise<void>;
+  addObjects: (source: MemberSource) => Promise<boolean>;
   addText: () => void;
   /** Opens a card's object, or the form of a text item. */
   openItem: (item: LayoutItem) => void;
@@ -56,7 +56,7 @@ export function useLayoutActions(
     return nextBody;
   }
 
-  async function addObjects(source: MemberSource): Promise<void> {
+  async function addObjects(source: MemberSource): Promise<boolean> {
     let addedItem: LayoutItem | undefined;
     const isSaved = await addMembers(source, (body, objectIds) => {
       const nextBody = addCards(body, objectIds, getVisibleCenter(), () =>
@@ -68,6 +68,7 @@ export function useLayoutActions(
     if (isSaved && addedItem) {
       onItemAdded(addedItem);
     }
+    return isSaved;
   }
 
   function openItem(item: LayoutItem): void {

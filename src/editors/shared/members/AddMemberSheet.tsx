@@ -23,8 +23,8 @@ interface AddMemberSheetProps {
   /** The container and its members. */
   excludedIds: string[];
   isMultiple?: boolean;
-  /** Called after `onClose`, so the caller must keep the target of the addition until then. */
-  onAdd: (source: MemberSource) => unknown;
+  /** Called after `onClose`, so the caller must keep the target of the addition until then. Resolves to false on failure. */
+  onAdd: (source: MemberSource) => Promise<boolean>;
   onClose: () => void;
 }
 
@@ -59,6 +59,7 @@ export function AddMemberSheet({
   const { deferAction, runDeferredAction } = useDeferredAction();
   const [nextStep, setNextStep] = useState<'picker' | 'title' | null>(null);
   const [typeId, setTypeId] = useState('task');
+  const [unsavedTitle, setUnsavedTitle] = useState('');
 
   function closeWithAction(action: () => void): void {
     deferAction(action);
@@ -77,6 +78,12 @@ export function AddMemberSheet({
     if (canCreate) {
       openPrompt();
     }
+  }
+
+  /** Sync or an automation can fill the universe while the user types, so the next prompt restores the title. */
+  async function addNewMember(title: string): Promise<void> {
+    const isAdded = await pickerProps.onAdd({ kind: 'new', typeId, title });
+    setUnsavedTitle(isAdded ? '' : title);
   }
 
   return (
@@ -110,13 +117,14 @@ export function AddMemberSheet({
         isVisible={nextStep === 'title'}
         title={getType(typeId).createLabel}
         label={t('members.title')}
+        initialValue={unsavedTitle}
         confirmLabel={t('common.add')}
         validate={title =>
           title.length > MAX_TITLE_LENGTH
             ? t('storage.titleTooLong', { limit: MAX_TITLE_LENGTH })
             : undefined
         }
-        onSubmit={title => pickerProps.onAdd({ kind: 'new', typeId, title })}
+        onSubmit={addNewMember}
         onClose={() => setNextStep(null)}
       />
     </>
