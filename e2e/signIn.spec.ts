@@ -82,3 +82,20 @@ test('deleting the account returns a second device to sign-in', async ({
   await expect(phone.page.getByText('Sign in to sync')).toBeVisible();
   await expect(tablet.page.getByText('Sign in again')).toBeVisible();
 });
+
+test('a universe can be backed up before its account’s data is removed', async ({
+  app,
+  device,
+  page,
+}) => {
+  await device.signIn();
+  await seedObject(app, { typeId: 'text', title: 'Shopping' });
+  await device.signOut();
+  await device.submitValidCode('noor@example.com');
+
+  await device.getButton('Back up first').tap();
+  await page.getByRole('dialog').last().getByRole('radio').tap();
+  await device.getButton('Save to a file').tap();
+
+  await expect(page.getByText(/^Saved as .* backup .*\.zip/)).toBeVisible();
+});
