@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+import { ScreenReadScope } from './ScreenReadScope';
 import { screens } from './screens';
 import {
   isTabScreen,
@@ -29,7 +30,11 @@ function renderScreenLayout({
 }: {
   children: ReactNode;
 }): ReactElement {
-  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+  return (
+    <ScreenReadScope>
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+    </ScreenReadScope>
+  );
 }
 
 /** A stack of the registered screens that belong to `id`. Screens draw their own headers. */

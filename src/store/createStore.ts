@@ -7,6 +7,8 @@ import {
 } from '@reduxjs/toolkit';
 import type { Services } from '../services/createServices';
 import { api } from './api';
+import type { ReadDependencies } from './defineQuery';
+import { ReadGate } from './ReadGate';
 import { sessionSlice } from './sessionSlice';
 import { syncStatusSlice } from './syncStatusSlice';
 import { listChangedTags } from './tags';
@@ -14,7 +16,11 @@ import { listChangedTags } from './tags';
 const rootReducer = combineSlices(api, sessionSlice, syncStatusSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppDispatch = ThunkDispatch<
+  RootState,
+  ReadDependencies,
+  UnknownAction
+>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 /** The store stays subscribed to `services` for as long as they exist. */
@@ -28,7 +34,7 @@ export function createStore(services: Services): AppStore {
     },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: { extraArgument: services },
+        thunk: { extraArgument: { services, readGate: new ReadGate() } },
         // Both development checks traverse every cached row on each action.
         immutableCheck: false,
         serializableCheck: false,

@@ -3,6 +3,7 @@ import type { Template } from '../models/templates';
 import type { Services } from '../services/createServices';
 import { createTemplateReaders } from '../services/templates/createTemplateReaders';
 import { api } from './api';
+import { ReadGate } from './ReadGate';
 
 /** A separate read cache, in which object cards find the template's records instead of the user's. */
 export function createTemplateStore(
@@ -11,8 +12,8 @@ export function createTemplateStore(
   today: string,
 ): Store {
   const extraArgument = {
-    ...services,
-    ...createTemplateReaders(template, today),
+    services: { ...services, ...createTemplateReaders(template, today) },
+    readGate: new ReadGate(),
   };
   return configureStore({
     reducer: combineSlices(api),

@@ -1,4 +1,5 @@
 import type {
+  BaseQueryApi,
   EndpointBuilder,
   fakeBaseQuery,
   InfiniteQueryDefinition,
@@ -6,7 +7,14 @@ import type {
 } from '@reduxjs/toolkit/query/react';
 import type { Services } from '../services/createServices';
 import { describeError, type ErrorDescription } from './describeError';
+import type { ReadGate } from './ReadGate';
 import type { Tag, TagType } from './tags';
+
+/** The extra argument of the store's thunks. */
+export interface ReadDependencies {
+  services: Services;
+  readGate: ReadGate;
+}
 
 type BaseQuery = ReturnType<typeof fakeBaseQuery<ErrorDescription>>;
 type Builder = EndpointBuilder<BaseQuery, TagType, 'api'>;
@@ -18,6 +26,11 @@ interface QueryOptions<Result, Argument> {
   read: (services: Services, argument: Argument) => Promise<Result>;
   /** `result` is undefined after a failed read. */
   getTags: (argument: Argument, result: Result | undefined) => Tag[];
+  /**
+   * A refresh waits while only covered screens use the read. A new subscriber
+   * then sees the old result first, so omit it for a read that initializes a form.
+   */
+  canPause?: boolean;
 }
 
 interface PagedQueryOptions<Page, Argument, Cursor> {
@@ -31,10 +44,16 @@ interface PagedQueryOptions<Page, Argument, Cursor> {
 }
 
 async function runRead<Result>(
-  read: () => Promise<Result>,
+  { extra, queryCacheKey = '' }: BaseQueryApi,
+  canPause: boolean,
+  read: (services: Services) => Promise<Result>,
 ): Promise<{ data: Result } | { error: ErrorDescription }> {
+  const { services, readGate } = extra as ReadDependencies;
+  if (canPause && readGate.isReadCovered(queryCacheKey)) {
+    await readGate.waitUntilUncovered(queryCacheKey);
+  }
   try {
-    return { data: await read() };
+    return { data: await read(services) };
   } catch (error) {
     return { error: describeError(error) };
   }
@@ -43,16 +62,16 @@ async function runRead<Result>(
 /** Defines a cached read that runs again when a commit changes one of its tags. */
 export function defineQuery<Result extends DefinedValue, Argument = void>(
   build: Builder,
-  { read, getTags }: QueryOptions<Result, Argument>,
+  { read, getTags, canPause = false }: QueryOptions<Result, Argument>,
 ): QueryDefinition<Argument, BaseQuery, TagType, Result, 'api'> {
   return build.query<Result, Argument>({
-    queryFn: (argument, { extra }) =>
-      runRead(() => read(extra as Services, argument)),
+    queryFn: (argument, queryApi) =>
+      runRead(queryApi, canPause, services => read(services, argument)),
     providesTags: (result, _error, argument) => getTags(argument, result),
   });
 }
 
-/** Defines a cached read of keyset pages. The last page has a null `nextCursor`. */
+/** Defines a cached read of keyset pages, which can pause. The last page has a null `nextCursor`. */
 export function definePagedQuery<
   Page extends { nextCursor: Cursor | null },
   Argument,
@@ -73,8 +92,8 @@ export function definePagedQuery<
       initialPageParam: null,
       getNextPageParam: lastPage => lastPage.nextCursor,
     },
-    queryFn: ({ queryArg, pageParam }, { extra }) =>
-      runRead(() => read(extra as Services, queryArg, pageParam)),
+    queryFn: ({ queryArg, pageParam }, queryApi) =>
+      runRead(queryApi, true, services => read(services, queryArg, pageParam)),
     providesTags: (result, _error, argument) =>
       getTags(argument, result?.pages ?? []),
   });

@@ -18,6 +18,7 @@ export const { useGetLinkGraphQuery } = api.injectEndpoints({
         tags.recordKind('object'),
         tags.recordKind('universe'),
       ],
+      canPause: true,
     }),
   }),
 });

@@ -24,6 +24,7 @@ export const { useGetRelationSummaryQuery, useListRelationsInfiniteQuery } =
         read: ({ linkService }, objectId: string) =>
           linkService.getRelationSummary(objectId),
         getTags: listRelationTags,
+        canPause: true,
       }),
       listRelations: definePagedQuery(build, {
         read: (

@@ -10,11 +10,13 @@ export const { useListMembersQuery, useListMemberObjectsQuery } =
           objectListService.listItemsByIds(objectIds),
         // A link count depends on the link's other end, which can be any object.
         getTags: () => [tags.recordKind('object'), tags.recordKind('link')],
+        canPause: true,
       }),
       listMemberObjects: defineQuery(build, {
         read: ({ objectListService }, objectIds: readonly string[]) =>
           objectListService.listObjectsByIds(objectIds),
         getTags: objectIds => objectIds.map(tags.object),
+        canPause: true,
       }),
     }),
   });

@@ -34,11 +34,13 @@ export const {
       read: ({ queryService }, request: QueryRequest) =>
         queryService.countResults(request),
       getTags: getQueryTags,
+      canPause: true,
     }),
     listQuerySuggestions: defineQuery(build, {
       read: ({ queryService }, request: SuggestionRequest) =>
         queryService.listSuggestions(request),
       getTags: getQueryTags,
+      canPause: true,
     }),
     listSavedQueries: defineQuery<SavedQuery[]>(build, {
       read: ({ savedQueryService }) => savedQueryService.listSavedQueries(),

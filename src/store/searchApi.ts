@@ -18,6 +18,7 @@ export const { useCountSearchMatchesQuery, useSearchObjectsInfiniteQuery } =
         read: ({ searchService }, request: Omit<SearchRequest, 'typeId'>) =>
           searchService.countMatches(request),
         getTags: () => [tags.recordKind('object')],
+        canPause: true,
       }),
     }),
   });

@@ -8,6 +8,7 @@ export const { useListRunningTimelogsQuery } = api.injectEndpoints({
       read: ({ timelogService }, universeId: string) =>
         timelogService.listRunningTimelogs(universeId),
       getTags: () => [tags.objectsOfType('timelog')],
+      canPause: true,
     }),
   }),
 });

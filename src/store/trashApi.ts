@@ -11,6 +11,7 @@ export const { useCountTrashEntriesQuery, useListTrashEntriesInfiniteQuery } =
       countTrashEntries: defineQuery<number>(build, {
         read: ({ trashService }) => trashService.countEntries(),
         getTags: () => TRASH_TAGS,
+        canPause: true,
       }),
       listTrashEntries: definePagedQuery(build, {
         read: ({ trashService }, _argument: void, cursor: TrashCursor | null) =>

@@ -14,6 +14,7 @@ export const { useGetUniverseOverviewQuery, useListUniversesQuery } =
         read: ({ universeService }, universeId: string) =>
           universeService.findOverview(universeId),
         getTags: universeId => [tags.universe(universeId)],
+        canPause: true,
       }),
     }),
   });
