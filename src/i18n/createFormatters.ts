@@ -1,5 +1,6 @@
 import moment, { type Moment } from 'moment';
 import { isCalendarDay } from '../models/dates';
+import { DAYS_PER_WEEK } from '../models/weeks';
 import type { Clock } from '../platform/Clock';
 import type { DeviceLocale } from '../platform/DeviceLocale';
 import { i18n } from '.';
@@ -27,7 +28,6 @@ export interface Formatters {
   formatRelativeTime(time: number): string;
 }
 
-const DAYS_PER_WEEK = 7;
 const MESSAGE_KEY_BY_DAY_OFFSET = new Map([
   [-1, 'time.yesterday' as const],
   [0, 'time.today' as const],

@@ -1,4 +1,5 @@
-import { addPoints, clampNumber, findNearestZone } from './geometry';
+import { addPoints, clampNumber } from '../../models/geometry';
+import { findNearestZone } from './geometry';
 import type {
   Axis,
   DragLayout,

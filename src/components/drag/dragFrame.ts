@@ -1,10 +1,10 @@
+import { subtractPoints } from '../../models/geometry';
 import {
   findDropTarget,
   getCurrentRect,
   getDraggedOrigin,
   getDroppedOrigin,
   isSamePosition,
-  subtractPoints,
 } from './geometry';
 import type {
   DragFrame,

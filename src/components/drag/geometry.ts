@@ -1,5 +1,6 @@
 // A worklet captures the functions that it calls when it is defined, so callees
 // precede their callers in this directory.
+import { addPoints, clampNumber } from '../../models/geometry';
 import type {
   DragLayout,
   DropPosition,
@@ -12,21 +13,6 @@ import type {
 
 /** Points from a cell within which it accepts a drop. Covers grid spacing. */
 const CELL_HIT_SLOP = 16;
-
-export function clampNumber(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
-
-export function addPoints(a: Point, b: Point): Point {
-  'worklet';
-  return { x: a.x + b.x, y: a.y + b.y };
-}
-
-export function subtractPoints(a: Point, b: Point): Point {
-  'worklet';
-  return { x: a.x - b.x, y: a.y - b.y };
-}
 
 export function isSamePosition(a: DropPosition, b: DropPosition): boolean {
   'worklet';

@@ -1,7 +1,6 @@
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '../../models/geometry';
+
+export type { Point };
 
 export interface Rect extends Point {
   width: number;

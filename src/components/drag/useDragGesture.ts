@@ -11,8 +11,8 @@ import {
   type AnimatedRef,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { addPoints, subtractPoints } from '../../models/geometry';
 import { useDragController, type DragSource } from './contexts';
-import { addPoints, subtractPoints } from './geometry';
 import { convertToRect } from './measurement';
 import type { GestureState } from './types';
 

@@ -4,7 +4,7 @@ export interface NumberSymbols {
 }
 
 /** A double stores any decimal of this many digits without loss. */
-const MAX_EXACT_DIGIT_COUNT = 15;
+export const MAX_EXACT_DIGIT_COUNT = 15;
 
 // A leading zero marks an identifier, such as "00420", so it does not match.
 const PLAIN_NUMBER_PATTERN =

@@ -3,7 +3,7 @@ import type { SourceCalendar } from '../../../models/calendarImport';
 import { addDays, getLocalDay } from '../../../models/dates';
 import type { DayRange } from '../../../models/eventRange';
 import { MAX_TITLE_LENGTH } from '../../../models/limits';
-import { removeNulCharacters } from '../../../models/text';
+import { removeNulCharacters, truncateText } from '../../../models/text';
 import type {
   DeviceCalendar,
   DeviceEntry,
@@ -36,12 +36,6 @@ const FETCH_MARGIN_DAYS = 2;
 
 /** Keeps an event under the object size limit, even if JSON escapes every character. */
 const MAX_TEXT_LENGTH = 75_000;
-
-function truncateText(text: string, maxLength: number): string {
-  return text.length <= maxLength
-    ? text
-    : Array.from(text).slice(0, maxLength).join('');
-}
 
 /** One oversized entry must not fail the whole import. */
 function getStorableContent(entry: DeviceEntry): EntryContent {

@@ -1,12 +1,11 @@
 import moment from 'moment';
+import { MAX_EXACT_DIGIT_COUNT } from '../../fields/numberText';
 
 // A leading zero or plus sign marks a code or a phone number, and "12e45" is more often a hash.
 const NUMBER_PATTERN =
   /^-?(?:0|[1-9]\d*|(?=\.\d))(?:\.\d+(?:e[-+]?\d{1,2})?|e[-+]\d{1,2})?$/i;
 const DATE_TIME_PATTERN =
   /^(\d{4}-\d\d-\d\d[T ]\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|[-+]\d\d(?::?\d\d)?)?$/;
-/** A double represents every decimal number of up to this many digits. */
-const EXACT_DIGIT_COUNT = 15;
 
 /** Returns null unless a number holds every digit of `text`. */
 export function parseExactNumber(text: string): number | null {
@@ -15,7 +14,7 @@ export function parseExactNumber(text: string): number | null {
     return null;
   }
   const digitCount = text.replace(/\D/g, '').length;
-  return digitCount <= EXACT_DIGIT_COUNT || String(value) === text
+  return digitCount <= MAX_EXACT_DIGIT_COUNT || String(value) === text
     ? value
     : null;
 }
