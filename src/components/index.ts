@@ -23,6 +23,7 @@ export { ErrorPlaceholder } from './ErrorPlaceholder';
 export { FramedInput } from './FramedInput';
 export { getErrorMessage } from './getErrorMessage';
 export { HighlightedText } from './HighlightedText';
+export { HeroHeading } from './HeroHeading';
 export { Icon, type IconColor, type IconName } from './Icon';
 export { IconButton, type IconAction } from './IconButton';
 export { IconTile, type TileColor } from './IconTile';

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import {
   AppText,
   Card,
+  HeroHeading,
   Notice,
   OperationProgress,
   SectionHeader,
@@ -15,7 +16,6 @@ import type { ImportViewModel } from '../viewmodel/useImportViewModel';
 import { DestinationSection } from './DestinationSection';
 import { DiagnosticList } from './DiagnosticList';
 import { ImportCounts } from './ImportCounts';
-import { ImportHeading } from './ImportHeading';
 import { ImportIntro } from './ImportIntro';
 import { TableCard } from './TableCard';
 
@@ -51,7 +51,7 @@ export function ImportContent({
   if (step.name === 'result') {
     return (
       <DiagnosticList plan={plan}>
-        <ImportHeading
+        <HeroHeading
           icon="check"
           color="success"
           title={t('fileImport.finished')}

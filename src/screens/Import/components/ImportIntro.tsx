@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import {
   AppText,
+  HeroHeading,
   IconTile,
   ListRow,
   RowGroup,
   useStyles,
 } from '../../../components';
 import { createStyles } from '../styles/ImportScreen.styles';
-import { ImportHeading } from './ImportHeading';
 
 export function ImportIntro(): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function ImportIntro(): ReactElement {
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <ImportHeading
+      <HeroHeading
         icon="tray-arrow-down"
         color="primary"
         title={t('fileImport.intro.title')}

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FORMAT_TILES } from '../../../cards/export/formatTiles';
-import { IconTile, ListRow, RowGroup } from '../../../components';
-import { ImportHeading } from '../../Import/components/ImportHeading';
+import { HeroHeading, IconTile, ListRow, RowGroup } from '../../../components';
 
 export function RestoreIntro(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <ImportHeading
+      <HeroHeading
         icon="backup-restore"
         color="primary"
         title={t('restore.intro.title')}

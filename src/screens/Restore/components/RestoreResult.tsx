@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components';
+import { HeroHeading, Notice } from '../../../components';
 import type { RestoreOutcome } from '../../../services/backup/RestoreService';
-import { ImportHeading } from '../../Import/components/ImportHeading';
 
 export function RestoreResult({
   universe,
@@ -12,7 +11,7 @@ export function RestoreResult({
   const { t } = useTranslation();
   return (
     <>
-      <ImportHeading
+      <HeroHeading
         icon="check"
         color="success"
         title={t('restore.finished')}

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import {
-  AppText,
-  IconTile,
+  HeroHeading,
   Screen,
   ScreenHeader,
   useStyles,
@@ -37,15 +36,13 @@ export function VerificationLayout({
       header={<ScreenHeader hasBorder={false} onBack={onBack} />}
     >
       <View style={styles.column}>
-        <View style={styles.heading}>
-          <IconTile icon={icon} color={color} size="hero" />
-          <AppText role="heading" variant="title" style={styles.title}>
-            {title}
-          </AppText>
-          <AppText color="textSecondary" style={styles.centeredText}>
-            {message}
-          </AppText>
-        </View>
+        <HeroHeading
+          icon={icon}
+          color={color}
+          title={title}
+          message={message}
+          style={styles.heading}
+        />
         {children}
       </View>
     </Screen>

@@ -12,14 +12,7 @@ export const createStyles = ({ sizes, spacing }: Theme) =>
       alignSelf: 'center',
       gap: spacing.sm,
     },
-    heading: {
-      alignItems: 'center',
-      gap: spacing.sm,
-      paddingTop: spacing.md,
-      paddingBottom: spacing.xl,
-    },
-    title: { marginTop: spacing.sm, textAlign: 'center' },
-    centeredText: { maxWidth: '100%', textAlign: 'center' },
+    heading: { paddingTop: spacing.md },
     statusLine: {
       minHeight: sizes.touchTarget,
       flexDirection: 'row',
