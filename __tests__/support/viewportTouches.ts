@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { GestureStateManager } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { Point } from '../../src/models/geometry';
@@ -27,13 +27,7 @@ async function fireTouches(name: TouchCallbackName, points: Point[]) {
   );
 }
 
-/** Fits the content. Without this call, screen and canvas coordinates are equal. */
-export async function layOutViewport(width: number, height: number) {
-  fireEvent(await screen.findByTestId('viewport'), 'layout', {
-    nativeEvent: { layout: { width, height } },
-  });
-}
-
+/** No layout runs in Jest, so screen and canvas coordinates are equal. */
 export async function dragOnViewport(start: Point, ...path: Point[]) {
   await fireTouches('onTouchesDown', [start]);
   for (const point of path) {

@@ -1,11 +1,11 @@
 import type { ResponseBody } from '../../src/api/types';
 import {
   MAX_TOPIC_COUNT,
-  MAX_TOPIC_MESSAGE_BYTES,
   MAX_TOPIC_MESSAGE_COUNT,
 } from '../../src/models/topics';
 import { HttpError } from './HttpError';
 
+const MAX_MESSAGE_BYTES = 64 * 1024;
 const MAX_FETCH_BYTES = 16 * 1024 * 1024;
 
 type Message = ResponseBody<'/topics/{name}/fetch'>['messages'][number];
@@ -20,7 +20,7 @@ export class TopicStore {
     value: string,
   ): ResponseBody<'/topics/{name}/push'> {
     const messages = this.messagesByName.get(name) ?? [];
-    if (Buffer.byteLength(value) > MAX_TOPIC_MESSAGE_BYTES) {
+    if (Buffer.byteLength(value) > MAX_MESSAGE_BYTES) {
       throw new HttpError(413, 'content_too_large');
     }
     if (this.isOverQuota()) {

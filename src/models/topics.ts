@@ -3,7 +3,6 @@ import { countCharacters } from './text';
 export const MAX_TOPIC_COUNT = 100;
 export const MAX_TOPIC_NAME_LENGTH = 100;
 export const MAX_TOPIC_MESSAGE_COUNT = 10_000;
-export const MAX_TOPIC_MESSAGE_BYTES = 64 * 1024;
 
 export type TopicNameViolation =
   | 'emptyName'

@@ -42,12 +42,3 @@ export const fileRecordSchemas = {
 };
 
 export type RecordListName = keyof typeof fileRecordSchemas;
-
-/** The JSON of an export, a backup or a template. */
-export type UniverseFile = {
-  format: typeof UNIVERSE_FORMAT;
-  formatVersion: number;
-  universe: z.input<typeof fileUniverseSchema>;
-} & {
-  [Name in RecordListName]: z.input<(typeof fileRecordSchemas)[Name]>[];
-};

@@ -10,6 +10,7 @@ import type { TimelogBody } from '../../../src/models/objectTypes/timelog';
 import { templateSchema } from '../../../src/models/templates';
 import { shiftDates } from '../../../src/services/templates/shiftDates';
 import { createEmptyTestContext } from '../../support/createTestContext';
+import { planRestore } from '../../support/exportFiles';
 import { setTimeZone } from '../../support/setTimeZone';
 
 const TEMPLATES = BUNDLED_TEMPLATES.map(file => templateSchema.parse(file));
@@ -181,10 +182,11 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
 test.each(TEMPLATE_DEFINITIONS)(
   'the payload of $name is a valid universe file',
   async definition => {
-    const { restoreService } = await createEmptyTestContext();
+    const context = await createEmptyTestContext();
 
-    const plan = await restoreService.planPayloadRestore(
-      buildTemplateFile(definition).payload,
+    const plan = await planRestore(
+      context,
+      JSON.stringify(buildTemplateFile(definition).payload),
     );
 
     expect(plan.unresolvedLinkCount).toBe(0);

@@ -21,7 +21,6 @@ import { copyUniverse, type SourcePage } from '../universes/universeCopy';
 import { BackupError } from './BackupError';
 import {
   openBackupFile,
-  wrapPayload,
   type BackupFile,
   type BackupImage,
 } from './backupFile';
@@ -125,11 +124,6 @@ export class RestoreService {
     options: OperationOptions = {},
   ): Promise<RestorePlan> {
     return this.createPlan(await openBackupFile(document), options);
-  }
-
-  /** The same for a universe file that is already parsed. */
-  planPayloadRestore(payload: unknown): Promise<RestorePlan> {
-    return this.createPlan(wrapPayload(payload), {});
   }
 
   /** Stores all of the plan as a new universe, or nothing. */

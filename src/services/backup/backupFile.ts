@@ -1,4 +1,3 @@
-import { isJsonObject } from '../../models/json';
 import { UNIVERSE_FORMAT } from '../../models/universeFile';
 import { ArchiveError, type Archive } from '../import/zip/ArchiveError';
 import { readCentralDirectory } from '../import/zip/centralDirectory';
@@ -126,21 +125,5 @@ export async function openBackupFile(document: Archive): Promise<BackupFile> {
         await visitChunk(await document.readRange(offset, CHUNK_LENGTH));
       }
     }),
-  };
-}
-
-/** Wraps a universe file that is already parsed, such as a template's payload. */
-export function wrapPayload(payload: unknown): BackupFile {
-  return {
-    images: [],
-    async readJson(visitElement): Promise<unknown> {
-      const members = isJsonObject(payload) ? Object.entries(payload) : [];
-      for (const [listName, list] of members) {
-        for (const value of Array.isArray(list) ? list : []) {
-          await visitElement({ listName, value }, 0);
-        }
-      }
-      return payload;
-    },
   };
 }
