@@ -212,10 +212,10 @@ describe.each([
 
     test('resets a cursor that it did not issue to the account', async () => {
       const owner = await createClient().signIn();
-      const other = await createClient().signIn();
+      const otherClient = await createClient().signIn();
       const { cursor } = await owner.syncRecords([createRecord()]);
 
-      await expect(other.syncRecords([], cursor)).rejects.toMatchObject({
+      await expect(otherClient.syncRecords([], cursor)).rejects.toMatchObject({
         kind: 'conflict',
         code: 'cursor_reset',
       });
@@ -265,11 +265,11 @@ describe.each([
 
     test('hides the image of another account', async () => {
       const owner = await createClient().signIn();
-      const other = await createClient().signIn();
+      const otherClient = await createClient().signIn();
       const assetKey = randomUUID();
       await owner.uploadMedia(assetKey, PNG_BYTES);
 
-      await expect(other.downloadMedia(assetKey)).rejects.toMatchObject({
+      await expect(otherClient.downloadMedia(assetKey)).rejects.toMatchObject({
         kind: 'notFound',
       });
     });

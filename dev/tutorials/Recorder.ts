@@ -29,9 +29,9 @@ export class Recorder {
     runActions?: () => Promise<void>,
   ): Promise<void> {
     this.caption = caption;
-    await this.holdScreen(DURATIONS_MS.caption);
+    await this.recordFrame(DURATIONS_MS.caption);
     await runActions?.();
-    await this.holdScreen(DURATIONS_MS.result);
+    await this.recordFrame(DURATIONS_MS.result);
   }
 
   async tapElement(target: Locator): Promise<void> {
@@ -48,7 +48,7 @@ export class Recorder {
 
   async typeText(input: Locator, text: string): Promise<void> {
     await input.focus();
-    await this.holdScreen(DURATIONS_MS.beforeTouch);
+    await this.recordFrame(DURATIONS_MS.beforeTouch);
     for (let index = 0; index < text.length; index += CHARACTERS_PER_FRAME) {
       await this.page.keyboard.type(
         text.slice(index, index + CHARACTERS_PER_FRAME),
@@ -81,7 +81,10 @@ export class Recorder {
         kind: 'hold',
       });
     }
-    await this.holdScreen(DURATIONS_MS.touch, { ...destination, kind: 'hold' });
+    await this.recordFrame(DURATIONS_MS.touch, {
+      ...destination,
+      kind: 'hold',
+    });
     await session.send('Input.dispatchTouchEvent', {
       type: 'touchEnd',
       touchPoints: [],
@@ -91,7 +94,7 @@ export class Recorder {
 
   private async showTouch(target: Locator): Promise<Point> {
     await target.scrollIntoViewIfNeeded();
-    const frame = await this.holdScreen(DURATIONS_MS.beforeTouch);
+    const frame = await this.recordFrame(DURATIONS_MS.beforeTouch);
     const point = await getActionablePoint(target);
     this.frames.push({
       ...frame,
@@ -101,7 +104,7 @@ export class Recorder {
     return point;
   }
 
-  private async holdScreen(
+  private async recordFrame(
     durationMs: number,
     touch?: Frame['touch'],
   ): Promise<Frame> {

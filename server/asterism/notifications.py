@@ -38,7 +38,7 @@ class NotificationListener:
         self._is_listening = False
 
     @contextmanager
-    def subscribe(self, *subject_ids: UUID) -> Iterator[asyncio.Event]:
+    def open_subscription(self, *subject_ids: UUID) -> Iterator[asyncio.Event]:
         """Yield an event that is set on each notification about one of `subject_ids`.
 
         It is also set when delivery starts or resumes, because earlier notifications are lost.

@@ -16,7 +16,7 @@ export interface SyncSummary {
 export function useSyncSummary(): SyncSummary | null {
   const { t } = useTranslation();
   const { email } = useAccount();
-  const { mode, state, waitingCount, rejectedCount } = useSyncStatus();
+  const { mode, state, pendingCount, rejectedCount } = useSyncStatus();
   const isDirectory = mode === 'directory';
   const inactive = {
     icon: 'cloud-off-outline',
@@ -33,8 +33,8 @@ export function useSyncSummary(): SyncSummary | null {
       return {
         ...inactive,
         label:
-          waitingCount > 0
-            ? t('syncStatus.waitingCount', { count: waitingCount })
+          pendingCount > 0
+            ? t('syncStatus.pendingCount', { count: pendingCount })
             : t('syncStatus.states.offline'),
       };
     case 'syncing':

@@ -28,7 +28,7 @@ export interface SyncProgress {
 
 export interface SyncCounts {
   /** The records and images that wait for upload, without the rejected ones. */
-  waitingCount: number;
+  pendingCount: number;
   rejectedCount: number;
   /** The pulled records that need a newer version of the app. */
   unsupportedCount: number;

@@ -20,7 +20,7 @@ const PROGRESS_ICONS = {
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { mode, state, progress, waitingCount } = useSyncStatus();
+  const { mode, state, progress, pendingCount } = useSyncStatus();
 
   if (state === 'offline') {
     return (
@@ -37,8 +37,8 @@ export function SyncBanner(): ReactElement | null {
   }
 
   const { uploadedCount, downloadedCount } = progress;
-  const isUploading = uploadedCount > 0 && waitingCount > 0;
-  const totalCount = uploadedCount + waitingCount;
+  const isUploading = uploadedCount > 0 && pendingCount > 0;
+  const totalCount = uploadedCount + pendingCount;
   const destination = mode === 'directory' ? 'directory' : 'cloud';
   const direction = isUploading ? 'uploading' : 'downloading';
   const label = t(`syncStatus.progress.${destination}.${direction}`, {

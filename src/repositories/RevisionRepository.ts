@@ -42,7 +42,7 @@ export class RevisionRepository extends Repository {
   }
 
   /** Lists the dirty revisions that are not rejected. */
-  async listWaiting(limit: number): Promise<StoredRevision[]> {
+  async listPendingRevisions(limit: number): Promise<StoredRevision[]> {
     const rows = await this.sql.selectRows<RevisionRow>(
       `${SELECT_REVISIONS} INDEXED BY record_revisions_dirty
        WHERE dirty = 1 AND rejection_reason IS NULL ORDER BY id LIMIT ?`,

@@ -19,7 +19,7 @@ export class SyncQueueRepository extends Repository {
     );
     const rejectedCount = row.rejected + row.rejected_uploads;
     return {
-      waitingCount: row.dirty + row.uploads - rejectedCount,
+      pendingCount: row.dirty + row.uploads - rejectedCount,
       rejectedCount,
       unsupportedCount: row.unsupported,
     };
@@ -87,7 +87,7 @@ export class SyncQueueRepository extends Repository {
     return rows.map(row => row.asset_key);
   }
 
-  async listWaitingUploads(): Promise<string[]> {
+  async listPendingUploads(): Promise<string[]> {
     const rows = await this.sql.selectRows<{ asset_key: string }>(
       'SELECT asset_key FROM asset_uploads WHERE rejection_reason IS NULL',
     );

@@ -42,10 +42,10 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('version %s', version => {
 
   test('the stored database migrates to the schema of a new one', async () => {
     const stored = await openStorage();
-    const fresh = await createEmptyTestContext();
+    const emptyContext = await createEmptyTestContext();
 
     expect(await stored.selectRows(SCHEMA_QUERY)).toEqual(
-      await fresh.selectRows(SCHEMA_QUERY),
+      await emptyContext.selectRows(SCHEMA_QUERY),
     );
   });
 

@@ -89,9 +89,9 @@ test('a deleted event leaves the month', async () => {
 
 test('a month omits the events of other calendars', async () => {
   const context = await createCalendarContext();
-  const other = await context.createObject('calendar', 'Home');
+  const otherCalendar = await context.createObject('calendar', 'Home');
   await context.createObject('event', 'Fair', {
-    containerId: other.id,
+    containerId: otherCalendar.id,
     fields: { start: '2027-05-12' },
   });
 

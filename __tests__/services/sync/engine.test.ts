@@ -84,7 +84,7 @@ describe.each([
     expect(phone.syncService.getStatus()).toMatchObject({
       state,
       error: { messageKey },
-      waitingCount: 1,
+      pendingCount: 1,
     });
   });
 
@@ -178,5 +178,5 @@ test('turning sync on again queues every record', async () => {
   await phone.syncService.setMode('off');
   await phone.syncService.setMode('cloud');
 
-  expect(phone.syncService.getStatus().waitingCount).toBe(2);
+  expect(phone.syncService.getStatus().pendingCount).toBe(2);
 });

@@ -43,7 +43,7 @@ test('a waiting upload survives a restart', async () => {
 
   await phone.restartApp();
 
-  expect(phone.syncService.getStatus().waitingCount).toBe(1);
+  expect(phone.syncService.getStatus().pendingCount).toBe(1);
 });
 
 test('an image over the quota is listed as rejected', async () => {

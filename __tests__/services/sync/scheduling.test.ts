@@ -52,7 +52,7 @@ test('an offline device counts its edits and makes no request', async () => {
 
   expect(phone.syncService.getStatus()).toMatchObject({
     state: 'offline',
-    waitingCount: 1,
+    pendingCount: 1,
   });
   expect(phone.httpAdapter).not.toHaveBeenCalled();
 });

@@ -42,7 +42,7 @@ async def send_prompts(
     websocket: WebSocket, claims: TokenClaims, database: Database, listener: NotificationListener
 ) -> None:
     """Send a prompt once subscribed and after each notification, until the session ends."""
-    with listener.subscribe(claims.user_id, claims.session_id) as notification_event:
+    with listener.open_subscription(claims.user_id, claims.session_id) as notification_event:
         while True:
             await notification_event.wait()
             notification_event.clear()

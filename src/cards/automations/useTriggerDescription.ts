@@ -36,7 +36,7 @@ export interface TriggerDescription {
   text: string;
   icon: IconName;
   /** Whether its object, type, column or cell was deleted. */
-  isBroken: boolean;
+  isTargetDeleted: boolean;
 }
 
 type ObjectTrigger = TriggerOfKind<'objectButton' | 'boardDrop' | 'gridDrop'>;
@@ -118,17 +118,17 @@ export function useTriggerFormatter(
   return trigger => {
     const icon = TRIGGER_ICONS[trigger.kind];
     if (trigger.kind === 'schedule') {
-      return { icon, text: formatSchedule(trigger), isBroken: false };
+      return { icon, text: formatSchedule(trigger), isTargetDeleted: false };
     }
     if (trigger.kind === 'typeButton') {
       const { name } = getType(trigger.typeId);
-      const isBroken = customTypes.some(
+      const isTargetDeleted = customTypes.some(
         ({ id, deletedAt }) => id === trigger.typeId && deletedAt !== null,
       );
-      const text = isBroken
+      const text = isTargetDeleted
         ? t('triggers.deleted.typeButton')
         : t('triggers.descriptions.typeButton', { name });
-      return { icon, text, isBroken };
+      return { icon, text, isTargetDeleted };
     }
     if (
       'objectId' in trigger &&
@@ -139,13 +139,13 @@ export function useTriggerFormatter(
       return {
         icon,
         text: text ?? t(`triggers.deleted.${trigger.kind}`),
-        isBroken: text === null,
+        isTargetDeleted: text === null,
       };
     }
     return {
       icon,
       text: t(`triggers.kinds.${trigger.kind}.name`),
-      isBroken: false,
+      isTargetDeleted: false,
     };
   };
 }

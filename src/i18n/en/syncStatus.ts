@@ -38,7 +38,7 @@ export const syncStatus = {
     needsDirectory: 'Folder needed',
     failed: 'Sync failed',
   },
-  waitingCount: '{{count, number}} waiting',
+  pendingCount: '{{count, number}} waiting',
   rejectedCount: '{{count, number}} not synced',
   conflictCount_one: '{{count, number}} conflict',
   conflictCount_other: '{{count, number}} conflicts',

@@ -35,7 +35,7 @@ export function SignInCodeScreen({
     >
       <CodeInput
         code={viewModel.code}
-        isInvalid={viewModel.isCodeRefused}
+        isInvalid={viewModel.isCodeRejected}
         onChangeText={viewModel.changeCode}
       />
       {errorMessage ? (

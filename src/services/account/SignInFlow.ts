@@ -40,7 +40,7 @@ function createSignInError(messageKey: ParseKeys): UserFacingError {
 }
 
 /** Gives a refusal of the user's input the message of its code, or else of `messageKey`. */
-function convertRefusal(error: unknown, messageKey: ParseKeys): unknown {
+function convertRejection(error: unknown, messageKey: ParseKeys): unknown {
   return isApiError(error, 'unauthorized', 'invalidRequest')
     ? createSignInError(MESSAGE_KEYS_BY_CODE[error.code ?? ''] ?? messageKey)
     : error;
@@ -79,7 +79,7 @@ export class SignInFlow {
     const { requestId } = await apiClient
       .postJson('/auth/request', { email })
       .catch(error => {
-        throw convertRefusal(error, 'api.signIn.invalidEmail');
+        throw convertRejection(error, 'api.signIn.invalidEmail');
       });
     const request = { requestId, email, requestedAt: clock.getTime() };
     await this.storedRequest.writeValue(request);
@@ -105,7 +105,7 @@ export class SignInFlow {
 
   private async verifyRequest(
     secret: { code: string } | { linkToken: string },
-    refusalKey: ParseKeys,
+    rejectionKey: ParseKeys,
   ): Promise<SignInResult> {
     if (this.request === null) {
       throw createSignInError('api.signIn.noRequest');
@@ -114,7 +114,7 @@ export class SignInFlow {
     return this.dependencies.apiClient
       .postJson('/auth/verify', { requestId, ...secret })
       .catch(error => {
-        throw convertRefusal(error, refusalKey);
+        throw convertRejection(error, rejectionKey);
       });
   }
 }

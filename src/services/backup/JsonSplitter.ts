@@ -13,7 +13,7 @@ const [
 ] = Array.from('"\\,{}[]', character => character.charCodeAt(0));
 
 /** Far above the largest record, even with indentation. */
-const MAX_PIECE_BYTES = 32 * 1024 * 1024;
+const MAX_SEGMENT_BYTES = 32 * 1024 * 1024;
 /** The nesting depth inside an array that is a member of the root object. */
 const LIST_DEPTH = 2;
 const LIST_KEY_PATTERN = /"([^"]*)"\s*:\s*\[$/;
@@ -57,13 +57,13 @@ export class JsonSplitter {
     for (let index = 0; index < chunk.length; index += 1) {
       if (this.scanByte(chunk[index])) {
         const text = this.takeText(chunk.subarray(start, index + 1));
-        elements.push(...this.parsePiece(text));
+        elements.push(...this.parseSegment(text));
         start = index + 1;
       }
     }
     this.pendingChunks.push(chunk.slice(start));
     this.pendingLength += chunk.length - start;
-    if (this.pendingLength + this.outline.length > MAX_PIECE_BYTES) {
+    if (this.pendingLength + this.outline.length > MAX_SEGMENT_BYTES) {
       throw new BackupError('damaged');
     }
     return elements;
@@ -77,7 +77,7 @@ export class JsonSplitter {
     return parseJson(this.outline + this.takeText(new Uint8Array()));
   }
 
-  /** Returns whether `byte` ends a piece. */
+  /** Returns whether `byte` ends a segment. */
   private scanByte(byte: number): boolean {
     if (this.isInString) {
       this.isInString = this.isEscaped || byte !== QUOTE;
@@ -115,7 +115,7 @@ export class JsonSplitter {
   }
 
   /** `text` includes the delimiter that ended it. */
-  private parsePiece(text: string): ListElement[] {
+  private parseSegment(text: string): ListElement[] {
     const { listName, isListEmpty } = this;
     if (listName === null) {
       this.outline += text;

@@ -60,7 +60,7 @@ export async function placeCards(
     throw new RecordNotFoundError('column', columnId);
   }
   const placedIds = await resolveMemberIds(transaction, board, source);
-  const arrivedIds = removeMemberIds(placedIds, column.cardIds);
+  const addedIds = removeMemberIds(placedIds, column.cardIds);
   const cardIds =
     previousId === undefined
       ? [...removeMemberIds(column.cardIds, placedIds), ...placedIds]
@@ -69,8 +69,8 @@ export async function placeCards(
     cardIds,
   });
   const tasks = column.status
-    ? await listTaskUpdates(transaction, arrivedIds, column.status)
+    ? await listTaskUpdates(transaction, addedIds, column.status)
     : [];
   await transaction.saveObjects([{ ...board, body }, ...tasks]);
-  return arrivedIds;
+  return addedIds;
 }

@@ -137,7 +137,7 @@ export function layOutGraph(
   const connections = mergeEdges(edges);
   const branches = connections.filter(isBranch);
 
-  function listCrowdedNodes(candidates: PlacedNode[]): PlacedNode[] {
+  function listCollidingNodes(candidates: PlacedNode[]): PlacedNode[] {
     const unlabeledChildren = placeLines(branches, candidates)
       .filter(line => line.isLabelCovered)
       .map(({ from, to }) => (to.parentId === from.id ? to : from));
@@ -146,12 +146,12 @@ export function layOutGraph(
 
   let nodes = titledNodes.map(node => placeNode(node, positions[node.id]));
   for (let count = 0; count < MAX_GROWTH_COUNT; count += 1) {
-    const crowdedNodes = listCrowdedNodes(nodes);
-    if (crowdedNodes.length === 0) {
+    const collidingNodes = listCollidingNodes(nodes);
+    if (collidingNodes.length === 0) {
       break;
     }
     nodes = nodes.map(node =>
-      crowdedNodes.includes(node) ? moveOutwards(node) : node,
+      collidingNodes.includes(node) ? moveOutwards(node) : node,
     );
   }
   const crossConnections = connections.filter(

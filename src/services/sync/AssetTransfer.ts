@@ -18,9 +18,9 @@ export class AssetTransfer {
     private readonly connection: SyncConnection,
   ) {}
 
-  async uploadWaitingAssets(): Promise<void> {
+  async uploadPendingAssets(): Promise<void> {
     const assetKeys = await this.dependencies.dataStore.runRead(sql =>
-      new SyncQueueRepository(sql).listWaitingUploads(),
+      new SyncQueueRepository(sql).listPendingUploads(),
     );
     for (const assetKey of assetKeys) {
       await this.uploadAsset(assetKey);

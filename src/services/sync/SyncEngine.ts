@@ -200,8 +200,10 @@ async function storePageState(
   if (page.entitlement !== undefined) {
     await applyAccountEntitlement(transaction, page.entitlement);
   }
-  const waitingRevisions = await new RevisionRepository(sql).listWaiting(1);
-  const hasMore = page.hasMore || waitingRevisions.length > 0;
+  const pendingRevisions = await new RevisionRepository(
+    sql,
+  ).listPendingRevisions(1);
+  const hasMore = page.hasMore || pendingRevisions.length > 0;
   if (!hasMore) {
     await transaction.savePreference(lastSyncedAtPreference, currentTime);
   }

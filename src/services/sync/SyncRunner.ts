@@ -142,7 +142,7 @@ export class SyncRunner {
 
   private async runAssetTask(): Promise<boolean> {
     try {
-      await this.assetTransfer.uploadWaitingAssets();
+      await this.assetTransfer.uploadPendingAssets();
       const isComplete = await this.assetTransfer.downloadMissingAssets(
         new Set(this.engine.listMissingAssetKeys()),
       );

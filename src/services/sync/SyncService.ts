@@ -101,7 +101,7 @@ export class SyncService {
   /** Counts what may exist only on this device. Unlike the status, it also counts while signed out. */
   async countUnsyncedChanges(): Promise<number> {
     const stored = await this.dependencies.dataStore.runRead(readStoredStatus);
-    return stored.waitingCount + stored.rejectedCount;
+    return stored.pendingCount + stored.rejectedCount;
   }
 
   /** An unsupported record shows its last readable version, and refuses edits. */
@@ -189,7 +189,7 @@ export class SyncService {
     if (hasRecords || changes.syncLists.size > 0) {
       await this.refreshStatus();
     }
-    if (hasRecords && this.getStatus().waitingCount > 0) {
+    if (hasRecords && this.getStatus().pendingCount > 0) {
       this.runner?.schedulePush();
     }
   }

@@ -73,7 +73,7 @@ export async function readPushPage(
   sql: SqlExecutor,
   maxRecordCount: number,
 ): Promise<SyncRecord[]> {
-  const revisions = await new RevisionRepository(sql).listWaiting(
+  const revisions = await new RevisionRepository(sql).listPendingRevisions(
     maxRecordCount,
   );
   const page: SyncRecord[] = [];

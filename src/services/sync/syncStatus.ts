@@ -40,7 +40,7 @@ export function createInactiveStatus(mode: SyncMode): SyncStatus {
     error: null,
     progress: null,
     lastSyncedAt: null,
-    waitingCount: 0,
+    pendingCount: 0,
     rejectedCount: 0,
     unsupportedCount: 0,
   };
@@ -60,7 +60,7 @@ function getState(
   if (error !== null) {
     return 'failed';
   }
-  const isPending = stored.waitingCount > 0 || stored.lastSyncedAt === null;
+  const isPending = stored.pendingCount > 0 || stored.lastSyncedAt === null;
   return runner.isRunning || isPending ? 'syncing' : 'synced';
 }
 

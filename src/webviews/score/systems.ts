@@ -113,13 +113,13 @@ function estimateHeaderWidth(
   );
 }
 
-/** The last measure always has room on both staves. */
+/** The last measure always has capacity on both staves. */
 function listEditableMeasures(body: ScoreBody): Measure[] {
   const measures = buildMeasures(body);
-  const hasRoom =
+  const hasCapacity =
     measures.length > 0 &&
     !hasFullStaff(measures[measures.length - 1], body.timeSignature);
-  return hasRoom
+  return hasCapacity
     ? measures
     : [...measures, createEmptyMeasure(measures.length)];
 }

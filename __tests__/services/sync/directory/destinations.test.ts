@@ -85,7 +85,7 @@ test('changing the directory queues every record again', async () => {
 
   await phone.syncService.setDirectory({ name: 'Other', handle: 'Other' });
 
-  expect(phone.syncService.getStatus().waitingCount).toBe(2);
+  expect(phone.syncService.getStatus().pendingCount).toBe(2);
 });
 
 test('changing the directory discards the page in flight', async () => {
@@ -121,7 +121,7 @@ test('lost access keeps the edit waiting', async () => {
 
   expect(phone.syncService.getStatus()).toMatchObject({
     state: 'needsDirectory',
-    waitingCount: 1,
+    pendingCount: 1,
   });
 });
 

@@ -136,7 +136,7 @@ test.each(['reject', 'interrupt', 'truncate'])(
 
     expect(phone.syncService.getStatus()).toMatchObject({
       state: 'failed',
-      waitingCount: 1,
+      pendingCount: 1,
     });
   },
 );

@@ -17,7 +17,7 @@ export function TriggerRow(props: TriggerRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { openScreen } = useAppNavigation();
-  const { text, icon, isBroken } = useTriggerDescription(trigger);
+  const { text, icon, isTargetDeleted } = useTriggerDescription(trigger);
   const viewModel = useTriggerViewModel(props);
 
   function openSheet(): void {
@@ -29,9 +29,9 @@ export function TriggerRow(props: TriggerRowProps): ReactElement {
     <>
       <RowGroup inset="icon">
         <ListRow
-          icon={isBroken ? 'alert-circle-outline' : icon}
+          icon={isTargetDeleted ? 'alert-circle-outline' : icon}
           title={t('triggers.title')}
-          titleColor={isBroken ? 'error' : undefined}
+          titleColor={isTargetDeleted ? 'error' : undefined}
           aria-label={t('fields.labelAndValue', {
             label: t('triggers.title'),
             value: text,
@@ -39,7 +39,7 @@ export function TriggerRow(props: TriggerRowProps): ReactElement {
           trailing={
             <AppText
               variant="bodyMedium"
-              color={isBroken ? 'error' : 'text'}
+              color={isTargetDeleted ? 'error' : 'text'}
               numberOfLines={3}
               style={styles.value}
             >

@@ -88,7 +88,7 @@ export function AutomationRow({
         {hasTile && (
           <IconTile
             icon={trigger.icon}
-            color={trigger.isBroken ? 'error' : 'neutral'}
+            color={trigger.isTargetDeleted ? 'error' : 'neutral'}
           />
         )}
         <View style={styles.labels}>
@@ -97,7 +97,7 @@ export function AutomationRow({
           </AppText>
           <AppText
             variant="secondary"
-            color={trigger.isBroken ? 'error' : 'textSecondary'}
+            color={trigger.isTargetDeleted ? 'error' : 'textSecondary'}
             numberOfLines={2}
           >
             {trigger.text}

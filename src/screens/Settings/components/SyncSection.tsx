@@ -30,7 +30,7 @@ export function SyncSection(): ReactElement {
   const styles = useStyles(createStyles);
   const viewModel = useSyncViewModel();
   const { summary, effectiveMode, conflictCounts, errorMessage } = viewModel;
-  const { waitingCount, rejectedCount, unsupportedCount } = viewModel.status;
+  const { pendingCount, rejectedCount, unsupportedCount } = viewModel.status;
   const { directoryName, isChoosingDirectory } = viewModel;
   const needsDirectory = viewModel.status.state === 'needsDirectory';
 
@@ -82,7 +82,7 @@ export function SyncSection(): ReactElement {
             <Notice
               tone="error"
               title={errorMessage}
-              message={t('syncStatus.retryHint', { count: waitingCount })}
+              message={t('syncStatus.retryHint', { count: pendingCount })}
             />
           )}
           {unsupportedCount > 0 && (

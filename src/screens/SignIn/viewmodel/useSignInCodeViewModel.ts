@@ -13,7 +13,7 @@ interface SignInCodeViewModel {
   sentAt: number;
   errorMessage: string | undefined;
   retryAction: ButtonAction | undefined;
-  isCodeRefused: boolean;
+  isCodeRejected: boolean;
   isResending: boolean;
   isVerifying: boolean;
   changeCode: (text: string) => void;
@@ -31,9 +31,9 @@ export function useSignInCodeViewModel(email: string): SignInCodeViewModel {
   const resend = useSignInRequest();
   const [typedCode, setTypedCode] = useState('');
   const [sentAt, setSentAt] = useState(() => clock.getTime());
-  const isCodeRefused =
+  const isCodeRejected =
     verification.errorMessage !== undefined && !verification.canRetry;
-  const code = isCodeRefused ? '' : typedCode;
+  const code = isCodeRejected ? '' : typedCode;
 
   function verifyCode(completeCode: string): void {
     verification.submitRequest(() => accountService.verifyCode(completeCode));
@@ -67,7 +67,7 @@ export function useSignInCodeViewModel(email: string): SignInCodeViewModel {
     retryAction: verification.canRetry
       ? { label: t('common.retry'), onPress: () => verifyCode(code) }
       : undefined,
-    isCodeRefused,
+    isCodeRejected,
     isResending: resend.isPending,
     isVerifying: verification.isPending,
     changeCode,
