@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressButtons } from '../support/buttons';
 import { openContainer } from '../support/containers';
 import { createTestContext } from '../support/createTestContext';
 
@@ -20,7 +21,7 @@ function listTitles() {
 }
 
 test('an empty board offers three columns that set a status', async () => {
-  const { pressButtons, expectBody } = await openContainer(
+  const { expectBody } = await openContainer(
     await createTestContext(),
     'board',
   );
@@ -37,7 +38,7 @@ test('an empty board offers three columns that set a status', async () => {
 });
 
 test('"Move to…" gives the task the status of its new column', async () => {
-  const { ids, pressButtons, chooseOption, expectStored } = await openBoard();
+  const { ids, chooseOption, expectStored } = await openBoard();
 
   await pressButtons('Actions for Object 2', 'Move to…');
   await chooseOption('Shipped');
@@ -46,7 +47,7 @@ test('"Move to…" gives the task the status of its new column', async () => {
 });
 
 test('removing a card does not delete its object', async () => {
-  const { ids, pressButtons, expectBody, expectStored } = await openBoard(1);
+  const { ids, expectBody, expectStored } = await openBoard(1);
 
   await pressButtons('Actions for Object 1', /Remove from board/);
 
@@ -55,7 +56,7 @@ test('removing a card does not delete its object', async () => {
 });
 
 test('a column is renamed from its menu', async () => {
-  const { user, pressButtons, expectBody } = await openBoard(1);
+  const { user, expectBody } = await openBoard(1);
 
   await pressButtons('Actions for Shipped', 'Rename');
   await user.paste(await screen.findByLabelText('Column name'), 'Sent');
@@ -65,7 +66,7 @@ test('a column is renamed from its menu', async () => {
 });
 
 test('the filter hides the cards that do not match', async () => {
-  const { user, pressButtons } = await openBoard();
+  const { user } = await openBoard();
 
   await pressButtons('Filter');
   await user.paste(screen.getByLabelText('Filter cards'), 'object 2');
@@ -74,7 +75,7 @@ test('the filter hides the cards that do not match', async () => {
 });
 
 test('a restored card returns to its position after other cards moved', async () => {
-  const { context, ids, pressButtons } = await openBoard(4);
+  const { context, ids } = await openBoard(4);
   await act(() => context.trashService.deleteObjects([ids[1]]));
   await pressButtons('Actions for Object 3', 'Move down');
   await waitFor(() =>
@@ -93,8 +94,7 @@ test('a restored card returns to its position after other cards moved', async ()
 });
 
 test('a card over the free limit opens Upgrade and keeps its typed title', async () => {
-  const { context, user, pressButtons, getCurrentRoute, goBack } =
-    await openBoard(1);
+  const { context, user, getCurrentRoute, goBack } = await openBoard(1);
   await act(() => context.createObjects('note', 48));
 
   await pressButtons('Add card to Next');
@@ -107,7 +107,7 @@ test('a card over the free limit opens Upgrade and keeps its typed title', async
 });
 
 test('a card that was typed at the free limit can be added after paying', async () => {
-  const { context, user, pressButtons } = await openBoard(1);
+  const { context, user } = await openBoard(1);
   await act(() => context.createObjects('note', 48));
   await pressButtons('Add card to Next');
   await user.paste(screen.getByLabelText('New task'), 'Print labels');
@@ -120,7 +120,7 @@ test('a card that was typed at the free limit can be added after paying', async 
 });
 
 test('the name of a new note is kept when the universe fills up during typing', async () => {
-  const { context, user, pressButtons } = await openBoard(1);
+  const { context, user } = await openBoard(1);
   await pressButtons('Add card to Next', 'Another type', 'Note');
   await user.paste(await screen.findByLabelText('Name'), 'Label sizes');
   await act(() => context.createObjects('note', 48));
@@ -154,7 +154,7 @@ test('"Show more" mounts the next page', async () => {
 });
 
 test('the only column can be deleted when its cards were purged', async () => {
-  const { pressButtons, expectBody } = await openContainer(
+  const { expectBody } = await openContainer(
     await createTestContext(),
     'board',
     { columns: [{ id: 'next', name: 'Next', cardIds: ['purged'] }] },

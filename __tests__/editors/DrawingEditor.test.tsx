@@ -1,6 +1,7 @@
 /** @jest-environment <rootDir>/__tests__/support/SkiaEnvironment.js */
 import { screen } from '@testing-library/react-native';
 import type { Stroke } from '../../src/models/objectTypes/drawing';
+import { pressButtons } from '../support/buttons';
 import { openContainer } from '../support/containers';
 import { createTestContext } from '../support/createTestContext';
 import { createTestStroke } from '../support/createTestStroke';
@@ -28,7 +29,7 @@ test('a stroke has the chosen colour and width', async () => {
 });
 
 test('the pen and the highlighter keep separate options', async () => {
-  const { chooseOption, pressButtons, expectBody } = await openDrawing();
+  const { chooseOption, expectBody } = await openDrawing();
   await chooseOption('Blue');
 
   await pressButtons('Highlighter');
@@ -45,7 +46,7 @@ test('the pen and the highlighter keep separate options', async () => {
 });
 
 test('one drag of the eraser is one undo step', async () => {
-  const { pressButtons, expectBody } = await openDrawing(LINES);
+  const { expectBody } = await openDrawing(LINES);
   await pressButtons('Eraser');
   await dragOnViewport({ x: 50, y: -40 }, { x: 50, y: 20 }, { x: 50, y: 90 });
   await expectBody({ strokes: [{ id: 'c' }] });
@@ -56,7 +57,7 @@ test('one drag of the eraser is one undo step', async () => {
 });
 
 test('Redo restores an undone stroke', async () => {
-  const { pressButtons, expectBody } = await openDrawing();
+  const { expectBody } = await openDrawing();
   await tapViewport(POINT);
   await pressButtons('Undo');
   await screen.findByText('Nothing drawn yet');

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { MemoryImagePicker } from '../../dev/node/MemoryImagePicker';
 import { createTableContext } from '../services/tables/createTableContext';
+import { pressButtons } from '../support/buttons';
 import { openContainer } from '../support/containers';
 import { createTestContext } from '../support/createTestContext';
 import { PNG_BYTES } from '../support/sampleImage';
@@ -25,7 +26,7 @@ async function openGrid(...otherCells: object[]) {
 }
 
 test('typing in a field is one undo step', async () => {
-  const { user, recordId, pressButtons, expectStored } = await openGrid();
+  const { user, recordId, expectStored } = await openGrid();
   await pressButtons('Cost: 22');
   await user.type(screen.getByLabelText('Cost'), '50');
   await expectStored(recordId, { fields: { Cost: 2250 } });
@@ -39,7 +40,7 @@ test('typing in a field is one undo step', async () => {
 });
 
 test('a card shows the fields that the user chooses', async () => {
-  const { user, pressButtons } = await openGrid();
+  const { user } = await openGrid();
 
   await pressButtons(/^Cruise/, 'Choose fields');
   await user.press(await screen.findByRole('switch', { name: 'Seats' }));
@@ -48,7 +49,7 @@ test('a card shows the fields that the user chooses', async () => {
 });
 
 test('a header from the toolbar takes the first free cell', async () => {
-  const { user, pressButtons } = await openGrid();
+  const { user } = await openGrid();
 
   await pressButtons('Header');
   await user.paste(await screen.findByLabelText('Header text'), 'Kyoto');
@@ -60,7 +61,7 @@ test('a header from the toolbar takes the first free cell', async () => {
 });
 
 test('"Move to…" moves a card', async () => {
-  const { pressButtons, expectBody } = await openGrid();
+  const { expectBody } = await openGrid();
 
   await pressButtons(/^Cruise/, 'Move to…', 'Move to Empty, row 2, column 2');
 
@@ -68,7 +69,7 @@ test('"Move to…" moves a card', async () => {
 });
 
 test('a row is deleted from the menu of a cell', async () => {
-  const { pressButtons, expectBody } = await openGrid();
+  const { expectBody } = await openGrid();
 
   await pressButtons(/^Cruise/, /^Row 1/, /Delete row/);
 
@@ -76,7 +77,7 @@ test('a row is deleted from the menu of a cell', async () => {
 });
 
 test('a refused photo permission offers the settings', async () => {
-  const { imagePicker, pressButtons } = await openGrid();
+  const { imagePicker } = await openGrid();
   imagePicker.isAccessGranted = false;
 
   await pressButtons('Image');
@@ -87,7 +88,7 @@ test('a refused photo permission offers the settings', async () => {
 });
 
 test('an image over 20 MB is refused with a message', async () => {
-  const { imagePicker, pressButtons } = await openGrid();
+  const { imagePicker } = await openGrid();
   imagePicker.enqueueImage(PNG_BYTES, { size: 21_000_000 });
 
   await pressButtons('Image');
@@ -104,7 +105,7 @@ test('an image whose file is missing says that it is not downloaded', async () =
 });
 
 test('the toolbar fills the cell of a purged object', async () => {
-  const { user, pressButtons } = await openGrid({
+  const { user } = await openGrid({
     id: 'stale',
     row: 0,
     col: 1,
@@ -141,7 +142,7 @@ describe("the card of a table's row", () => {
   }
 
   test('recomputes a formula when a cell is edited', async () => {
-    const { user, pressButtons } = await openRowCard();
+    const { user } = await openRowCard();
 
     await pressButtons('Rate: 80');
     await user.type(screen.getByLabelText('Rate'), '0');
@@ -150,7 +151,7 @@ describe("the card of a table's row", () => {
   });
 
   test('does not offer a formula as the next field', async () => {
-    const { pressButtons } = await openRowCard();
+    await openRowCard();
 
     await pressButtons('Rate: 80');
 

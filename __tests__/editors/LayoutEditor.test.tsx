@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
+import { pressButtons } from '../support/buttons';
 import { openContainer } from '../support/containers';
 import { createTestContext } from '../support/createTestContext';
 import { PNG_BYTES } from '../support/sampleImage';
@@ -61,7 +62,7 @@ test('a tap on the selected card opens its object', async () => {
 });
 
 test('a card is brought in front of the text that covers it', async () => {
-  const { pressButtons, expectBody } = await openLayout();
+  const { expectBody } = await openLayout();
   await tapViewport(CARD_POINT);
 
   await pressButtons('Arrange', 'Bring forward');
@@ -70,8 +71,7 @@ test('a card is brought in front of the text that covers it', async () => {
 });
 
 test('removing a card keeps its object', async () => {
-  const { pressButtons, expectBody, expectStored, memberId } =
-    await openLayout();
+  const { expectBody, expectStored, memberId } = await openLayout();
   await tapViewport(CARD_POINT);
 
   await pressButtons('Remove from layout');
@@ -93,7 +93,7 @@ test('the card of a deleted object returns when the object is restored', async (
 });
 
 test('a new object is added as the selected card', async () => {
-  const { user, pressButtons } = await openLayout();
+  const { user } = await openLayout();
 
   await pressButtons('Add object', /^Task/);
   await user.paste(await screen.findByDisplayValue(''), 'Fire the kiln');
@@ -108,7 +108,7 @@ test('a new object is added as the selected card', async () => {
 });
 
 test('a text item is edited in its form', async () => {
-  const { user, pressButtons, chooseOption, expectBody } = await openLayout();
+  const { user, chooseOption, expectBody } = await openLayout();
   await tapViewport(TEXT_POINT);
 
   await pressButtons('Edit text');
@@ -146,7 +146,7 @@ test('a large layout mounts 40 previews', async () => {
 
 test('a failed capture lets the user export again', async () => {
   jest.spyOn(console, 'error').mockImplementationOnce(() => {});
-  const { pressButtons } = await openLayout();
+  await openLayout();
 
   await pressButtons('Export');
   await screen.findByText('Preparing the image…');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressButtons } from '../support/buttons';
 import { openContainer } from '../support/containers';
 import { createTestContext } from '../support/createTestContext';
 
@@ -12,7 +13,7 @@ async function openList() {
 }
 
 test('ticking a task is a step that the list can undo', async () => {
-  const { user, task, pressButtons, expectStored } = await openList();
+  const { user, task, expectStored } = await openList();
   await user.press(screen.getByRole('checkbox', { name: 'Buy tickets' }));
   await expectStored(task.id, { fields: { status: 'done' } });
 
@@ -22,7 +23,7 @@ test('ticking a task is a step that the list can undo', async () => {
 });
 
 test('a typed title becomes a task', async () => {
-  const { user, pressButtons } = await openList();
+  const { user } = await openList();
 
   await user.paste(screen.getByLabelText('Add a task'), 'Pack');
   await pressButtons('Add');
@@ -33,7 +34,7 @@ test('a typed title becomes a task', async () => {
 });
 
 test('an existing object is added at the end', async () => {
-  const { user, task, note, pressButtons, expectBody } = await openList();
+  const { user, task, note, expectBody } = await openList();
 
   await pressButtons('Add any object', /Add existing/);
   await user.press(await screen.findByText('Museum hours'));
@@ -43,7 +44,7 @@ test('an existing object is added at the end', async () => {
 });
 
 test('a new object of another type is added with its name', async () => {
-  const { user, pressButtons } = await openList();
+  const { user } = await openList();
 
   await pressButtons('Add any object', 'Checklist');
   await user.paste(await screen.findByLabelText('Name'), 'Packing');
@@ -53,7 +54,7 @@ test('a new object of another type is added with its name', async () => {
 });
 
 test('Edit shows the buttons that remove items', async () => {
-  const { pressButtons, expectBody } = await openList();
+  const { expectBody } = await openList();
 
   await pressButtons('Edit', 'Remove Buy tickets from list');
 

@@ -3,6 +3,7 @@ import { strFromU8 } from 'fflate';
 import { AccessibilityInfo } from 'react-native';
 import { MINUET } from '../../dev/sampleData/scores';
 import { ObjectCard } from '../../src/cards/ObjectCard';
+import { pressButtons } from '../support/buttons';
 import { connectTestPage } from '../support/connectTestPage';
 import { createTestContext } from '../support/createTestContext';
 import { renderScreen } from '../support/renderApp';
@@ -19,16 +20,10 @@ async function renderScore(notation: string) {
   });
   const page = await connectTestPage();
 
-  async function pressButtons(...names: string[]) {
-    for (const name of names) {
-      await user.press(await screen.findByRole('button', { name }));
-    }
-  }
   return {
     context,
     user,
     page,
-    pressButtons,
     getBody: () => page.findLastMessage('show').body,
   };
 }
@@ -41,7 +36,7 @@ test.each([
   ['Move down', 'B4/4'],
   ['Delete note', ''],
 ])('%s edits the selected note', async (name, expected) => {
-  const { page, pressButtons, getBody } = await renderScore('C5/4');
+  const { page, getBody } = await renderScore('C5/4');
   await page.sendMessage({ type: 'select', noteId: 'treble-0-0' });
 
   await pressButtons(name);
@@ -50,7 +45,7 @@ test.each([
 });
 
 test('a length chosen after placing a note applies to the next one', async () => {
-  const { pressButtons, getBody } = await renderScore('');
+  const { getBody } = await renderScore('');
 
   await pressButtons('Note names', 'Add G', 'Half', 'Rest', 'Add rest');
 
@@ -58,7 +53,7 @@ test('a length chosen after placing a note applies to the next one', async () =>
 });
 
 test('the selected note is announced', async () => {
-  const { pressButtons } = await renderScore('C5/1 F#4/8.');
+  await renderScore('C5/1 F#4/8.');
 
   await pressButtons('Note names', 'Next note', 'Next note');
 
@@ -71,7 +66,7 @@ test.each([
   ['C major', /^D major/, { keySignature: 2 }],
   ['4/4 time', /^6\/8/, { timeSignature: '6/8' }],
 ])('the %s chip changes its signature', async (chipName, name, expected) => {
-  const { user, pressButtons, getBody } = await renderScore('');
+  const { user, getBody } = await renderScore('');
   await pressButtons(chipName);
 
   await user.press(await screen.findByRole('radio', { name }));
@@ -80,7 +75,7 @@ test.each([
 });
 
 test('the menu exports MusicXML', async () => {
-  const { context, pressButtons } = await renderScore('D5/4');
+  const { context } = await renderScore('D5/4');
 
   await pressButtons('More actions', 'Export as MusicXML');
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestContext } from '../support/createTestContext';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/buttons';
 import { renderScreen } from '../support/renderApp';
 
 test('saves a universe in the chosen format', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createMemoryDocument } from '../../dev/node/MemoryDocumentPicker';
 import { createTestContext } from '../support/createTestContext';
 import { exportUniverse } from '../support/exportFiles';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/buttons';
 import { renderScreen } from '../support/renderApp';
 
 async function chooseFile(context, content) {

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { findButton } from '../support/buttons';
 import { createTestContext } from '../support/createTestContext';
 import { renderApp, renderScreen } from '../support/renderApp';
-
-function findButton(name: string) {
-  return screen.findByRole('button', { name });
-}
 
 test('creates and opens a named universe from a template', async () => {
   const context = await createTestContext();

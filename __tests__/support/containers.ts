@@ -12,12 +12,6 @@ export async function openContainer(
   const app = await renderScreen(context, 'ObjectEditor', { objectId });
   await screen.findByLabelText('Title');
 
-  async function pressButtons(...names: (string | RegExp)[]) {
-    for (const name of names) {
-      await app.user.press(await screen.findByRole('button', { name }));
-    }
-  }
-
   async function chooseOption(name: string) {
     await app.user.press(await screen.findByRole('radio', { name }));
   }
@@ -33,7 +27,6 @@ export async function openContainer(
   return {
     ...app,
     context,
-    pressButtons,
     chooseOption,
     expectStored,
     expectBody: (expected: object) =>

@@ -1,6 +1,7 @@
 /** @jest-environment <rootDir>/__tests__/support/SkiaEnvironment.js */
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { DiagramBody } from '../../../src/models/objectTypes/diagram';
+import { pressButtons } from '../../support/buttons';
 import { createTestContext } from '../../support/createTestContext';
 import { PLAN_BODY } from '../../support/diagrams';
 import { renderScreen } from '../../support/renderApp';
@@ -19,22 +20,16 @@ async function renderDiagram(body = PLAN_BODY) {
   });
   await screen.findByTestId('viewport');
 
-  async function pressButtons(...names: (string | RegExp)[]) {
-    for (const name of names) {
-      await user.press(await screen.findByRole('button', { name }));
-    }
-  }
-
   async function readBody() {
     await act(() => context.editingService.flushPendingWrites());
     return (await context.objectService.findObject(id))?.body as DiagramBody;
   }
 
-  return { user, pressButtons, readBody };
+  return { user, readBody };
 }
 
 test('the empty state adds the first shape', async () => {
-  const { pressButtons, readBody } = await renderDiagram({
+  const { readBody } = await renderDiagram({
     shapes: [],
     edges: [],
   });
@@ -45,7 +40,7 @@ test('the empty state adds the first shape', async () => {
 });
 
 test('a new shape is centred below the selected one', async () => {
-  const { pressButtons, readBody } = await renderDiagram();
+  const { readBody } = await renderDiagram();
   await tapViewport(ARCHIVE_POINT);
 
   await pressButtons('Shape', 'Diamond');
@@ -58,7 +53,7 @@ test('a new shape is centred below the selected one', async () => {
 });
 
 test('a text shape that is left empty is discarded', async () => {
-  const { pressButtons, readBody } = await renderDiagram();
+  const { readBody } = await renderDiagram();
 
   await pressButtons('Text', 'Done');
 
@@ -80,7 +75,7 @@ test.each([
   ['Dashed', { border: 'dashed' }],
   ['Large', { textSize: 'large' }],
 ])('the style option %s sets %j', async (name, expectedStyle) => {
-  const { user, pressButtons, readBody } = await renderDiagram();
+  const { user, readBody } = await renderDiagram();
   await tapViewport(DRAFT_POINT);
   await pressButtons('Style');
 
@@ -90,7 +85,7 @@ test.each([
 });
 
 test('duplicates the selected shape', async () => {
-  const { pressButtons, readBody } = await renderDiagram();
+  const { readBody } = await renderDiagram();
   await tapViewport(DRAFT_POINT);
 
   await pressButtons('Duplicate shape');
@@ -99,7 +94,7 @@ test('duplicates the selected shape', async () => {
 });
 
 test('the snackbar restores a deleted shape with its connector', async () => {
-  const { user, pressButtons, readBody } = await renderDiagram();
+  const { user, readBody } = await renderDiagram();
   await tapViewport(DRAFT_POINT);
   await pressButtons('Delete shape');
 
@@ -117,7 +112,7 @@ test('a drag that returns to its start adds no undo step', async () => {
 });
 
 test('two taps connect shapes', async () => {
-  const { pressButtons, readBody } = await renderDiagram();
+  const { readBody } = await renderDiagram();
   await pressButtons('Connect');
 
   await tapViewport(REVIEW_POINT);
@@ -130,7 +125,7 @@ test('two taps connect shapes', async () => {
 });
 
 test('a repeated connection is explained', async () => {
-  const { pressButtons } = await renderDiagram();
+  await renderDiagram();
   await pressButtons('Connect');
 
   await dragOnViewport(DRAFT_POINT, REVIEW_POINT);
@@ -141,7 +136,7 @@ test('a repeated connection is explained', async () => {
 });
 
 test('sets the arrowheads of a connector', async () => {
-  const { user, pressButtons, readBody } = await renderDiagram();
+  const { user, readBody } = await renderDiagram();
   await tapViewport(CONNECTOR_POINT);
   await pressButtons('Style');
 
@@ -151,7 +146,7 @@ test('sets the arrowheads of a connector', async () => {
 });
 
 test('deletes the selected connector', async () => {
-  const { pressButtons, readBody } = await renderDiagram();
+  const { readBody } = await renderDiagram();
   await tapViewport(CONNECTOR_POINT);
 
   await pressButtons('Delete connector');
@@ -160,7 +155,7 @@ test('deletes the selected connector', async () => {
 });
 
 test('the list moves a shape without a gesture', async () => {
-  const { pressButtons, readBody } = await renderDiagram();
+  const { readBody } = await renderDiagram();
 
   await pressButtons(
     'Shapes and connectors',
@@ -173,7 +168,7 @@ test('the list moves a shape without a gesture', async () => {
 });
 
 test('the list connects shapes without a gesture', async () => {
-  const { pressButtons, readBody } = await renderDiagram();
+  const { readBody } = await renderDiagram();
 
   await pressButtons(
     'Shapes and connectors',

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { LinksChip } from '../../../src/editors/shared/links/LinksChip';
 import { LinksPanel } from '../../../src/editors/shared/links/LinksPanel';
 import { createLinkTestContext } from '../../services/links/linkTestContext';
+import { findButton } from '../../support/buttons';
 import { renderLinks } from './renderLinks';
 
 /** Task A has a link of `kind` to task B. */
@@ -13,10 +14,6 @@ async function createLinkedContext(kind = 'child') {
     kind,
   );
   return context;
-}
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
 }
 
 function findRadio(name: string | RegExp) {

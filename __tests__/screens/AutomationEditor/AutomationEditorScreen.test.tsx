@@ -11,7 +11,7 @@ import {
   createAutomationContext,
   PREVIOUS,
 } from '../../support/createAutomationContext';
-import { pressButton } from '../../support/pressButton';
+import { pressButton } from '../../support/buttons';
 import { renderScreen } from '../../support/renderApp';
 
 async function renderEditor(

@@ -5,7 +5,7 @@ import {
   createAutomationContext,
   TRIGGER,
 } from '../../support/createAutomationContext';
-import { pressButton } from '../../support/pressButton';
+import { pressButton } from '../../support/buttons';
 import { renderScreen } from '../../support/renderApp';
 
 const GREETING: StepInput = ['composeText', { text: 'Hello' }];

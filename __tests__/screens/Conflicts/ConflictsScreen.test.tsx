@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createSyncContext } from '../../support/createSyncContext';
-import { pressButton } from '../../support/pressButton';
+import { pressButton } from '../../support/buttons';
 import { renderApp, renderScreen } from '../../support/renderApp';
 
 /** The phone's title, "Phone title", loses to the tablet's. */

@@ -4,6 +4,7 @@ import {
   MemoryDocumentPicker,
 } from '../../../dev/node/MemoryDocumentPicker';
 import type { PickedDocument } from '../../../src/platform/DocumentPicker';
+import { pressButton } from '../../support/buttons';
 import { createTestContext } from '../../support/createTestContext';
 import { createNoteFiles, createZipDocument } from '../../support/importFiles';
 import { renderScreen } from '../../support/renderApp';
@@ -14,18 +15,12 @@ async function chooseDocument(document: PickedDocument) {
   const context = await createTestContext({ platform: { documentPicker } });
   const app = await renderScreen(context, 'Import');
 
-  async function pressButton(name: string) {
-    await app.user.press(await screen.findByRole('button', { name }));
-  }
-
   await pressButton('Choose files');
-  return { ...app, pressButton };
+  return app;
 }
 
 test('imports into a new universe named after the zip', async () => {
-  const { pressButton } = await chooseDocument(
-    createZipDocument(createNoteFiles(2)),
-  );
+  await chooseDocument(createZipDocument(createNoteFiles(2)));
 
   await pressButton('Import 2 notes');
 
@@ -33,9 +28,7 @@ test('imports into a new universe named after the zip', async () => {
 });
 
 test('imports into the chosen universe', async () => {
-  const { user, pressButton } = await chooseDocument(
-    createMemoryDocument('A.md', ''),
-  );
+  const { user } = await chooseDocument(createMemoryDocument('A.md', ''));
   await pressButton('New universe');
   await user.press(await screen.findByRole('radio', { name: /Studio/ }));
 
@@ -45,9 +38,7 @@ test('imports into the chosen universe', async () => {
 });
 
 test('asks for a universe name when it is empty', async () => {
-  const { user, pressButton } = await chooseDocument(
-    createMemoryDocument('A.md', ''),
-  );
+  const { user } = await chooseDocument(createMemoryDocument('A.md', ''));
   await user.clear(await screen.findByLabelText('Universe name'));
 
   await pressButton('Import 1 note');
@@ -56,7 +47,7 @@ test('asks for a universe name when it is empty', async () => {
 });
 
 test('opens Upgrade with the count when the notes pass the free limit', async () => {
-  const { pressButton, getCurrentRoute } = await chooseDocument(
+  const { getCurrentRoute } = await chooseDocument(
     createZipDocument(createNoteFiles(51)),
   );
 
@@ -78,7 +69,7 @@ test('names a damaged zip', async () => {
 
 test('deletes the temporary copy after the import', async () => {
   const deleteCopy = jest.fn(async () => {});
-  const { pressButton } = await chooseDocument({
+  await chooseDocument({
     ...createMemoryDocument('A.md', ''),
     deleteCopy,
   });
@@ -90,7 +81,7 @@ test('deletes the temporary copy after the import', async () => {
 
 test('returns to the start when reading is cancelled', async () => {
   let completeRead = (_bytes: Uint8Array) => {};
-  const { pressButton } = await chooseDocument({
+  await chooseDocument({
     ...createMemoryDocument('A.md', ''),
     readRange: () => new Promise(resolve => (completeRead = resolve)),
   });
@@ -104,7 +95,7 @@ test('returns to the start when reading is cancelled', async () => {
 });
 
 test('imports a table with an ambiguous date only after the answer', async () => {
-  const { user, pressButton } = await chooseDocument(
+  const { user } = await chooseDocument(
     createMemoryDocument('Pots.csv', 'Name,Fired\nBowl,03/04/2027'),
   );
   expect(
@@ -118,7 +109,7 @@ test('imports a table with an ambiguous date only after the answer', async () =>
 });
 
 test('previews a column in its chosen kind', async () => {
-  const { user, pressButton } = await chooseDocument(
+  const { user } = await chooseDocument(
     createMemoryDocument('Pots.csv', 'Name,Version\nBowl,1.10'),
   );
 

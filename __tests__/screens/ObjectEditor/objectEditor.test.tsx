@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { pressButtons } from '../../support/buttons';
 import { createTestContext } from '../../support/createTestContext';
 import { renderScreen } from '../../support/renderApp';
 
@@ -19,19 +20,12 @@ async function openEditor(typeId = 'text', body?: unknown) {
   const app = await renderScreen(context, 'ObjectEditor', { objectId });
   const titleInput = await screen.findByLabelText('Title');
 
-  async function pressButtons(...names: string[]) {
-    for (const name of names) {
-      await app.user.press(await screen.findByRole('button', { name }));
-    }
-  }
-
   return {
     ...app,
     context,
     home,
     objectId,
     titleInput,
-    pressButtons,
     readObject: () => context.objectService.findObject(objectId),
   };
 }
@@ -61,8 +55,7 @@ test('leaving after a failed save asks first', async () => {
 });
 
 test('Discard leaves the editor after a failed save', async () => {
-  const { titleInput, goBack, getCurrentRoute, pressButtons } =
-    await openEditor();
+  const { titleInput, goBack, getCurrentRoute } = await openEditor();
   fireEvent.changeText(titleInput, 'x'.repeat(501));
   await goBack();
 
@@ -83,7 +76,7 @@ test('leaving a deleted object after a failed save asks first', async () => {
 });
 
 test('Pin pins the object', async () => {
-  const { pressButtons, readObject } = await openEditor();
+  const { readObject } = await openEditor();
 
   await pressButtons('More actions', 'Pin');
 
@@ -93,7 +86,7 @@ test('Pin pins the object', async () => {
 });
 
 test('Duplicate opens the copy', async () => {
-  const { pressButtons } = await openEditor();
+  await openEditor();
 
   await pressButtons('More actions', 'Duplicate');
 
@@ -101,7 +94,7 @@ test('Duplicate opens the copy', async () => {
 });
 
 test('Move stores the object in the chosen universe', async () => {
-  const { user, home, pressButtons, readObject } = await openEditor();
+  const { user, home, readObject } = await openEditor();
   await pressButtons('More actions', 'Move to another universe');
 
   await user.press(await screen.findByRole('radio', { name: /Home/ }));
@@ -111,8 +104,7 @@ test('Move stores the object in the chosen universe', async () => {
 });
 
 test('Move to a full universe opens Upgrade', async () => {
-  const { context, user, home, pressButtons, getCurrentRoute } =
-    await openEditor();
+  const { context, user, home, getCurrentRoute } = await openEditor();
   await act(() => context.createObjects('text', 50, home.id));
   await pressButtons('More actions', 'Move to another universe');
 
@@ -122,7 +114,7 @@ test('Move to a full universe opens Upgrade', async () => {
 });
 
 test('Delete moves the object to Trash and leaves the editor', async () => {
-  const { pressButtons, readObject, getCurrentRoute } = await openEditor();
+  const { readObject, getCurrentRoute } = await openEditor();
 
   await pressButtons('More actions', 'Delete');
 
@@ -133,7 +125,7 @@ test('Delete moves the object to Trash and leaves the editor', async () => {
 });
 
 test('an object deleted elsewhere can be restored in its editor', async () => {
-  const { context, objectId, pressButtons } = await openEditor();
+  const { context, objectId } = await openEditor();
   await act(() => context.trashService.deleteObjects([objectId]));
 
   await pressButtons('Restore');
@@ -152,7 +144,7 @@ test('says that a missing object no longer exists', async () => {
 });
 
 test('Hide done hides the ticked items of a checklist', async () => {
-  const { pressButtons } = await openEditor('checklist', CHECKLIST_BODY);
+  await openEditor('checklist', CHECKLIST_BODY);
 
   await pressButtons('Hide done');
 
@@ -161,7 +153,7 @@ test('Hide done hides the ticked items of a checklist', async () => {
 });
 
 test('Undo reverts the checklist item that has the focus', async () => {
-  const { pressButtons } = await openEditor('checklist', CHECKLIST_BODY);
+  await openEditor('checklist', CHECKLIST_BODY);
   fireEvent(screen.getByLabelText('Item 2'), 'focus');
   fireEvent.changeText(screen.getByLabelText('Item 2'), 'Teapot');
   await screen.findByDisplayValue('Teapot');

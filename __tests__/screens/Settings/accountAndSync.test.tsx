@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createSyncContext, EMAIL } from '../../support/createSyncContext';
 import { createTestContext } from '../../support/createTestContext';
-import { pressButton } from '../../support/pressButton';
+import { pressButton } from '../../support/buttons';
 import { renderApp, renderScreen } from '../../support/renderApp';
 
 async function renderSettingsWithEdit() {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createDirectoryContext } from '../../support/createDirectoryContext';
 import { createSyncContext } from '../../support/createSyncContext';
 import { createTestContext } from '../../support/createTestContext';
-import { pressButton } from '../../support/pressButton';
+import { pressButton } from '../../support/buttons';
 import { renderScreen } from '../../support/renderApp';
 
 async function selectMode(context, name) {

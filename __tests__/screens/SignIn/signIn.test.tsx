@@ -11,7 +11,7 @@ import {
   createTestDevice,
   EMAIL,
 } from '../../support/createSyncContext';
-import { pressButton } from '../../support/pressButton';
+import { pressButton } from '../../support/buttons';
 import { launchApp } from '../../support/renderApp';
 
 async function createNewDevice() {

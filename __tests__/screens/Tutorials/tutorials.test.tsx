@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { findButton } from '../../support/buttons';
 import { connectTestPage } from '../../support/connectTestPage';
 import { createTestContext } from '../../support/createTestContext';
 import { renderScreen } from '../../support/renderApp';
@@ -11,10 +12,6 @@ async function renderPlayer(readVideo?: () => Promise<string>) {
   return renderScreen(await createContext(readVideo), 'TutorialPlayer', {
     tutorialId: 'first-universe',
   });
-}
-
-function findButton(name: string) {
-  return screen.findByRole('button', { name });
 }
 
 test.each([

@@ -1,14 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { findButton } from '../../support/buttons';
 import {
   createEmptyTestContext,
   createTestContext,
   type TestContext,
 } from '../../support/createTestContext';
 import { renderApp } from '../../support/renderApp';
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
 
 async function selectMenuAction(context: TestContext, label: string) {
   const { user } = await renderApp(context);
