@@ -23,11 +23,13 @@ function getHermesCompilerCommand(): string {
 
 function createBundleStep(platform: 'android' | 'ios'): CheckStep {
   const bundlePath = `${CACHE_DIRECTORY}/${platform}.jsbundle`;
+  const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${CACHE_DIRECTORY}/${platform}.hbc`;
   return {
     name: `bundle:${platform}`,
     command: [
-      `react-native bundle --dev false --minify false --platform ${platform} --entry-file index.js --bundle-output ${bundlePath}`,
+      `react-native bundle --dev false --minify false --platform ${platform} --entry-file index.js --bundle-output ${bundlePath} --sourcemap-output ${sourceMapPath}`,
+      `tsx scripts/checkBundleSources.ts ${sourceMapPath}`,
       // Unsupported syntax is rejected before the optimizer runs, so -O0 skips that slow phase.
       `${getHermesCompilerCommand()} -O0 -w -emit-binary -out ${bytecodePath} ${bundlePath}`,
     ].join(' && '),
