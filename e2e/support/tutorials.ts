@@ -8,7 +8,7 @@ export async function openEmptyBoardList(app: AppDriver) {
   await tapButtons(app.page, 'Japan trip', /board/i);
 }
 
-export function getVideo(page: Page) {
+function getVideo(page: Page) {
   return page.frameLocator('iframe').locator('video');
 }
 

@@ -13,7 +13,7 @@ import {
 export type StaffPitch = Pick<ScoreNote, 'pitch' | 'octave'>;
 
 /** The steps from a staff's bottom line to its top line. */
-export const STAFF_STEP_COUNT = 8;
+const STAFF_STEP_COUNT = 8;
 /** Four ledger lines. */
 const MAX_LEDGER_STEP_COUNT = 8;
 

@@ -3,7 +3,7 @@ import { MILLISECONDS_PER_SECOND } from '../../models/durations';
 import { UserFacingError } from '../../models/errors';
 import type { Clock } from '../../platform/Clock';
 
-export class RunTimeoutError extends UserFacingError {
+class RunTimeoutError extends UserFacingError {
   constructor() {
     super(
       `Run timed out: timeoutMs=${RUN_TIMEOUT_MS}`,

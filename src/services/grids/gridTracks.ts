@@ -9,7 +9,7 @@ import { deleteTrackId, insertTrackId } from './trackIds';
 
 const COUNT_KEYS = { row: 'rowCount', col: 'columnCount' } as const;
 
-export function countTracks(body: GridBody, axis: GridAxis): number {
+function countTracks(body: GridBody, axis: GridAxis): number {
   return body[COUNT_KEYS[axis]];
 }
 

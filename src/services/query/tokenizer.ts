@@ -1,4 +1,4 @@
-export const KEYWORDS = [
+const KEYWORDS = [
   'SELECT',
   'WHERE',
   'AND',

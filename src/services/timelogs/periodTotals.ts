@@ -38,7 +38,7 @@ export interface PeriodTotals {
 }
 
 /** Counts only the part of each session that lies in `interval`. */
-export function sumDurationWithin(
+function sumDurationWithin(
   sessions: readonly TimelogSession[],
   interval: Interval,
   now: number,
