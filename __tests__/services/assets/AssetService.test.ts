@@ -22,6 +22,18 @@ test('reads a stored image by its asset key', async () => {
   expect(await assetService.readAsset(assetKey)).toEqual(PNG_BYTES);
 });
 
+test('stores an image of exactly 20 MB', async () => {
+  const { assetService } = await createTestContext();
+  const bytes = new Uint8Array(20 * 1024 * 1024);
+  bytes.set(PNG_BYTES);
+
+  const assetKey = await assetService.runWithNewAssets(storeImage =>
+    storeImage(bytes),
+  );
+
+  expect(await assetService.listStoredKeys()).toEqual([assetKey]);
+});
+
 test.each([
   ['assets.unsupportedImage', new TextEncoder().encode('<svg></svg>')],
   ['assets.imageTooLarge', new Uint8Array(20 * 1024 * 1024 + 1)],
