@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenParamList, ScreenProps } from '../../navigation/types';
+import { BoardIllustration } from './components/BoardIllustration';
 import { SortBar } from './components/SortBar';
 import { TutorialBanner } from './components/TutorialBanner';
 import { useObjectListViewModel } from './viewmodel/useObjectListViewModel';
@@ -45,6 +46,9 @@ function ObjectList({
               )}
               <EmptyPlaceholder
                 {...tile}
+                illustration={
+                  typeId === 'board' ? <BoardIllustration /> : undefined
+                }
                 title={type.formatEmptyTitle(universeName)}
                 message={type.description}
                 action={{

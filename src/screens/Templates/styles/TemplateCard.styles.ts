@@ -5,7 +5,12 @@ export const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     card: { flexGrow: 1, padding: 0, overflow: 'hidden' },
     illustration: { height: 118 },
-    labels: { gap: spacing.xs, padding: spacing.md },
+    labels: {
+      flexGrow: 1,
+      justifyContent: 'space-between',
+      gap: spacing.xs,
+      padding: spacing.md,
+    },
     details: {
       flexDirection: 'row',
       flexWrap: 'wrap',
