@@ -47,9 +47,11 @@ def find_free_port() -> int:
 
 
 @contextmanager
-def run_server_process(environment: Mapping[str, str], log_path: Path) -> Iterator[ServerProcess]:
+def run_server_process(
+    environment: Mapping[str, str], log_path: Path, port: int | None = None
+) -> Iterator[ServerProcess]:
     """Yield the server once it is ready, and kill it afterwards."""
-    port = find_free_port()
+    port = port or find_free_port()
     command = [sys.executable, "-m", "uvicorn", "--factory", "asterism.main:create_app"]
     with (
         log_path.open("wb") as log_file,
