@@ -1,3 +1,4 @@
+import { rethrowAsStorageError } from '../models/storageErrors';
 import type { SqlConnection, SqlDriver } from '../platform/SqlDriver';
 import { applyMigrations } from './applyMigrations';
 import { MIGRATIONS } from './migrations';
@@ -19,7 +20,9 @@ export class Database {
   }
 
   runExclusive<Result>(operation: SqlOperation<Result>): Promise<Result> {
-    const result = this.queueTail.then(() => operation(this.sql));
+    const result = this.queueTail
+      .then(() => operation(this.sql))
+      .catch(rethrowAsStorageError);
     this.queueTail = result.catch(() => undefined);
     return result;
   }

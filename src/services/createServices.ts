@@ -129,6 +129,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     dataStore,
     deviceLocale: platform.deviceLocale,
     editingService,
+    idGenerator,
     stepServices: {
       clipboard: platform.clipboard,
       exportService,

@@ -15,6 +15,13 @@ export const storage = {
   universeNameLength: 'Enter a name of 1 to {{limit}} characters.',
   unsupportedRecord:
     'This item was changed by a newer version of Asterism. Update the app to edit it.',
+  device: {
+    damaged:
+      'The file that holds your data is damaged. Nothing has been deleted.',
+    full: 'This device is out of storage. Free up some space, then try again.',
+    ioFailed:
+      'This device’s storage couldn’t be read or written. Check that it has free space, then try again.',
+  },
   directory: {
     accessLost: 'Asterism can’t open the folder any more. Choose it again.',
     ioFailed: 'Can’t read or write the folder. It may be full or offline.',

@@ -9,6 +9,7 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { rethrowAsStorageError } from '../../models/storageErrors';
 import {
   FileNotFoundError,
   validateFilePath,
@@ -29,7 +30,7 @@ export const nativeFileStorage: FileStorage = {
   async writeFile(path, bytes) {
     const absolutePath = resolvePath(path);
     await createEmptyFile(absolutePath);
-    await appendBytes(absolutePath, bytes);
+    await appendBytes(absolutePath, bytes).catch(rethrowAsStorageError);
   },
 
   async appendFile(path, bytes) {
@@ -37,7 +38,7 @@ export const nativeFileStorage: FileStorage = {
     if (!(await exists(absolutePath))) {
       await createEmptyFile(absolutePath);
     }
-    await appendBytes(absolutePath, bytes);
+    await appendBytes(absolutePath, bytes).catch(rethrowAsStorageError);
   },
 
   async moveFile(sourcePath, targetPath) {
@@ -101,10 +102,12 @@ async function resolveExistingPath(path: FilePath): Promise<string> {
 }
 
 function createParentDirectory(absolutePath: string): Promise<void> {
-  return mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
+  return mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/'))).catch(
+    rethrowAsStorageError,
+  );
 }
 
 async function createEmptyFile(absolutePath: string): Promise<void> {
   await createParentDirectory(absolutePath);
-  await writeFile(absolutePath, '', 'base64');
+  await writeFile(absolutePath, '', 'base64').catch(rethrowAsStorageError);
 }

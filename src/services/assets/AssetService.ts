@@ -9,7 +9,7 @@ import {
   SIGNATURE_LENGTH,
 } from './imageValidation';
 
-const ASSET_DIRECTORY = 'documents/assets';
+export const ASSET_DIRECTORY = 'documents/assets';
 
 // On iOS, React Native appends ".png" to a file URI that has no extension.
 const ASSET_EXTENSION = '.image';
@@ -158,8 +158,13 @@ export class AssetService {
     temporaryPath: FilePath,
   ): Promise<void> {
     assertValidImage(bytes);
-    await this.fileStorage.writeFile(temporaryPath, bytes);
-    await this.fileStorage.moveFile(temporaryPath, getAssetPath(assetKey));
+    try {
+      await this.fileStorage.writeFile(temporaryPath, bytes);
+      await this.fileStorage.moveFile(temporaryPath, getAssetPath(assetKey));
+    } catch (error) {
+      await this.fileStorage.deleteFile(temporaryPath);
+      throw error;
+    }
   }
 
   private listUsedKeys(): Promise<Set<string>> {

@@ -15,6 +15,7 @@ import type {
   StepFailureReport,
 } from '../../models/automations/runs';
 import { RecordNotFoundError } from '../../models/errors';
+import type { IdGenerator } from '../../platform/IdGenerator';
 import { AutomationRepository } from '../../repositories/AutomationRepository';
 import { RunLogRepository } from '../../repositories/RunLogRepository';
 import { UniverseRepository } from '../../repositories/UniverseRepository';
@@ -38,6 +39,7 @@ import { loadTargetCatalog } from './TargetCatalog';
 
 export type AutomationInput = Workflow & Pick<Automation, 'name'>;
 
+type Dependencies = RunDependencies & { idGenerator: IdGenerator };
 type Listener<Event> = (event: Event) => void;
 
 const RUN_PAGE_SIZE = 25;
@@ -63,12 +65,12 @@ async function saveAutomation(
 }
 
 export class AutomationService {
-  private readonly dependencies: RunDependencies;
+  private readonly dependencies: Dependencies;
   private readonly dataStore: DataStore;
   private readonly resultListeners = new Set<Listener<RunResult>>();
   private readonly failureListeners = new Set<Listener<StepFailureReport>>();
 
-  constructor(dependencies: RunDependencies) {
+  constructor(dependencies: Dependencies) {
     this.dependencies = dependencies;
     this.dataStore = dependencies.dataStore;
   }
@@ -224,43 +226,53 @@ export class AutomationService {
     return () => this.failureListeners.delete(listener);
   }
 
-  private storeRun(
+  private async storeRun(
     automation: Automation,
     run: AutomationRun,
     startedAt: number,
     failure: RunFailure | null,
   ): Promise<RunResult> {
-    return this.dataStore.runWrite(async transaction => {
-      const { sql, changes, currentTime } = transaction;
-      const output = failure
-        ? i18n.t('steps.failure', { ...failure })
-        : run.formatLastValue();
-      const log: RunLog = {
-        id: transaction.createId(),
-        automationId: automation.id,
-        startedAt,
-        status: failure ? 'failed' : 'ok',
-        output: truncateOutput(output),
-        durationMs: Math.max(currentTime - startedAt, 0),
-        steps: completeStepResults(automation.steps, run.stepResults, failure),
-        failure,
-      };
-      // The automation may have been snoozed, purged or erased during the run.
+    const { clock, idGenerator } = this.dependencies;
+    const currentTime = clock.getTime();
+    const output = failure
+      ? i18n.t('steps.failure', { ...failure })
+      : run.formatLastValue();
+    const log: RunLog = {
+      id: idGenerator.createId(),
+      automationId: automation.id,
+      startedAt,
+      status: failure ? 'failed' : 'ok',
+      output: truncateOutput(output),
+      durationMs: Math.max(currentTime - startedAt, 0),
+      steps: completeStepResults(automation.steps, run.stepResults, failure),
+      failure,
+    };
+    // The user must learn which steps ran, even when the disk has no space for the log.
+    const current = await this.storeLog(log).catch(error => {
+      console.warn('Storing the run log failed', error);
+      return null;
+    });
+    return {
+      ...log,
+      output,
+      automationName: automation.name,
+      value: run.getLastValue(),
+      shouldShowResult:
+        failure !== null || !isSnoozed(current ?? automation, currentTime),
+    };
+  }
+
+  /** Returns the current automation, which may have been snoozed, purged or erased during the run. */
+  private storeLog(log: RunLog): Promise<Automation | null> {
+    return this.dataStore.runWrite(async ({ sql, changes }) => {
       const current = await new AutomationRepository(sql).findById(
-        automation.id,
+        log.automationId,
       );
       if (current !== null) {
         await new RunLogRepository(sql).insertLog(log);
         changes.logs.add('runs');
       }
-      return {
-        ...log,
-        output,
-        automationName: automation.name,
-        value: run.getLastValue(),
-        shouldShowResult:
-          failure !== null || !isSnoozed(current ?? automation, currentTime),
-      };
+      return current;
     });
   }
 

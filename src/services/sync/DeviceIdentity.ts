@@ -1,5 +1,6 @@
 import { strFromU8, strToU8 } from 'fflate';
 import type { Database } from '../../database/Database';
+import { StorageError } from '../../models/storageErrors';
 import { checkpointPreference } from '../../models/sync';
 import type { Platform } from '../../platform/Platform';
 import { PreferenceRepository } from '../../repositories/PreferenceRepository';
@@ -31,7 +32,12 @@ export class DeviceIdentity {
     const { idGenerator, secureStorage } = this.platform;
     const deviceId = idGenerator.createId();
     await secureStorage.setItem(DEVICE_ID_KEY, deviceId);
-    await this.renewCheckpoint();
+    // The app must open on a full disk. Sync renews the checkpoint before it pushes.
+    await this.renewCheckpoint().catch(error => {
+      if (!(error instanceof StorageError && error.reason === 'full')) {
+        throw error;
+      }
+    });
     return deviceId;
   }
 

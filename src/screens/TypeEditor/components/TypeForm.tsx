@@ -49,6 +49,20 @@ export function TypeForm({ params, allTypes }: TypeFormProps): ReactElement {
     viewModel.finishEditing();
   }
 
+  const footer = (isNew || draft.saveError !== undefined) && (
+    <>
+      {draft.saveError !== undefined && (
+        <Notice
+          tone="error"
+          title={t('editor.saveFailed')}
+          message={draft.saveError}
+          action={{ label: t('common.retry'), onPress: draft.retrySave }}
+        />
+      )}
+      {isNew && <Button label={t('common.done')} onPress={finishEditing} />}
+    </>
+  );
+
   return (
     <Screen
       isScrollable
@@ -59,9 +73,7 @@ export function TypeForm({ params, allTypes }: TypeFormProps): ReactElement {
           onBack={viewModel.goBack}
         />
       }
-      footer={
-        isNew && <Button label={t('common.done')} onPress={finishEditing} />
-      }
+      footer={footer}
     >
       {isMissing ? (
         <EmptyPlaceholder

@@ -11,6 +11,9 @@ export function TypeModals({
   const { t } = useTranslation();
   const { draft, isNew, objectCount, visibleModal, showModal } = viewModel;
   const name = draft.storedType?.name ?? '';
+  const invalidNameTitle = t(
+    isNew ? 'typeEditor.leave.newTitle' : 'typeEditor.leave.editTitle',
+  );
   const closeModal = (): void => showModal(null);
 
   return (
@@ -42,10 +45,8 @@ export function TypeModals({
       <ConfirmDialog
         isVisible={visibleModal === 'leave'}
         isDestructive
-        title={t(
-          isNew ? 'typeEditor.leave.newTitle' : 'typeEditor.leave.editTitle',
-        )}
-        message={draft.nameError}
+        title={draft.saveError ? t('editor.leave.title') : invalidNameTitle}
+        message={draft.saveError ? t('editor.leave.message') : draft.nameError}
         confirmLabel={t('typeEditor.leave.discard')}
         cancelLabel={t('typeEditor.leave.stay')}
         onConfirm={viewModel.discardAndLeave}

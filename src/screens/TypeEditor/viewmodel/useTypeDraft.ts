@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../../components';
-import { useActionRunner } from '../../../hooks/useActionRunner';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useServices } from '../../../hooks/useServices';
 import type { CustomType } from '../../../models/records';
@@ -12,6 +11,7 @@ import {
 } from '../../../services/fields/validateName';
 import type { TypeDetails } from '../../../services/types/CustomTypeService';
 import { listUnavailableTypeNames } from '../../../services/types/typeNames';
+import { describeError } from '../../../store/describeError';
 import { SUGGESTED_ICONS } from './iconNames';
 
 export interface TypeDraft {
@@ -20,6 +20,9 @@ export interface TypeDraft {
   /** Undefined until a new type has a name or a field. */
   storedType: CustomType | undefined;
   nameError: string | undefined;
+  /** Why `details` is not stored. */
+  saveError: string | undefined;
+  retrySave: () => void;
   updateDetails: (update: Partial<TypeDetails>) => void;
   ensureStored: () => Promise<void>;
 }
@@ -32,7 +35,7 @@ export function useTypeDraft(
   const { t } = useTranslation();
   const { idGenerator } = usePlatform();
   const { customTypeService } = useServices();
-  const runAction = useActionRunner();
+  const [saveError, setSaveError] = useState<string>();
   const [initialType] = useState(allTypes.find(type => type.id === typeId));
   const [details, setDetails] = useState<TypeDetails>(() => ({
     id: typeId ?? idGenerator.createId(),
@@ -56,19 +59,26 @@ export function useTypeDraft(
     }
   }
 
-  function saveDetails(nextDetails: TypeDetails): Promise<void> {
+  async function saveDetails(nextDetails: TypeDetails): Promise<void> {
     const name = getNameError(nextDetails.name)
       ? initialType?.name ??
         createUniqueName(t('typeEditor.untitled'), unavailableNames)
       : nextDetails.name;
-    return customTypeService.saveType({ ...nextDetails, name });
+    await customTypeService.saveType({ ...nextDetails, name });
+    setSaveError(undefined);
+  }
+
+  function startSave(nextDetails: TypeDetails): void {
+    saveDetails(nextDetails).catch(error =>
+      setSaveError(getErrorMessage(describeError(error))),
+    );
   }
 
   function updateDetails(update: Partial<TypeDetails>): void {
     const nextDetails = { ...details, ...update };
     setDetails(nextDetails);
     if (storedType !== undefined || nextDetails.name !== '') {
-      runAction(() => saveDetails(nextDetails));
+      startSave(nextDetails);
     }
   }
 
@@ -76,6 +86,8 @@ export function useTypeDraft(
     details,
     storedType,
     nameError: getNameError(details.name),
+    saveError,
+    retrySave: () => startSave(details),
     updateDetails,
     ensureStored: () => saveDetails(details),
   };

@@ -44,7 +44,7 @@ export function useTypeEditorViewModel(
   const { showSnackbar } = useSnackbar();
   const runAction = useActionRunner();
   const draft = useTypeDraft(params, allTypes);
-  const { details, storedType, nameError } = draft;
+  const { details, storedType, nameError, saveError } = draft;
   const { id: typeId, universeId } = details;
   const universe = useListUniversesQuery().data?.find(
     ({ id }) => id === universeId,
@@ -56,7 +56,8 @@ export function useTypeEditorViewModel(
   const isNew = params.typeId === undefined;
 
   usePreventRemove(
-    storedType !== undefined && nameError !== undefined,
+    saveError !== undefined ||
+      (storedType !== undefined && nameError !== undefined),
     ({ data }) => {
       if (pendingNavigation.current !== null) {
         navigation.dispatch(data.action);
@@ -81,7 +82,8 @@ export function useTypeEditorViewModel(
   }
 
   async function discardAndLeave(): Promise<void> {
-    if (isNew) {
+    // After a failed save the deletion would fail too, and the user could not leave.
+    if (isNew && saveError === undefined) {
       await customTypeService.deleteType(typeId);
     }
     const action = blockedAction.current;
