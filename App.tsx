@@ -51,7 +51,11 @@ function AppContent({ platform, loadServices }: AppProps): ReactElement {
   return (
     <ThemeProvider colorScheme={systemColorScheme}>
       {startup.status === 'failed' ? (
-        <RecoveryScreen error={startup.error} onRetry={retryStartup} />
+        <RecoveryScreen
+          platform={platform}
+          error={startup.error}
+          onRetry={retryStartup}
+        />
       ) : (
         <StartupScreen />
       )}

@@ -1,4 +1,9 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import {
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { App } from '../App';
 import { useTheme } from '../src/components';
 import { appearancePreference } from '../src/models/preferences';
@@ -24,6 +29,7 @@ async function renderAfterFailedStart() {
     .mockRejectedValueOnce(new Error('database or disk is full'))
     .mockResolvedValue(services);
   render(<App platform={platform} loadServices={loadServices} />);
+  return platform;
 }
 
 test('opens on the Universes tab once sign-in was skipped', async () => {
@@ -65,4 +71,18 @@ test('starts when Retry opens the database', async () => {
   expect(
     await screen.findByRole('heading', { name: 'Universes' }),
   ).toBeVisible();
+});
+
+test('Save a copy shares the files of a database that fails to open', async () => {
+  const { shareSheet } = await renderAfterFailedStart();
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Save a copy' }),
+  );
+
+  await waitFor(() =>
+    expect(shareSheet.sharedFiles).toMatchObject([
+      { fileName: 'Asterism-recovery.zip' },
+    ]),
+  );
 });

@@ -17,6 +17,7 @@ import type { BrowserStorage } from './browserStorage';
 import { browserViewCapture } from './browserViewCapture';
 import { BrowserWebView } from './BrowserWebView';
 import { createBrowserClipboard } from './createBrowserClipboard';
+import { createBrowserDatabaseFiles } from './createBrowserDatabaseFiles';
 import { createBrowserFileStorage } from './createBrowserFileStorage';
 import { createBrowserSqlDriver } from './createBrowserSqlDriver';
 import { getServerUrl } from './getServerUrl';
@@ -29,6 +30,7 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
     clipboard: createBrowserClipboard(),
     clock: { getTime: () => Date.now() },
     crashReporter: noopCrashReporter,
+    databaseFiles: createBrowserDatabaseFiles(storage),
     DatePicker: BrowserDatePicker,
     deepLinks: browserDeepLinks,
     deviceCalendar: browserDeviceCalendar,

@@ -40,6 +40,7 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
     clipboard: createMemoryClipboard(),
     clock: { getTime: () => Date.now() },
     crashReporter: noopCrashReporter,
+    databaseFiles: { listFiles: async () => [] },
     DatePicker: NodeDatePicker,
     deepLinks: new MemoryDeepLinks(),
     deviceCalendar: new MemoryDeviceCalendar(),

@@ -3,6 +3,7 @@ import type { BundledVideos } from './BundledVideos';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { CrashReporter } from './CrashReporter';
+import type { DatabaseFiles } from './DatabaseFiles';
 import type { DatePicker } from './DatePicker';
 import type { DeepLinks } from './DeepLinks';
 import type { DeviceCalendar } from './DeviceCalendar';
@@ -29,6 +30,7 @@ export interface Platform {
   clipboard: Clipboard;
   clock: Clock;
   crashReporter: CrashReporter;
+  databaseFiles: DatabaseFiles;
   DatePicker: DatePicker;
   deepLinks: DeepLinks;
   deviceCalendar: DeviceCalendar;

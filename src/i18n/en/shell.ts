@@ -17,5 +17,9 @@ export const shell = {
     title: 'Your data couldn’t be opened',
     message:
       'Nothing has been deleted. Check that this device has free storage and that Asterism is up to date, then try again.',
+    copyHint:
+      'If Retry doesn’t help, save a copy of your files for repair. Then reinstall Asterism, and sign in or restore a backup.',
+    saveCopy: 'Save a copy',
+    copyFailed: 'The copy wasn’t saved',
   },
 } as const;

@@ -13,6 +13,7 @@ import { KeychainStorage } from './KeychainStorage';
 import { nativeBilling } from './nativeBilling';
 import { nativeBundledVideos } from './nativeBundledVideos';
 import { nativeClipboard } from './nativeClipboard';
+import { nativeDatabaseFiles } from './nativeDatabaseFiles';
 import { nativeDeepLinks } from './nativeDeepLinks';
 import { nativeDeviceCalendar } from './nativeDeviceCalendar';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
@@ -43,6 +44,7 @@ export function createNativePlatform({
     crashReporter: sentryDsn
       ? new SentryCrashReporter(sentryDsn)
       : noopCrashReporter,
+    databaseFiles: nativeDatabaseFiles,
     DatePicker:
       OperatingSystem.OS === 'android' ? AndroidDatePicker : IosDatePicker,
     deepLinks: nativeDeepLinks,

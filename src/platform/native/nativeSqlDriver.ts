@@ -4,7 +4,7 @@ import SQLite, {
 } from 'react-native-sqlite-storage';
 import type { SqlDriver, SqlRow, SqlValue } from '../SqlDriver';
 
-const DATABASE_NAME = 'asterism.db';
+export const DATABASE_NAME = 'asterism.db';
 
 // This adapter uses the library's callback API. In promise mode, `openDatabase`
 // resolves before the database is open and drops a failure.

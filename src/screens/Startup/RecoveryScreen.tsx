@@ -1,22 +1,56 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppBar, ErrorPlaceholder, Screen } from '../../components';
+import {
+  AppBar,
+  AppText,
+  Button,
+  ErrorPlaceholder,
+  Notice,
+  Screen,
+} from '../../components';
+import type { Platform } from '../../platform/Platform';
 import type { ErrorDescription } from '../../store/describeError';
+import { useRecoveryViewModel } from './viewmodel/useRecoveryViewModel';
 
 interface RecoveryScreenProps {
+  platform: Platform;
   error: ErrorDescription;
   onRetry: () => void;
 }
 
 /** Shown when the database fails to open or migrate. The database file is left as it is. */
 export function RecoveryScreen({
+  platform,
   error,
   onRetry,
 }: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation();
+  const { isCopying, copyError, saveCopy } = useRecoveryViewModel(platform);
+  const footer = (
+    <>
+      {copyError === undefined ? (
+        <AppText variant="secondary" color="textSecondary">
+          {t('shell.startupError.copyHint')}
+        </AppText>
+      ) : (
+        <Notice
+          tone="error"
+          title={t('shell.startupError.copyFailed')}
+          message={copyError}
+        />
+      )}
+      <Button
+        label={t('shell.startupError.saveCopy')}
+        icon="tray-arrow-down"
+        variant="outlined"
+        isLoading={isCopying}
+        onPress={saveCopy}
+      />
+    </>
+  );
 
   return (
-    <Screen header={<AppBar title={t('shell.appName')} />}>
+    <Screen header={<AppBar title={t('shell.appName')} />} footer={footer}>
       <ErrorPlaceholder
         title={t('shell.startupError.title')}
         message={t(error.messageKey, error.messageValues)}

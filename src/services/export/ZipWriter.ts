@@ -40,9 +40,34 @@ export class ZipWriter {
   }
 
   /** Compresses the text that `operation` writes, and resolves to its result. */
-  async addTextStream<Result>(
+  addTextStream<Result>(
     path: string,
     operation: (writeText: (text: string) => Promise<void>) => Promise<Result>,
+  ): Promise<Result> {
+    return this.addByteStream(path, async writeBytes => {
+      let batch = '';
+
+      function writeBatch(): Promise<void> {
+        const bytes = strToU8(batch);
+        batch = '';
+        return writeBytes(bytes);
+      }
+
+      const result = await operation(async text => {
+        batch += text;
+        if (batch.length >= TEXT_BATCH_LENGTH) {
+          await writeBatch();
+        }
+      });
+      await writeBatch();
+      return result;
+    });
+  }
+
+  /** Compresses the bytes that `operation` writes, and resolves to its result. */
+  async addByteStream<Result>(
+    path: string,
+    operation: (writeBytes: ZipOutput['writeBytes']) => Promise<Result>,
   ): Promise<Result> {
     const { output } = this;
     const entry = await this.startEntry({
@@ -57,11 +82,8 @@ export class ZipWriter {
     const deflater = new Deflate({ level: COMPRESSION_LEVEL }, chunk =>
       chunks.push(chunk),
     );
-    let batch = '';
 
-    function compressBatch(isLast: boolean): Promise<void> {
-      const bytes = strToU8(batch);
-      batch = '';
+    function compressBytes(bytes: Uint8Array, isLast: boolean): Promise<void> {
       entry.size += bytes.length;
       entry.checksum = computeCrc32(bytes, entry.checksum);
       deflater.push(bytes, isLast);
@@ -70,13 +92,8 @@ export class ZipWriter {
       return output.writeBytes(compressedBytes);
     }
 
-    const result = await operation(async text => {
-      batch += text;
-      if (batch.length >= TEXT_BATCH_LENGTH) {
-        await compressBatch(false);
-      }
-    });
-    await compressBatch(true);
+    const result = await operation(bytes => compressBytes(bytes, false));
+    await compressBytes(new Uint8Array(), true);
     await output.writeBytes(encodeDescriptor(entry));
     return result;
   }
