@@ -28,5 +28,5 @@ test('search from Universe Home is focused and covers that universe only', async
   await expect(page.getByRole('searchbox')).toBeFocused();
   await page.keyboard.type('glaze');
 
-  await expect(page.getByText('3 results in Studio')).toBeVisible();
+  await expect(page.getByText('4 results in Studio')).toBeVisible();
 });
