@@ -9,7 +9,8 @@ export interface SqlStatement {
 interface BrowserStorageSchema extends DBSchema {
   files: { key: string; value: Uint8Array };
   secrets: { key: string; value: string };
-  sqlSnapshot: { key: 'latest'; value: Uint8Array };
+  /** A Blob, because Chromium refuses a byte array the size of a database of 100,000 objects. */
+  sqlSnapshot: { key: 'latest'; value: Blob };
   /** One entry per transaction that was committed after the snapshot. */
   sqlJournal: { key: number; value: SqlStatement[] };
 }
@@ -17,20 +18,34 @@ interface BrowserStorageSchema extends DBSchema {
 /** The IndexedDB database that holds everything a phone would store on disk. */
 export type BrowserStorage = IDBPDatabase<BrowserStorageSchema>;
 
-const STORAGE_NAME = 'asterism-preview';
+export const STORAGE_NAME = 'asterism-preview';
+
+export const STORE_DEFINITIONS = [
+  { name: 'files', autoIncrement: false },
+  { name: 'secrets', autoIncrement: false },
+  { name: 'sqlSnapshot', autoIncrement: false },
+  { name: 'sqlJournal', autoIncrement: true },
+] as const;
 
 export async function openBrowserStorage(): Promise<BrowserStorage> {
   const storage = await openDB<BrowserStorageSchema>(STORAGE_NAME, 1, {
     upgrade(database) {
-      database.createObjectStore('files');
-      database.createObjectStore('secrets');
-      database.createObjectStore('sqlSnapshot');
-      database.createObjectStore('sqlJournal', { autoIncrement: true });
+      for (const { name, autoIncrement } of STORE_DEFINITIONS) {
+        database.createObjectStore(name, { autoIncrement });
+      }
     },
   });
   // An open connection would block `eraseBrowserStorage`.
   storage.addEventListener('versionchange', () => storage.close());
   return storage;
+}
+
+/** Returns no bytes before the first start. */
+export async function readSnapshot(
+  storage: BrowserStorage,
+): Promise<Uint8Array> {
+  const snapshot = await storage.get('sqlSnapshot', 'latest');
+  return new Uint8Array(await new Response(snapshot).arrayBuffer());
 }
 
 /** Deletes all data. A running app loses its connection and must be reloaded. */

@@ -1,7 +1,7 @@
 import initSqlJs, { type Database } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 import type { SqlDriver } from '../../src/platform/SqlDriver';
-import type { BrowserStorage } from './browserStorage';
+import { readSnapshot, type BrowserStorage } from './browserStorage';
 import {
   executeStatement,
   JournalingSqlConnection,
@@ -15,9 +15,7 @@ export function createBrowserSqlDriver(storage: BrowserStorage): SqlDriver {
   return {
     async openConnection() {
       const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
-      const database = new sqlJs.Database(
-        await storage.get('sqlSnapshot', 'latest'),
-      );
+      const database = new sqlJs.Database(await readSnapshot(storage));
       await checkpointJournal(database, storage);
       return new JournalingSqlConnection(database, statements =>
         storage.add('sqlJournal', statements),
@@ -34,12 +32,13 @@ async function checkpointJournal(
   const statements = (await storage.getAll('sqlJournal')).flat();
   statements.forEach(statement => executeStatement(database, statement));
 
+  const snapshot = new Blob([database.export() as Uint8Array<ArrayBuffer>]);
   const transaction = storage.transaction(
     ['sqlSnapshot', 'sqlJournal'],
     'readwrite',
   );
   await Promise.all([
-    transaction.objectStore('sqlSnapshot').put(database.export(), 'latest'),
+    transaction.objectStore('sqlSnapshot').put(snapshot, 'latest'),
     transaction.objectStore('sqlJournal').clear(),
     transaction.done,
   ]);
