@@ -47,3 +47,7 @@ def test_omits_credentials_from_a_validation_error():
         Settings(database_url="mysql://user:secret@localhost/example")
 
     assert "secret" not in str(error_info.value)
+
+
+def test_limits_an_account_to_5_gib_by_default():
+    assert Settings().storage_quota_bytes == 5 * 1024**3

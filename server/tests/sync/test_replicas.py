@@ -6,6 +6,7 @@ import psycopg
 from httpx2 import TransportError
 
 from dev.server_process import wait_until
+from tests.support.database import simulate_outage
 from tests.support.devices import Device, collect_ids, create_records
 
 
@@ -80,3 +81,16 @@ def test_a_push_that_is_killed_before_its_commit_can_be_retried(start_server, de
     device.push_records(*records)
 
     assert device.pull_records(cursor) == records
+
+
+def test_two_processes_resume_after_a_database_outage(start_server, device, database_url):
+    first, second = [Device(start_server().client, device.token) for _ in range(2)]
+    acknowledged_record, retried_record = create_records(2)
+    first.push_records(acknowledged_record)
+    with simulate_outage(database_url):
+        refused_response = second.post_sync([retried_record])
+
+    second.push_records(retried_record)
+
+    assert refused_response.status_code == 503
+    assert first.pull_records() == [acknowledged_record, retried_record]

@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
-import { foldText } from '../../models/text';
+import { MAX_EXPRESSION_LENGTH } from '../../models/limits';
+import { countCharacters, foldText } from '../../models/text';
 import { getExpectation } from './expectations';
 import { loadFieldCatalog } from './FieldCatalog';
 import type { QueryRequest } from './resolver';
@@ -100,6 +101,9 @@ export async function listSuggestions(
   sql: SqlExecutor,
   { text, universeId, cursorOffset }: SuggestionRequest,
 ): Promise<QuerySuggestion[]> {
+  if (countCharacters(text) > MAX_EXPRESSION_LENGTH) {
+    return [];
+  }
   const tokens = tokenizeQuery(text).filter(
     ({ start }) => start < cursorOffset,
   );
