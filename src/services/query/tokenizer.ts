@@ -112,7 +112,8 @@ export function tokenizeQuery(text: string): Token[] {
     const nameKind = isSymbol(tokens.at(-1), 'SELECT') ? 'type' : 'field';
     const content = readToken(text, start, nameKind);
     const end = start + content.text.length;
-    tokens.push({ ...content, start, end });
+    // A spread would dominate the time for a long run of one-character tokens.
+    tokens.push(Object.assign(content, { start, end }));
     start = end;
   }
   return tokens;
