@@ -21,7 +21,7 @@ function loadServices() {
   return servicesPromise;
 }
 
-// Only the nearest reminders are scheduled, so each delivery makes room for another.
+// Only the nearest reminders are scheduled, so each delivery frees a slot for another.
 platform.notifications.subscribeToDeliveries(REMINDER_CATEGORY, async () =>
   reconcileReminders(await loadServices(), platform),
 );

@@ -12,7 +12,7 @@ interface RowListProps<Item> {
   header?: ReactElement;
   footer?: ReactElement;
   inset?: DividerInset;
-  /** Leaves room for an `AddButton` under the last row. */
+  /** Leaves space for an `AddButton` under the last row. */
   hasAddButton?: boolean;
   /** The list scrolls to its top when this value changes. */
   scrollResetKey?: string;

@@ -10,7 +10,7 @@ export const directoryReferenceSchema = z.object({
 
 export type DirectoryReference = z.infer<typeof directoryReferenceSchema>;
 
-/** The permission was revoked or the directory is gone, so the user must pick it again. */
+/** The permission was revoked or the directory is missing, so the user must pick it again. */
 export class DirectoryAccessError extends UserFacingError {
   constructor(reason: string) {
     super(

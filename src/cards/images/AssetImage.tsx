@@ -11,7 +11,7 @@ interface AssetImageProps {
   /** Omit it when an enclosing control names the image. */
   label?: string;
   resizeMode?: 'cover' | 'contain';
-  /** For a frame that has room for a status icon but not for its message. */
+  /** For a frame that has space for a status icon but not for its message. */
   isThumbnail?: boolean;
   /** Sizes the frame, which the image fills. */
   style?: StyleProp<ViewStyle>;

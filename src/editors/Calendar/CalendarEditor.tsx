@@ -41,7 +41,7 @@ export function CalendarEditor(props: EditorProps<CalendarBody>): ReactElement {
     },
   ];
 
-  // The month scrolls with the agenda, which would otherwise have no room on a small phone.
+  // The month scrolls with the agenda, which would otherwise have no space on a small phone.
   return (
     <FullScreenLayout
       {...props}

@@ -37,7 +37,7 @@ export interface StepContext extends StepServices {
   runRead: DataStore['runRead'];
   /**
    * Adds the replaced versions to History, and rolls back after the timeout.
-   * To stay atomic, a step calls it once, as the last thing that it awaits.
+   * To stay atomic, a step calls it once, in its last `await`.
    */
   runWrite: DataStore['runWrite'];
 }

@@ -21,7 +21,7 @@ function listElements({ typeId, body }: DataObject): { id: string }[] {
   }
 }
 
-/** What still exists of the things that some steps name. */
+/** The targets of some steps that still exist. */
 export class TargetCatalog {
   /** Live objects only. */
   readonly objectsById: ReadonlyMap<string, DataObject>;

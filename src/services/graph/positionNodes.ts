@@ -37,7 +37,7 @@ function getRingPoint(
   };
 }
 
-/** Gives each neighbour a sector with room for its children, so that branches do not cross. */
+/** Gives each neighbour a sector with space for its children, so that branches do not cross. */
 function listTargets([center, ...nodes]: TreeNode[]): Omit<
   Body,
   keyof Point

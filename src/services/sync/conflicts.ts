@@ -17,7 +17,7 @@ function getTitle(conflict: SyncRecord): string {
   return parsed ? RECORD_DEFINITIONS[parsed.kind].getTitle(parsed.model) : '';
 }
 
-/** A conflict record never changes, so one that this device already knows is ignored. */
+/** A conflict record never changes, so one that this device already stores is ignored. */
 export async function storeConflicts(
   { sql, changes, currentTime, deviceId }: WriteTransaction,
   conflicts: readonly SyncRecord[],

@@ -46,7 +46,7 @@ export class PinLayer {
     }
   }
 
-  /** A label without room in `space` is hidden, unless its pin is selected. */
+  /** A label that does not fit in `space` is hidden, unless its pin is selected. */
   layOutPins(space: ScreenSpace): void {
     const placements = this.listMarkers()
       .sort((left, right) => Number(right.isSelected) - Number(left.isSelected))

@@ -5,7 +5,7 @@ import type { PageMessage } from './protocol';
 
 /** In CSS pixels. About twice a step's drawn height, so that a finger can choose one precisely. */
 const DRAG_DISTANCE_PER_STEP = 12;
-/** With less room than this above the note, the pitch label goes below the frame. */
+/** With less space than this above the note, the pitch label goes below the frame. */
 const LABEL_CLEARANCE = 56;
 
 interface Drag {

@@ -36,7 +36,7 @@ const COLUMN_WIDTH = 27;
 const SHORT_COLUMN_WIDTH = 21;
 const MEASURE_PADDING = 16;
 const MIN_MEASURE_WIDTH = 80;
-/** The room that an incomplete measure leaves for the next tap. */
+/** The space that an incomplete measure leaves for the next tap. */
 const ENTRY_WIDTH = 64;
 
 export interface MeasureBox {

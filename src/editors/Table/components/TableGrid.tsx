@@ -58,7 +58,7 @@ export function TableGrid({ viewModel }: TableViewProps): ReactElement {
   const selectedFrame = layout.frames.find(
     ({ column }) => column.id === selection?.columnId,
   );
-  // On a small phone, the keyboard leaves room for either the totals or a row.
+  // On a small phone, the keyboard leaves space for either the totals or a row.
   const isKeyboardVisible = useIsKeyboardVisible();
   const rowsHeight = rows.length * layout.rowHeight;
 

@@ -8,7 +8,7 @@ import { createStyles } from './styles/RelationRow.styles';
 import type { PanelObject, RelationHandlers } from './types';
 import { useRelationLabel } from './viewmodel/useRelationLabel';
 
-/** At normal text size. A longer custom relation is truncated, to leave room for the title. */
+/** At normal text size. A longer custom relation is truncated, to leave space for the title. */
 const MAX_PILL_WIDTH = 116;
 
 interface RelationRowProps extends Pick<RelationHandlers, 'onOpenObject'> {

@@ -10,7 +10,7 @@ import type { SearchMode } from '../../../models/recentSearches';
 import { createStyles } from '../styles/panel.styles';
 import { PanelSection } from './PanelSection';
 
-/** In a shorter window the keyboard would leave no room for results. */
+/** In a shorter window the keyboard would leave no space for results. */
 const MIN_WINDOW_HEIGHT_WITH_KEYBOARD = 700;
 
 interface ModeSwitchProps {
