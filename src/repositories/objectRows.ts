@@ -22,7 +22,12 @@ const ATTRIBUTE_COLUMNS = `objects.row_id, objects.id, objects.created_at, objec
   objects.is_pinned, objects.title, objects.fields`;
 
 // These bodies keep the ids of deleted members, so their stored summaries cannot hold a count.
-const MEMBER_COUNT = `CASE WHEN objects.type_id IN ('board', 'grid', 'hierarchy', 'list') THEN (
+// For an IN list, SQLite would build a temporary index on each run of the statement.
+const HAS_MEMBERS = ['board', 'grid', 'hierarchy', 'list']
+  .map(typeId => `objects.type_id = '${typeId}'`)
+  .join(' OR ');
+
+const MEMBER_COUNT = `CASE WHEN ${HAS_MEMBERS} THEN (
   SELECT count(*) FROM object_references AS membership
   CROSS JOIN objects AS live_member ON live_member.id = membership.target_id
   WHERE membership.object_row_id = objects.row_id AND membership.origin = 'container'
