@@ -97,9 +97,11 @@ test('returns to the edited text after signing in again on a 401', async ({
   await seedObject(app, SHOPPING);
   await device.syncNow();
   await openRecentObject(app, 'Shopping');
-  memoryServer.setSwitches({ refusalStatus: 401 });
-
+  // While offline, no background sync can meet the 401 before the edit.
+  memoryServer.setSwitches({ isOffline: true });
   await device.getTextbox('Text').fill('lentils');
+
+  memoryServer.setSwitches({ isOffline: false, refusalStatus: 401 });
   await expect(page.getByText('You were signed out')).toBeVisible();
   expect(await device.countDirtyRecords()).toBe(1);
   memoryServer.setSwitches({ refusalStatus: null });

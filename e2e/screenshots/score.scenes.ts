@@ -24,10 +24,17 @@ defineScene('minuet', async ({ app, page, captureScreen }) => {
 
 defineScene('notation', async ({ app, page, captureScreen }) => {
   const notes = [
-    ...parseStaff('treble', 'r/8 Eb5/16 F#5/16 G5/8. A5/16 C6/4 C4+Eb4+G4/2 r/4 B4/8 B4/8 Bb4/2.'),
+    ...parseStaff(
+      'treble',
+      'r/8 Eb5/16 F#5/16 G5/8. A5/16 C6/4 C4+Eb4+G4/2 r/4 B4/8 B4/8 Bb4/2.',
+    ),
     ...parseStaff('bass', 'r/1 C2+G2/2. Ab2/4'),
   ];
-  await seedObject(app, { typeId: 'score', title: 'Study', body: { keySignature: -3, timeSignature: '4/4', notes } });
+  await seedObject(app, {
+    typeId: 'score',
+    title: 'Study',
+    body: { keySignature: -3, timeSignature: '4/4', notes },
+  });
   await openRecentObject(app, 'Study');
   await tapButtons(page, 'Note names');
   await new ScoreDriver(page).waitForStaves();

@@ -26,6 +26,8 @@ export class ScoreDriver {
       }),
     );
     const y = lines[0].y + (lines[1].y - lines[0].y) * lineOffset;
-    await this.page.locator('iframe').tap({ position: { x: x ?? lines[0].right - 8, y } });
+    await this.page
+      .locator('iframe')
+      .tap({ position: { x: x ?? lines[0].right - 8, y } });
   }
 }

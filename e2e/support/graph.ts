@@ -4,7 +4,11 @@ import { openSample, tapButtons } from './containers';
 export async function openSampleGraph(app: AppDriver) {
   const { objectIds } = await app.loadSampleData();
   await app.evaluate(
-    ({ services }, objectId) => services.objectService.updateObject(objectId, object => ({ ...object, isPinned: true })),
+    ({ services }, objectId) =>
+      services.objectService.updateObject(objectId, object => ({
+        ...object,
+        isPinned: true,
+      })),
     objectIds['Send logo concepts'],
   );
   await openSample(app, 'Studio', 'Send logo concepts');
