@@ -18,7 +18,7 @@ export const shell = {
     message:
       'Nothing has been deleted. Check that this device has free storage and that Asterism is up to date, then try again.',
     copyHint:
-      'If Retry doesn’t help, save a copy of your files for repair. Then reinstall Asterism, and sign in or restore a backup.',
+      'If nothing helps, save a copy of your files for repair. Reinstalling deletes everything that isn’t synced or in a backup.',
     saveCopy: 'Save a copy',
     copyFailed: 'The copy wasn’t saved',
   },
