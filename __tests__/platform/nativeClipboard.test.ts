@@ -3,7 +3,7 @@ import { AppState, Platform } from 'react-native';
 import { nativeClipboard } from '../../src/platform/native/nativeClipboard';
 
 jest.mock('react-native', () => ({
-  AppState: { addEventListener: jest.fn() },
+  AppState: { addEventListener: jest.fn(() => ({ remove: jest.fn() })) },
   Platform: {},
 }));
 jest.mock('@react-native-clipboard/clipboard', () => ({
