@@ -13,6 +13,8 @@ export type TouchTarget = Point | Locator;
 const LONG_PRESS_DURATION_MS = 700;
 const MOVE_STEP_COUNT = 15;
 const FRAME_DURATION_MS = 16;
+/** A finger that lifts in motion starts a fling, and Chromium discards the tap that stops one. */
+const FLING_PREVENTION_DELAY_MS = 150;
 const PINCH_START_RADIUS = 50;
 
 /** Sends trusted touch input through the DevTools protocol; Playwright itself only taps. */
@@ -102,6 +104,7 @@ export class TouchDriver {
       await this.dispatchTouches('touchMove', points);
       await sleep(FRAME_DURATION_MS);
     }
+    await sleep(FLING_PREVENTION_DELAY_MS);
   }
 
   private async dispatchTouches(
