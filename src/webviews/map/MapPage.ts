@@ -73,6 +73,7 @@ export class MapPage {
       attributionControl: false,
       zoomControl: false,
       tapHold: false,
+      trackResize: false,
     });
     const baseLayer = new BaseLayer(data.layers);
     this.pinLayer = new PinLayer(this.map, pinId =>
@@ -83,7 +84,8 @@ export class MapPage {
 
     this.map.on('moveend', () => this.handleViewChange());
     this.map.on('click', ({ latlng }) => this.handleClick(latlng));
-    // Android can load a page before its view has a size.
+    // A page can load before its view has a size, and the window reports no first resize.
+    new ResizeObserver(() => this.map.invalidateSize()).observe(container);
     this.map.on('resize', ({ oldSize }) => {
       if (oldSize.x === 0 || oldSize.y === 0) {
         this.fitPins(false);
