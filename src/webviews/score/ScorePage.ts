@@ -58,7 +58,7 @@ export class ScorePage {
     this.scroller.addEventListener('click', event =>
       sendMessage(this.resolveClick(pointerDownEvent ?? event)),
     );
-    window.addEventListener('resize', () => this.renderScore());
+    new ResizeObserver(() => this.renderScore()).observe(this.scroller);
   }
 
   showScore(state: HostMessage): void {
