@@ -8,7 +8,7 @@ import { layOutSystems } from '../../../src/webviews/score/systems';
 import { createScore } from '../../support/scores';
 
 /** The treble staff has B4 at x=100 and a rest at x=160, both on its middle line at y=70. */
-function tapAt(x: number, y: number, selectedId: string | null = null) {
+function tapPoint(x: number, y: number, selectedId: string | null = null) {
   const [system] = layOutSystems(createScore('B4/4 r/4'), 390);
   const [note, rest] = system.boxes[0].measure.treble;
   const columns: Column[] = [
@@ -39,7 +39,7 @@ describe.each([
     );
 
   test.each(cases)('a tap at y=%i places %s', (y, expected) => {
-    const { placement } = tapAt(300, y) as { placement: Placement };
+    const { placement } = tapPoint(300, y) as { placement: Placement };
 
     const { pitch, octave } = getStaffPitch(placement.step);
     expect([placement.clef, `${pitch}${octave}`]).toEqual([clef, expected]);
@@ -47,15 +47,15 @@ describe.each([
 });
 
 test('a tap beside a note head selects it', () => {
-  expect(tapAt(112, 76)).toEqual({ type: 'select', noteId: 'treble-0-0' });
+  expect(tapPoint(112, 76)).toEqual({ type: 'select', noteId: 'treble-0-0' });
 });
 
 test('a tap on a rest selects it', () => {
-  expect(tapAt(160, 80)).toEqual({ type: 'select', noteId: 'treble-1-0' });
+  expect(tapPoint(160, 80)).toEqual({ type: 'select', noteId: 'treble-1-0' });
 });
 
 test('a tap on the selected rest places a note there', () => {
-  expect(tapAt(160, 70, 'treble-1-0')).toMatchObject({
+  expect(tapPoint(160, 70, 'treble-1-0')).toMatchObject({
     placement: { target: { kind: 'merge', chordIndex: 1 } },
   });
 });
@@ -66,5 +66,5 @@ test.each([
   ['between two notes', 130, 60, { kind: 'insert', chordIndex: 1 }],
   ['in the unused time', 300, 60, { kind: 'append', measureIndex: 0 }],
 ])('resolves a tap %s', (_, x, y, target) => {
-  expect(tapAt(x, y)).toMatchObject({ placement: { target } });
+  expect(tapPoint(x, y)).toMatchObject({ placement: { target } });
 });

@@ -61,34 +61,38 @@ function interleaveKeys(
 function mergeArrays(
   baseElements: unknown[],
   preferredElements: unknown[],
-  otherElements: unknown[],
+  concurrentElements: unknown[],
 ): unknown[] {
   const base = indexElements(baseElements);
   const preferred = indexElements(preferredElements);
-  const other = indexElements(otherElements);
-  if (base === null || preferred === null || other === null) {
+  const concurrent = indexElements(concurrentElements);
+  if (base === null || preferred === null || concurrent === null) {
     return preferredElements;
   }
   const keys = isReordered(base, preferred)
-    ? interleaveKeys(preferred, other)
-    : interleaveKeys(other, preferred);
+    ? interleaveKeys(preferred, concurrent)
+    : interleaveKeys(concurrent, preferred);
   // An element that either side removed stays removed.
   return keys
-    .filter(key => !base.has(key) || (preferred.has(key) && other.has(key)))
-    .map(key => mergeValues(base.get(key), preferred.get(key), other.get(key)));
+    .filter(
+      key => !base.has(key) || (preferred.has(key) && concurrent.has(key)),
+    )
+    .map(key =>
+      mergeValues(base.get(key), preferred.get(key), concurrent.get(key)),
+    );
 }
 
 function mergeProperties(
   base: JsonObject,
   preferred: JsonObject,
-  other: JsonObject,
+  concurrent: JsonObject,
 ): JsonObject {
-  const entries = Object.keys({ ...preferred, ...other }).map(key => [
+  const entries = Object.keys({ ...preferred, ...concurrent }).map(key => [
     key,
     mergeValues(
       getOwnValue(base, key),
       getOwnValue(preferred, key),
-      getOwnValue(other, key),
+      getOwnValue(concurrent, key),
       key === PROSE_KEY,
     ),
   ]);
@@ -98,43 +102,51 @@ function mergeProperties(
 function mergeValues(
   base: unknown,
   preferred: unknown,
-  other: unknown,
+  concurrent: unknown,
   isProse = false,
 ): unknown {
-  if (isJsonEqual(base, other)) {
+  if (isJsonEqual(base, concurrent)) {
     return preferred;
   }
-  if (Array.isArray(base) && Array.isArray(preferred) && Array.isArray(other)) {
+  if (
+    Array.isArray(base) &&
+    Array.isArray(preferred) &&
+    Array.isArray(concurrent)
+  ) {
     return isJsonEqual(base, preferred)
-      ? other
-      : mergeArrays(base, preferred, other);
+      ? concurrent
+      : mergeArrays(base, preferred, concurrent);
   }
-  if (isJsonObject(base) && isJsonObject(preferred) && isJsonObject(other)) {
-    return mergeProperties(base, preferred, other);
+  if (
+    isJsonObject(base) &&
+    isJsonObject(preferred) &&
+    isJsonObject(concurrent)
+  ) {
+    return mergeProperties(base, preferred, concurrent);
   }
   if (isJsonEqual(base, preferred)) {
-    return other;
+    return concurrent;
   }
   if (
     isProse &&
     typeof base === 'string' &&
     typeof preferred === 'string' &&
-    typeof other === 'string'
+    typeof concurrent === 'string'
   ) {
-    return mergeText(base, preferred, other);
+    return mergeText(base, preferred, concurrent);
   }
   return preferred;
 }
 
 /**
  * A three-way merge of two descendants of `base`. Where both changed the same
- * value, `preferred` wins. Parts that `other` did not change keep their
+ * value, `preferred` wins. Parts that `concurrent` did not change keep their
  * identity, so memoized components do not render again.
  */
 export function mergeObjects(
   base: DataObject,
   preferred: DataObject,
-  other: DataObject,
+  concurrent: DataObject,
 ): DataObject {
-  return mergeValues(base, preferred, other) as DataObject;
+  return mergeValues(base, preferred, concurrent) as DataObject;
 }
