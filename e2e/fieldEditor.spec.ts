@@ -103,7 +103,7 @@ test('the extra field name "__proto__" is refused', async ({ page }) => {
 test('a renamed extra field keeps its value', async () => {
   await driver.openObject('Solaris');
 
-  await driver.getButton('Options for year').tap();
+  await driver.getButton('Actions for year').tap();
   await driver.getButton('Rename field').tap();
   await driver.getInput('Field name').fill('Released');
   await driver.getButton('Rename').tap();
@@ -114,7 +114,7 @@ test('a renamed extra field keeps its value', async () => {
 
 test('Undo restores a removed extra field', async () => {
   await driver.openObject('Solaris');
-  await driver.getButton('Options for year').tap();
+  await driver.getButton('Actions for year').tap();
   await driver.getButton('Remove field').tap();
   await expect(driver.getInput('year')).toHaveCount(0);
 

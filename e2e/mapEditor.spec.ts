@@ -164,7 +164,7 @@ test('a location that is picked on the map survives a reload', async ({
 }) => {
   await seedObject(app, { typeId: 'location', title: 'Oasis' });
   await openRecentObject(app, 'Oasis');
-  await tapButtons(page, 'Pick on map');
+  await tapButtons(page, 'Choose on map');
   await waitForMap(page);
 
   await touch.tap(page.locator('iframe'));

@@ -23,9 +23,9 @@ test('an edit that lost a conflict is restored on both devices', async ({
 
   await phone.app.openTab('Settings');
   await phone.getButton(/Conflicts 1 new/).tap();
-  await phone.getButton(/Shopping This phone/).tap();
+  await phone.getButton(/Shopping This device/).tap();
   await expect(phone.page.getByRole('dialog')).toContainText(
-    /This snapshot\s*lentils\s*Current version\s*rice/,
+    /This version\s*lentils\s*Current version\s*rice/,
   );
   await phone.getButton('Restore').tap();
 

@@ -73,7 +73,7 @@ test('a dragged field keeps its new position', async ({ page, touch }) => {
 test('a renamed option shows in the object that is open', async ({ page }) => {
   await driver.openTypeEditor();
 
-  await driver.getButton('Options for Stage').tap();
+  await driver.getButton('Actions for Stage').tap();
   await driver.getButton('Edit options').tap();
   await driver.getButton('Active').tap();
   await driver.getInput('Option name').fill('Current');
@@ -102,7 +102,7 @@ test('a number field changed to select keeps its value', async ({ page }) => {
 test('deleting a field that has values asks first', async ({ page }) => {
   await driver.openTypeEditor();
 
-  await driver.getButton('Options for Stage').tap();
+  await driver.getButton('Actions for Stage').tap();
   await driver.getButton('Delete field').tap();
 
   await expect(page.getByText('erased from 2 objects')).toBeVisible();

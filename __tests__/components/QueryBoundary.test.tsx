@@ -48,7 +48,7 @@ test('shows a general message for an unexpected error', () => {
   renderQuery({ error: { message: 'SQLITE_IOERR' } });
 
   expect(
-    screen.getByText('Something went wrong. Please try again.'),
+    screen.getByText('Something went wrong. Try again.'),
   ).toBeOnTheScreen();
 });
 

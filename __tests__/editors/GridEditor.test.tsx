@@ -94,7 +94,9 @@ test('an image over 20 MB is refused with a message', async () => {
   await pressButtons('Image');
 
   expect(
-    await screen.findByText('An image can be up to 20 MB.'),
+    await screen.findByText(
+      'An image can be up to 20 MB. Choose a smaller one.',
+    ),
   ).toBeOnTheScreen();
 });
 

@@ -39,7 +39,9 @@ test('a photo over 20 MB is rejected', async () => {
   await pressButton('Choose photo');
 
   expect(
-    await screen.findByText('An image can be up to 20 MB.'),
+    await screen.findByText(
+      'An image can be up to 20 MB. Choose a smaller one.',
+    ),
   ).toBeOnTheScreen();
 });
 
@@ -54,7 +56,9 @@ test('an image field shows the size error in its sheet', async () => {
   await pressButton('Replace');
 
   expect(
-    await screen.findByText('An image can be up to 20 MB.'),
+    await screen.findByText(
+      'An image can be up to 20 MB. Choose a smaller one.',
+    ),
   ).toBeOnTheScreen();
 });
 

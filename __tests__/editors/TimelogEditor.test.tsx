@@ -67,7 +67,9 @@ test('an edited session changes the total', async () => {
 test('explains an end before the start', async () => {
   await saveEndTime('08:00');
 
-  expect(screen.getByText('The end must be after the start')).toBeOnTheScreen();
+  expect(
+    screen.getByText('The end must be after the start.'),
+  ).toBeOnTheScreen();
 });
 
 test('deletes a session', async () => {

@@ -67,6 +67,6 @@ test('shows a general message for an unexpected error', async () => {
   await runActionInApp(() => Promise.reject(new Error('disk I/O error')));
 
   expect(
-    await screen.findByText('Something went wrong. Please try again.'),
+    await screen.findByText('Something went wrong. Try again.'),
   ).toBeOnTheScreen();
 });

@@ -10,7 +10,7 @@ async function chooseFile(context, content) {
     createMemoryDocument('Backup.zip', content),
   ]);
   await renderScreen(context, 'Restore');
-  await pressButton('Choose a file');
+  await pressButton('Choose file');
 }
 
 test('restores a backup beside its original under another name', async () => {

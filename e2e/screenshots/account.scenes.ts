@@ -123,7 +123,7 @@ defineScene(
     await device.signIn();
     await openRecentObject(app, SHOPPING.title);
     storeNewerFormat(memoryServer.getOrCreateAccount(EMAIL), objectId);
-    await page.getByText('Read-only on this phone').waitFor();
+    await page.getByText('Read-only on this device').waitFor();
     await captureScreen('read-only');
   },
 );

@@ -9,7 +9,7 @@ defineScene('new diagram', async ({ app, page, captureScreen }) => {
   await openRecentObject(app, 'Glaze process');
   await captureScreen('empty');
 
-  await tapButtons(page, 'Add a shape', /^Shape$/);
+  await tapButtons(page, 'Add shape', /^Shape$/);
   await captureScreen('shape-palette');
 
   await tapButtons(page, 'Ellipse', 'Edit text');

@@ -45,7 +45,7 @@ defineScene('custom type', async ({ app, captureScreen }) => {
   await driver.getButton('All icons').tap();
   await captureScreen('type-icons');
   await driver.getButton('Close').tap();
-  await driver.getButton('Options for Stage').tap();
+  await driver.getButton('Actions for Stage').tap();
   await driver.getButton('Edit options').tap();
   await driver.getInput('New option').waitFor();
   await captureScreen('type-options');

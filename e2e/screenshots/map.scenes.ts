@@ -14,7 +14,7 @@ defineScene('route', async ({ app, page, captureScreen }) => {
   await captureScreen('list');
 
   await tapButtons(page, 'Close', /^Open$/);
-  await page.getByRole('button', { name: 'Pick on map' }).waitFor();
+  await page.getByRole('button', { name: 'Choose on map' }).waitFor();
   await waitForMap(page);
   await captureScreen('location');
 });
@@ -60,7 +60,7 @@ defineScene('new location', async ({ app, page, touch, captureScreen }) => {
   await openRecentObject(app, 'Workshop');
   await captureScreen('location-empty');
 
-  await tapButtons(page, 'Pick on map');
+  await tapButtons(page, 'Choose on map');
   await waitForMap(page);
   await touch.tap(page.locator('iframe'));
   await getPin(page, 'Workshop').waitFor();

@@ -14,7 +14,7 @@ export async function shareExport(page: Page) {
 
 export async function chooseBackup(page: Page, buffer: Buffer) {
   const pendingChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).tap();
+  await page.getByRole('button', { name: 'Choose file' }).tap();
   const chooser = await pendingChooser;
   await chooser.setFiles({
     name: 'Backup.zip',

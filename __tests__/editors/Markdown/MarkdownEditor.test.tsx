@@ -143,6 +143,6 @@ test('reports a link that no app opens', async () => {
   await page.sendMessage({ type: 'openUrl', url: 'tel:123' });
 
   expect(
-    await screen.findByText('No app on this phone can open that link.'),
+    await screen.findByText('No app on this device can open that link.'),
   ).toBeOnTheScreen();
 });

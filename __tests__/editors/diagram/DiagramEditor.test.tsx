@@ -34,7 +34,7 @@ test('the empty state adds the first shape', async () => {
     edges: [],
   });
 
-  await pressButtons('Add a shape');
+  await pressButtons('Add shape');
 
   expect((await readBody()).shapes).toMatchObject([{ kind: 'rectangle' }]);
 });

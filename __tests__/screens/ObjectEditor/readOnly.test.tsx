@@ -11,7 +11,7 @@ test('an open object turns read-only when a newer app writes it', async () => {
   storeNewerFormat(account, note.id);
   await act(() => phone.syncNow());
 
-  expect(await screen.findByText('Read-only on this phone')).toBeVisible();
+  expect(await screen.findByText('Read-only on this device')).toBeVisible();
   expect(await screen.findByText('Draft')).toBeVisible();
   expect(screen.queryByLabelText('Title')).toBeNull();
 });

@@ -31,7 +31,7 @@ test('choosing Off stops uploading', async () => {
 
   await user.press(screen.getByRole('radio', { name: 'Off' }));
 
-  await screen.findByText('Changes stay on this phone only.');
+  await screen.findByText('Changes stay on this device only.');
   await act(syncDevices);
   expect(await tablet.findTitle(note.id)).toBe('Draft');
 });
@@ -62,7 +62,7 @@ test('a failed sync counts the edits that wait', async () => {
   await pressButton(/Sync now/);
 
   expect(
-    await screen.findByText(/^1 change is safe on this phone/),
+    await screen.findByText(/^1 change is safe on this device/),
   ).toBeVisible();
 });
 

@@ -185,7 +185,7 @@ describe('the link', () => {
     await openUrl('asterism://sign-in?token=abc');
 
     expect(
-      await screen.findByText(/^Open the link on the phone that asked/),
+      await screen.findByText(/^Open the link on the device that asked/),
     ).toBeVisible();
   });
 

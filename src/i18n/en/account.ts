@@ -12,23 +12,23 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Your data stays on this phone, and stops syncing.',
+    message: 'Your data stays on this device, and stops syncing.',
     unsyncedHint:
       'Your other devices stay out of date until you sign in here again.',
   },
   switch: {
     title: 'Remove the previous account’s data?',
     message:
-      'This phone holds the data of {{previousEmail}}. To sign in as {{nextEmail}}, remove it first. It is never added to another account.',
+      'This device holds the data of {{previousEmail}}. To sign in as {{nextEmail}}, remove it first. It is never added to another account.',
     unsyncedHint:
-      'Anything that hasn’t synced is lost for good. To keep it, back it up, or cancel and sign in to the previous account first.',
+      'Anything that hasn’t synced is lost forever. To keep it, back it up, or cancel and sign in to the previous account first.',
     confirm: 'Remove data',
   },
   delete: {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'Your account and everything it holds in the cloud are erased for good. What is on this phone stays here.',
+      'Your account and everything it holds in the cloud are deleted forever. What is on this device stays here.',
     prompt: 'Type {{email}} to confirm',
     done: 'Account deleted',
   },

@@ -12,7 +12,7 @@ export const automations = {
   lastRun: 'Ran {{time}}',
   neverRun: 'Not run yet',
   deleted: '“{{name}}” deleted',
-  duplicated: 'This is the copy. Its trigger is Manual.',
+  duplicated: 'Duplicated. This copy’s trigger is Manual.',
   triggerObject: {
     title: 'Run with which object?',
     subtitle: 'It stands in for the button’s or the dropped object',
@@ -20,7 +20,7 @@ export const automations = {
   empty: {
     title: 'No automations yet',
     message:
-      'Chain steps such as stopping a timer and writing to your journal, then run them with one tap.',
+      'Chain steps such as stopping a timelog and writing to your journal, then run them with one tap.',
   },
   noUniverse: {
     title: 'Start with a universe',

@@ -18,7 +18,7 @@ export const board = {
   filter: {
     title: 'Filter',
     text: 'Filter cards',
-    noMatches: 'No matching cards',
+    noMatches: 'No cards match',
     states: {
       all: 'All',
       notDone: 'Not done',

@@ -6,7 +6,7 @@ export const calendar = {
   day_one: '{{day}}, {{count, number}} event',
   day_other: '{{day}}, {{count, number}} events',
   emptyDay: 'Nothing planned',
-  addEvent: 'Add an event',
+  addEvent: 'Add event',
   allDay: 'All day',
   startsAt: 'starts',
   endsAt: 'ends',

@@ -2,7 +2,7 @@ export const calendarImport = {
   title: 'Calendar import',
   off: 'Off',
   intro: {
-    title: 'Bring in your phone’s calendars',
+    title: 'Bring in your device’s calendars',
     message:
       'Their entries become events that you can link to anything. Asterism only reads your calendars, and never changes them.',
     allow: 'Allow calendar access',
@@ -10,13 +10,13 @@ export const calendarImport = {
   denied: {
     title: 'Calendar access is off',
     message:
-      'To import events, allow Asterism to read your calendars in your phone’s settings.',
+      'To import events, allow Asterism to read your calendars in your device’s settings.',
     openSettings: 'Open settings',
   },
-  sources: 'From this phone',
-  noSources: 'This phone has no calendars',
-  noSourcesHint: 'Add a calendar account in your phone’s settings.',
-  unlistedSource: 'No longer on this phone. Its events are kept.',
+  sources: 'From this device',
+  noSources: 'This device has no calendars',
+  noSourcesHint: 'Add a calendar account in your device’s settings.',
+  unlistedSource: 'No longer on this device. Its events are kept.',
   target: 'Import into',
   chooseTarget: 'Choose a calendar',
   newTargetTitle: 'My calendar',
@@ -24,10 +24,10 @@ export const calendarImport = {
   newUniverse: 'New universe',
   newUniverseName: 'Calendars',
   explanation:
-    'Covers one year back and two years ahead, and runs again whenever you open Asterism. Changes made here never reach your phone’s calendars.',
+    'Covers one year back and two years ahead, and runs again whenever you open Asterism. Changes made here never reach your device’s calendars.',
   run: 'Import now',
   running: 'Importing events',
-  finished: 'Import finished',
+  finished: 'Import complete',
   upToDate: 'Already up to date',
   checked: 'Checked {{time}}.',
   lastChanges: 'Last changes',

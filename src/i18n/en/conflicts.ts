@@ -1,7 +1,7 @@
 export const conflicts = {
   title: 'Conflicts',
   earlier: 'Earlier conflicts',
-  description: 'Edits that a newer edit replaced.',
+  description: 'Replaced by newer edits.',
   emptyMessage:
     'When two devices change the same thing, the newer edit is kept and the other is saved here.',
   emptyTitle: 'No conflicts',
@@ -12,7 +12,6 @@ export const conflicts = {
   summary: 'edited before syncing',
   explanation:
     'The newer edit was kept. This one is saved here in case you want it back.',
-  thisSnapshot: 'This snapshot',
   restore: {
     title: 'Restore “{{title}}”?',
     replaceMessage:

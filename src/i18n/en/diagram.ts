@@ -7,7 +7,7 @@ export const diagram = {
   empty: {
     title: 'No shapes yet',
     message: 'Add shapes and connect them to map out a process or an idea.',
-    action: 'Add a shape',
+    action: 'Add shape',
   },
   tools: {
     select: 'Select',

@@ -33,7 +33,7 @@ export const editor = {
   },
   missing: {
     title: 'This object no longer exists',
-    message: 'It has been deleted for good.',
+    message: 'It has been deleted forever.',
     goBack: 'Go back',
   },
 } as const;

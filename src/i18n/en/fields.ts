@@ -50,7 +50,7 @@ export const fields = {
   newField: 'New field',
   name: 'Field name',
   kind: 'Kind',
-  menu: 'Options for {{label}}',
+  menu: 'Actions for {{label}}',
   rename: 'Rename field',
   changeKind: 'Change kind',
   changeKindHint: 'Values that can’t be converted are kept as they are.',

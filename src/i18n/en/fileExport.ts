@@ -9,7 +9,7 @@ export const fileExport = {
   formats: {
     backup: {
       name: 'Backup',
-      description: 'Everything, with images. Restore it on any phone.',
+      description: 'Everything, with images. Restore it on any device.',
     },
     json: {
       name: 'JSON',
@@ -33,7 +33,7 @@ export const fileExport = {
   missingImages_one: '{{count, number}} image was left out',
   missingImages_other: '{{count, number}} images were left out',
   missingImagesHint:
-    'Some images aren’t on this phone yet. Let sync finish, then export again.',
+    'Some images aren’t on this device yet. Let sync finish, then export again.',
   universesSection: 'Export or back up a universe',
   objectSection: 'Export one object',
   chooseObject: 'Choose an object',

@@ -39,5 +39,5 @@ export const grid = {
     delete: 'Delete column',
     limit: 'A grid can have up to {{limit}} columns.',
   },
-  deleteDescription: 'Its objects are not deleted',
+  deleteDescription: 'Its objects are kept',
 } as const;

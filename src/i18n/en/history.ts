@@ -5,7 +5,7 @@ export const history = {
   current: 'Current',
   earliest: 'Earliest version',
   sources: {
-    edit: 'This phone',
+    edit: 'This device',
     restore: 'Restored',
     sync: 'Another device',
     automation: 'Automation',
@@ -16,7 +16,7 @@ export const history = {
   unchanged: 'no visible change',
   empty:
     'No earlier versions yet. Each time you come back and edit, the version before is kept for {{dayCount}} days.',
-  retention: 'Earlier versions are kept on this phone for {{dayCount}} days.',
+  retention: 'Earlier versions are kept on this device for {{dayCount}} days.',
   thisVersion: 'This version',
   currentVersion: 'Current version',
   identical: 'This version is the same as the current one.',

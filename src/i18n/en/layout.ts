@@ -11,7 +11,7 @@ export const layout = {
   open: 'Open',
   arrange: 'Arrange',
   remove: 'Remove from layout',
-  removed: 'Removed from the layout',
+  removed: 'Removed from layout',
   addText: 'Add text',
   editText: 'Edit text',
   textRequired: 'Enter some text.',

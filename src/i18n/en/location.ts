@@ -10,7 +10,7 @@ export const location = {
   west: '{{degrees}}° W',
   pair: '{{latitude}}, {{longitude}}',
   typeCoordinates: 'Type or paste',
-  pickOnMap: 'Pick on map',
+  pickOnMap: 'Choose on map',
   pickHint: 'Tap the map, or drag the pin',
   usePosition: 'Use this place',
   copyCoordinates: 'Copy coordinates',

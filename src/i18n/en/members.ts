@@ -6,6 +6,6 @@ export const members = {
   open: 'Open',
   moveTo: 'Move to…',
   actions: 'Actions for {{title}}',
-  removeDescription: 'The object itself is not deleted',
+  removeDescription: 'The object itself is kept',
   showMore: 'Show more ({{hiddenCount, number}})',
 } as const;

@@ -31,10 +31,10 @@ export const notes = {
     bindHint: '“{{name}}” isn’t linked yet. Choose what it opens.',
     deleted: 'deleted',
     unbound: 'not linked yet',
-    openFailed: 'No app on this phone can open that link.',
+    openFailed: 'No app on this device can open that link.',
   },
   images: {
-    missing: 'Image not available on this phone',
+    missing: 'Image not available on this device',
     remote: 'Web image. Tap to open it.',
   },
 } as const;

@@ -127,7 +127,7 @@ export const objectTypes = {
     create: 'New calendar',
     emptyTitle: 'No calendars in {{universeName}} yet',
     description:
-      'A calendar shows its events by month, and can import those on your phone.',
+      'A calendar shows its events by month, and can import those on your device.',
   },
   event: {
     name: 'Event',

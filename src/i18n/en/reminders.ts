@@ -19,7 +19,7 @@ export const reminders = {
   denied: {
     title: 'Notifications are off',
     message:
-      'This reminder is saved, but won’t appear on this phone until you allow notifications for Asterism.',
+      'This reminder is saved, but won’t appear on this device until you allow notifications for Asterism.',
     allow: 'Allow notifications',
     openSettings: 'Open settings',
   },

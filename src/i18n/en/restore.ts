@@ -9,7 +9,7 @@ export const restore = {
     jsonTitle: 'A JSON export',
     jsonDetail: 'Everything except images',
   },
-  chooseFile: 'Choose a file',
+  chooseFile: 'Choose file',
   changeFile: 'Change file',
   checking: 'Checking the file',
   restoring: 'Restoring',
@@ -41,7 +41,7 @@ export const restore = {
     unresolvedLinks_one: '{{count, number}} link will be left out',
     unresolvedLinks_other: '{{count, number}} links will be left out',
     unresolvedLinksHint:
-      'The other end was in another universe, and isn’t on this phone.',
+      'The other end was in another universe, and isn’t on this device.',
     cycle: 'Some dependencies form a loop',
     cycleHint: 'One dependency in each loop will be left out.',
   },

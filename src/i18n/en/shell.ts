@@ -6,7 +6,7 @@ export const shell = {
     automations: 'Automations',
     settings: 'Settings',
   },
-  unexpectedError: 'Something went wrong. Please try again.',
+  unexpectedError: 'Something went wrong. Try again.',
   unknownLink: 'Asterism can’t open that link.',
   screenError: {
     title: 'This screen stopped working',

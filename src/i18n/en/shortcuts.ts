@@ -6,15 +6,15 @@ export const shortcuts = {
   copyLinkOf: 'Copy link of {{name}}',
   copied: 'Link copied',
   privacy:
-    'A link works only on this phone. Keep it private: any app or web page that has one can run these automations.',
+    'A link works only on this device. Keep it private: any app or web page that has one can run these automations.',
   empty: {
     title: 'No links yet',
     message:
       'Give an automation the “External shortcut” trigger, and its link appears here.',
-    action: 'Open Automations',
+    action: 'Go to Automations',
   },
   setup: 'Set up',
-  system: 'Phone',
+  system: 'Device',
   ios: {
     name: 'iPhone',
     steps: {
@@ -24,7 +24,7 @@ export const shortcuts = {
     },
     limitTitle: 'A locked iPhone can’t run a link',
     limitMessage:
-      'A link has to open Asterism, and iOS allows that only when the phone is unlocked. The Schedule trigger catches up when you next open Asterism.',
+      'A link has to open Asterism, and iOS allows that only when the device is unlocked. The Schedule trigger catches up when you next open Asterism.',
   },
   android: {
     name: 'Android',
@@ -42,10 +42,12 @@ export const shortcuts = {
     label: 'Reset links',
     title: 'Reset all links?',
     message:
-      'Every link you copied on this phone stops working. Copy the new links into your shortcuts.',
+      'Every link you copied on this device stops working. Copy the new links into your shortcuts.',
     confirm: 'Reset',
     done: 'Links reset',
   },
-  missingAutomation: 'That link’s automation no longer exists.',
-  wrongTrigger: 'That automation’s trigger is no longer “External shortcut”.',
+  missingAutomation:
+    'That link’s automation was deleted. Copy a new link in Settings, under Shortcuts.',
+  wrongTrigger:
+    'To run that automation from a link, set its trigger to “External shortcut”.',
 } as const;

@@ -8,14 +8,14 @@ export const signIn = {
   expired: {
     title: 'Sign in again',
     message:
-      'You were signed out, so sync has paused. Everything is still on this phone, and your changes upload once you sign in.',
+      'You were signed out, so sync has paused. Everything is still on this device, and your changes upload once you sign in.',
     skip: 'Continue without syncing',
   },
   email: 'E-mail',
   emailPlaceholder: 'you@example.com',
   sendCode: 'Send code',
   or: 'or',
-  skipHint: 'Your data stays on this phone. You can sign in later.',
+  skipHint: 'Your data stays on this device. You can sign in later.',
   verifying: 'Signing in…',
   code: {
     title: 'Check your e-mail',
@@ -34,6 +34,6 @@ export const signIn = {
     requestCode: 'Get a new code',
     signedInTitle: 'You’re already signed in',
     signedInMessage:
-      'This phone uses {{email}}. To use another account, sign out in Settings first.',
+      'This device uses {{email}}. To use another account, sign out in Settings first.',
   },
 } as const;

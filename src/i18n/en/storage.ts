@@ -24,7 +24,8 @@ export const storage = {
   },
   directory: {
     accessLost: 'Asterism can’t open the folder any more. Choose it again.',
-    ioFailed: 'Can’t read or write the folder. It may be full or offline.',
+    ioFailed:
+      'Can’t read or write the folder. Check that it isn’t full or offline.',
     unusable: 'Asterism can’t save files in that folder. Choose another one.',
   },
 } as const;

@@ -5,7 +5,7 @@ export const syncStatus = {
   hints: {
     directory:
       'Choose the same folder on each device. Sync sends nothing to Asterism’s cloud.',
-    off: 'Changes stay on this phone only.',
+    off: 'Changes stay on this device only.',
   },
   directory: {
     title: 'Folder',
@@ -19,13 +19,13 @@ export const syncStatus = {
     accessLost: {
       title: 'Can’t open “{{name}}”',
       message:
-        'The folder was moved, or access to it was removed. Your changes are safe on this phone.',
+        'The folder was moved, or access to it was removed. Your changes are safe on this device.',
     },
   },
   cloudDialog: {
     title: 'Switch to cloud sync?',
     message:
-      'Everything on this phone is uploaded to your Asterism account. Your folder keeps its files, and gets no new changes.',
+      'Everything on this device is uploaded to your Asterism account. Your folder keeps its files, and gets no new changes.',
     confirm: 'Use cloud',
   },
   indicatorLabel: 'Sync status: {{label}}',
@@ -59,19 +59,19 @@ export const syncStatus = {
   neverSynced: 'Not synced yet',
   retryHint_zero: 'Asterism keeps trying.',
   retryHint_one:
-    '{{count, number}} change is safe on this phone. Asterism keeps trying.',
+    '{{count, number}} change is safe on this device. Asterism keeps trying.',
   retryHint_other:
-    '{{count, number}} changes are safe on this phone. Asterism keeps trying.',
+    '{{count, number}} changes are safe on this device. Asterism keeps trying.',
   unsupported: {
     title: 'Update Asterism to see everything',
     message_one: '{{count, number}} item was saved by a newer version.',
     message_other: '{{count, number}} items were saved by a newer version.',
   },
   readOnly: {
-    title: 'Read-only on this phone',
+    title: 'Read-only on this device',
     message:
-      'A newer version of Asterism changed this. Update the app to see the changes and edit it.',
-    versionLabel: 'Last version this phone can read',
+      'A newer version of Asterism changed this. Update the app to see and edit it.',
+    versionLabel: 'Last version this device can read',
   },
   recoveredUniverseName: 'Recovered',
 } as const;

@@ -11,7 +11,7 @@ export const timeline = {
   editEntry: 'Edit entry',
   deleted: 'Entry deleted',
   openObject: 'Open {{title}}',
-  emptyEntryError: 'Say what happened, or choose an object',
+  emptyEntryError: 'Say what happened, or choose an object.',
   form: {
     title: 'What happened',
     text: 'Details',

@@ -54,8 +54,8 @@ export const timelog = {
     notePlaceholder: 'What did you work on?',
   },
   errors: {
-    endBeforeStart: 'The end must be after the start',
-    future: 'A session can’t be in the future',
-    overlap: 'This overlaps another session',
+    endBeforeStart: 'The end must be after the start.',
+    future: 'A session can’t be in the future.',
+    overlap: 'This overlaps another session. Change its start or end.',
   },
 } as const;

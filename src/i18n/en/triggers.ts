@@ -65,7 +65,7 @@ export const triggers = {
     time: 'Time',
     nextRun: 'Next run',
     explanation:
-      'A schedule runs on one phone. Android runs it in the background. An iPhone notifies you, and runs it when you next open Asterism.',
+      'A schedule runs on one device. Android runs it in the background. An iPhone notifies you, and runs it when you next open Asterism.',
     otherDevice: 'Runs on another device',
     moveHere: 'Move here',
     paused: 'Paused',

@@ -41,9 +41,9 @@ export const typeEditor = {
     action: 'Delete field',
     title: 'Delete “{{label}}”?',
     message_one:
-      'Its value will be erased from {{count, number}} object. This can’t be undone.',
+      'Its value will be removed from {{count, number}} object. This can’t be undone.',
     message_other:
-      'Its values will be erased from {{count, number}} objects. This can’t be undone.',
+      'Its values will be removed from {{count, number}} objects. This can’t be undone.',
   },
   deleteType: {
     action: 'Delete type',

@@ -27,11 +27,11 @@ export const universes = {
   delete: {
     title: 'Delete “{{name}}”?',
     message_zero:
-      'It goes to Trash. After {{dayCount}} days it is gone for good.',
+      'It goes to Trash. After {{dayCount}} days it is deleted forever.',
     message_one:
-      'It goes to Trash with the object in it. After {{dayCount}} days they are gone for good.',
+      'It goes to Trash with the object in it. After {{dayCount}} days they are deleted forever.',
     message_other:
-      'Its {{count, number}} objects and their links go to Trash. After {{dayCount}} days they are gone for good.',
+      'Its {{count, number}} objects and their links go to Trash. After {{dayCount}} days they are deleted forever.',
     confirmation: 'Type “{{name}}” to confirm',
     progressTitle: 'Moving “{{name}}” to Trash',
   },

@@ -19,15 +19,10 @@ import { ExcerptView } from './ExcerptView';
 
 interface DifferencesProps {
   comparison: VersionComparison;
-  versionLabel: string;
   object: DataObject;
 }
 
-function Differences({
-  comparison,
-  versionLabel,
-  object,
-}: DifferencesProps): ReactElement {
+function Differences({ comparison, object }: DifferencesProps): ReactElement {
   const { t } = useTranslation();
   const { onlyInVersion, onlyInCurrent, isBodyChanged } = comparison;
 
@@ -41,7 +36,7 @@ function Differences({
   return (
     <RowGroup inset="none">
       <ExcerptView
-        label={versionLabel}
+        label={t('history.thisVersion')}
         excerpt={onlyInVersion}
         color="warning"
         object={object}
@@ -71,9 +66,6 @@ export function VersionDetails({
   const { isSubmitting, errorMessage, submitAction } = useSubmission();
   const [isWholeVersionVisible, setIsWholeVersionVisible] = useState(false);
   const isConflict = versionKey.conflictId !== undefined;
-  const versionLabel = t(
-    isConflict ? 'conflicts.thisSnapshot' : 'history.thisVersion',
-  );
 
   return (
     <QueryBoundary query={query}>
@@ -87,17 +79,13 @@ export function VersionDetails({
           {isWholeVersionVisible ? (
             <RowGroup>
               <ExcerptView
-                label={versionLabel}
+                label={t('history.thisVersion')}
                 excerpt={comparison.wholeVersion}
                 object={object}
               />
             </RowGroup>
           ) : (
-            <Differences
-              comparison={comparison}
-              versionLabel={versionLabel}
-              object={object}
-            />
+            <Differences comparison={comparison} object={object} />
           )}
           {errorMessage ? <Notice tone="error" title={errorMessage} /> : null}
           <Button
