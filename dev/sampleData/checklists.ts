@@ -17,7 +17,6 @@ export async function addChecklists(writer: SampleWriter): Promise<void> {
   await writer.addObjects('Studio', 'checklist', [
     {
       title: 'Logo handoff',
-      isPinned: true,
       body: createBody(4, [
         'Outline all type',
         'Draw one-colour versions',

@@ -31,7 +31,6 @@ export async function addClients(writer: SampleWriter): Promise<void> {
   await writer.addObjects('Studio', clientType.id, [
     {
       title: 'Kiln Ceramics',
-      isPinned: true,
       fields: {
         [stageKey]: 'Active',
         [contactKey]: 'Hélène Marchand',

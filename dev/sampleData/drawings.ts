@@ -143,6 +143,6 @@ export async function addDrawings(writer: SampleWriter): Promise<void> {
     ),
   );
   await writer.addObjects('Studio', 'drawing', [
-    { title: 'Mark sketches', isPinned: true, body: { strokes } },
+    { title: 'Mark sketches', body: { strokes } },
   ]);
 }

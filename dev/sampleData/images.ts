@@ -15,7 +15,6 @@ export async function addImages(writer: SampleWriter): Promise<void> {
   await writer.addObjects('Studio', 'image', [
     {
       title: 'Stoneware set',
-      isPinned: true,
       body: await createBody(writer, STONEWARE_PICTURE),
     },
     { title: 'Glaze samples', body: await createBody(writer, GLAZE_PICTURE) },

@@ -31,6 +31,6 @@ export async function addLayouts(writer: SampleWriter): Promise<void> {
     h: 60,
   });
   await writer.addObjects('Studio', 'layout', [
-    { title: 'Kiln moodboard', isPinned: true, body: { items } },
+    { title: 'Kiln moodboard', body: { items } },
   ]);
 }

@@ -1,10 +1,10 @@
-import { openSample, tapButtons } from '../support/containers';
+import { tapButtons } from '../support/containers';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';
 
 defineScene('drawing', async ({ app, page, touch, captureScreen }) => {
   await app.loadSampleData();
-  await openSample(app, 'Studio', 'Mark sketches');
+  await tapButtons(page, 'Studio', '1 drawing', 'Mark sketches');
   await page.getByRole('radio', { name: 'Pink' }).tap();
   await captureScreen('pen');
 

@@ -1,5 +1,6 @@
 import type { Route } from '@playwright/test';
 import type { AppDriver } from '../support/AppDriver';
+import { tapButtons } from '../support/containers';
 import { runQuery } from '../support/runQuery';
 import { defineScene } from './defineScene';
 
@@ -19,8 +20,7 @@ defineScene.afterEach(({ browserErrors }) => {
 
 defineScene('failed save', async ({ app, page, captureScreen }) => {
   await app.loadSampleData();
-  await page.getByRole('button', { name: /^Studio/ }).tap();
-  await page.getByRole('button', { name: /^Kiln Ceramics/ }).tap();
+  await tapButtons(page, 'Studio', 'Client: 4', 'Kiln Ceramics');
   await rejectDatabaseCalls(app, 'runWrite');
   await page.getByRole('textbox', { name: 'Title' }).fill('Kiln & Co');
   await page.getByText('Your changes aren’t saved').waitFor();

@@ -1,10 +1,10 @@
-import { openSample, pickImage, tapButtons } from '../support/containers';
+import { pickImage, tapButtons } from '../support/containers';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';
 
 defineScene('sample', async ({ app, page, captureScreen }) => {
   await app.loadSampleData();
-  await openSample(app, 'Studio', 'Stoneware set');
+  await tapButtons(page, 'Studio', '2 images', 'Stoneware set');
   await tapButtons(page, 'Crop');
   await captureScreen('full');
 

@@ -3,7 +3,7 @@ import { defineScene } from './defineScene';
 
 defineScene('layout', async ({ app, page, touch, captureScreen }) => {
   await app.loadSampleData();
-  await openSample(app, 'Studio', 'Kiln moodboard');
+  await tapButtons(page, 'Studio', '1 layout', 'Kiln moodboard');
   await touch.tap(page.getByTestId('viewport').getByLabel('Mark sketches'));
   await captureScreen('selected');
 
