@@ -33,6 +33,8 @@ declare global {
     previewHandle?: PreviewHandle;
     /** Set by a browser test, so that several contexts see the same directories. */
     sharedDirectoryStore?: FileStore;
+    /** Set before the app starts, to emulate a phone's text size setting. */
+    previewFontScale?: number;
   }
 
   interface WindowEventMap {

@@ -8,6 +8,7 @@ import {
   openBrowserStorage,
 } from '../browser/browserStorage';
 import { createBrowserPlatform } from '../browser/createBrowserPlatform';
+import { emulateFontScale } from '../browser/emulateFontScale';
 import { emulateNativeDragGestures } from '../browser/emulateNativeDragGestures';
 import { suppressClicksOnNewModals } from '../browser/suppressClicksOnNewModals';
 import { createPageRoot } from './createPageRoot';
@@ -36,6 +37,9 @@ export async function startApp(): Promise<void> {
     return services;
   }
 
+  if (window.previewFontScale) {
+    emulateFontScale(window.previewFontScale);
+  }
   emulateNativeDragGestures();
   suppressClicksOnNewModals();
   root.render(<App platform={platform} loadServices={loadServices} />);

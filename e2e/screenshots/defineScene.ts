@@ -10,13 +10,24 @@ interface CaptureOptions {
   isAnimated?: boolean;
 }
 
-interface SceneFixtures {
-  /** Writes `screenshots/<area>/<name>-<width>-<colour scheme>.png`. */
+export interface SceneOptions {
+  fontScale: number;
+}
+
+interface SceneFixtures extends SceneOptions {
+  /** Writes `screenshots/<area>/<name>-<project name>.png`. */
   captureScreen(name: string, options?: CaptureOptions): Promise<void>;
 }
 
 /** Declares a scene in `<area>.scenes.ts`. A scene has a test's fixtures and may capture several screens. */
 export const defineScene = test.extend<SceneFixtures>({
+  fontScale: [1, { option: true }],
+  context: async ({ context, fontScale }, provideFixture) => {
+    await context.addInitScript(value => {
+      window.previewFontScale = value;
+    }, fontScale);
+    await provideFixture(context);
+  },
   captureScreen: async (
     { app: { page } },
     provideFixture,
