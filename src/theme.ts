@@ -218,6 +218,17 @@ const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** Large variants grow less than body text, as in both systems' own text styles. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  clock: 1,
+  number: 1.5,
+  title: 1.6,
+  heading: 1.8,
+};
+
+/** For text in bars that do not scroll, which would otherwise leave no height for the content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
+
 /** Values for the `boxShadow` style. */
 const shadows = {
   card: '0 1px 2px rgba(0, 0, 0, 0.05)',

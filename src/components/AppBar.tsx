@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../theme';
 import { AppText } from './AppText';
 import { createStyles } from './styles/AppBar.styles';
 import { TopBar } from './TopBar';
@@ -28,6 +29,7 @@ export function AppBar({ title, trailing }: AppBarProps): ReactElement {
           variant="title"
           color="onAppBar"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.title}
         >
           {title}

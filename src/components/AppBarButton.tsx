@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../theme';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
@@ -34,6 +35,7 @@ export function AppBarButton({
           variant="secondaryMedium"
           color="onAppBar"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.label}
         >
           {label}

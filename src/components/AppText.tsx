@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import type { ColorName, TextVariant } from '../theme';
+import { MAX_FONT_SCALES, type ColorName, type TextVariant } from '../theme';
 import { useTheme } from './useTheme';
 
 interface AppTextProps extends TextProps {
@@ -17,6 +17,7 @@ export function AppText({
   const { typography, colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[typography[variant], { color: colors[color] }, style]}
       {...textProps}
     />

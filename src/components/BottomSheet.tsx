@@ -69,6 +69,7 @@ export function BottomSheet({
   return (
     <ModalLayer
       presentation="sheet"
+      label={panelProps.title}
       isVisible={isVisible}
       onClose={panelProps.onClose}
       onShown={onShown}

@@ -33,9 +33,9 @@ export function Chip({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const detailColor = isSelected ? 'primaryStrong' : 'textSecondary';
-  const ariaState =
+  const stateProps =
     role === 'button'
-      ? { 'aria-selected': isSelected }
+      ? { accessibilityState: { selected: isSelected } }
       : { 'aria-checked': isSelected };
 
   return (
@@ -43,7 +43,7 @@ export function Chip({
       feedback="fade"
       role={role}
       aria-label={ariaLabel}
-      {...ariaState}
+      {...stateProps}
       onPress={onPress}
       style={[styles.target, style]}
     >

@@ -5,6 +5,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ModalLayer, type ModalProps } from './ModalLayer';
 import { createStyles } from './styles/Dialog.styles';
+import { useIsTextLarge } from './useIsTextLarge';
 import { useStyles } from './useStyles';
 
 export interface DialogProps extends ModalProps {
@@ -24,12 +25,13 @@ export function Dialog({
   ...modalProps
 }: DialogProps & { children: ReactNode }): ReactElement {
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   return (
-    <ModalLayer presentation="dialog" {...modalProps}>
+    <ModalLayer presentation="dialog" label={title} {...modalProps}>
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.panel}
+        style={[styles.panel, isTextLarge && styles.widePanel]}
         contentContainerStyle={styles.content}
       >
         {icon && (

@@ -5,6 +5,7 @@ import { Button, type ButtonAction } from './Button';
 import type { IconName } from './Icon';
 import { IconTile, type TileColor } from './IconTile';
 import { createStyles } from './styles/EmptyPlaceholder.styles';
+import { useIsTextLarge } from './useIsTextLarge';
 import { useStyles } from './useStyles';
 
 interface EmptyPlaceholderProps {
@@ -28,6 +29,7 @@ export function EmptyPlaceholder({
   secondaryAction,
 }: EmptyPlaceholderProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -36,7 +38,7 @@ export function EmptyPlaceholder({
     >
       {illustration ??
         (icon && <IconTile icon={icon} color={color} size="hero" />)}
-      <View style={styles.labels}>
+      <View style={[styles.labels, isTextLarge && styles.wide]}>
         <AppText
           role="heading"
           variant={illustration ? 'title' : 'heading'}
@@ -54,6 +56,7 @@ export function EmptyPlaceholder({
         <View
           style={[
             styles.actions,
+            isTextLarge && styles.wide,
             action && secondaryAction && styles.stackedActions,
           ]}
         >

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { MAX_BAR_FONT_SCALE } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName, type IconColor } from './Icon';
 import { createStyles } from './styles/IconButton.styles';
@@ -34,7 +35,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       disabled={disabled}
       onPress={onPress}
       style={[
@@ -53,6 +54,7 @@ export function IconButton({
         <AppText
           variant="captionMedium"
           color={isSelected ? 'primaryStrong' : 'textSecondary'}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {label}
         </AppText>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { createStyles } from './styles/ListHeader.styles';
+import { useIsTextLarge } from './useIsTextLarge';
 import { useStyles } from './useStyles';
 
 interface ListHeaderProps {
@@ -16,13 +17,14 @@ export function ListHeader({
   control,
 }: ListHeaderProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={styles.header}>
       <AppText
         variant="secondary"
         color="textSecondary"
-        style={styles.description}
+        style={isTextLarge ? styles.wideDescription : styles.description}
       >
         {description}
       </AppText>

@@ -3,6 +3,7 @@ import { View, type PressableProps } from 'react-native';
 import { ListRowContent, type ListRowContentProps } from './ListRowContent';
 import { createStyles } from './styles/ListRow.styles';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 import { useStyles } from './useStyles';
 
 interface ListRowProps
@@ -30,8 +31,10 @@ export function ListRow({
   ...contentProps
 }: ListRowProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   const bodyStyle = [
     styles.body,
+    isTextLarge && styles.wideBody,
     Boolean(leadingControl) && styles.bodyAfterControl,
     Boolean(trailingControl) && styles.bodyBeforeControl,
     disabled && styles.disabled,

@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { createStyles } from './styles/ListRowContent.styles';
+import { useIsTextLarge } from './useIsTextLarge';
 import { useStyles } from './useStyles';
-
-/** From this system font scale, the value and the trailing content go under the title. */
-export const STACKED_FONT_SCALE = 1.5;
 
 export interface ListRowContentProps {
   /** A string, or nested `AppText` for partial styling. */
@@ -34,7 +32,8 @@ export function ListRowContent({
   hasChevron,
 }: ListRowContentProps): ReactElement {
   const styles = useStyles(createStyles);
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useIsTextLarge();
+  const lineCount = isStacked ? 4 : 2;
 
   return (
     <>
@@ -46,11 +45,15 @@ export function ListRowContent({
       {leading}
       <View style={isStacked ? styles.stacked : styles.inline}>
         <View style={[styles.labels, !isStacked && styles.inlineLabels]}>
-          <AppText color={titleColor} numberOfLines={2}>
+          <AppText color={titleColor} numberOfLines={lineCount}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={lineCount}
+            >
               {subtitle}
             </AppText>
           ) : null}
@@ -59,7 +62,7 @@ export function ListRowContent({
           <AppText
             variant="secondary"
             color="textSecondary"
-            numberOfLines={2}
+            numberOfLines={lineCount}
             style={!isStacked && styles.inlineValue}
           >
             {value}

@@ -28,6 +28,8 @@ export interface ModalProps {
 
 interface ModalLayerProps extends ModalProps {
   presentation: keyof typeof ANIMATIONS;
+  /** Read by screen readers only. */
+  label: string;
   children: ReactElement;
 }
 
@@ -37,6 +39,7 @@ export function ModalLayer({
   onShown,
   onHidden,
   presentation,
+  label,
   children,
 }: ModalLayerProps): ReactElement {
   const { colors } = useTheme();
@@ -54,6 +57,7 @@ export function ModalLayer({
   return (
     <Modal
       {...ANIMATIONS[presentation]}
+      aria-label={label}
       isVisible={isVisible}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}

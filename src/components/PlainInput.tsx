@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
-import type { ColorName, TextVariant } from '../theme';
+import { MAX_FONT_SCALES, type ColorName, type TextVariant } from '../theme';
 import { createStyles } from './styles/PlainInput.styles';
 import { useStyles } from './useStyles';
 import { useTheme } from './useTheme';
@@ -25,6 +25,7 @@ export function PlainInput({
 
   return (
     <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}

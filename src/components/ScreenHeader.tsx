@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../theme';
 import { AppText } from './AppText';
 import { IconButton, type IconAction } from './IconButton';
 import { IconTile, type IconTileProps } from './IconTile';
@@ -59,6 +60,7 @@ export function ScreenHeader({
                 role="heading"
                 variant="heading"
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={styles.label}
               >
                 {title}
@@ -69,6 +71,7 @@ export function ScreenHeader({
                 variant="secondary"
                 color="textSecondary"
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={styles.label}
               >
                 {subtitle}

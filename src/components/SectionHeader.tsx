@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { createStyles } from './styles/SectionHeader.styles';
+import { useIsTextLarge } from './useIsTextLarge';
 import { useStyles } from './useStyles';
 
 interface SectionHeaderProps {
@@ -21,8 +22,9 @@ export function SectionHeader({
   trailing,
 }: SectionHeaderProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isTextLarge && styles.wrapping]}>
       <AppText
         role="heading"
         variant="sectionLabel"

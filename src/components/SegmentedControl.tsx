@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { createStyles } from './styles/SegmentedControl.styles';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 import { useStyles } from './useStyles';
 
 export interface ChoiceOption<Value> {
@@ -34,8 +36,13 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.control, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.control, isTextLarge && styles.wrapping, style]}
+    >
       <View style={styles.track} />
       {options.map(option => {
         const isSelected = option.value === value;
@@ -58,6 +65,7 @@ export function SegmentedControl<Value extends string | number>({
                 <AppText
                   variant={isSelected ? 'secondaryStrong' : 'secondaryMedium'}
                   color={color}
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                   style={styles.label}
                 >
                   {option.label}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { IconButton } from './IconButton';
@@ -32,7 +33,12 @@ export function SheetHeader({
       <View style={styles.row}>
         {tile && <IconTile {...tile} size="large" />}
         <View style={styles.labels}>
-          <AppText role="heading" variant="heading" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </AppText>
           {subtitle ? (
@@ -40,6 +46,7 @@ export function SheetHeader({
               variant="secondary"
               color="textSecondary"
               numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {subtitle}
             </AppText>

@@ -8,6 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { MAX_BAR_FONT_SCALE } from '../theme';
 import { AppText } from './AppText';
 import { createStyles } from './styles/SnackbarProvider.styles';
 import { useAnnouncement } from './useAnnouncement';
@@ -51,6 +52,7 @@ function SnackbarView({
         button && {
           ...button,
           disabled: !isVisible,
+          maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
           contentStyle: styles.action,
           labelStyle: styles.actionLabel,
         }
@@ -60,7 +62,12 @@ function SnackbarView({
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
     >
-      <AppText variant="secondary" color="onInverseSurface" numberOfLines={4}>
+      <AppText
+        variant="secondary"
+        color="onInverseSurface"
+        numberOfLines={4}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {message}
       </AppText>
     </Snackbar>

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../theme';
 import { BottomBar } from './BottomBar';
 import { IconButton, type IconAction } from './IconButton';
 import { createStyles } from './styles/Toolbar.styles';
 import { useStyles } from './useStyles';
+
+/** Fits a label of two short words at a font scale of 1. */
+const MIN_EQUAL_CELL_WIDTH = 76;
 
 export interface ToolbarItem extends IconAction {
   isSelected?: boolean;
@@ -21,6 +25,11 @@ export function Toolbar({
   hasLabels = true,
 }: ToolbarProps): ReactElement {
   const styles = useStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const minCellWidth =
+    MIN_EQUAL_CELL_WIDTH * Math.min(fontScale, MAX_BAR_FONT_SCALE);
+  const cellStyle =
+    width / items.length >= minCellWidth ? styles.equalCell : styles.fittedCell;
 
   return (
     <BottomBar>
@@ -33,7 +42,9 @@ export function Toolbar({
         contentContainerStyle={styles.items}
       >
         {items.map(item => (
-          <IconButton key={item.label} {...item} isLabelVisible={hasLabels} />
+          <View key={item.label} style={hasLabels && cellStyle}>
+            <IconButton {...item} isLabelVisible={hasLabels} />
+          </View>
         ))}
       </ScrollView>
     </BottomBar>

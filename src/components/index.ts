@@ -57,6 +57,7 @@ export { Toolbar, type ToolbarItem } from './Toolbar';
 export { Touchable } from './Touchable';
 export { useDeferredAction } from './useDeferredAction';
 export { useIsKeyboardVisible } from './useIsKeyboardVisible';
+export { useIsTextLarge } from './useIsTextLarge';
 export { useSnackbar } from './useSnackbar';
 export { useStyles } from './useStyles';
 export { useSubmission } from './useSubmission';

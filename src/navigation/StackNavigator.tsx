@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { ScreenReadScope } from './ScreenReadScope';
 import { screens } from './screens';
@@ -43,6 +44,7 @@ export function StackNavigator({
   initialRouteName,
   children,
 }: StackNavigatorProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
       id={id}
@@ -58,7 +60,9 @@ export function StackNavigator({
             key={name}
             name={name}
             getComponent={getComponent as () => ComponentType}
-            options={options}
+            options={
+              isMotionReduced ? { ...options, animation: 'fade' } : options
+            }
           />
         ))}
     </Stack.Navigator>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, ProgressBar, useStyles } from '../components';
 import { useSyncStatus } from '../hooks/useSyncStatus';
+import { MAX_BAR_FONT_SCALE } from '../theme';
 import { createStyles } from './styles/SyncBanner.styles';
 
 const PROGRESS_ICONS = {
@@ -26,7 +27,12 @@ export function SyncBanner(): ReactElement | null {
     return (
       <View accessible role="status" style={[styles.bar, styles.offline]}>
         <Icon name="wifi-off" size={16} color="onStatusBanner" />
-        <AppText variant="caption" color="onStatusBanner" style={styles.label}>
+        <AppText
+          variant="caption"
+          color="onStatusBanner"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.label}
+        >
           {t('syncStatus.offlineBar')}
         </AppText>
       </View>
@@ -56,6 +62,7 @@ export function SyncBanner(): ReactElement | null {
       <AppText
         variant="captionMedium"
         color="primaryStrong"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -12,5 +12,5 @@ export const createStyles = ({ colors, sizes, spacing }: Theme) =>
       gap: spacing.md,
       paddingHorizontal: spacing.gutter,
     },
-    title: { flex: 1 },
+    title: { flexGrow: 1, maxWidth: '100%' },
   });

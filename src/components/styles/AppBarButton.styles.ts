@@ -5,7 +5,7 @@ export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
   StyleSheet.create({
     target: {
       minHeight: sizes.touchTarget,
-      maxWidth: '55%',
+      flexShrink: 1,
       justifyContent: 'center',
     },
     body: {

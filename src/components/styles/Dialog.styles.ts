@@ -12,6 +12,7 @@ export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
       borderColor: colors.border,
       borderRadius: radius.lg,
     },
+    widePanel: { maxWidth: 520 },
     content: { gap: spacing.lg, padding: spacing.xl },
     labels: { gap: spacing.xs },
   });

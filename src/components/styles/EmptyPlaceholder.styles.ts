@@ -14,5 +14,6 @@ export const createStyles = ({ spacing }: Theme) =>
     labels: { width: '100%', maxWidth: 320, gap: spacing.sm },
     text: { textAlign: 'center' },
     actions: { minWidth: 152, maxWidth: 296, gap: spacing.md },
+    wide: { maxWidth: '100%' },
     stackedActions: { width: '100%' },
   });

@@ -11,4 +11,5 @@ export const createStyles = ({ spacing }: Theme) =>
       paddingVertical: spacing.sm,
     },
     description: { flex: 1, minWidth: '35%' },
+    wideDescription: { flexGrow: 1, maxWidth: '100%' },
   });

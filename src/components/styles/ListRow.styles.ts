@@ -21,6 +21,7 @@ export const createStyles = ({ colors, sizes, spacing }: Theme) =>
       paddingHorizontal: spacing.md,
       paddingVertical: spacing.sm,
     },
+    wideBody: { minWidth: '60%' },
     bodyAfterControl: { paddingLeft: 0 },
     bodyBeforeControl: { paddingRight: spacing.sm },
     disabled: { opacity: 0.45 },

@@ -10,9 +10,10 @@ export const createStyles = ({ sizes, spacing }: Theme) =>
       marginBottom: -spacing.xs,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.sm,
+      columnGap: spacing.sm,
     },
-    label: { flex: 1 },
+    wrapping: { flexWrap: 'wrap' },
+    label: { flexGrow: 1, flexShrink: 1, marginVertical: spacing.sm },
     detail: { maxWidth: '60%', textAlign: 'right' },
     action: { marginRight: -spacing.md },
   });

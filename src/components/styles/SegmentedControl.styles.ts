@@ -10,6 +10,7 @@ export const createStyles = ({
 }: Theme) =>
   StyleSheet.create({
     control: { flexDirection: 'row', maxWidth: '100%' },
+    wrapping: { flexWrap: 'wrap' },
     // The track is drawn shorter than the segments' touch targets.
     track: {
       position: 'absolute',

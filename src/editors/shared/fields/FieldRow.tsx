@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   AppText,
   Button,
   Icon,
   Touchable,
+  useIsTextLarge,
   useStyles,
   type IconName,
 } from '../../../components';
-import { STACKED_FONT_SCALE } from '../../../components/ListRowContent';
 import {
   matchesFieldKind,
   type FieldDefinition,
@@ -53,8 +53,7 @@ export function FieldRow({
   const { field, value, onChange } = inputProps;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
-  const isStacked = fontScale >= STACKED_FONT_SCALE || isLongValue(value);
+  const isStacked = useIsTextLarge() || isLongValue(value);
 
   const label = (
     <View style={styles.label}>
