@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FAB } from 'react-native-paper';
+import { Icon } from './Icon';
 import { createStyles } from './styles/AddButton.styles';
 import { useSnackbarOffset } from './useSnackbarOffset';
 import { useStyles } from './useStyles';
@@ -9,6 +10,11 @@ import { useTheme } from './useTheme';
 interface AddButtonProps {
   label: string;
   onPress: () => void;
+}
+
+/** Paper's own icon has the image role and no label. */
+function renderPlusIcon(): ReactElement {
+  return <Icon name="plus" size={28} color="onPrimary" />;
 }
 
 /** Floats over its parent. Pad the list under it by `sizes.addButtonClearance`. */
@@ -20,7 +26,7 @@ export function AddButton({ label, onPress }: AddButtonProps): ReactElement {
   return (
     <View style={styles.container}>
       <FAB
-        icon="plus"
+        icon={renderPlusIcon}
         mode="flat"
         accessibilityLabel={label}
         customSize={sizes.addButton}

@@ -39,7 +39,7 @@ function DayCellContent({
         day: formatDate(day, LONG_DAY_FORMAT),
         count: eventCount,
       })}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       disabled={disabled}
       onPress={() => onSelect(day)}
       style={styles.day}

@@ -47,7 +47,7 @@ function Row({ row, isSelected, handlers }: NodeRowProps): ReactElement {
           t('hierarchy.level', { level: depth + 1 }),
           depth > 0 ? kindLabel : undefined,
         ])}
-        aria-selected={isSelected}
+        accessibilityState={{ selected: isSelected }}
         onPress={() => handlers.pressRow(row)}
         onLongPress={() => handlers.openMenu(row)}
         style={[

@@ -51,7 +51,7 @@ function CanvasItemView({
     role: 'button',
     'aria-label':
       item.kind === 'text' ? item.text : title || t('objects.untitled'),
-    'aria-selected': isSelected,
+    accessibilityState: { selected: isSelected },
     accessibilityActions: [{ name: 'activate' }],
     onAccessibilityAction: () => onSelect(item.id),
     children: <ItemContent {...contentProps} />,

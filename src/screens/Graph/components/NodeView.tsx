@@ -47,7 +47,7 @@ export function NodeView({
         aria-label={[node.title, type.name, universeName]
           .filter(Boolean)
           .join(', ')}
-        aria-selected={isSelected}
+        accessibilityState={{ selected: isSelected }}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onActivate(node.id)}
         style={[
