@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconColor, type IconName } from './Icon';
 import { createStyles } from './styles/ListRowContent.styles';
 import { useIsTextLarge } from './useIsTextLarge';
 import { useStyles } from './useStyles';
@@ -14,6 +14,7 @@ export interface ListRowContentProps {
   subtitle?: ReactNode;
   value?: string;
   icon?: IconName;
+  iconColor?: IconColor;
   /** Not interactive, such as an `IconTile`. */
   leading?: ReactNode;
   /** Not interactive, such as a `Pill`. */
@@ -27,6 +28,7 @@ export function ListRowContent({
   subtitle,
   value,
   icon,
+  iconColor = titleColor,
   leading,
   trailing,
   hasChevron,
@@ -39,7 +41,7 @@ export function ListRowContent({
     <>
       {icon && (
         <View style={styles.icon}>
-          <Icon name={icon} color={titleColor} />
+          <Icon name={icon} color={iconColor} />
         </View>
       )}
       {leading}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BottomSheet } from './BottomSheet';
+import type { IconColor } from './Icon';
 import { ListRow } from './ListRow';
 import type { ModalProps } from './ModalLayer';
 import { Radio } from './Radio';
@@ -10,6 +11,7 @@ import type { SheetHeaderProps } from './SheetHeader';
 
 export interface SheetOption<Value> extends ChoiceOption<Value> {
   description?: string;
+  iconColor?: IconColor;
 }
 
 interface OptionSheetProps<Value> extends ModalProps, SheetHeaderProps {
@@ -43,6 +45,7 @@ export function OptionSheet<Value extends string | number>({
                 aria-checked={isSelected}
                 isSelected={isSelected}
                 icon={option.icon}
+                iconColor={option.iconColor}
                 title={option.label}
                 subtitle={option.description}
                 trailing={<Radio isChecked={isSelected} />}

@@ -10,6 +10,7 @@ import {
   QueryBoundary,
   Screen,
 } from '../../components';
+import { AutomationIllustration } from './components/AutomationIllustration';
 import { AutomationList } from './components/AutomationList';
 import {
   useAutomationsViewModel,
@@ -28,7 +29,7 @@ export function AutomationsScreen(): ReactElement {
     if (!viewModel.hasUniverse) {
       return (
         <EmptyPlaceholder
-          icon="orbit"
+          illustration={<AutomationIllustration />}
           title={t('automations.noUniverse.title')}
           message={t('automations.noUniverse.message')}
           action={{
@@ -41,7 +42,7 @@ export function AutomationsScreen(): ReactElement {
     if (items.length === 0) {
       return (
         <EmptyPlaceholder
-          icon="lightning-bolt-outline"
+          illustration={<AutomationIllustration />}
           title={t('automations.empty.title')}
           message={t('automations.empty.message')}
           action={{ ...createAction, icon: 'plus' }}

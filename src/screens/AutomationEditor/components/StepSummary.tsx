@@ -24,7 +24,13 @@ type ParameterSummaryProps = StepSummaryProps & ParameterContext;
 
 const MAX_TOKEN_COUNT = 5;
 
-function Token({ label, icon, iconColor, tone }: ParameterToken): ReactElement {
+function Token({
+  label,
+  icon,
+  iconColor,
+  tone,
+  isCode,
+}: ParameterToken & { isCode?: boolean }): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { foreground, background } = TONE_COLORS[tone ?? 'neutral'];
@@ -33,9 +39,9 @@ function Token({ label, icon, iconColor, tone }: ParameterToken): ReactElement {
     <View style={[styles.token, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={16} color={iconColor} />}
       <AppText
-        variant="secondaryMedium"
+        variant={isCode ? 'code' : 'secondaryMedium'}
         color={tone ? foreground : 'text'}
-        numberOfLines={2}
+        numberOfLines={isCode ? 3 : 2}
         style={styles.label}
       >
         {label}
@@ -52,7 +58,7 @@ function ParameterSummary({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const tokens = useParameterTokens(context, options, formatter);
-  const { prefix } = context.descriptor;
+  const { kind, prefix } = context.descriptor;
 
   return (
     <>
@@ -63,7 +69,7 @@ function ParameterSummary({
               {t(`steps.prefixes.${prefix}`)}
             </AppText>
           )}
-          <Token {...token} />
+          <Token {...token} isCode={kind === 'query' && !token.tone} />
         </View>
       ))}
       {tokens.length > MAX_TOKEN_COUNT && (

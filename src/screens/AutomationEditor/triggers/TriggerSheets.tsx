@@ -52,10 +52,11 @@ export function TriggerSheets({
         {...getModalProps('typeButton')}
         title={t('triggers.choose.type')}
         subtitle={t('triggers.choose.typeSubtitle')}
-        options={types.map(({ id, name, icon }) => ({
+        options={types.map(({ id, name, icon, color }) => ({
           value: id,
           label: name,
           icon,
+          iconColor: color,
         }))}
         value={trigger.kind === 'typeButton' ? trigger.typeId : null}
         onChange={typeId => onChange({ kind: 'typeButton', typeId })}

@@ -19,6 +19,7 @@ import {
 import { traceObjects } from '../../../services/automations/stepSources';
 import { useListStepFieldOptionsQuery } from '../../../store/automationsApi';
 import { useListMemberObjectsQuery } from '../../../store/membersApi';
+import { isTypeColor } from '../../../theme';
 import type { FixedOption, ParameterContext, StepPosition } from '../types';
 
 /** Returns the bodies of the objects of type `typeId` that the parameter's owner is known to hold. */
@@ -99,6 +100,7 @@ export function useFixedOptions(context: ParameterContext): FixedOption[] {
       return descriptor.options.map(({ value, labelKey }) => ({
         value,
         label: t(labelKey),
+        ...(isTypeColor(value) && { icon: 'circle', iconColor: value }),
       }));
     case 'type':
       return [...builtInTypes, ...listCustomTypes(workflow.universeId)].map(

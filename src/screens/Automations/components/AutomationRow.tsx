@@ -126,7 +126,7 @@ export function AutomationRow({
           onPress={onRun}
         />
         <IconButton
-          icon="dots-vertical"
+          icon="dots-horizontal"
           size={20}
           color="textSecondary"
           label={t('automations.actionsFor', { name })}
