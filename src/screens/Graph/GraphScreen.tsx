@@ -32,7 +32,8 @@ export function GraphScreen({ route }: ScreenProps<'Graph'>): ReactElement {
     if (layout === null) {
       return (
         <EmptyPlaceholder
-          icon="delete-outline"
+          icon="trash-can-outline"
+          color="neutral"
           title={t('graph.missing.title')}
           message={t('graph.missing.message')}
         />
@@ -67,7 +68,7 @@ export function GraphScreen({ route }: ScreenProps<'Graph'>): ReactElement {
   return (
     <Screen
       isFullWidth
-      background="surface"
+      background={hasLinks ? 'surface' : 'background'}
       header={
         <ScreenHeader
           title={t('graph.title')}

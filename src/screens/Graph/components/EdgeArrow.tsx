@@ -12,6 +12,8 @@ import type { GraphLine } from '../../../services/graph/layOutGraph';
 
 const HEAD_SIZE = 9;
 const AXIS_Y = HEAD_SIZE / 2;
+/** A line between two branches crosses others, so it recedes until one of its ends is selected. */
+const CROSS_LINE_OPACITY = 0.4;
 
 export interface EdgeProps {
   line: GraphLine;
@@ -25,6 +27,8 @@ export const EdgeArrow = memo(function EdgeArrowView({
 }: EdgeProps): ReactElement {
   const { colors } = useTheme();
   const color = isSelected ? colors.primary : colors.controlOutline;
+  const isBranch = from.parentId === to.id || to.parentId === from.id;
+  const opacity = isBranch || isSelected ? 1 : CROSS_LINE_OPACITY;
   const length = getDistance(start, end);
   const frame = centerFrame(
     { w: length, h: HEAD_SIZE },
@@ -38,7 +42,7 @@ export const EdgeArrow = memo(function EdgeArrowView({
   return (
     <View
       aria-hidden
-      style={[getFrameStyle(frame), { transform: [{ rotate }] }]}
+      style={[getFrameStyle(frame), { opacity, transform: [{ rotate }] }]}
     >
       <Svg width={length} height={HEAD_SIZE}>
         <Line

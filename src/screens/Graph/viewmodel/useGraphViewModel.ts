@@ -21,10 +21,10 @@ import {
 import { useGetLinkGraphQuery } from '../../../store/graphApi';
 import { useGraphLayout } from './useGraphLayout';
 
-/** Fitting leaves this share of the graph's height free below it, for the selection card. */
-const CARD_CLEARANCE_RATIO = 0.16;
-/** Two steps rarely fit on a phone at a readable size. At this scale a title is 11 points. */
-const MIN_TWO_STEP_SCALE = 0.8;
+/** The height that the selection card covers at the bottom of the canvas, in points. */
+const SELECTION_CARD_HEIGHT = 80;
+/** At these scales a title is 10 and 11 points. Two steps rarely fit on a phone, so legibility comes first. */
+const MIN_SCALE_BY_DEPTH: Record<GraphDepth, number> = { 1: 0.7, 2: 0.8 };
 
 export interface GraphViewModel extends ModalState<'linkPicker'> {
   query: QueryResult<LinkGraph | null>;
@@ -52,14 +52,10 @@ export function useGraphViewModel(
   const query = useGetLinkGraphQuery({ objectId: params.objectId, depth });
   const layout = useGraphLayout(query.data);
   const nodes = layout?.nodes ?? [];
-  const bounds = layout?.bounds ?? null;
   const viewport = useViewport({
-    contentBounds: bounds && {
-      ...bounds,
-      h: bounds.h * (1 + CARD_CLEARANCE_RATIO),
-    },
+    contentBounds: layout?.bounds ?? null,
     maxScale: 2.5,
-    minInitialScale: depth === 2 ? MIN_TWO_STEP_SCALE : 0,
+    minInitialScale: MIN_SCALE_BY_DEPTH[depth],
     padding: spacing.md,
   });
 
@@ -69,6 +65,15 @@ export function useGraphViewModel(
 
   function openObject(objectId: string): void {
     openScreen('ObjectEditor', { objectId });
+  }
+
+  function revealNode({ shapeFrame }: PlacedNode): void {
+    if (viewport.size) {
+      viewport.revealFrame(
+        shapeFrame,
+        1 - SELECTION_CARD_HEIGHT / viewport.size.h,
+      );
+    }
   }
 
   function activateNode(nodeId: string): void {
@@ -83,6 +88,7 @@ export function useGraphViewModel(
     const tolerance = sizes.touchTarget / 2 / viewport.transform.get().scale;
     const node = findNodeAt(nodes, point, tolerance);
     if (node) {
+      revealNode(node);
       activateNode(node.id);
     } else {
       setSelectedId(null);
