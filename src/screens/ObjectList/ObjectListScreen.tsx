@@ -4,7 +4,6 @@ import { getRowDefinition } from '../../cards/rows';
 import {
   ActionSheet,
   AddButton,
-  EmptyPlaceholder,
   QueryBoundary,
   RowList,
   Screen,
@@ -12,9 +11,8 @@ import {
 } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenParamList, ScreenProps } from '../../navigation/types';
-import { BoardIllustration } from './components/BoardIllustration';
+import { EmptyList } from './components/EmptyList';
 import { SortBar } from './components/SortBar';
-import { TutorialBanner } from './components/TutorialBanner';
 import { useObjectListViewModel } from './viewmodel/useObjectListViewModel';
 
 function ObjectList({
@@ -40,24 +38,12 @@ function ObjectList({
       <QueryBoundary query={objects}>
         {items =>
           items.length === 0 ? (
-            <>
-              {hint && (
-                <TutorialBanner hint={hint} pluralName={type.pluralName} />
-              )}
-              <EmptyPlaceholder
-                {...tile}
-                illustration={
-                  typeId === 'board' ? <BoardIllustration /> : undefined
-                }
-                title={type.formatEmptyTitle(universeName)}
-                message={type.description}
-                action={{
-                  icon: 'plus',
-                  label: type.createLabel,
-                  onPress: createObject,
-                }}
-              />
-            </>
+            <EmptyList
+              type={type}
+              universeName={universeName}
+              hint={hint}
+              onCreate={createObject}
+            />
           ) : (
             <>
               <RowList
