@@ -2,7 +2,8 @@ export const templates = {
   title: 'Templates',
   open: 'From template',
   introduction: 'Start a universe with linked objects already in place.',
-  freeLimit: 'It counts towards your free limit.',
+  freeIntroduction:
+    'Start a universe with linked objects already in place. It\u00a0counts towards your free limit.',
   objectCount_one: '{{count, number}} object',
   objectCount_other: '{{count, number}} objects',
   preview: {

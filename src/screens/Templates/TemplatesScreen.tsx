@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   AppText,
   QueryBoundary,
@@ -10,6 +9,7 @@ import {
 } from '../../components';
 import { CardGrid } from './components/CardGrid';
 import { TemplateCard } from './components/TemplateCard';
+import { TemplatesSkeleton } from './components/TemplatesSkeleton';
 import { createStyles } from './styles/TemplatesScreen.styles';
 import { useTemplatesViewModel } from './viewmodel/useTemplatesViewModel';
 
@@ -24,17 +24,16 @@ export function TemplatesScreen(): ReactElement {
       isScrollable
       header={<ScreenHeader title={t('templates.title')} onBack={goBack} />}
     >
-      <View style={styles.introduction}>
-        <AppText variant="secondary" color="textSecondary">
-          {t('templates.introduction')}
-        </AppText>
-        {isFreePlan && (
-          <AppText variant="secondary" color="textSecondary">
-            {t('templates.freeLimit')}
-          </AppText>
+      <AppText
+        variant="secondary"
+        color="textSecondary"
+        style={styles.introduction}
+      >
+        {t(
+          isFreePlan ? 'templates.freeIntroduction' : 'templates.introduction',
         )}
-      </View>
-      <QueryBoundary query={templatesQuery}>
+      </AppText>
+      <QueryBoundary query={templatesQuery} skeleton={<TemplatesSkeleton />}>
         {templates => (
           <CardGrid
             items={templates}

@@ -7,6 +7,7 @@ import {
 } from '../../../components';
 import { RETENTION_DAYS } from '../../../models/limits';
 import type { ObjectEditorViewModel } from '../viewmodel/useObjectEditorViewModel';
+import { EditorSkeleton } from './EditorSkeleton';
 
 /** Replaces the editor while the object is loading, deleted, unreadable or missing. */
 export function EditorPlaceholder({
@@ -18,7 +19,11 @@ export function EditorPlaceholder({
   const { object, isLoading } = viewModel.state;
 
   if (isLoading) {
-    return <LoadingPlaceholder />;
+    return (
+      <LoadingPlaceholder>
+        <EditorSkeleton />
+      </LoadingPlaceholder>
+    );
   }
   if (object !== null) {
     return (

@@ -66,7 +66,7 @@ export function TemplateContents({
       <SectionHeader label={t('templates.preview.savedQueries')} />
       <RowGroup inset="icon">
         {payload.savedQueries.map(({ id, name }) => (
-          <ListRow key={id} icon="database-search-outline" title={name} />
+          <ListRow key={id} icon="bookmark-outline" title={name} />
         ))}
       </RowGroup>
     </>

@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../../theme';
 
-export const createStyles = ({ spacing }: Theme) =>
+export const createStyles = ({ colors, spacing }: Theme) =>
   StyleSheet.create({
     card: { flexGrow: 1, padding: 0, overflow: 'hidden' },
     illustration: { height: 118 },
+    skeletonIllustration: { backgroundColor: colors.neutralTint },
     labels: {
       flexGrow: 1,
       justifyContent: 'space-between',
