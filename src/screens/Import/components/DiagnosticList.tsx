@@ -41,9 +41,11 @@ function DiagnosticListItem({ row }: { row: DiagnosticRow }): ReactElement {
                   row.diagnostic.messageValues ?? {},
                 )}
               </AppText>
-              <Pill
-                label={t('common.number', { value: row.occurrenceCount })}
-              />
+              {row.occurrenceCount > 1 && (
+                <Pill
+                  label={t('common.number', { value: row.occurrenceCount })}
+                />
+              )}
             </View>
           </RowGroupItem>
         </View>

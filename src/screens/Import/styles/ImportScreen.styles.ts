@@ -8,15 +8,14 @@ export const createStyles = ({ spacing }: Theme) =>
     spaced: { marginTop: spacing.lg },
     hint: { textAlign: 'center', padding: spacing.lg },
     progress: { flex: 1, justifyContent: 'center', padding: spacing.gutter },
-    nameField: { padding: spacing.lg, paddingTop: spacing.md },
+    nameField: { padding: spacing.md },
     nextGroup: { paddingTop: spacing.md },
     reason: {
       flexDirection: 'row',
       alignItems: 'flex-start',
       gap: spacing.md,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.md,
+      padding: spacing.md,
     },
     reasonText: { flex: 1 },
-    path: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    path: { padding: spacing.md },
   });

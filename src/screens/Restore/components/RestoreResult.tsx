@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HeroHeading, Notice } from '../../../components';
+import { View } from 'react-native';
+import { HeroHeading, Notice, useStyles } from '../../../components';
 import type { RestoreOutcome } from '../../../services/backup/RestoreService';
+import { createStyles } from '../styles/RestoreScreen.styles';
 
 export function RestoreResult({
   universe,
@@ -9,8 +11,9 @@ export function RestoreResult({
   droppedDependencyCount,
 }: RestoreOutcome & { objectCount: number }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   return (
-    <>
+    <View style={styles.result}>
       <HeroHeading
         icon="check"
         color="success"
@@ -28,6 +31,6 @@ export function RestoreResult({
           })}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -10,5 +10,6 @@ export const createStyles = ({ spacing }: Theme) =>
       gap: spacing.lg,
       padding: spacing.gutter,
     },
+    result: { flexGrow: 1, justifyContent: 'center' },
     hint: { textAlign: 'center' },
   });
