@@ -21,3 +21,11 @@ test('formats an interpolated number with the registered format', () => {
 
   expect(i18n.t('common.number', { value: 12345 })).toBe('12.345');
 });
+
+test.each([
+  ['a'.repeat(40), 'a'.repeat(40)],
+  ['a'.repeat(41), `${'a'.repeat(39)}…`],
+  ['🎉'.repeat(41), `${'🎉'.repeat(39)}…`],
+])('quotes at most 40 characters of the title %s', (title, expected) => {
+  expect(i18n.t('trash.moved', { title })).toBe(`“${expected}” moved to Trash`);
+});

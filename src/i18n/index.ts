@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { abbreviateText } from '../models/text';
 import * as en from './en';
 
 /** Trans parses tags and interpolates a second time, and the default escape omits braces. */
@@ -34,6 +35,11 @@ i18n.use(initReactI18next).init({
   },
   react: { unescape: unescapeValue },
 });
+
+// `{{title, abbreviated}}` keeps a long value from displacing the rest of its message.
+i18n.services.formatter?.add('abbreviated', value =>
+  abbreviateText(String(value ?? '')),
+);
 
 /** Replaces the format of `{{value, number}}`, which would follow the language and not the device's region. */
 export function setNumberFormat(formatNumber: (value: number) => string): void {

@@ -26,6 +26,7 @@ const REPLACED_LETTER_PATTERN = new RegExp(
   'g',
 );
 
+const ABBREVIATION_LENGTH = 40;
 const EXCERPT_LENGTH = 140;
 // Any run of white space other than a single space, which needs no replacement.
 const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g;
@@ -68,4 +69,11 @@ export function truncateText(text: string, maxLength: number): string {
   return SURROGATE_PATTERN.test(text)
     ? Array.from(text).slice(0, maxLength).join('')
     : text.slice(0, maxLength);
+}
+
+/** Shortens a title or name that a message or button repeats. An ellipsis marks the cut. */
+export function abbreviateText(text: string): string {
+  return countCharacters(text) > ABBREVIATION_LENGTH
+    ? `${truncateText(text, ABBREVIATION_LENGTH - 1).trimEnd()}…`
+    : text;
 }

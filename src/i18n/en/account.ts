@@ -29,7 +29,7 @@ export const account = {
     title: 'Delete your account?',
     message:
       'Your account and everything it holds in the cloud are deleted forever. What is on this device stays here.',
-    prompt: 'Type {{email}} to confirm',
+    prompt: 'Type “{{email}}” to confirm',
     done: 'Account deleted',
   },
 } as const;

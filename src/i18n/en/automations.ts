@@ -7,15 +7,15 @@ export const automations = {
   steps: 'Steps',
   run: 'Run',
   runNamed: 'Run {{name}}',
-  running: 'Running “{{name}}”…',
+  running: 'Running “{{name, abbreviated}}”…',
   actionsFor: 'Actions for {{name}}',
   lastRun: 'Ran {{time}}',
   neverRun: 'Not run yet',
-  deleted: '“{{name}}” deleted',
+  deleted: '“{{name, abbreviated}}” deleted',
   duplicated: 'Duplicated. This copy’s trigger is Manual.',
   triggerObject: {
     title: 'Run with which object?',
-    subtitle: 'It stands in for the button’s or the dropped object',
+    subtitle: 'Its trigger usually supplies one',
   },
   empty: {
     title: 'No automations yet',
@@ -35,7 +35,7 @@ export const automations = {
       '{{count, number}} step in {{seconds, number}}\u00a0s',
     stepsAndDuration_other:
       '{{count, number}} steps in {{seconds, number}}\u00a0s',
-    finished: '“{{name}}” finished',
+    finished: '“{{name, abbreviated}}” finished',
     output: 'Output',
     noOutput: 'No output',
     addedTo: 'Added to',

@@ -13,7 +13,7 @@ export const conflicts = {
   explanation:
     'The newer edit was kept. This one is saved here in case you want it back.',
   restore: {
-    title: 'Restore “{{title}}”?',
+    title: 'Restore “{{title, abbreviated}}”?',
     replaceMessage:
       'This version replaces the newer edit, which is then saved in this list.',
     deletedMessage:

@@ -27,7 +27,7 @@ export const editor = {
     cancel: 'Keep editing',
   },
   deleted: {
-    title: '“{{title}}” was deleted',
+    title: '“{{title, abbreviated}}” was deleted',
     message: 'Deleted objects stay in Trash for {{dayCount}} days.',
     restore: 'Restore',
   },

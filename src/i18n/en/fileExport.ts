@@ -9,7 +9,7 @@ export const fileExport = {
   formats: {
     backup: {
       name: 'Backup',
-      description: 'Everything, with images. Restore it on any device.',
+      description: 'Everything, with images, ready to restore',
     },
     json: {
       name: 'JSON',
@@ -17,7 +17,7 @@ export const fileExport = {
     },
     markdownArchive: {
       name: 'Markdown',
-      description: 'A zip of linked notes and images that opens in Obsidian',
+      description: 'Linked notes and images, for Obsidian',
     },
     markdown: {
       name: 'Markdown',

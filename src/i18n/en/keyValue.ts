@@ -3,7 +3,7 @@ export const keyValue = {
   pairCount_one: '{{count, number}} pair',
   pairCount_other: '{{count, number}} pairs',
   lookUp: 'Look up a key',
-  noMatches: 'No key or value matches “{{text}}”.',
+  noMatches: 'No key or value matches “{{text, abbreviated}}”.',
   empty: {
     title: 'No pairs yet',
     message:

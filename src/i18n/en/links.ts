@@ -43,7 +43,7 @@ export const links = {
     duplicateHint: 'Choose another relation.',
     cycle: 'Creates a dependency loop',
     cycleHint:
-      '“{{toTitle}}” already depends on “{{fromTitle}}”. Choose another relation.',
+      '“{{toTitle, abbreviated}}” already depends on “{{fromTitle, abbreviated}}”. Choose another relation.',
     kindLength: 'Enter a name of 1 to {{limit}} characters.',
   },
 } as const;

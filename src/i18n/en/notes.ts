@@ -28,7 +28,7 @@ export const notes = {
   },
   links: {
     pickerTitle: 'Link to',
-    bindHint: '“{{name}}” isn’t linked yet. Choose what it opens.',
+    bindHint: '“{{name, abbreviated}}” isn’t linked yet. Choose what it opens.',
     deleted: 'deleted',
     unbound: 'not linked yet',
     openFailed: 'No app on this device can open that link.',

@@ -15,7 +15,7 @@ export const signIn = {
   emailPlaceholder: 'you@example.com',
   sendCode: 'Send code',
   or: 'or',
-  skipHint: 'Your data stays on this device. You can sign in later.',
+  skipHint: 'Your data stays on this device until you sign in.',
   verifying: 'Signing in…',
   code: {
     title: 'Check your e-mail',

@@ -308,7 +308,7 @@ export const steps = {
     clipboardEmpty: 'Clipboard empty',
     computedField: '“{{label}}” is a formula, so it can’t be set',
     formulaError: 'The formula in this field has an error',
-    missingField: '“{{title}}” doesn’t have this field',
+    missingField: '“{{title, abbreviated}}” doesn’t have this field',
     missingKey: 'There is no key “{{key}}”',
     notOneValue_zero: 'A value in the query is empty',
     notOneValue_other:
@@ -320,7 +320,8 @@ export const steps = {
     tooLarge: 'An automation can hold up to 1 MB. Shorten its text.',
     tooManyLinks: 'One step can make up to {{limit, number}} links',
     tooManySteps: 'An automation can have up to {{limit}} steps.',
-    wrongType: '“{{title}}” is the wrong type of object for “{{label}}”',
+    wrongType:
+      '“{{title, abbreviated}}” is the wrong type of object for “{{label}}”',
     wrongKind: {
       bool: '“{{text}}” isn’t yes or no',
       date: '“{{text}}” isn’t a date',

@@ -9,18 +9,19 @@ export const trash = {
     'Objects and universes that you delete stay here for {{dayCount}} days, so you can bring them back.',
   daysLeft_one: '{{count}} day left',
   daysLeft_other: '{{count}} days left',
-  moved: '“{{title}}” moved to Trash',
+  moved: '“{{title, abbreviated}}” moved to Trash',
   restore: 'Restore',
   restoreItem: 'Restore {{title}}',
-  restored: '“{{title}}” restored',
-  restoredWithUniverse: '“{{title}}” restored, with “{{universeName}}”',
+  restored: '“{{title, abbreviated}}” restored',
+  restoredWithUniverse:
+    '“{{title, abbreviated}}” restored, with “{{universeName, abbreviated}}”',
   droppedDependencies_one:
     'Restored without {{count, number}} dependency that would create a loop',
   droppedDependencies_other:
     'Restored without {{count, number}} dependencies that would create a loop',
   deleteForever: {
     action: 'Delete forever',
-    title: 'Delete “{{title}}” forever?',
+    title: 'Delete “{{title, abbreviated}}” forever?',
     object: 'Its links and history go with it. This can’t be undone.',
     universe:
       'Everything in Trash from this universe goes with it. This can’t be undone.',

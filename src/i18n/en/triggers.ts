@@ -81,7 +81,7 @@ export const triggers = {
   drop: {
     action: 'Run an automation on drop…',
     title: 'Run on drop',
-    runsOne: 'Runs “{{name}}”',
+    runsOne: 'Runs “{{name, abbreviated}}”',
     runsMany: 'Runs {{automationCount, number}} automations',
     create: 'New automation',
     toggle: 'Run {{name}} on drop',

@@ -5,6 +5,7 @@ import { Button, ChipRow, useStyles } from '../../../components';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useRunAutomation } from '../../../hooks/useRunAutomation';
 import { hasButtonOn } from '../../../models/automations/triggers';
+import { abbreviateText } from '../../../models/text';
 import { useListAutomationsQuery } from '../../../store/automationsApi';
 import type { EditorProps } from '../../EditorProps';
 import { createStyles } from './styles/Automations.styles';
@@ -38,7 +39,7 @@ export function AutomationButtons({
         key={id}
         variant="tinted"
         icon="lightning-bolt-outline"
-        label={formatAutomationName(name)}
+        label={abbreviateText(formatAutomationName(name))}
         isCompact={isCompact}
         isLoading={isRunning(id)}
         onPress={() => runOnObject(id)}

@@ -5,6 +5,7 @@ import { ObjectRow } from '../../../cards/ObjectRow';
 import { getRowDefinition } from '../../../cards/rows';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { FieldValue } from '../../../models/fields';
+import { findTaskStatus } from '../../../models/objectTypes/task';
 import type { QueryRow } from '../../../services/query/QueryService';
 import type { ResultField } from '../../../services/query/resultFields';
 
@@ -30,11 +31,15 @@ export function QueryResultRow({
 }: QueryResultRowProps): ReactElement {
   const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
-  const details = listDetailFields(row).map(
-    ({ label, value }) =>
-      t('search.fieldLabel', { label }) +
-      (formatFieldValue(value) || t('search.query.emptyValue')),
-  );
+  const details = listDetailFields(row).map(({ key, label, value }) => {
+    const status = findTaskStatus(row.header.typeId, key, value);
+    return t('fields.labelAndValue', {
+      label,
+      value: status
+        ? t(`fields.task.statuses.${status}`)
+        : formatFieldValue(value) || t('fields.empty'),
+    });
+  });
 
   return (
     <ObjectRow

@@ -10,9 +10,6 @@ import {
   DuplicateLinkError,
 } from '../../../../services/links/linkErrors';
 
-// The hint sits in a footer that does not scroll.
-const MAX_HINT_TITLE_LENGTH = 32;
-
 export interface KindSelection {
   option: BuiltInLinkKind | 'custom';
   customName: string;
@@ -37,13 +34,6 @@ export interface LinkForm {
   submitForm: (action: () => Promise<void>) => Promise<void>;
 }
 
-function truncateTitle(title: string): string {
-  const characters = Array.from(title);
-  return characters.length > MAX_HINT_TITLE_LENGTH
-    ? `${characters.slice(0, MAX_HINT_TITLE_LENGTH).join('')}…`
-    : title;
-}
-
 function createSelection(kind: string): KindSelection {
   return isBuiltInLinkKind(kind)
     ? { option: kind, customName: '' }
@@ -66,8 +56,8 @@ export function useLinkForm({
   function describeRule(error: unknown): string | undefined {
     if (error instanceof DependencyCycleError) {
       return t('links.errors.cycleHint', {
-        fromTitle: truncateTitle(fromTitle || t('objects.untitled')),
-        toTitle: truncateTitle(toTitle || t('objects.untitled')),
+        fromTitle: fromTitle || t('objects.untitled'),
+        toTitle: toTitle || t('objects.untitled'),
       });
     }
     return error instanceof DuplicateLinkError
