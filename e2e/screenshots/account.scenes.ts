@@ -152,3 +152,20 @@ defineScene(
     await captureScreen('progress', { isAnimated: true });
   },
 );
+
+defineScene(
+  'expired session',
+  async ({ app, device, memoryServer, page, captureScreen }) => {
+    await device.signIn('mikaela.lindqvist-okafor@ceramics-studio.example.com');
+    await app.evaluate(handle => handle.openUrl('asterism://sign-in?token=a'));
+    await captureScreen('link-signed-in');
+    await device.getButton('Back').tap();
+    await app.openTab('Settings');
+    await device.setOffline(true);
+    await captureScreen('settings-offline');
+    memoryServer.setSwitches({ refusalStatus: 401 });
+    await device.setOffline(false);
+    await page.getByText('You were signed out').waitFor();
+    await captureScreen('sign-in-expired');
+  },
+);

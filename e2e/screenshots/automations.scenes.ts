@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { buildSteps } from '../../dev/buildSteps';
 import { createObjectsParameter } from '../../src/models/automations/parameters';
 import { AutomationDriver } from '../support/AutomationDriver';
+import { tapButtons } from '../support/containers';
 import { seedUniverse } from '../support/seedUniverse';
 import { defineScene } from './defineScene';
 
@@ -98,4 +99,31 @@ defineScene('step forms', async ({ app, page, captureScreen }) => {
     await captureScreen(screenName);
     await automations.closeSheet();
   }
+});
+
+defineScene('menus and pickers', async ({ app, page, captureScreen }) => {
+  const automations = new AutomationDriver(app);
+  await app.loadSampleData();
+  await app.openTab('Automations');
+  await automations.tapButton('New automation');
+  await captureScreen('choose-universe');
+  await automations.closeSheet('Close');
+  await automations.tapButton('Run Start work');
+  await captureScreen('choose-object');
+  await automations.closeSheet('Close');
+  await automations.tapButton('Actions for Clip to journal');
+  await captureScreen('menu');
+  await automations.closeSheet('Run history');
+  await page.getByText('No runs yet').waitFor();
+  await captureScreen('history-empty');
+
+  await tapButtons(page, /^Back$/, 'Clip to journal', 'Actions for step 1');
+  await captureScreen('step-menu');
+  await automations.closeSheet('Close');
+  await app.evaluate(({ platform }) => {
+    platform.clipboard.readText = () => new Promise(() => {});
+  });
+  await automations.tapButton('Run');
+  await page.getByText(/^Running/).waitFor();
+  await captureScreen('running', { isAnimated: true });
 });

@@ -1,5 +1,7 @@
 import { chooseBackup, shareExport } from '../support/backups';
+import { tapButtons } from '../support/containers';
 import { openQueryMode, runQuery } from '../support/runQuery';
+import { seedUniverse } from '../support/seedUniverse';
 import { defineScene } from './defineScene';
 
 defineScene('export and restore', async ({ app, page, captureScreen }) => {
@@ -42,3 +44,26 @@ defineScene(
     await captureScreen('export-query');
   },
 );
+
+defineScene('backup progress', async ({ app, page, captureScreen }) => {
+  await seedUniverse(app, 'Archive', 2);
+  await app.openTab('Settings');
+  await tapButtons(page, 'Export', 'Archive');
+  const { buffer } = await shareExport(page);
+  // A real export or restore would complete before the capture.
+  await app.evaluate(({ services: { exportService, restoreService } }) => {
+    const progress = { completedCount: 4500, totalCount: 12_000 };
+    exportService.shareExport = (_request, options) =>
+      new Promise(() => options?.onProgress?.(progress));
+    restoreService.runRestore = (_plan, _name, options) =>
+      new Promise(() => options?.onProgress?.(progress));
+  });
+  await tapButtons(page, 'Share');
+  await captureScreen('export-progress');
+
+  await tapButtons(page, 'Close', /^Back$/, 'Restore from backup');
+  await captureScreen('restore');
+  await chooseBackup(page, buffer);
+  await tapButtons(page, /^Restore$/);
+  await captureScreen('restore-progress');
+});

@@ -32,11 +32,17 @@ defineScene('hub', async ({ app, page, captureScreen }) => {
 });
 
 defineScene('empty', async ({ app, page, captureScreen }) => {
-  await openLinkedObject(app, { objects: { Address: 'text' } });
+  const ids = await openLinkedObject(app, { objects: { Address: 'text' } });
   await tapButtons(page, 'Links');
   await captureScreen('sheet');
 
   await tapButtons(page, 'Graph');
   await page.getByRole('heading', { name: 'Graph' }).waitFor();
   await captureScreen('empty');
+
+  await app.evaluate(
+    ({ services }, id) => services.trashService.deleteObjects([id]),
+    ids.Address,
+  );
+  await captureScreen('deleted');
 });

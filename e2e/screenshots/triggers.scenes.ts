@@ -19,6 +19,22 @@ defineScene('trigger sheets', async ({ app, page, captureScreen }) => {
   await captureScreen('cell');
 });
 
+defineScene('trigger targets', async ({ app, page, captureScreen }) => {
+  const automations = new AutomationDriver(app);
+  await app.loadSampleData();
+  await automations.openAutomation('Wrap up the day');
+  await chooseTrigger(page, 'Button on a type');
+  await page.getByText('Choose a type').waitFor();
+  await captureScreen('type');
+  await automations.closeSheet('Close');
+  await chooseTrigger(page, 'Drop on a board', 'Client work');
+  await page.getByText('Choose a column').waitFor();
+  await captureScreen('column');
+  await automations.closeSheet('Close');
+  await chooseTrigger(page, 'External shortcut');
+  await captureScreen('row-shortcut');
+});
+
 defineScene('board drop', async ({ app, page, touch, captureScreen }) => {
   const { universeIds } = await app.loadSampleData();
   await app.evaluate(
@@ -70,4 +86,6 @@ defineScene('shortcuts', async ({ app, page, captureScreen }) => {
   await captureScreen('shortcuts-empty');
   await app.loadSampleData();
   await captureScreen('shortcuts');
+  await tapButtons(page, 'Reset links');
+  await captureScreen('shortcuts-reset');
 });
