@@ -56,6 +56,32 @@ test('deletes the only column when it is empty', () => {
   ).toEqual([]);
 });
 
+test('the next column receives the deleted cards of the only column', () => {
+  const column = { ...NEXT, cardIds: ['b', 'a'] };
+  const emptyBody = deleteColumn({ columns: [column] }, 'next', () => false);
+
+  const body = addColumns(emptyBody, [
+    { id: 'sent', name: 'Sent' },
+    { id: 'paid', name: 'Paid' },
+  ]);
+
+  expect(body).toEqual({
+    columns: [
+      { id: 'sent', name: 'Sent', cardIds: ['b', 'a'] },
+      { id: 'paid', name: 'Paid', cardIds: [] },
+    ],
+  });
+});
+
+test('remaps the cards that have no column', () => {
+  const body = { columns: [], unassignedCardIds: ['a'] };
+
+  expect(boardType.remapIds(body, id => `${id}-copy`)).toEqual({
+    columns: [],
+    unassignedCardIds: ['a-copy'],
+  });
+});
+
 test('reads a card that is stored in two columns once', () => {
   expect(
     listColumns({ columns: [NEXT, { ...SENT, cardIds: ['a', 'b'] }] }),

@@ -12,7 +12,11 @@ const boardColumnSchema = z.object({
   status: z.enum(TASK_STATUSES).nullish(),
 });
 
-const boardBodySchema = z.object({ columns: z.array(boardColumnSchema) });
+const boardBodySchema = z.object({
+  columns: z.array(boardColumnSchema),
+  /** The cards that were in Trash when the last column was deleted. The next column receives them. */
+  unassignedCardIds: z.array(z.string()).optional(),
+});
 
 export type BoardColumn = z.infer<typeof boardColumnSchema>;
 export type BoardBody = z.infer<typeof boardBodySchema>;
@@ -53,5 +57,8 @@ export const boardType: ObjectTypeDefinition<BoardBody> = {
       ...column,
       cardIds: column.cardIds.map(id => mapId(id)),
     })),
+    ...(body.unassignedCardIds && {
+      unassignedCardIds: body.unassignedCardIds.map(id => mapId(id)),
+    }),
   }),
 };

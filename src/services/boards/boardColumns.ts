@@ -6,7 +6,11 @@ export function addColumns(
   body: BoardBody,
   columns: readonly Omit<BoardColumn, 'cardIds'>[],
 ): BoardBody {
-  const addedColumns = columns.map(column => ({ ...column, cardIds: [] }));
+  const { unassignedCardIds = [] } = body;
+  const addedColumns = columns.map((column, index) => ({
+    ...column,
+    cardIds: index === 0 ? unassignedCardIds : [],
+  }));
   return { columns: [...body.columns, ...addedColumns] };
 }
 
@@ -55,7 +59,9 @@ export function deleteColumn(
     return body;
   }
   if (!adjacentColumn) {
-    return column.cardIds.some(isLiveCard) ? body : { columns: [] };
+    return column.cardIds.some(isLiveCard)
+      ? body
+      : { columns: [], unassignedCardIds: column.cardIds };
   }
   return updateColumn(
     { columns: body.columns.filter(other => other !== column) },
