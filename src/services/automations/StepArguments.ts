@@ -50,9 +50,12 @@ export class StepArguments {
     return this.resolveValue(this.sources.params[key]);
   }
 
+  listParts(key: ParameterKey): ResolvedPart[] {
+    return this.resolveParts(this.sources.params[key]);
+  }
+
   getText(key: ParameterKey): string {
-    const { params, converter } = this.sources;
-    return buildText(this.resolveParts(params[key]), converter);
+    return buildText(this.listParts(key), this.sources.converter);
   }
 
   /** One text for each item of the value. */
@@ -63,8 +66,7 @@ export class StepArguments {
   }
 
   getQueryText(key: ParameterKey): string {
-    const { params, converter } = this.sources;
-    return buildQueryText(this.resolveParts(params[key]), converter);
+    return buildQueryText(this.listParts(key), this.sources.converter);
   }
 
   /** Returns a choice, type id, field key, column id or relation. It is empty for an omitted parameter. */

@@ -1,7 +1,13 @@
 import { createTextValue } from '../../../models/automations/values';
 import type { MarkdownBody } from '../../../models/objectTypes/markdownBody';
+import {
+  addMissingBindings,
+  bindInsertedObjects,
+  findTitleBindings,
+} from '../appendedLinks';
 import { updateBodies } from '../liveObjects';
 import type { StepDefinition } from '../StepDefinition';
+import { buildText } from '../textParts';
 import { describeTypes, TEXT_INPUT } from './descriptors';
 
 const LIST_ITEM_PATTERN = /^\s*(?:[-*+]|\d+[.)])\s/;
@@ -48,14 +54,24 @@ const appendToMarkdown: StepDefinition = {
   ],
   output: 'text',
   async runStep(context) {
-    const text = context.args.getText('text');
+    const { args, converter, runRead, universeId } = context;
+    const text = args.getText('text');
+    const titleBindings = await runRead(sql =>
+      findTitleBindings(sql, universeId, text),
+    );
     const addedTo = await updateBodies<MarkdownBody>(
       context,
       'document',
-      body => ({
-        ...body,
-        text: appendBlock(body.text, text),
-      }),
+      storedBody => {
+        const { body, parts } = bindInsertedObjects(
+          storedBody,
+          args.listParts('text'),
+        );
+        return {
+          ...addMissingBindings(body, titleBindings),
+          text: appendBlock(body.text, buildText(parts, converter)),
+        };
+      },
     );
     return { value: createTextValue(text), addedTo };
   },
