@@ -86,3 +86,15 @@ test('Save a copy shares the files of a database that fails to open', async () =
     ]),
   );
 });
+
+test('Save a copy says how many universes can be restored', async () => {
+  await renderAfterFailedStart();
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Save a copy' }),
+  );
+
+  expect(
+    await screen.findByText('The copy has a backup of 1 universe'),
+  ).toBeVisible();
+});

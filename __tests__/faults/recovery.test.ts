@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 import { createMemoryDocument } from '../../dev/node/MemoryDocumentPicker';
 import { Database, openDatabase } from '../../src/database/Database';
 import { applyMigrations } from '../../src/database/applyMigrations';
@@ -9,20 +9,33 @@ import { createServices } from '../../src/services/createServices';
 import { createFillableDatabase } from '../support/createFillableDatabase';
 import { createTestContext } from '../support/createTestContext';
 import { createTestSqlDriver } from '../support/createTestSqlDriver';
-import { createImage } from '../support/exportFiles';
+import { createImage, planRestore, restoreFile } from '../support/exportFiles';
 import { PNG_BYTES } from '../support/sampleImage';
 
-test('a damaged database is reported as damaged', async () => {
-  const { platform, selectRows } = await createTestContext();
+afterEach(() => jest.restoreAllMocks());
+
+async function createRecoveryCopy(platform) {
+  await shareRecoveryCopy(platform);
+  return platform.fileStorage.readFile('cache/shared/Asterism-recovery.zip');
+}
+
+/** Returns a platform whose database has the context's data, with `tableName` unreadable. */
+async function damageTable({ platform, selectRows }, tableName: string) {
   await selectRows('PRAGMA writable_schema = ON');
   // The page of a table with row ids is invalid for one without.
   await selectRows(
     `UPDATE sqlite_master SET rootpage = (SELECT rootpage FROM sqlite_master WHERE name = 'objects')
-      WHERE name = 'preferences'`,
+      WHERE name = ?`,
+    [tableName],
   );
   const sqlDriver = createTestSqlDriver(platform.sqlDriver.exportDatabase());
+  return { ...platform, sqlDriver };
+}
 
-  const result = createServices({ ...platform, sqlDriver });
+test('a damaged database is reported as damaged', async () => {
+  const platform = await damageTable(await createTestContext(), 'preferences');
+
+  const result = createServices(platform);
 
   await expect(result).rejects.toMatchObject({
     messageKey: 'storage.device.damaged',
@@ -77,13 +90,73 @@ test('a recovery copy holds the database and the images unchanged', async () => 
   });
   const { body } = await createImage(context);
 
-  await shareRecoveryCopy(context.platform);
+  const files = unzipSync(await createRecoveryCopy(context.platform));
 
-  const files = unzipSync(
-    await context.platform.fileStorage.readFile(
-      'cache/shared/Asterism-recovery.zip',
-    ),
-  );
   expect(databaseBytes.equals(files['asterism.db'])).toBe(true);
   expect(files[`assets/${body.assetKey}.image`]).toEqual(PNG_BYTES);
+});
+
+test('a backup in the recovery copy of a damaged database can be restored', async () => {
+  const context = await createTestContext();
+  const { body } = await createImage(context);
+  const platform = await damageTable(context, 'preferences');
+  const files = unzipSync(await createRecoveryCopy(platform));
+  const newDevice = await createTestContext();
+
+  await restoreFile(newDevice, files['Backups/Studio.zip']);
+
+  expect(await newDevice.selectRows('SELECT title FROM objects')).toEqual([
+    { title: 'Kiln' },
+  ]);
+  expect(await newDevice.assetService.readAsset(body.assetKey)).toEqual(
+    PNG_BYTES,
+  );
+});
+
+test('a recovery copy names the universe that it could not back up', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const context = await createTestContext();
+  await context.createUniverse('Home');
+  await context.createObject('note', 'Glazes');
+  await context.selectRows("UPDATE objects SET fields = '{'");
+
+  const files = unzipSync(await createRecoveryCopy(context.platform));
+
+  expect(Object.keys(files)).toEqual([
+    'Backups/Home.zip',
+    'How to restore.txt',
+  ]);
+  expect(strFromU8(files['How to restore.txt'])).toContain(
+    'Left out as unreadable: Studio.',
+  );
+});
+
+test('a recovery copy says when the database cannot be read at all', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const { platform } = await createTestContext();
+  const openConnection = () =>
+    Promise.reject(new Error('file is not a database'));
+
+  const summary = await shareRecoveryCopy({
+    ...platform,
+    sqlDriver: { openConnection },
+  });
+
+  expect(summary).toMatchObject({
+    isComplete: false,
+    title: 'No universe could be read',
+  });
+});
+
+test('Restore explains a recovery copy', async () => {
+  const context = await createTestContext();
+
+  const result = planRestore(
+    context,
+    await createRecoveryCopy(context.platform),
+  );
+
+  await expect(result).rejects.toMatchObject({
+    messageKey: 'restore.errors.recoveryCopy',
+  });
 });

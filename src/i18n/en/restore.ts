@@ -55,6 +55,8 @@ export const restore = {
       'This backup is damaged: entry {{position, number}} of “{{listName}}” can’t be read. Try another copy of it.',
     newer:
       'This backup was made by a newer version of Asterism. Update the app, then try again.',
+    recoveryCopy:
+      'This is a recovery copy. Unzip it in your Files app, then choose a file from its Backups folder.',
     truncated:
       'This file is incomplete: its end is missing. Download or copy it again.',
     wrongKind:

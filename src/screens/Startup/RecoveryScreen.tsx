@@ -25,13 +25,23 @@ export function RecoveryScreen({
   onRetry,
 }: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { isCopying, copyError, saveCopy } = useRecoveryViewModel(platform);
+  const { isCopying, copyError, copySummary, saveCopy } =
+    useRecoveryViewModel(platform);
+  const copyStatus = copySummary ? (
+    <Notice
+      tone={copySummary.isComplete ? 'success' : 'warning'}
+      title={copySummary.title}
+      message={copySummary.message}
+    />
+  ) : (
+    <AppText variant="secondary" color="textSecondary">
+      {t('shell.startupError.copyHint')}
+    </AppText>
+  );
   const footer = (
     <>
       {copyError === undefined ? (
-        <AppText variant="secondary" color="textSecondary">
-          {t('shell.startupError.copyHint')}
-        </AppText>
+        copyStatus
       ) : (
         <Notice
           tone="error"

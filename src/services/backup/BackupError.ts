@@ -6,6 +6,7 @@ type BackupErrorCode =
   | 'invalidImage'
   | 'invalidRecord'
   | 'newer'
+  | 'recoveryCopy'
   | 'truncated'
   | 'wrongKind';
 

@@ -12,6 +12,8 @@ import { BackupError } from './BackupError';
 import { JsonSplitter, type ListElement } from './JsonSplitter';
 
 export const UNIVERSE_ENTRY_NAME = 'universe.json';
+/** Identifies a recovery copy, which holds backups but is not one. */
+export const RECOVERY_ENTRY_NAME = 'How to restore.txt';
 
 const IMAGE_PATH_PATTERN = /(?:^|\/)images\/([\w-]+)\.\w+$/;
 const ZIP_SIGNATURE = 'PK';
@@ -88,7 +90,10 @@ async function openZip(document: Archive): Promise<BackupFile> {
     ({ path }) => getFileName(path) === UNIVERSE_ENTRY_NAME,
   );
   if (jsonEntry === undefined) {
-    throw new BackupError('wrongKind');
+    const isRecoveryCopy = entries.some(
+      ({ path }) => path === RECOVERY_ENTRY_NAME,
+    );
+    throw new BackupError(isRecoveryCopy ? 'recoveryCopy' : 'wrongKind');
   }
   if (jsonEntry.isEncrypted) {
     throw new BackupError('encrypted');
