@@ -92,6 +92,18 @@ test('restores from the cache after a dismissed password prompt', async () => {
   expect(await nativeBilling.restore()).toMatchObject({ status: 'paid' });
 });
 
+test('reports a revoked purchase as failed', async () => {
+  mockModule.findPurchase.mockResolvedValue({
+    isPaid: false,
+    isRevoked: true,
+    receipt: 'proof',
+  });
+
+  expect(await nativeBilling.findPurchase()).toMatchObject({
+    status: 'failed',
+  });
+});
+
 test('finds nothing in a store account without the product', async () => {
   mockModule.findPurchase.mockResolvedValue(null);
 

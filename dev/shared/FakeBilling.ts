@@ -17,7 +17,7 @@ export interface FakeStoreState {
   result: BillingResult;
   order: {
     id: string;
-    status: 'pending' | 'paid';
+    status: Purchase['status'];
     isAcknowledged: boolean;
   } | null;
 }
@@ -38,9 +38,12 @@ export class FakeBilling implements Billing {
 
   /** Pays the pending order, as a parent's approval or a cash payment does. */
   approveOrder(): void {
-    const { order } = this.state.getValue();
-    this.updateState({ order: order && { ...order, status: 'paid' } });
-    this.emitUpdate();
+    this.setOrderStatus('paid');
+  }
+
+  /** Reports the refund as the App Store does. Google Play's is like `deleteOrder`. */
+  refundOrder(): void {
+    this.setOrderStatus('failed');
   }
 
   deleteOrder(): void {
@@ -55,14 +58,17 @@ export class FakeBilling implements Billing {
 
   async purchase(): Promise<PurchaseResult> {
     const { result, order } = this.state.getValue();
-    if (order === null && (result === 'paid' || result === 'pending')) {
+    const canOrder = order === null || order.status === 'failed';
+    if (canOrder && (result === 'paid' || result === 'pending')) {
       this.updateState({
         order: { id: createUuidV4(), status: result, isAcknowledged: false },
       });
     }
     const purchase = await this.findPurchase();
     const failureStatus = result === 'cancelled' ? 'cancelled' : 'failed';
-    return { status: purchase?.status ?? failureStatus, purchase };
+    return purchase === null || purchase.status === 'failed'
+      ? { status: failureStatus, purchase: null }
+      : { status: purchase.status, purchase };
   }
 
   restore(): Promise<Purchase | null> {
@@ -91,6 +97,12 @@ export class FakeBilling implements Billing {
     if (this.state.getValue().result === 'unavailable') {
       throw new StoreUnavailableError('simulated');
     }
+  }
+
+  private setOrderStatus(status: Purchase['status']): void {
+    const { order } = this.state.getValue();
+    this.updateState({ order: order && { ...order, status } });
+    this.emitUpdate();
   }
 
   private updateState(update: Partial<FakeStoreState>): void {

@@ -18,7 +18,7 @@ export interface Billing {
   purchase(): Promise<PurchaseResult>;
   /** Like `findPurchase`, but may first ask the user to sign in to the store. */
   restore(): Promise<Purchase | null>;
-  /** Returns the paid or pending purchase of the store account, and shows nothing. */
+  /** Returns the store account's purchase, and shows nothing. A refunded one is `failed` on iOS and null on Android. */
   findPurchase(): Promise<Purchase | null>;
   /** Confirms delivery, and can be repeated. Google refunds an unacknowledged purchase after three days. */
   acknowledgePurchase(): Promise<void>;

@@ -180,3 +180,96 @@ describe('the account', () => {
     expect(await buyer.getEntitlement()).toBe('full');
   });
 });
+
+describe('a refund', () => {
+  async function createSignedInOwner() {
+    const buyer = await createBuyer();
+    await buyer.signIn();
+    await buyer.completePurchase();
+    return buyer;
+  }
+
+  /** Another device of the account submits `order`. */
+  async function submitOrder(server, order) {
+    const device = await createTestDevice(server);
+    device.platform.billing.state.setValue({ result: 'paid', order });
+    await device.signIn();
+    await device.billingService.refreshPurchase();
+  }
+
+  test('locks a signed-out device', async () => {
+    const buyer = await createBuyer();
+    await buyer.completePurchase();
+
+    buyer.billing.refundOrder();
+    await runBackgroundTasks();
+
+    expect(await buyer.getEntitlement()).toBe('free');
+  });
+
+  test('locks the account and its device', async () => {
+    const buyer = await createSignedInOwner();
+
+    buyer.billing.refundOrder();
+    await runBackgroundTasks();
+
+    expect(buyer.user.entitlement).toBe('free');
+    expect(await buyer.getEntitlement()).toBe('free');
+  });
+
+  test.each([
+    ['failed', 'free'],
+    ['paid', 'full'],
+  ])(
+    'is decided by the server for an unlisted purchase: %s gives %s',
+    async (status, expected) => {
+      const buyer = await createSignedInOwner();
+      const { order } = buyer.billing.state.getValue();
+      await submitOrder(buyer.server, { ...order, status });
+
+      buyer.billing.deleteOrder();
+      await runBackgroundTasks();
+
+      expect(await buyer.getEntitlement()).toBe(expected);
+    },
+  );
+
+  test('is not assumed while the server is unavailable', async () => {
+    const buyer = await createSignedInOwner();
+    buyer.server.setSwitches({ refusalStatus: 503 });
+
+    buyer.billing.deleteOrder();
+    await runBackgroundTasks();
+
+    expect(await buyer.getEntitlement()).toBe('full');
+  });
+
+  test('leaves the unlock of another purchase in the account', async () => {
+    const buyer = await createSignedInOwner();
+    await submitOrder(buyer.server, { id: 'second', status: 'paid' });
+
+    buyer.billing.refundOrder();
+    await runBackgroundTasks();
+
+    expect(await buyer.getEntitlement()).toBe('full');
+  });
+
+  test('leaves nothing to restore', async () => {
+    const buyer = await createSignedInOwner();
+
+    buyer.billing.refundOrder();
+
+    expect(await buyer.billingService.restorePurchase()).toBe('notFound');
+    await runBackgroundTasks();
+  });
+
+  test('allows a new purchase', async () => {
+    const buyer = await createSignedInOwner();
+    buyer.billing.refundOrder();
+    await runBackgroundTasks();
+
+    await buyer.completePurchase();
+
+    expect(await buyer.getEntitlement()).toBe('full');
+  });
+});

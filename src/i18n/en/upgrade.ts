@@ -25,6 +25,7 @@ export const upgrade = {
   purchase: 'Unlock Asterism',
   restore: 'Restore purchase',
   unlocked: 'Asterism is unlocked. Thank you!',
+  refunded: 'Your purchase was refunded. Everything you have stays editable.',
   usedByOtherAccount:
     'Your purchase is linked to another account. This device stays unlocked.',
   outcomes: {

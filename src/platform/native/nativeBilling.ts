@@ -17,6 +17,13 @@ function throwUnavailableError(error: unknown): never {
   throw new StoreUnavailableError(getErrorCode(error));
 }
 
+function getStatus({ isPaid, isRevoked }: NativePurchase): Purchase['status'] {
+  if (isRevoked) {
+    return 'failed';
+  }
+  return isPaid ? 'paid' : 'pending';
+}
+
 function convertPurchase(purchase: NativePurchase | null): Purchase | null {
   if (!purchase?.receipt) {
     return null;
@@ -24,7 +31,7 @@ function convertPurchase(purchase: NativePurchase | null): Purchase | null {
   return {
     store: OperatingSystem.OS === 'ios' ? 'apple' : 'google',
     receipt: purchase.receipt,
-    status: purchase.isPaid ? 'paid' : 'pending',
+    status: getStatus(purchase),
   };
 }
 
@@ -59,7 +66,7 @@ export const nativeBilling: Billing = {
     try {
       const purchase = await nativeModule.purchaseProduct(PRODUCT_ID);
       return {
-        status: purchase.isPaid ? 'paid' : 'pending',
+        status: getStatus(purchase),
         purchase: convertPurchase(purchase),
       };
     } catch (error) {

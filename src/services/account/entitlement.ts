@@ -1,4 +1,7 @@
-import { isUnlockedByAccountPreference } from '../../models/account';
+import {
+  accountPreference,
+  isUnlockedByAccountPreference,
+} from '../../models/account';
 import type { Entitlement } from '../../models/limits';
 import { entitlementPreference } from '../../models/preferences';
 import { PreferenceRepository } from '../../repositories/PreferenceRepository';
@@ -20,5 +23,19 @@ export async function applyAccountEntitlement(
   ) {
     await transaction.savePreference(entitlementPreference, entitlement);
     await transaction.savePreference(isUnlockedByAccountPreference, isGranted);
+  }
+}
+
+/** A signed-in account may hold another purchase, so the server's next response decides for it. */
+export async function revokeDeviceUnlock(
+  transaction: WriteTransaction,
+): Promise<void> {
+  const account = await new PreferenceRepository(transaction.sql).getValue(
+    accountPreference,
+  );
+  if (account.status === 'signedIn') {
+    await transaction.savePreference(isUnlockedByAccountPreference, true);
+  } else {
+    await transaction.savePreference(entitlementPreference, 'free');
   }
 }

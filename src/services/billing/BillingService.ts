@@ -35,10 +35,17 @@ export class BillingService {
     this.reconcileWithStore(),
   );
   private readonly submissionTask: BackgroundTask;
+  /** False until the store has answered. */
+  private isAbsentFromStore = false;
 
   constructor(private readonly dependencies: BillingServiceDependencies) {
     const submitter = new ReceiptSubmitter(dependencies);
-    this.submissionTask = createRetryingTask(() => submitter.submitReceipt());
+    this.submissionTask = createRetryingTask(async () => {
+      if (this.isAbsentFromStore) {
+        await submitter.checkForRefund();
+      }
+      return submitter.submitReceipt();
+    });
   }
 
   /** Follows the store, the session and the network, and retries failures. Returns the function that stops it. */
@@ -79,13 +86,13 @@ export class BillingService {
     return status;
   }
 
-  async restorePurchase(): Promise<Purchase['status'] | 'notFound'> {
+  async restorePurchase(): Promise<'paid' | 'pending' | 'notFound'> {
     const purchase = await this.dependencies.billing.restore();
     if (purchase === null) {
       return 'notFound';
     }
     await this.deliverPurchase(purchase);
-    return purchase.status;
+    return purchase.status === 'failed' ? 'notFound' : purchase.status;
   }
 
   private setAutomatic(isAutomatic: boolean): void {
@@ -94,6 +101,7 @@ export class BillingService {
   }
 
   private async savePurchase(purchase: Purchase | null): Promise<void> {
+    this.isAbsentFromStore = purchase === null;
     await this.dependencies.dataStore.runWrite(transaction =>
       applyStorePurchase(transaction, purchase),
     );

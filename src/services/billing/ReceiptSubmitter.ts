@@ -12,7 +12,12 @@ import { PreferenceRepository } from '../../repositories/PreferenceRepository';
 import type { AccountService } from '../account/AccountService';
 import { applyAccountEntitlement } from '../account/entitlement';
 import type { DataStore } from '../objects/DataStore';
-import { getSubmissionStatus, isSamePurchase } from './storedPurchase';
+import {
+  applyStorePurchase,
+  getSubmissionStatus,
+  isSamePurchase,
+  readPurchase,
+} from './storedPurchase';
 
 const RESULTS_BY_ERROR_CODE = new Map<string | null, Submission['result']>([
   ['receipt_used', 'usedByOtherAccount'],
@@ -28,6 +33,7 @@ export interface ReceiptSubmitterDependencies {
 interface SubmissionResponse {
   result: Submission['result'];
   entitlement?: Entitlement;
+  isRefunded?: boolean;
 }
 
 /** Records the device's purchase in the signed-in account. */
@@ -62,9 +68,7 @@ export class ReceiptSubmitter {
       return false;
     }
     return dataStore.runWrite(async transaction => {
-      const current = await new PreferenceRepository(transaction.sql).getValue(
-        purchasePreference,
-      );
+      const current = await readPurchase(transaction.sql);
       // The account or the purchase can change during the request.
       if (
         accountService.getSession()?.token !== session.token ||
@@ -80,6 +84,32 @@ export class ReceiptSubmitter {
         await applyAccountEntitlement(transaction, response.entitlement);
       }
       return true;
+    });
+  }
+
+  /**
+   * For a paid purchase that the store no longer lists. Google Play omits both a refunded
+   * purchase and that of a signed-out user, and only its server API tells them apart.
+   */
+  async checkForRefund(): Promise<void> {
+    const { accountService, dataStore } = this.dependencies;
+    const session = accountService.getSession();
+    const purchase = await dataStore.runRead(readPurchase);
+    if (session === null || purchase?.status !== 'paid') {
+      return;
+    }
+    const response = await this.postReceipt(purchase, session);
+    if (!response?.isRefunded) {
+      return;
+    }
+    await dataStore.runWrite(async transaction => {
+      // The user can buy again during the request.
+      if (isSamePurchase(purchase, await readPurchase(transaction.sql))) {
+        await applyStorePurchase(transaction, {
+          ...purchase,
+          status: 'failed',
+        });
+      }
     });
   }
 
@@ -101,6 +131,7 @@ export class ReceiptSubmitter {
       return {
         result: isRefunded ? 'invalid' : 'recorded',
         entitlement: response.entitlement,
+        isRefunded,
       };
     } catch (error) {
       const result =

@@ -1,3 +1,4 @@
+import type { SqlExecutor } from '../../database/SqlExecutor';
 import {
   isUnlockedByAccountPreference,
   type StoredAccount,
@@ -10,6 +11,7 @@ import {
   type Submission,
 } from '../../models/purchases';
 import { PreferenceRepository } from '../../repositories/PreferenceRepository';
+import { revokeDeviceUnlock } from '../account/entitlement';
 import type { WriteTransaction } from '../objects/WriteTransaction';
 
 export type SubmissionStatus = Submission['result'] | 'signedOut' | 'unsent';
@@ -35,16 +37,19 @@ export function isSamePurchase(
   );
 }
 
-/** Stores what the store reported. A paid purchase unlocks the device. */
+export function readPurchase(sql: SqlExecutor): Promise<StoredPurchase | null> {
+  return new PreferenceRepository(sql).getValue(purchasePreference);
+}
+
+/** Stores what the store reported. A paid purchase unlocks the device, and its refund revokes the unlock. */
 export async function applyStorePurchase(
   transaction: WriteTransaction,
   reported: Purchase | null,
 ): Promise<void> {
-  const stored = await new PreferenceRepository(transaction.sql).getValue(
-    purchasePreference,
-  );
+  const stored = await readPurchase(transaction.sql);
+  const wasPaid = stored?.status === 'paid';
   // A store also reports nothing while the user is signed out of it.
-  if (stored?.status === 'paid' && reported?.status !== 'paid') {
+  if (wasPaid && (reported === null || reported.status === 'pending')) {
     return;
   }
   // A store stops listing a pending purchase that was declined or has expired.
@@ -60,5 +65,7 @@ export async function applyStorePurchase(
   if (purchase.status === 'paid') {
     await transaction.savePreference(entitlementPreference, 'full');
     await transaction.savePreference(isUnlockedByAccountPreference, false);
+  } else if (wasPaid) {
+    await revokeDeviceUnlock(transaction);
   }
 }

@@ -42,6 +42,13 @@ export function StoreSection({
           </button>
         </PanelRow>
       )}
+      {order?.status === 'paid' && (
+        <PanelRow title="Paid purchase" description="Unlocks this device">
+          <button type="button" onClick={() => billing.refundOrder()}>
+            Refund
+          </button>
+        </PanelRow>
+      )}
     </PanelSection>
   );
 }

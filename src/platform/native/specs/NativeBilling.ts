@@ -6,6 +6,8 @@ import {
 
 export type NativePurchase = {
   isPaid: boolean;
+  /** Refunded, or no longer shared by the family. Only iOS reports it. */
+  isRevoked?: boolean;
   /** Absent for a pending purchase on iOS. */
   receipt?: string;
 };
