@@ -4,8 +4,17 @@ import type { SqlConnection, SqlValue } from '../platform/SqlDriver';
 // SQLite before 3.32 binds at most 999 parameters per statement.
 export const MAX_PARAMETER_COUNT = 999;
 
+function repeatWithCommas(text: string, count: number): string {
+  return `,${text}`.repeat(count).slice(1);
+}
+
+/** `flat` takes several times as long as `concat`. */
+function joinArrays<Item>(arrays: readonly Item[][]): Item[] {
+  return ([] as Item[]).concat(...arrays);
+}
+
 export function createPlaceholders(count: number): string {
-  return new Array<string>(count).fill('?').join(',');
+  return repeatWithCommas('?', count);
 }
 
 /** Recent SQLite versions compile a statement again on each run if its limit is a bare parameter. */
@@ -32,11 +41,11 @@ export class SqlExecutor {
    * Android binds a SELECT's parameters as strings. Compare them with a typed
    * column or write `CAST(? AS NUMERIC)`, and never bind null.
    */
-  async selectRows<Row>(
+  selectRows<Row>(
     sql: string,
     parameters: readonly SqlValue[] = [],
   ): Promise<Row[]> {
-    return (await this.connection.executeSql(sql, parameters)) as Row[];
+    return this.connection.executeSql(sql, parameters) as Promise<Row[]>;
   }
 
   async selectFirstRow<Row>(
@@ -57,13 +66,18 @@ export class SqlExecutor {
       const sql = buildSql(createPlaceholders(chunk.length));
       rowChunks.push(await this.selectRows<Row>(sql, chunk));
     }
-    return rowChunks.flat();
+    return joinArrays(rowChunks);
   }
 
   /** Appends a multi-row VALUES list to `insertClause`, in as few statements as possible. */
-  async insertRows(
-    insertClause: string,
+  insertRows(insertClause: string, rows: readonly SqlValue[][]): Promise<void> {
+    return this.executeForRows(rows, values => `${insertClause} ${values}`);
+  }
+
+  /** Runs the statement once per chunk of `rows`, which it receives as a VALUES clause. */
+  async executeForRows(
     rows: readonly SqlValue[][],
+    buildSql: (valuesClause: string) => string,
   ): Promise<void> {
     if (rows.length === 0) {
       return;
@@ -72,12 +86,9 @@ export class SqlExecutor {
     const rowPlaceholder = `(${createPlaceholders(columnCount)})`;
     const rowsPerStatement = Math.floor(MAX_PARAMETER_COUNT / columnCount);
     for (const chunk of splitIntoChunks(rows, rowsPerStatement)) {
-      const values = chunk.map(() => rowPlaceholder).join(',');
-      // `flat` takes several times as long as `concat`.
-      const parameters = ([] as SqlValue[]).concat(...chunk);
-      await this.executeStatement(
-        `${insertClause} VALUES ${values}`,
-        parameters,
+      await this.connection.executeSql(
+        buildSql(`VALUES ${repeatWithCommas(rowPlaceholder, chunk.length)}`),
+        joinArrays(chunk),
       );
     }
   }

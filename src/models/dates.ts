@@ -6,10 +6,9 @@ const INSTANT_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
 
 export const MILLISECONDS_PER_DAY = 86_400_000;
 
-/** `Date.parse` rolls 30 February over to March, so compare the round trip. */
+/** `Date.parse` rolls 30 February over to March, so compare the day of the month. */
 function isExistingDate(text: string): boolean {
-  const time = Date.parse(text);
-  return !Number.isNaN(time) && new Date(time).toISOString().startsWith(text);
+  return new Date(text).getUTCDate() === Number(text.slice(8, 10));
 }
 
 /** A calendar day, such as `2027-03-05`, is the same day in every time zone. */

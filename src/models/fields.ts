@@ -64,11 +64,10 @@ export function getFieldValue(fields: FieldValues, key: string): FieldValue {
 
 /** Returns the non-empty elements of `value`. A single value counts as a list of one. */
 export function listScalarValues(value: FieldValue): ScalarValue[] {
-  if (value === null) {
-    return [];
+  if (Array.isArray(value)) {
+    return value.filter(element => element !== '');
   }
-  const elements = Array.isArray(value) ? value : [value];
-  return elements.filter(element => element !== '');
+  return value === null || value === '' ? [] : [value];
 }
 
 export function isEmptyValue(value: FieldValue): boolean {

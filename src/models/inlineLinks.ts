@@ -28,6 +28,10 @@ export function replaceInlineLinks(
   escapedText: string,
   getReplacement: (link: InlineLink) => string,
 ): string {
+  // Every link has one of these, and searching for them is many times faster than the pattern.
+  if (!escapedText.includes('[') && !escapedText.includes('<img')) {
+    return escapedText;
+  }
   return escapedText.replace(
     LINK_PATTERN,
     (

@@ -15,12 +15,15 @@ const HTML_TAG_PATTERN = /(?<!\\)<\/?[a-z][a-z\d]*(?: [\w-]+=[^<>\n]*| ?\/)?>/g;
 // `\B` retains the asterisks inside a word, as in 2*3*4, whose parts must stay separate words.
 const ASTERISK_PATTERN = /\B(?<!\\)(\*{1,3})([^*\s][^*\n]*)(?<![\s\\])\1/g;
 // The asterisk pattern runs twice, for italic text inside bold text.
-const EMPHASIS_PATTERNS = [
-  ASTERISK_PATTERN,
-  ASTERISK_PATTERN,
-  /(?<![^\s("'“‘])(_{1,3})([^_\s][^_\n]*)(?<![\s\\])\1(?!\w)/g,
-  /(~~)([^~\s][^~\n]*)(?<!\s)\1/g,
-  /(==)([^=\s][^=\n]*)(?<!\s)\1/g,
+const EMPHASIS_RULES = [
+  { mark: '*', pattern: ASTERISK_PATTERN },
+  { mark: '*', pattern: ASTERISK_PATTERN },
+  {
+    mark: '_',
+    pattern: /(?<![^\s("'“‘])(_{1,3})([^_\s][^_\n]*)(?<![\s\\])\1(?!\w)/g,
+  },
+  { mark: '~~', pattern: /(~~)([^~\s][^~\n]*)(?<!\s)\1/g },
+  { mark: '==', pattern: /(==)([^=\s][^=\n]*)(?<!\s)\1/g },
 ];
 
 interface MarkdownText {
@@ -44,8 +47,11 @@ export function extractMarkdownText(markdown: string): MarkdownText {
     .replace(BLOCK_MARKER_PATTERN, '')
     .replace(TABLE_ROW_PATTERN, row => row.replace(CELL_SEPARATOR_PATTERN, ' '))
     .replace(HTML_TAG_PATTERN, ' ');
-  for (const pattern of EMPHASIS_PATTERNS) {
-    text = text.replace(pattern, '$2');
+  for (const { mark, pattern } of EMPHASIS_RULES) {
+    // Searching for the mark is many times faster than trying the pattern at each offset.
+    if (text.includes(mark)) {
+      text = text.replace(pattern, '$2');
+    }
   }
   return { visibleText: unescapeMarks(text), linkTargets };
 }

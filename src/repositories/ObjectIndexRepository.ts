@@ -3,6 +3,7 @@ import type { IndexedRange } from '../models/objectDates';
 import type { ObjectReference } from '../models/objectReferences';
 import type { Dependency } from '../models/objectTypes/ObjectTypeDefinition';
 import type { ReminderTrigger } from '../models/reminders';
+import type { SqlValue } from '../platform/SqlDriver';
 import { EventRepository } from './EventRepository';
 import { ReminderRepository } from './ReminderRepository';
 import { Repository } from './Repository';
@@ -12,131 +13,143 @@ export interface FieldValueEntry extends IndexedValue {
   elementIndex: number;
 }
 
-/** The derived rows of a live object that do not depend on its body. */
-export interface HeaderIndexEntry {
+/** The derived rows of a live object that depend on its fields. */
+export interface FieldIndexEntry {
   rowId: number;
   fieldValues: FieldValueEntry[];
   range: IndexedRange | null;
   trigger: ReminderTrigger | null;
-  tokens: string[];
 }
 
-/** The derived rows of a live object that depend on its body too. */
-export interface BodyIndexEntry {
+export interface ReferenceEntry extends ObjectReference {
   rowId: number;
-  references: ObjectReference[];
-  dependencies: Dependency[];
+}
+
+export interface DependencyEntry extends Dependency {
+  rowId: number;
+}
+
+export interface TokenEntry {
+  rowId: number;
   tokens: string[];
 }
 
-// Each maps a table to its column of row ids.
-const HEADER_TABLES = {
-  field_values: 'object_row_id',
-  event_ranges: 'object_row_id',
-  reminder_triggers: 'object_row_id',
-  title_search: 'docid',
-};
-const BODY_TABLES = {
-  object_references: 'object_row_id',
-  body_dependencies: 'object_row_id',
-  body_search: 'docid',
-};
+// Each of these has an `object_row_id` column.
+const FIELD_TABLES = ['field_values', 'event_ranges', 'reminder_triggers'];
+const RELATION_TABLES = ['object_references', 'body_dependencies'];
+
+const SEARCH_TABLES = ['title_search', 'body_search'] as const;
+
+type SearchTable = (typeof SEARCH_TABLES)[number];
 
 /** Writes the derived tables that have rows per object. */
 export class ObjectIndexRepository extends Repository {
   /** Replaces on conflict, because a rebuild reaches a row's cells through its table and again by itself. */
-  async storeFieldValues(
-    entries: readonly Pick<HeaderIndexEntry, 'rowId' | 'fieldValues'>[],
+  storeFieldValues(
+    entries: readonly Pick<FieldIndexEntry, 'rowId' | 'fieldValues'>[],
   ): Promise<void> {
-    await this.sql.insertRows(
+    const rows: SqlValue[][] = [];
+    for (const { rowId, fieldValues } of entries) {
+      for (const { fieldKey, elementIndex, kind, value } of fieldValues) {
+        rows.push([rowId, fieldKey, elementIndex, kind, value]);
+      }
+    }
+    return this.sql.insertRows(
       'INSERT OR REPLACE INTO field_values (object_row_id, field_key, element_index, value_kind, value)',
-      entries.flatMap(({ rowId, fieldValues }) =>
-        fieldValues.map(({ fieldKey, elementIndex, kind, value }) => [
-          rowId,
-          fieldKey,
-          elementIndex,
-          kind,
-          value,
-        ]),
-      ),
+      rows,
     );
   }
 
-  async insertHeaderEntries(
-    entries: readonly HeaderIndexEntry[],
-  ): Promise<void> {
+  async insertFieldEntries(entries: readonly FieldIndexEntry[]): Promise<void> {
     await this.storeFieldValues(entries);
     await new EventRepository(this.sql).insertRanges(entries);
     await new ReminderRepository(this.sql).insertTriggers(entries);
-    await this.insertTokens('title_search', entries);
   }
 
-  async insertBodyEntries(entries: readonly BodyIndexEntry[]): Promise<void> {
-    await this.sql.insertRows(
-      'INSERT OR IGNORE INTO object_references (object_row_id, target_id, origin, field_key)',
-      entries.flatMap(({ rowId, references }) =>
-        references.map(({ targetId, origin, fieldKey }) => [
-          rowId,
-          targetId,
-          origin,
-          fieldKey,
-        ]),
-      ),
-    );
-    await this.sql.insertRows(
-      'INSERT INTO body_dependencies (object_row_id, from_id, to_id)',
-      entries.flatMap(({ rowId, dependencies }) =>
-        dependencies.map(({ fromId, toId }) => [rowId, fromId, toId]),
-      ),
-    );
-    await this.insertTokens('body_search', entries);
+  deleteFieldEntries(rowIds: readonly number[]): Promise<void> {
+    return this.deleteRows(FIELD_TABLES, 'object_row_id', rowIds);
   }
 
-  async listReferencedIds(rowIds: readonly number[]): Promise<string[]> {
-    const rows = await this.sql.executeForKeys<{ target_id: string }>(
+  listReferences(rowIds: readonly number[]): Promise<ReferenceEntry[]> {
+    return this.sql.executeForKeys<ReferenceEntry>(
       rowIds,
       keys =>
-        `SELECT target_id FROM object_references WHERE object_row_id IN (${keys})`,
+        `SELECT object_row_id AS rowId, target_id AS targetId, origin, field_key AS fieldKey
+         FROM object_references WHERE object_row_id IN (${keys})`,
     );
-    return rows.map(row => row.target_id);
   }
 
-  deleteHeaderEntries(rowIds: readonly number[]): Promise<void> {
-    return this.deleteRows(HEADER_TABLES, rowIds);
+  insertReferences(entries: readonly ReferenceEntry[]): Promise<void> {
+    return this.sql.insertRows(
+      'INSERT OR IGNORE INTO object_references (object_row_id, target_id, origin, field_key)',
+      entries.map(({ rowId, targetId, origin, fieldKey }) => [
+        rowId,
+        targetId,
+        origin,
+        fieldKey,
+      ]),
+    );
   }
 
-  deleteBodyEntries(rowIds: readonly number[]): Promise<void> {
-    return this.deleteRows(BODY_TABLES, rowIds);
+  deleteReferences(rowIds: readonly number[]): Promise<void> {
+    return this.deleteRows(['object_references'], 'object_row_id', rowIds);
   }
 
-  async deleteAllEntries(): Promise<void> {
-    for (const table of Object.keys({ ...HEADER_TABLES, ...BODY_TABLES })) {
-      await this.sql.executeStatement(`DELETE FROM ${table}`);
-    }
+  insertDependencies(entries: readonly DependencyEntry[]): Promise<void> {
+    return this.sql.insertRows(
+      'INSERT INTO body_dependencies (object_row_id, from_id, to_id)',
+      entries.map(({ rowId, fromId, toId }) => [rowId, fromId, toId]),
+    );
   }
 
-  private insertTokens(
-    table: string,
-    entries: readonly { rowId: number; tokens: string[] }[],
+  deleteDependencies(rowIds: readonly number[]): Promise<void> {
+    return this.deleteRows(['body_dependencies'], 'object_row_id', rowIds);
+  }
+
+  /** Skips the rows whose tokens are already stored, as after ticking an item or moving a shape. */
+  storeTokens(
+    table: SearchTable,
+    entries: readonly TokenEntry[],
   ): Promise<void> {
     // FTS4 writes a new index segment whenever a docid is lower than the previous one.
     const orderedEntries = [...entries].sort(
       (left, right) => left.rowId - right.rowId,
     );
-    return this.sql.insertRows(
-      `INSERT INTO ${table} (docid, tokens)`,
+    return this.sql.executeForRows(
       orderedEntries.map(({ rowId, tokens }) => [rowId, tokens.join(' ')]),
+      values =>
+        `INSERT OR REPLACE INTO ${table} (docid, tokens)
+         SELECT column1, column2 FROM (${values})
+         WHERE column2 IS NOT (SELECT tokens FROM ${table} WHERE docid = column1)`,
     );
   }
 
+  deleteTokens(rowIds: readonly number[]): Promise<void> {
+    return this.deleteRows(SEARCH_TABLES, 'docid', rowIds);
+  }
+
+  async deleteAllEntries(): Promise<void> {
+    for (const table of [
+      ...FIELD_TABLES,
+      ...RELATION_TABLES,
+      ...SEARCH_TABLES,
+    ]) {
+      await this.sql.executeStatement(`DELETE FROM ${table}`);
+    }
+  }
+
   private async deleteRows(
-    columnsByTable: Record<string, string>,
+    tables: readonly string[],
+    rowIdColumn: string,
     rowIds: readonly number[],
   ): Promise<void> {
-    for (const [table, column] of Object.entries(columnsByTable)) {
+    if (rowIds.length === 0) {
+      return;
+    }
+    for (const table of tables) {
       await this.sql.executeForKeys(
         rowIds,
-        keys => `DELETE FROM ${table} WHERE ${column} IN (${keys})`,
+        keys => `DELETE FROM ${table} WHERE ${rowIdColumn} IN (${keys})`,
       );
     }
   }

@@ -29,6 +29,10 @@ export function serializeAssetKeys(object: DataObject): string | null {
   return assetKeys.length === 0 ? null : JSON.stringify(assetKeys);
 }
 
+function serializeSummary({ typeId, body }: DataObject): string {
+  return JSON.stringify(getBodyDefinition(typeId).getSummary(body));
+}
+
 /** The `find` methods include deleted objects, in no particular order. */
 export class ObjectRepository extends Repository {
   async findById(objectId: string): Promise<DataObject | null> {
@@ -103,14 +107,31 @@ export class ObjectRepository extends Repository {
         Number(object.isPinned),
         object.title,
         foldText(object.title),
-        JSON.stringify(
-          getBodyDefinition(object.typeId).getSummary(object.body),
-        ),
+        serializeSummary(object),
         JSON.stringify(object.fields),
         serializeAssetKeys(object),
       ]),
     );
-    await this.sql.insertRows(
+    await this.storeBodies(storedObjects);
+  }
+
+  /** Stores the fields, the body and `updatedAt`. Unlike a replacement, it leaves the other columns' indexes untouched. */
+  async updateContent({ rowId, object }: StoredObject): Promise<void> {
+    await this.sql.executeStatement(
+      'UPDATE objects SET updated_at = ?, summary = ?, fields = ?, asset_keys = ? WHERE row_id = ?',
+      [
+        object.updatedAt,
+        serializeSummary(object),
+        JSON.stringify(object.fields),
+        serializeAssetKeys(object),
+        rowId,
+      ],
+    );
+    await this.storeBodies([{ rowId, object }]);
+  }
+
+  private storeBodies(storedObjects: readonly StoredObject[]): Promise<void> {
+    return this.sql.insertRows(
       'INSERT OR REPLACE INTO object_bodies (object_row_id, body)',
       storedObjects.map(({ rowId, object }) => [
         rowId,

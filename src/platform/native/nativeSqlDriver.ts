@@ -2,7 +2,12 @@ import SQLite, {
   type SQLError,
   type SQLiteDatabase,
 } from 'react-native-sqlite-storage';
-import type { SqlDriver, SqlRow, SqlValue } from '../SqlDriver';
+import {
+  CONNECTION_PRAGMAS,
+  type SqlDriver,
+  type SqlRow,
+  type SqlValue,
+} from '../SqlDriver';
 
 export const DATABASE_NAME = 'asterism.db';
 
@@ -16,7 +21,9 @@ export const nativeSqlDriver: SqlDriver = {
     await executeSql(database, 'ROLLBACK', []).catch(() => {});
     // The library enables WAL only on iOS. The pragma leaves Android's pool at
     // one connection, and Android resets the mode each time it opens the file.
-    await executeSql(database, 'PRAGMA journal_mode = WAL', []);
+    for (const pragma of CONNECTION_PRAGMAS) {
+      await executeSql(database, pragma, []);
+    }
     return {
       executeSql: (sql, parameters) => executeSql(database, sql, parameters),
     };

@@ -16,7 +16,11 @@ import { ObjectRepository } from '../../repositories/ObjectRepository';
 import { SavedQueryRepository } from '../../repositories/SavedQueryRepository';
 import type { TypeCount } from '../../repositories/TypeCountRepository';
 import { UniverseRepository } from '../../repositories/UniverseRepository';
-import { updateDerivedTables, type ObjectWrite } from './derivedTables';
+import {
+  isContentEdit,
+  updateDerivedTables,
+  type ObjectWrite,
+} from './derivedTables';
 
 /**
  * The lower half of the write path. It stores valid records as they are,
@@ -74,7 +78,12 @@ export class RecordWriter {
   /** Returns the changes to the type counts. `objects` must have distinct ids. */
   async storeObjects(objects: readonly DataObject[]): Promise<TypeCount[]> {
     const writes = await this.prepareObjectWrites(objects);
-    await new ObjectRepository(this.sql).storeObjects(writes);
+    const repository = new ObjectRepository(this.sql);
+    if (writes.length === 1 && isContentEdit(writes[0])) {
+      await repository.updateContent(writes[0]);
+    } else {
+      await repository.storeObjects(writes);
+    }
     const { countDeltas, referencedIds } = await updateDerivedTables(
       this.sql,
       writes,

@@ -1,7 +1,12 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
+import { isJsonEqual } from '../../models/json';
+import { getBodyDefinition } from '../../models/objectTypes';
 import type { DataObject, ObjectHeader } from '../../models/records';
 import { FieldCountRepository } from '../../repositories/FieldCountRepository';
-import { ObjectIndexRepository } from '../../repositories/ObjectIndexRepository';
+import {
+  ObjectIndexRepository,
+  type ReferenceEntry,
+} from '../../repositories/ObjectIndexRepository';
 import {
   ObjectRepository,
   type StoredObject,
@@ -15,8 +20,10 @@ import { updateCellIndexes } from '../tables/cellIndex';
 import { updateFieldCounts } from './fieldCounts';
 import {
   buildBodyEntry,
-  buildHeaderEntry,
-  hasSameHeaderEntry,
+  buildDependencyEntries,
+  buildFieldEntry,
+  buildReferenceEntries,
+  buildTitleEntry,
 } from './indexEntries';
 
 const REBUILD_PAGE_SIZE = 500;
@@ -32,27 +39,32 @@ export interface DerivedTableUpdate {
   referencedIds: string[];
 }
 
+function addCountDelta(
+  deltas: TypeCount[],
+  version: ObjectHeader | DataObject | null,
+  amount: number,
+): void {
+  if (version === null || version.deletedAt !== null) {
+    return;
+  }
+  const { universeId, typeId } = version;
+  const delta = deltas.find(
+    other => other.typeId === typeId && other.universeId === universeId,
+  );
+  if (delta === undefined) {
+    deltas.push({ universeId, typeId, objectCount: amount });
+  } else {
+    delta.objectCount += amount;
+  }
+}
+
 function computeCountDeltas(writes: readonly ObjectWrite[]): TypeCount[] {
-  const deltas = new Map<string, TypeCount>();
-
-  function addDelta(
-    version: ObjectHeader | DataObject | null,
-    amount: number,
-  ): void {
-    if (version === null || version.deletedAt !== null) {
-      return;
-    }
-    const { universeId, typeId } = version;
-    const key = `${universeId}/${typeId}`;
-    const objectCount = (deltas.get(key)?.objectCount ?? 0) + amount;
-    deltas.set(key, { universeId, typeId, objectCount });
-  }
-
+  const deltas: TypeCount[] = [];
   for (const { previous, object } of writes) {
-    addDelta(previous, -1);
-    addDelta(object, 1);
+    addCountDelta(deltas, previous, -1);
+    addCountDelta(deltas, object, 1);
   }
-  return Array.from(deltas.values()).filter(delta => delta.objectCount !== 0);
+  return deltas.filter(delta => delta.objectCount !== 0);
 }
 
 function listIndexedRowIds(writes: readonly ObjectWrite[]): number[] {
@@ -65,38 +77,125 @@ function isLiveWrite({ object }: ObjectWrite): boolean {
   return object.deletedAt === null;
 }
 
+/** Whether the write changes nothing but the fields, the body and `updatedAt`. */
+export function isContentEdit({ previous, object }: ObjectWrite): boolean {
+  return (
+    previous !== null &&
+    previous.title === object.title &&
+    previous.createdAt === object.createdAt &&
+    previous.deletedAt === object.deletedAt &&
+    previous.universeId === object.universeId &&
+    previous.typeId === object.typeId &&
+    previous.containerId === object.containerId &&
+    previous.isPinned === object.isPinned
+  );
+}
+
+function isBodyEdit(write: ObjectWrite): boolean {
+  return (
+    isContentEdit(write) &&
+    isJsonEqual(write.previous?.fields, write.object.fields)
+  );
+}
+
+function getReferenceKey(entry: ReferenceEntry): string {
+  return `${entry.rowId}/${entry.origin}/${entry.targetId}/${entry.fieldKey}`;
+}
+
+/** `stored` has no duplicates, and `next` may. */
+function hasSameReferences(
+  stored: readonly ReferenceEntry[],
+  next: readonly ReferenceEntry[],
+): boolean {
+  const nextKeys = new Set(next.map(getReferenceKey));
+  return (
+    stored.length === nextKeys.size &&
+    stored.every(entry => nextKeys.has(getReferenceKey(entry)))
+  );
+}
+
+/** Returns the ids that the previous or the new versions mention. */
+async function updateReferences(
+  repository: ObjectIndexRepository,
+  writes: readonly ObjectWrite[],
+): Promise<string[]> {
+  const rowIds = listIndexedRowIds(writes);
+  const stored = await repository.listReferences(rowIds);
+  const next = writes.filter(isLiveWrite).flatMap(buildReferenceEntries);
+  if (!hasSameReferences(stored, next)) {
+    await repository.deleteReferences(rowIds);
+    await repository.insertReferences(next);
+  }
+  return stored.concat(next).map(entry => entry.targetId);
+}
+
+function canDeclareDependencies(version: { typeId: string } | null): boolean {
+  return (
+    version !== null && 'getDependencies' in getBodyDefinition(version.typeId)
+  );
+}
+
+async function updateDependencies(
+  repository: ObjectIndexRepository,
+  writes: readonly ObjectWrite[],
+): Promise<void> {
+  const ownerWrites = writes.filter(
+    ({ previous, object }) =>
+      canDeclareDependencies(previous) || canDeclareDependencies(object),
+  );
+  if (ownerWrites.length > 0) {
+    await repository.deleteDependencies(listIndexedRowIds(ownerWrites));
+    await repository.insertDependencies(
+      ownerWrites.filter(isLiveWrite).flatMap(buildDependencyEntries),
+    );
+  }
+}
+
+async function updateSearchTables(
+  repository: ObjectIndexRepository,
+  writes: readonly ObjectWrite[],
+  hasHeaderChanges: boolean,
+): Promise<void> {
+  await repository.deleteTokens(
+    listIndexedRowIds(writes.filter(write => !isLiveWrite(write))),
+  );
+  const liveWrites = writes.filter(isLiveWrite);
+  const titleEntries = liveWrites.map(buildTitleEntry);
+  if (hasHeaderChanges) {
+    await repository.storeTokens('title_search', titleEntries);
+  }
+  await repository.storeTokens(
+    'body_search',
+    liveWrites.map(({ object }, index) =>
+      buildBodyEntry(titleEntries[index], object),
+    ),
+  );
+}
+
 export async function updateDerivedTables(
   sql: SqlExecutor,
   writes: readonly ObjectWrite[],
 ): Promise<DerivedTableUpdate> {
   const repository = new ObjectIndexRepository(sql);
-  // Typing in a body, the most frequent write, changes no header entry.
-  const headerWrites = writes.filter(
-    ({ previous, object }) => !hasSameHeaderEntry(previous, object),
-  );
-  await repository.deleteHeaderEntries(listIndexedRowIds(headerWrites));
-  await repository.insertHeaderEntries(
-    headerWrites.filter(isLiveWrite).map(buildHeaderEntry),
-  );
-
-  const indexedRowIds = listIndexedRowIds(writes);
-  const bodyEntries = writes.filter(isLiveWrite).map(buildBodyEntry);
-  const previousTargetIds = await repository.listReferencedIds(indexedRowIds);
-  await repository.deleteBodyEntries(indexedRowIds);
-  await repository.insertBodyEntries(bodyEntries);
-
-  await updateFieldCounts(sql, headerWrites);
-  await updateCellIndexes(sql, writes);
-
-  const countDeltas = computeCountDeltas(writes);
-  for (const delta of countDeltas) {
-    await new TypeCountRepository(sql).adjustCount(delta);
+  // Typing in a body, the most frequent write, changes no field entry, title entry or count.
+  const headerWrites = writes.filter(write => !isBodyEdit(write));
+  const hasHeaderChanges = headerWrites.length > 0;
+  const countDeltas = computeCountDeltas(headerWrites);
+  if (hasHeaderChanges) {
+    await repository.deleteFieldEntries(listIndexedRowIds(headerWrites));
+    await repository.insertFieldEntries(
+      headerWrites.filter(isLiveWrite).map(buildFieldEntry),
+    );
+    await updateFieldCounts(sql, headerWrites);
+    for (const delta of countDeltas) {
+      await new TypeCountRepository(sql).adjustCount(delta);
+    }
   }
-
-  const targetIds = bodyEntries.flatMap(entry =>
-    entry.references.map(reference => reference.targetId),
-  );
-  return { countDeltas, referencedIds: previousTargetIds.concat(targetIds) };
+  await updateCellIndexes(sql, writes);
+  const referencedIds = await updateReferences(repository, writes);
+  await updateDependencies(repository, writes);
+  await updateSearchTables(repository, writes, hasHeaderChanges);
+  return { countDeltas, referencedIds };
 }
 
 /** Discards the derived tables and computes them again from the stored objects. */

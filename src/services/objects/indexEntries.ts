@@ -4,15 +4,16 @@ import {
   type FieldValues,
 } from '../../models/fields';
 import { convertToIndexedValue } from '../../models/indexedValues';
-import { isJsonEqual } from '../../models/json';
 import { getIndexedRange, getObjectReminder } from '../../models/objectDates';
 import { listObjectReferences } from '../../models/objectReferences';
 import { getTableId } from '../../models/objectTypes/table';
-import type { DataObject, ObjectHeader } from '../../models/records';
+import type { DataObject } from '../../models/records';
 import type {
-  BodyIndexEntry,
+  DependencyEntry,
+  FieldIndexEntry,
   FieldValueEntry,
-  HeaderIndexEntry,
+  ReferenceEntry,
+  TokenEntry,
 } from '../../repositories/ObjectIndexRepository';
 import type { StoredObject } from '../../repositories/ObjectRepository';
 import { listBodyDependencies } from '../links/bodyDependencies';
@@ -20,12 +21,14 @@ import { getSearchableText } from '../search/searchableText';
 import { createFilterTokens, tokenizeText } from '../search/tokenizer';
 
 export function buildFieldValueEntries(fields: FieldValues): FieldValueEntry[] {
-  return Object.entries(fields).flatMap(([fieldKey, fieldValue]) =>
-    listScalarValues(fieldValue).map((element, elementIndex) => {
+  const entries: FieldValueEntry[] = [];
+  for (const fieldKey of Object.keys(fields)) {
+    listScalarValues(fields[fieldKey]).forEach((element, elementIndex) => {
       const { kind, value } = convertToIndexedValue(element);
-      return { fieldKey, elementIndex, kind, value };
-    }),
-  );
+      entries.push({ fieldKey, elementIndex, kind, value });
+    });
+  }
+  return entries;
 }
 
 /** Omits the cells of a table's row, which `updateCellIndexes` indexes. */
@@ -39,52 +42,49 @@ function getOwnFields(object: DataObject): FieldValues {
       );
 }
 
-function listTitleTokens(object: DataObject): string[] {
-  return tokenizeText(object.title).concat(createFilterTokens(object));
-}
-
-/** Compares every attribute that `buildHeaderEntry` reads, and whether the object is deleted. */
-export function hasSameHeaderEntry(
-  previous: ObjectHeader | null,
-  object: DataObject,
-): boolean {
-  return (
-    previous !== null &&
-    previous.deletedAt === object.deletedAt &&
-    previous.universeId === object.universeId &&
-    previous.typeId === object.typeId &&
-    previous.containerId === object.containerId &&
-    previous.title === object.title &&
-    isJsonEqual(previous.fields, object.fields)
-  );
-}
-
 /** An entry depends on the object alone, so the order in which records sync cannot change it. */
-export function buildHeaderEntry({
+export function buildFieldEntry({
   rowId,
   object,
-}: StoredObject): HeaderIndexEntry {
+}: StoredObject): FieldIndexEntry {
   return {
     rowId,
     fieldValues: buildFieldValueEntries(getOwnFields(object)),
     range: getIndexedRange(object),
     trigger: getObjectReminder(object)?.trigger ?? null,
-    tokens: listTitleTokens(object),
   };
 }
 
-export function buildBodyEntry({
+export function buildReferenceEntries({
   rowId,
   object,
-}: StoredObject): BodyIndexEntry {
-  // The title is repeated here, so that a search can match words from both.
-  const tokens = listTitleTokens(object).concat(
-    tokenizeText(getSearchableText(object)),
-  );
-  return {
+}: StoredObject): ReferenceEntry[] {
+  return listObjectReferences(object).map(reference => ({
     rowId,
-    references: listObjectReferences(object),
-    dependencies: listBodyDependencies(object),
-    tokens: Array.from(new Set(tokens)),
-  };
+    ...reference,
+  }));
+}
+
+export function buildDependencyEntries({
+  rowId,
+  object,
+}: StoredObject): DependencyEntry[] {
+  return listBodyDependencies(object).map(dependency => ({
+    rowId,
+    ...dependency,
+  }));
+}
+
+export function buildTitleEntry({ rowId, object }: StoredObject): TokenEntry {
+  const tokens = tokenizeText(object.title).concat(createFilterTokens(object));
+  return { rowId, tokens };
+}
+
+/** The title is repeated here, so that a search can match words from both. */
+export function buildBodyEntry(
+  { rowId, tokens }: TokenEntry,
+  object: DataObject,
+): TokenEntry {
+  const bodyTokens = tokenizeText(getSearchableText(object));
+  return { rowId, tokens: Array.from(new Set(tokens.concat(bodyTokens))) };
 }

@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 import type { ParseKeys } from 'i18next';
 import { validate as isUuid } from 'uuid';
+import { z } from 'zod';
 import {
   automationSchema,
   MAX_STEP_COUNT,
@@ -35,6 +36,21 @@ import { countCharacters, removeNulCharacters } from '../../models/text';
 // Each function returns the record in the form that is stored, or throws.
 
 export const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+const compiledSchemas = new Map<z.ZodType, z.ZodType>();
+
+/** A compiled schema parses several times as fast. It is compiled on first use, not at start-up. */
+function parseCompiled<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+): Output {
+  let compiledSchema = compiledSchemas.get(schema);
+  if (compiledSchema === undefined) {
+    compiledSchema = z.compile(schema);
+    compiledSchemas.set(schema, compiledSchema);
+  }
+  return compiledSchema.parse(input) as Output;
+}
 
 export function validateUniverseName(input: string): string {
   const name = removeNulCharacters(input).trim();
@@ -83,12 +99,15 @@ function assertRecordSize(record: BaseRecord, messageKey: ParseKeys): void {
 
 /** Omits the rules of the type's fields, whose result can differ between time zones. */
 export function validateSyncedObject(input: DataObject): DataObject {
-  const object = dataObjectSchema.parse(input);
+  const object = parseCompiled(dataObjectSchema, input);
   if (!isBuiltInTypeId(object.typeId) && !isUuid(object.typeId)) {
     throw new Error(`Unknown object type: typeId=${object.typeId}`);
   }
   object.title = validateTitle(object.title);
-  object.body = getBodyDefinition(object.typeId).bodySchema.parse(object.body);
+  object.body = parseCompiled(
+    getBodyDefinition(object.typeId).bodySchema,
+    object.body,
+  );
   // A deletion always succeeds, although its timestamp adds bytes.
   if (object.deletedAt === null) {
     assertRecordSize(object, 'storage.objectTooLarge');
@@ -111,7 +130,7 @@ export function validateCustomType(input: CustomType): CustomType {
 }
 
 export function validateLink(input: Link): Link {
-  const link = linkSchema.parse(input);
+  const link = parseCompiled(linkSchema, input);
   return { ...link, kind: validateTitle(link.kind) };
 }
 

@@ -148,7 +148,7 @@ async function indexTable(
   );
 }
 
-/** Runs for every write of objects, after their other index entries are replaced. Tables and rows may arrive in any order. */
+/** Runs for every write of objects, after their field entries are replaced. Tables and rows may arrive in any order. */
 export async function updateCellIndexes(
   sql: SqlExecutor,
   writes: readonly StoredObject[],
