@@ -20,10 +20,15 @@ require('@testing-library/react-native').configure({
   asyncUtilTimeout: 15_000,
 });
 
-// react-native-modal uses this deprecated API, which would warn in each test file that opens a modal.
+const IGNORED_WARNINGS = [
+  // react-native-modal uses this deprecated API, which would warn in each test file that opens a modal.
+  'InteractionManager has been deprecated',
+  // Jest has no layout, so measure() returns null, which its callers handle.
+  '[Reanimated] measure() cannot be used with Jest',
+];
 const logWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+  if (!IGNORED_WARNINGS.some(prefix => String(message).startsWith(prefix))) {
     logWarning(message, ...details);
   }
 };

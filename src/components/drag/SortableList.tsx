@@ -17,7 +17,10 @@ export interface SortableItemInfo<Item> extends DropListItemInfo<Item> {
 }
 
 interface SortableListProps<Item>
-  extends Pick<DropListProps<Item>, 'items' | 'itemSpacing' | 'editingItemId'> {
+  extends Pick<
+    DropListProps<Item>,
+    'items' | 'itemSpacing' | 'estimatedItemHeight' | 'editingItemId'
+  > {
   getItemLabel: (item: Item) => string;
   renderItem: (info: SortableItemInfo<Item>) => ReactNode;
   /** Returns a promise when `items` changes asynchronously. */

@@ -1,7 +1,11 @@
 export { DragArea } from './DragArea';
 export { DragScrollView } from './DragScrollView';
 export { DropCell } from './DropCell';
-export { DropList, type DropListItemInfo } from './DropList';
+export {
+  DropList,
+  type DropListHandle,
+  type DropListItemInfo,
+} from './DropList';
 export { SortableList, type SortableItemInfo } from './SortableList';
 export type { DropEvent, DropPosition } from './types';
 export {

@@ -1,5 +1,6 @@
 import { createContext, memo, useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from '../../../components';
 import { SortableList } from '../../../components/drag';
 import type { ChecklistItem } from '../../../models/objectTypes/checklist';
 import type {
@@ -33,9 +34,11 @@ function ItemList({
   actions,
 }: ChecklistItemsProps): ReactElement {
   const { t } = useTranslation();
+  const { sizes } = useTheme();
   return (
     <SortableList
       items={items}
+      estimatedItemHeight={sizes.row}
       editingItemId={focus?.itemId}
       getItemLabel={item => item.text || t('checklist.emptyItem')}
       onMove={actions.moveItem}

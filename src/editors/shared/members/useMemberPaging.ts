@@ -8,7 +8,7 @@ export interface MemberPaging {
 }
 
 /**
- * Drag lists are not virtualised, so each group starts with one page mounted.
+ * Each group starts with one page mounted, so the controls below it are in reach.
  * The rest is hidden by id, so a member that is added or moved later stays in
  * view. Paging restarts when `resetKey` changes.
  */
