@@ -1,23 +1,14 @@
 import type { Page } from '@playwright/test';
-import { reopenSample, tapButtons } from './support/containers';
+import { dragItem, reopenSample, tapButtons } from './support/containers';
 import { expect, test } from './support/fixtures';
 import { submitSheet } from './support/itemForm';
 import { openRecentObject } from './support/objectEditor';
 import { seedUniverse } from './support/seedUniverse';
 
-/** The list recycles its rows, so their order in the document can differ from the order on screen. */
 function listRowLabels(page: Page) {
   return page
     .getByRole('button', { name: / · level / })
-    .evaluateAll(rows =>
-      rows
-        .sort(
-          (left, right) =>
-            left.getBoundingClientRect().top -
-            right.getBoundingClientRect().top,
-        )
-        .map(row => row.getAttribute('aria-label')),
-    );
+    .evaluateAll(rows => rows.map(row => row.getAttribute('aria-label')));
 }
 
 test.beforeEach(async ({ app, page }) => {
@@ -43,7 +34,6 @@ test.beforeEach(async ({ app, page }) => {
 test('stores indents, a new order and a custom relation', async ({
   app,
   page,
-  touch,
 }) => {
   await tapButtons(page, 'Note 2 · level 1');
   await tapButtons(page, 'Indent');
@@ -51,7 +41,7 @@ test('stores indents, a new order and a custom relation', async ({
   await page.getByRole('radio', { name: 'custom' }).tap();
   await page.getByLabel('Relation name').fill('draft of');
   await submitSheet(page);
-  await touch.longPress(page.getByRole('button', { name: 'Note 3 · level 1' }));
+  await tapButtons(page, 'Note 3 · level 1', /^More$/);
   await submitSheet(page, 'Move up');
   const expected = [
     'Note 3 · level 1',
@@ -63,6 +53,29 @@ test('stores indents, a new order and a custom relation', async ({
   await reopenSample(app, 'Studio', 'Rebrand');
 
   await expect.poll(() => listRowLabels(page)).toEqual(expected);
+});
+
+test('dragging a row between a parent and its child nests it', async ({
+  page,
+  touch,
+}) => {
+  await tapButtons(page, 'Note 2 · level 1', 'Indent');
+  const child = page.getByRole('button', { name: 'Note 2 · level 2' });
+  await child.waitFor();
+
+  await dragItem(
+    touch,
+    page.getByRole('button', { name: 'Note 3 · level 1' }),
+    child,
+  );
+
+  await expect
+    .poll(() => listRowLabels(page))
+    .toEqual([
+      'Note 1 · level 1',
+      'Note 3 · level 2 · child',
+      'Note 2 · level 2 · child',
+    ]);
 });
 
 test('stores a new child and its collapsed parent', async ({ app, page }) => {

@@ -1,4 +1,4 @@
-import { tapButtons } from '../support/containers';
+import { dropItem, liftItem, tapButtons } from '../support/containers';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';
 
@@ -8,11 +8,17 @@ defineScene('empty', async ({ app, captureScreen }) => {
   await captureScreen('empty');
 });
 
-defineScene('tree', async ({ app, page, captureScreen }) => {
+defineScene('tree', async ({ app, page, touch, captureScreen }) => {
   const { objectIds } = await app.loadSampleData();
   await tapButtons(page, 'Studio', '1 hierarchy', /^Kiln rebrand \d+ objects/);
   await page.getByRole('button', { name: /^Send logo concepts · level/ }).tap();
   await captureScreen('full');
+
+  await liftItem(touch, page.getByLabel('Glaze tests · level'));
+  await touch.moveTo(page.getByLabel('Gift box ideas · level'));
+  await captureScreen('dragging');
+  await dropItem(touch, page);
+  await tapButtons(page, 'Send logo concepts · level');
 
   await app.evaluate(async ({ services }, ids) => {
     await services.trashService.deleteObjects([ids['Kiln kickoff notes']]);

@@ -4,6 +4,7 @@ import {
   addChildren,
   addSiblings,
   indentNode,
+  moveNode,
   outdentNode,
   removeNode,
   reorderNode,
@@ -11,7 +12,10 @@ import {
   setCollapsed,
   setEdgeKind,
 } from '../../../src/services/hierarchies/hierarchyNodes';
-import { listHierarchyRows } from '../../../src/services/hierarchies/hierarchyRows';
+import {
+  findDropPosition,
+  listHierarchyRows,
+} from '../../../src/services/hierarchies/hierarchyRows';
 import { LinkKindLengthError } from '../../../src/services/links/linkErrors';
 
 /** Each id is one letter, and each edge is a parent's letter and its child's. */
@@ -62,6 +66,26 @@ test('indents a node as the last child of its sibling', () => {
 
 test('outdents a node with its descendants', () => {
   expect(formatRows(outdentNode(BODY, 'b'))).toBe('a -d b -c e');
+});
+
+const ROWS = listHierarchyRows(BODY, createTitles('abcde'));
+
+test.each([
+  ['at the top becomes a top-level row', 2, 0, 'c a -b -d e'],
+  ['under an expanded row becomes its first child', 4, 1, 'a -e -b --c -d'],
+  ['at the end of the top level stays there', 0, 4, 'e a -b --c -d'],
+  ['after its sibling takes its descendants along', 1, 3, 'a -d -b --c e'],
+  ['after a shallower row joins that level', 2, 3, 'a -b -d -c e'],
+])('a row dropped %s', (_, fromIndex, toIndex, expected) => {
+  const position = findDropPosition(ROWS, fromIndex, toIndex)!;
+
+  expect(formatRows(moveNode(BODY, ROWS[fromIndex].id, position))).toBe(
+    expected,
+  );
+});
+
+test('a row cannot be dropped among its descendants', () => {
+  expect(findDropPosition(ROWS, 0, 2)).toBeNull();
 });
 
 test('a moved node keeps its relation', () => {

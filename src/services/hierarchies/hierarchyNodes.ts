@@ -134,6 +134,25 @@ export function reorderNode(
   );
 }
 
+export interface NodePosition {
+  parentId: string | null;
+  /** The node before it in the outline, at any depth. Null is the outline's start. */
+  previousId: string | null;
+}
+
+/** Moves the node with its descendants. `position` must be outside them. */
+export function moveNode(
+  body: HierarchyBody,
+  nodeId: string,
+  { parentId, previousId }: NodePosition,
+): HierarchyBody {
+  const nodes = buildOutline(body);
+  const [node] = nodes.splice(getNodeIndex(nodes, nodeId), 1);
+  const index = previousId === null ? 0 : getNodeIndex(nodes, previousId) + 1;
+  nodes.splice(index, 0, { ...node, parentId });
+  return buildHierarchyBody(nodes);
+}
+
 /** The node's children take its position. Their relations were with it, so they become plain children. */
 export function removeNode(body: HierarchyBody, nodeId: string): HierarchyBody {
   const nodes = buildOutline(body);

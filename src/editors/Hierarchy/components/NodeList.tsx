@@ -1,22 +1,19 @@
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useStyles, useTheme } from '../../../components';
 import {
-  FlashList,
-  type FlashListRef,
-  type ViewToken,
-} from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useStyles } from '../../../components';
+  DragArea,
+  DragScrollView,
+  DropList,
+  type DropListHandle,
+} from '../../../components/drag';
 import { createStyles, INDENT_WIDTH } from '../styles/NodeRow.styles';
 import type { RowHandlers } from '../viewmodel/useHierarchyViewModel';
 import type { NodeRowData } from '../viewmodel/useNodeRows';
 import { NodeRow } from './NodeRow';
 
-/** The tree scrolls sideways when its deepest row would be narrower than this. */
+/** The tree scrolls sideways when its deepest row would be narrower than this, at the default text size. */
 const MIN_ROW_WIDTH = 250;
-const VIEWABILITY_CONFIG = {
-  itemVisiblePercentThreshold: 50,
-  minimumViewTime: 0,
-};
 
 interface NodeListProps {
   rows: readonly NodeRowData[];
@@ -25,31 +22,16 @@ interface NodeListProps {
 }
 
 function List({ rows, selectedId, handlers }: NodeListProps): ReactElement {
+  const { sizes } = useTheme();
   const styles = useStyles(createStyles);
-  const listRef = useRef<FlashListRef<NodeRowData>>(null);
-  const viewableTokens = useRef<ViewToken<NodeRowData>[]>([]);
+  const { fontScale } = useWindowDimensions();
+  const listRef = useRef<DropListHandle>(null);
   const selectedIndex = rows.findIndex(row => row.id === selectedId);
   const maxDepth = rows.reduce((depth, row) => Math.max(depth, row.depth), 0);
+  const width = maxDepth * INDENT_WIDTH + MIN_ROW_WIDTH * fontScale;
 
-  const storeViewableTokens = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<NodeRowData>[] }) => {
-      viewableTokens.current = viewableItems;
-    },
-    [],
-  );
-
-  // An added or moved row can be off screen. No row is viewable before the first layout.
-  useEffect(() => {
-    const isViewable = viewableTokens.current.some(
-      token => token.index === selectedIndex,
-    );
-    if (viewableTokens.current.length > 0 && !isViewable) {
-      listRef.current?.scrollToIndex({
-        index: selectedIndex,
-        viewPosition: 0.5,
-      });
-    }
-  }, [selectedIndex]);
+  // An added or moved row can be off screen.
+  useEffect(() => listRef.current?.revealItem(selectedIndex), [selectedIndex]);
 
   return (
     <ScrollView
@@ -58,29 +40,33 @@ function List({ rows, selectedId, handlers }: NodeListProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grow}
     >
-      <View
-        style={[
-          styles.grow,
-          { width: maxDepth * INDENT_WIDTH + MIN_ROW_WIDTH },
-        ]}
-      >
-        <FlashList
-          ref={listRef}
-          data={rows}
-          keyExtractor={row => row.id}
-          renderItem={({ item }) => (
-            <NodeRow
-              row={item}
-              isSelected={item.id === selectedId}
-              handlers={handlers}
-            />
-          )}
+      <View style={[styles.grow, { width }]}>
+        <DragScrollView
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          viewabilityConfig={VIEWABILITY_CONFIG}
-          onViewableItemsChanged={storeViewableTokens}
           contentContainerStyle={styles.list}
-        />
+        >
+          <DragArea
+            variant="row"
+            onDrop={({ source, target }) =>
+              handlers.dropRow(source.index, target.index)
+            }
+          >
+            <DropList
+              ref={listRef}
+              id="nodes"
+              items={rows}
+              estimatedItemHeight={sizes.row}
+              renderItem={({ item, isLifted }) => (
+                <NodeRow
+                  row={item}
+                  isSelected={item.id === selectedId}
+                  isLifted={isLifted}
+                  handlers={handlers}
+                />
+              )}
+            />
+          </DragArea>
+        </DragScrollView>
       </View>
     </ScrollView>
   );

@@ -24,10 +24,16 @@ import { Connectors } from './Connectors';
 interface NodeRowProps {
   row: NodeRowData;
   isSelected: boolean;
+  isLifted: boolean;
   handlers: RowHandlers;
 }
 
-function Row({ row, isSelected, handlers }: NodeRowProps): ReactElement {
+function Row({
+  row,
+  isSelected,
+  isLifted,
+  handlers,
+}: NodeRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { title, typeId, kind, depth, descendantCount, isCollapsed } = row;
@@ -40,7 +46,7 @@ function Row({ row, isSelected, handlers }: NodeRowProps): ReactElement {
 
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
-      <Connectors row={row} />
+      {!isLifted && <Connectors row={row} />}
       <Touchable
         aria-label={joinDetails([
           title,
@@ -49,7 +55,6 @@ function Row({ row, isSelected, handlers }: NodeRowProps): ReactElement {
         ])}
         accessibilityState={{ selected: isSelected }}
         onPress={() => handlers.pressRow(row)}
-        onLongPress={() => handlers.openMenu(row)}
         style={[
           styles.content,
           { paddingLeft: columnCenter + INDENT_WIDTH / 2 },
@@ -69,7 +74,7 @@ function Row({ row, isSelected, handlers }: NodeRowProps): ReactElement {
           >
             {title}
           </AppText>
-          {hasChildren && isCollapsed && depth > 0 && (
+          {hasChildren && (isCollapsed || isLifted) && depth > 0 && (
             <AppText variant="caption" color="textSecondary">
               {t('hierarchy.inside', { count: descendantCount })}
             </AppText>

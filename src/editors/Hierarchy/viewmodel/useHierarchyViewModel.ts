@@ -22,7 +22,7 @@ type AddMode = 'addObject' | 'addChild' | 'addPeer';
 export interface RowHandlers {
   /** Selects the row, or opens its object when it is selected already. */
   pressRow: (row: NodeRowData) => void;
-  openMenu: (row: NodeRowData) => void;
+  dropRow: NodeActions['dropRow'];
   toggleCollapsed: (row: NodeRowData) => void;
 }
 
@@ -77,21 +77,18 @@ export function useHierarchyViewModel(
     }
   });
 
-  const openMenu = useLatestCallback((row: NodeRowData) => {
-    setSelectedId(row.id);
-    modals.openModal('menu');
-  });
+  const dropRow = useLatestCallback(actions.dropRow);
 
   const rowHandlers = useMemo<RowHandlers>(
     () => ({
       pressRow,
-      openMenu,
+      dropRow,
       toggleCollapsed: ({ id, isCollapsed }) => {
         setSelectedId(id);
         session.updateBody(body => setCollapsed(body, id, !isCollapsed));
       },
     }),
-    [openMenu, pressRow, session],
+    [dropRow, pressRow, session],
   );
 
   return {

@@ -7,12 +7,14 @@ import type { HierarchyBody } from '../../../models/outline';
 import type { EditActions } from '../../../services/editing/EditActions';
 import {
   indentNode,
+  moveNode,
   outdentNode,
   removeNode,
   reorderNode,
   setAllCollapsed,
   setEdgeKind,
 } from '../../../services/hierarchies/hierarchyNodes';
+import { findDropPosition } from '../../../services/hierarchies/hierarchyRows';
 import { useUndoableUpdate } from '../../shared/items/useUndoableUpdate';
 import type { NodeRowData } from './useNodeRows';
 
@@ -24,6 +26,8 @@ export interface NodeActions {
   /** Rejects with `DependencyCycleError` or `LinkKindLengthError`. */
   saveEdgeKind?: (kind: string) => Promise<void>;
   menuActions: SheetAction[];
+  /** Applies to any row. `toIndex` is its index after the drag. */
+  dropRow: (fromIndex: number, toIndex: number) => Promise<void>;
 }
 
 export function useNodeActions(
@@ -65,8 +69,17 @@ export function useNodeActions(
     );
   }
 
+  async function dropRow(fromIndex: number, toIndex: number): Promise<void> {
+    const { id } = rows[fromIndex];
+    const position = findDropPosition(rows, fromIndex, toIndex);
+    if (position !== null) {
+      await runAction(() => commitEdges(body => moveNode(body, id, position)));
+      selectNode(id);
+    }
+  }
+
   if (row === undefined) {
-    return { menuActions: [] };
+    return { menuActions: [], dropRow };
   }
   const { id } = row;
   const index = siblings.indexOf(row);
@@ -78,6 +91,7 @@ export function useNodeActions(
   const openObject = (): void => openScreen('ObjectEditor', { objectId: id });
 
   return {
+    dropRow,
     openObject: isLive ? openObject : undefined,
     indentRow:
       index > 0
@@ -94,7 +108,7 @@ export function useNodeActions(
       : undefined,
     menuActions: [
       {
-        icon: 'open-in-new',
+        icon: 'arrow-expand',
         label: t('members.open'),
         disabled: !isLive,
         onPress: openObject,
