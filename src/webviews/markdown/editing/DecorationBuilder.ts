@@ -4,7 +4,14 @@ import type { RenderContext } from '../elements';
 import type { TextRange } from '../syntax';
 import { matchesField } from './matches';
 
+const PUNCTUATION_PATTERN = /^[\p{Po}\p{Pe}\p{Pf}]/u;
+
 const hiddenText = Decoration.replace({});
+// Without `inclusiveStart`, a widget at the mark's start is drawn outside it.
+const unbrokenText = Decoration.mark({
+  class: 'unbroken',
+  inclusiveStart: true,
+});
 
 class ElementWidget extends WidgetType {
   /** Widgets with equal keys draw the same element, so the editor reuses it. */
@@ -124,6 +131,13 @@ export class DecorationBuilder {
       this.widgets.push(
         Decoration.replace({ widget }).range(range.from, range.to),
       );
+    }
+  }
+
+  /** A browser may break the line after a widget, which would leave a full stop alone on the next line. */
+  joinTrailingPunctuation({ from, to }: TextRange): void {
+    if (PUNCTUATION_PATTERN.test(this.state.sliceDoc(to, to + 1))) {
+      this.decorations.push(unbrokenText.range(from, to + 1));
     }
   }
 

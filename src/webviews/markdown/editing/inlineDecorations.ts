@@ -37,6 +37,9 @@ function decorateLink(builder: DecorationBuilder, node: SyntaxNode): boolean {
   builder.replaceWithElement(node, JSON.stringify(link), () =>
     createLinkElement(link, context),
   );
+  if (link.kind === 'object') {
+    builder.joinTrailingPunctuation(node);
+  }
   return false;
 }
 

@@ -39,6 +39,13 @@ body .cm-editor .cm-line {
   );
 }
 
+.unbroken {
+  white-space: pre;
+}
+.unbroken .chip {
+  white-space: break-spaces;
+}
+
 .token-emphasis {
   font-style: italic;
 }
