@@ -22,6 +22,11 @@ import { createBrowserFileStorage } from './createBrowserFileStorage';
 import { createBrowserSqlDriver } from './createBrowserSqlDriver';
 import { getServerUrl } from './getServerUrl';
 
+const CURRENCY_BY_LANGUAGE_TAG: Partial<Record<string, string>> = {
+  'en-GB': 'GBP',
+  'en-US': 'USD',
+};
+
 export function createBrowserPlatform(storage: BrowserStorage): Platform {
   const fileStorage = createBrowserFileStorage(storage);
   return {
@@ -36,6 +41,9 @@ export function createBrowserPlatform(storage: BrowserStorage): Platform {
     deviceCalendar: browserDeviceCalendar,
     deviceLocale: {
       getLanguageTag: () => navigator.language,
+      // Browsers report no currency.
+      getCurrencyCode: () =>
+        CURRENCY_BY_LANGUAGE_TAG[navigator.language] ?? null,
       uses24HourClock: () =>
         !new Intl.DateTimeFormat(navigator.language, {
           hour: 'numeric',

@@ -46,6 +46,7 @@ export function createNodePlatform(sqlDriver: SqlDriver): Platform {
     deviceCalendar: new MemoryDeviceCalendar(),
     deviceLocale: {
       getLanguageTag: () => 'en-GB',
+      getCurrencyCode: () => 'GBP',
       uses24HourClock: () => true,
     },
     documentPicker: new MemoryDocumentPicker(),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ObjectCard } from '../../../src/cards/ObjectCard';
 import { createTableContext } from '../../services/tables/createTableContext';
 import { renderScreen } from '../../support/renderApp';
@@ -104,4 +104,41 @@ test('names a backlink from a cell after its column', async () => {
   await renderScreen(context, 'ObjectEditor', { objectId });
 
   expect(await screen.findByLabelText('Logo, Brief')).toBeOnTheScreen();
+});
+
+test("a new currency format takes the device's currency", async () => {
+  const { user } = await renderTable();
+  await user.press(screen.getByLabelText('Rate column, Number'));
+  await user.press(await screen.findByRole('button', { name: 'Edit column' }));
+
+  await user.press(await screen.findByRole('radio', { name: 'Currency' }));
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByLabelText('Rate, row 1: £80')).toBeOnTheScreen();
+});
+
+describe('a currency cell of an opened row', () => {
+  async function renderRow() {
+    const context = await createTableContext({
+      columns: [
+        { label: 'Job' },
+        { label: 'Fee', kind: 'number', format: { style: 'currency', currency: 'EUR' } },
+      ],
+      rows: [['Logo', 1920]],
+    });
+    await renderScreen(context, 'ObjectEditor', { objectId: context.rowIds[0] });
+    return screen.findByLabelText('Fee');
+  }
+
+  test("shows the column's format", async () => {
+    expect(await renderRow()).toHaveDisplayValue('€1,920');
+  });
+
+  test('shows the bare number while it has the focus', async () => {
+    const input = await renderRow();
+
+    await fireEvent(input, 'focus');
+
+    expect(input).toHaveDisplayValue('1920');
+  });
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, QueryBoundary, SectionHeader } from '../../components';
+import { ListRow, QueryBoundary, SectionHeader, SkeletonRows } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCellFormatter } from '../../hooks/useCellFormatter';
 import { useCellReader } from '../../hooks/useCellReader';
@@ -34,7 +34,10 @@ function ColumnsCard({
         value={formatCell(reader.readCell(props.object, column.id), column)}
       />
     ) : (
-      <FieldRow {...rowProps} />
+      <FieldRow
+        {...rowProps}
+        formatNumber={column && (value => formatCell(value, column))}
+      />
     );
   }
 
@@ -65,7 +68,7 @@ export function RowFields({
           onPress: () => openScreen('ObjectEditor', { objectId: tableId }),
         }}
       />
-      <QueryBoundary query={columnsQuery}>
+      <QueryBoundary query={columnsQuery} skeleton={<SkeletonRows />}>
         {columnsByTableId => (
           <ColumnsCard {...props} columns={columnsByTableId[tableId] ?? []} />
         )}

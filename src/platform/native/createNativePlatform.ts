@@ -1,7 +1,11 @@
 // Hermes has no `crypto`, which `uuid` needs.
 import 'react-native-get-random-values';
 import { Appearance, Platform as OperatingSystem } from 'react-native';
-import { getLocales, uses24HourClock } from 'react-native-localize';
+import {
+  getCurrencies,
+  getLocales,
+  uses24HourClock,
+} from 'react-native-localize';
 import { noopCrashReporter } from '../CrashReporter';
 import type { Platform } from '../Platform';
 import { uuidGenerator } from '../uuidGenerator';
@@ -51,6 +55,7 @@ export function createNativePlatform({
     deviceCalendar: nativeDeviceCalendar,
     deviceLocale: {
       getLanguageTag: () => getLocales()[0].languageTag,
+      getCurrencyCode: () => getCurrencies().at(0) ?? null,
       uses24HourClock,
     },
     documentPicker: nativeDocumentPicker,

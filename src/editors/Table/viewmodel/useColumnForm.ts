@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubmission } from '../../../components';
+import { usePlatform } from '../../../hooks/usePlatform';
 import {
   buildColumn,
   CURRENCY_CODE_PATTERN,
@@ -32,13 +33,18 @@ interface ColumnForm {
 export function useColumnForm(viewModel: TableViewModel): ColumnForm {
   const { columns, selectedColumn, closeModal } = viewModel;
   const { t } = useTranslation();
+  const { deviceLocale } = usePlatform();
   const { errorMessage, isSubmitting, setErrorMessage, submitAction } =
     useSubmission();
   const [edits, setEdits] = useState<Partial<ColumnSettings>>({});
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isNew = viewModel.visibleModal === 'newColumn';
   const column = isNew ? NEW_COLUMN : selectedColumn;
-  const draft = { ...column, ...edits };
+  const currency =
+    column.format.style === 'currency'
+      ? column.format.currency
+      : deviceLocale.getCurrencyCode() ?? column.format.currency;
+  const draft = { ...column, format: { ...column.format, currency }, ...edits };
   const defaultLabel = isNew
     ? createUniqueName(
         t('table.column.defaultName', { position: columns.length + 1 }),

@@ -29,21 +29,31 @@ export function NumberValueInput({
   onChange,
   align,
   autoFocus,
+  formatNumber,
 }: ScalarInputProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const symbols = useNumberSymbols();
   // Holds a spelling that the value does not, such as "1." or "1.50".
   const [typedText, setTypedText] = useState('');
+  const [isFocused, setIsFocused] = useState(false);
   const isTypedTextCurrent = parseInput(typedText, symbols) === value;
   const storedText =
     typeof value === 'number'
       ? formatNumberText(value, symbols)
       : String(value ?? '');
+  const editableText = isTypedTextCurrent ? typedText : storedText;
+  const formattedText =
+    typeof value === 'number' && !isFocused ? formatNumber?.(value) : undefined;
 
   function changeText(text: string): void {
     setTypedText(text);
     onChange(parseInput(text, symbols), true);
+  }
+
+  function endEditing(): void {
+    setIsFocused(false);
+    setTypedText('');
   }
 
   return (
@@ -54,9 +64,10 @@ export function NumberValueInput({
       enterKeyHint="done"
       autoFocus={autoFocus}
       autoCorrect={false}
-      value={isTypedTextCurrent ? typedText : storedText}
+      value={formattedText ?? editableText}
       onChangeText={changeText}
-      onBlur={() => setTypedText('')}
+      onFocus={() => setIsFocused(true)}
+      onBlur={endEditing}
       style={[styles.text, { textAlign: align }]}
     />
   );

@@ -17,6 +17,8 @@ export interface ValueInputProps<Value = FieldValue> {
   autoFocus?: boolean;
   /** Applies to a date. */
   valueColor?: ColorName;
+  /** Applies to a number while its input does not have the focus. */
+  formatNumber?: (value: number) => string;
   /** Without it, a tap on a link opens the picker. */
   onOpenObject?: (objectId: string) => void;
 }
