@@ -58,6 +58,7 @@ export function DocumentLayout({
         <TitleInput
           object={object}
           session={session}
+          maxLineCount={4}
           onSubmit={onSubmitTitle}
         />
       </View>

@@ -46,6 +46,7 @@ export function FullScreenLayout({
           <TitleInput
             object={object}
             session={session}
+            maxLineCount={2}
             onSubmit={onSubmitTitle}
           />
           <LinksChip

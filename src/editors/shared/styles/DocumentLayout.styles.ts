@@ -10,11 +10,13 @@ export const createStyles = ({ sizes, spacing }: Theme) =>
     },
     // Aligns the control's icon, not its touch target, with the gutter.
     titleControl: { marginLeft: (sizes.rowIcon - sizes.touchTarget) / 2 },
+    // As high without the Fields button as with it.
     subtitle: {
+      minHeight: sizes.touchTarget - 2 * spacing.sm,
       flexDirection: 'row',
       alignItems: 'center',
       marginTop: -spacing.xs,
-      marginBottom: spacing.xs,
+      marginBottom: spacing.sm,
     },
     addButtonClearance: { height: sizes.addButton },
     fill: { flex: 1 },

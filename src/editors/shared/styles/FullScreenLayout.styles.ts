@@ -3,7 +3,7 @@ import type { Theme } from '../../../theme';
 
 export const createStyles = ({ colors, sizes, spacing }: Theme) =>
   StyleSheet.create({
-    // A long title scrolls, so that the content keeps most of the screen.
+    // A long title scrolls while it is edited, so that the content keeps most of the screen.
     heading: { flexGrow: 0, maxHeight: '35%' },
     headingContent: {
       paddingHorizontal: spacing.gutter,
@@ -24,6 +24,6 @@ export const createStyles = ({ colors, sizes, spacing }: Theme) =>
       alignItems: 'center',
       marginVertical: -spacing.xs,
     },
-    fieldsButton: { marginRight: -spacing.sm },
+    fieldsButton: { marginRight: -spacing.md },
     fill: { flex: 1 },
   });
