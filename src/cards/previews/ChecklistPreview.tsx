@@ -21,7 +21,8 @@ export function ChecklistPreview({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { itemCount, doneCount } = getProgress(body);
-  const items = listOrderedItems(body).filter(item => item.text !== '');
+  // Few lines fit, so open items come first.
+  const items = listOrderedItems(body).filter(item => item.text !== '').sort((a, b) => Number(a.done) - Number(b.done));
 
   if (itemCount === 0) {
     return <PreviewPlaceholder message={t('cards.noItems')} />;

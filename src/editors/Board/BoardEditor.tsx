@@ -5,6 +5,7 @@ import { EmptyPlaceholder, QueryBoundary, useStyles } from '../../components';
 import type { BoardBody } from '../../models/objectTypes/board';
 import type { EditorProps } from '../EditorProps';
 import { DropAutomationSheet } from '../shared/automations/DropAutomationSheet';
+import { CardsSkeleton } from '../shared/CardsSkeleton';
 import { FullScreenLayout } from '../shared/FullScreenLayout';
 import { AddModals } from './components/AddModals';
 import { BoardColumns } from './components/BoardColumns';
@@ -31,7 +32,7 @@ export function BoardEditor(props: EditorProps<BoardBody>): ReactElement {
         {selectedColumn ? (
           <>
             {filter && <FilterBar filter={filter} onChange={board.setFilter} />}
-            <QueryBoundary query={board.query}>
+            <QueryBoundary query={board.query} skeleton={<CardsSkeleton />}>
               {() => <BoardColumns board={board} />}
             </QueryBoundary>
           </>

@@ -10,6 +10,7 @@ import {
 } from '../../models/objectTypes/grid';
 import type { EditorProps } from '../EditorProps';
 import { DropAutomationSheet } from '../shared/automations/DropAutomationSheet';
+import { CardsSkeleton } from '../shared/CardsSkeleton';
 import { FullScreenLayout } from '../shared/FullScreenLayout';
 import { AddMemberSheet } from '../shared/members/AddMemberSheet';
 import { CardFieldsSheet } from './components/CardFieldsSheet';
@@ -38,7 +39,7 @@ export function GridEditor(props: EditorProps<GridBody>): ReactElement {
       toolbar={<GridToolbar grid={grid} />}
     >
       <View style={styles.page}>
-        <QueryBoundary query={grid.query}>
+        <QueryBoundary query={grid.query} skeleton={<CardsSkeleton />}>
           {() => <GridCanvas grid={grid} />}
         </QueryBoundary>
       </View>

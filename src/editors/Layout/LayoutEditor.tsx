@@ -7,6 +7,7 @@ import {
   type LayoutBody,
 } from '../../models/objectTypes/layout';
 import type { EditorProps } from '../EditorProps';
+import { CardsSkeleton } from '../shared/CardsSkeleton';
 import { FullScreenLayout } from '../shared/FullScreenLayout';
 import { AddMemberSheet } from '../shared/members/AddMemberSheet';
 import { ArrangeMenu } from './components/ArrangeMenu';
@@ -32,7 +33,7 @@ export function LayoutEditor(props: EditorProps<LayoutBody>): ReactElement {
       {/* The opaque page covers this view. */}
       {layout.exportContent && <ExportView {...layout.exportContent} />}
       <View style={styles.page}>
-        <QueryBoundary query={layout.members}>
+        <QueryBoundary query={layout.members} skeleton={<CardsSkeleton />}>
           {() => <LayoutCanvas layout={layout} />}
         </QueryBoundary>
       </View>

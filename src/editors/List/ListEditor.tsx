@@ -5,10 +5,11 @@ import { joinDetails } from '../../cards/joinDetails';
 import {
   ActionRow,
   AppText,
-  Button,
   Card,
   Divider,
   QueryBoundary,
+  SectionHeader,
+  SkeletonRows,
   useStyles,
 } from '../../components';
 import type { ListBody } from '../../models/objectTypes/list';
@@ -36,27 +37,16 @@ export function ListEditor(props: EditorProps<ListBody>): ReactElement {
 
   return (
     <DocumentLayout {...props} onSubmitTitle={() => inputRef.current?.focus()}>
-      <QueryBoundary query={list.query}>
+      <QueryBoundary query={list.query} skeleton={<SkeletonRows />}>
         {() => (
           <View>
-            <View style={styles.summary}>
-              <AppText
-                variant="secondary"
-                color="textSecondary"
-                style={styles.fill}
-              >
-                {itemCount === 0 ? t('list.empty') : counts}
-              </AppText>
-              {itemCount > 0 && (
-                <Button
-                  variant="text"
-                  isCompact
-                  label={t(list.isEditing ? 'common.done' : 'common.edit')}
-                  onPress={list.toggleEditing}
-                  style={styles.editButton}
-                />
-              )}
-            </View>
+{itemCount === 0 ? (
+<AppText variant="secondary" color="textSecondary" style={styles.hint}>{t('list.empty')}</AppText>
+) : (
+<View style={styles.summary}>
+<SectionHeader label={counts} action={{ label: t(list.isEditing ? 'common.done' : 'common.edit'), onPress: list.toggleEditing }} />
+</View>
+)}
             <Card style={styles.card}>
               <ListItems list={list} />
               {hiddenCount > 0 && (

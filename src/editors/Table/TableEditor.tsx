@@ -7,6 +7,7 @@ import { FullScreenLayout } from '../shared/FullScreenLayout';
 import { FilterBar } from './components/FilterBar';
 import { TableGrid } from './components/TableGrid';
 import { TableModals } from './components/TableModals';
+import { TableSkeleton } from './components/TableSkeleton';
 import { TableToolbar } from './components/TableToolbar';
 import { createStyles } from './styles/Grid.styles';
 import { useTableViewModel } from './viewmodel/useTableViewModel';
@@ -19,7 +20,7 @@ function TableContent(props: EditorProps<TableBody>): ReactElement {
     <>
       <FilterBar viewModel={viewModel} />
       <View style={styles.fill}>
-        <QueryBoundary query={viewModel.rowsQuery}>
+        <QueryBoundary query={viewModel.rowsQuery} skeleton={<TableSkeleton />}>
           {() => <TableGrid viewModel={viewModel} />}
         </QueryBoundary>
       </View>

@@ -4,6 +4,7 @@ import {
   Card,
   EmptyPlaceholder,
   QueryBoundary,
+  SkeletonRows,
   useStyles,
 } from '../../components';
 import type { TimelineBody } from '../../models/objectTypes/timeline';
@@ -34,7 +35,7 @@ export function TimelineEditor(props: EditorProps<TimelineBody>): ReactElement {
         subtitleDetail={subtitle}
         addAction={{ label: t('timeline.addEntry'), onPress: addEntry }}
       >
-        <QueryBoundary query={members}>
+        <QueryBoundary query={members} skeleton={<SkeletonRows />}>
           {membersById =>
             entries.length === 0 ? (
               <Card style={styles.emptyCard}>

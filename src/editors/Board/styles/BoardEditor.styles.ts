@@ -10,7 +10,7 @@ export const createStyles = ({ colors, spacing }: Theme) =>
       paddingTop: spacing.md,
       paddingHorizontal: spacing.gutter,
       gap: spacing.xs,
-      marginBottom: -spacing.sm,
+      marginBottom: -spacing.xs,
     },
     entryBar: {
       paddingTop: spacing.xs,

@@ -45,18 +45,17 @@ export function ArrangeForm({
 
   function renderButton({ name, icon }: Step, nextFrame: Frame): ReactElement {
     return (
-      <IconButton
-        key={name}
+<View key={name} style={styles.buttonCell}><IconButton
         isLabelVisible
         icon={icon}
         label={t(`diagram.arrange.${name}`)}
         onPress={() => onChange(nextFrame)}
-      />
+      /></View>
     );
   }
 
   return (
-    <View>
+    <View style={styles.sections}>
       <SectionHeader
         label={t('diagram.arrange.position')}
         detail={t('diagram.arrange.positionValue', { x, y })}

@@ -103,8 +103,9 @@ export function ShapeStyleForm({
   onChange,
 }: StyleFormProps<ShapeStyle>): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   return (
-    <View>
+    <View style={styles.sections}>
       <SectionHeader label={t('diagram.fill')} />
       <FillSwatches style={style} onChange={onChange} />
       <ChoiceSection
@@ -130,8 +131,9 @@ export function ConnectorStyleForm({
   onChange,
 }: StyleFormProps<EdgeStyle>): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   return (
-    <View>
+    <View style={styles.sections}>
       <ChoiceSection
         label={t('diagram.line')}
         values={EDGE_LINES}

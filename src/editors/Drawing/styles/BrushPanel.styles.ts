@@ -13,7 +13,9 @@ export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
     inactive: { opacity: 0.4 },
     colors: {
       flexGrow: 1,
-      justifyContent: 'space-evenly',
+      justifyContent: 'space-between',
+      // Aligns the outer swatches, not their touch targets, with the gutter.
+      paddingHorizontal: spacing.gutter - (sizes.touchTarget - SWATCH_SIZE) / 2,
       paddingTop: spacing.xxs,
     },
     colorTarget: {

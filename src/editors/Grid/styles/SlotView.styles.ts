@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 import type { Theme } from '../../../theme';
 
 const MIN_IMAGE_HEIGHT = 112;
-const MIN_CONTENT_HEIGHT = 64;
+const MIN_PREVIEW_HEIGHT = 92;
+const MIN_EMPTY_HEIGHT = 64;
 /** Fits "12:30 PM" and a chevron. */
 const MIN_DATE_WIDTH = 100;
 const FOCUS_BORDER_WIDTH = 2;
@@ -39,7 +40,7 @@ export const createStyles = ({
     },
     empty: {
       flexGrow: 1,
-      minHeight: MIN_CONTENT_HEIGHT,
+      minHeight: MIN_EMPTY_HEIGHT,
       alignItems: 'center',
       justifyContent: 'center',
       borderWidth: sizes.hairline,
@@ -67,7 +68,11 @@ export const createStyles = ({
       paddingHorizontal: spacing.md,
       paddingVertical: spacing.sm,
     },
-    preview: { minHeight: MIN_CONTENT_HEIGHT, marginBottom: spacing.sm },
+    preview: {
+      minHeight: MIN_PREVIEW_HEIGHT,
+      borderBottomLeftRadius: radius.lg - sizes.hairline,
+      borderBottomRightRadius: radius.lg - sizes.hairline,
+    },
     field: {
       minHeight: sizes.touchTarget,
       flexDirection: 'row',

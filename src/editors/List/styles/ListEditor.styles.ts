@@ -3,12 +3,9 @@ import type { Theme } from '../../../theme';
 
 export const createStyles = ({ sizes, spacing }: Theme) =>
   StyleSheet.create({
-    summary: {
-      minHeight: sizes.touchTarget,
-      flexDirection: 'row',
-      alignItems: 'center',
-    },
-    editButton: { marginRight: -spacing.sm },
+    // A section header includes the gap above it.
+    summary: { marginTop: -spacing.sm },
+    hint: { marginBottom: spacing.md },
     card: { padding: 0 },
     row: { flexDirection: 'row', alignItems: 'center' },
     fill: { flex: 1 },

@@ -79,7 +79,7 @@ export function MapCard({
               onPress={() => viewModel.editPin(pin)}
             />
             <IconButton
-              icon="dots-vertical"
+              icon="dots-horizontal"
               color="textSecondary"
               label={t('map.pinMenu')}
               onPress={() => viewModel.openModal('menu')}

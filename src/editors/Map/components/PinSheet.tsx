@@ -10,10 +10,13 @@ import type { PinDraft } from '../viewmodel/usePinActions';
 export function PinSheet({ form }: { form: ItemForm<PinDraft> }): ReactElement {
   const { t } = useTranslation();
   const labelInputRef = useRef<TextInput>(null);
+  const coordinatesInputRef = useRef<TextInput>(null);
   const error = form.state?.error;
 
-  function focusEmptyLabel(): void {
-    if (form.state?.draft.label === '') {
+  function focusEmptyInput(): void {
+    if (form.state?.draft.coordinatesText === '') {
+      coordinatesInputRef.current?.focus();
+    } else if (form.state?.draft.label === '') {
       labelInputRef.current?.focus();
     }
   }
@@ -23,8 +26,8 @@ export function PinSheet({ form }: { form: ItemForm<PinDraft> }): ReactElement {
       form={form}
       addTitle={t('map.addPin')}
       editTitle={t('map.editPin')}
-      onNewItemShown={focusEmptyLabel}
-      onExistingItemShown={focusEmptyLabel}
+      onNewItemShown={focusEmptyInput}
+      onExistingItemShown={focusEmptyInput}
     >
       {draft => (
         <>
@@ -39,6 +42,7 @@ export function PinSheet({ form }: { form: ItemForm<PinDraft> }): ReactElement {
             onSubmitEditing={form.saveDraft}
           />
           <TextField
+            ref={coordinatesInputRef}
             label={t('location.coordinates')}
             placeholder={t('location.coordinatesPlaceholder')}
             error={error && getErrorMessage(error)}

@@ -43,6 +43,7 @@ export const FormatTools = memo(function FormatToolsView({
       alwaysBounceHorizontal={false}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
+      style={styles.toolsScroller}
       contentContainerStyle={styles.tools}
     >
       <IconButton

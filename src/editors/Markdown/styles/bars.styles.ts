@@ -5,6 +5,7 @@ export const createStyles = ({ colors, sizes, spacing }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
     findRow: { paddingVertical: spacing.sm },
+    toolsScroller: { flex: 1 },
     tools: { flexGrow: 1, justifyContent: 'space-around' },
     separator: {
       width: sizes.hairline,

@@ -4,5 +4,5 @@ import type { Theme } from '../../../theme';
 export const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     // A section header includes the gap above it.
-    fields: { marginTop: -spacing.md },
+    fields: { marginTop: -spacing.sm },
   });

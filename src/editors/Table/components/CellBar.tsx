@@ -162,7 +162,7 @@ export function CellBar({ viewModel, cell }: CellBarProps): ReactElement {
           />
         ) : (
           <IconButton
-            icon="dots-vertical"
+            icon="dots-horizontal"
             label={t('table.cell.menu')}
             onPress={() => viewModel.showModal('cellMenu')}
           />

@@ -132,7 +132,7 @@ export function SelectOptionsSheet({
             onChangeText={changeNewOption}
             onSubmitEditing={() => submitAction(addOption)}
           />
-          <Button label={t('common.done')} onPress={closeSheet} />
+          <Button label={t('common.done')} onPress={closeSheet} style={styles.doneButton} />
         </>
       }
     >

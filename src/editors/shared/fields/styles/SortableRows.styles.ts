@@ -15,5 +15,6 @@ export const createStyles = ({ sizes, spacing }: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
     },
+    doneButton: { marginTop: spacing.sm },
     hint: { padding: spacing.md },
   });
