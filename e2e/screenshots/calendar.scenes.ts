@@ -26,6 +26,8 @@ defineScene('month and event', async ({ app, page, captureScreen }) => {
   await page.getByRole('radio', { name: '1 hour before' }).tap();
   await pickDate(page, 'Ends at', 'time', '08:00');
   await captureScreen('event-errors');
+  await tapButton(page, /^Calendar/);
+  await captureScreen('event-calendars');
 });
 
 defineScene('empty and long', async ({ app, page, captureScreen }) => {

@@ -5,6 +5,7 @@ import {
   pickImage,
   tapButtons,
 } from '../support/containers';
+import { submitSheet } from '../support/itemForm';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';
 
@@ -77,6 +78,43 @@ defineScene('grid', async ({ app, page, captureScreen }) => {
   await tapButtons(page, 'Close', 'Image$');
   await page.getByText('Allow photo access').waitFor();
   await captureScreen('photo-access');
+});
+
+defineScene('board sheets', async ({ app, page, captureScreen }) => {
+  await app.loadSampleData();
+  await openSample(app, 'Studio', 'Client work');
+  await tapButtons(page, 'Actions for Order box', 'Move to…');
+  await page.getByRole('radio', { name: 'Doing' }).waitFor();
+  await captureScreen('board-move');
+
+  await submitSheet(page, 'Close');
+  await tapButtons(page, 'Actions for To do', 'Sets status');
+  await page.getByRole('radio', { name: 'Doing' }).waitFor();
+  await captureScreen('board-status');
+
+  await submitSheet(page, 'Close');
+  await tapButtons(page, 'Add column');
+  await captureScreen('board-new-column');
+
+  await submitSheet(page, 'Cancel');
+  await tapButtons(page, 'Actions for Order box', 'Remove from board');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await captureScreen('board-removed');
+});
+
+defineScene('grid sheets', async ({ app, page, captureScreen }) => {
+  await seedObject(app, { typeId: 'grid', title: 'Week' });
+  await openRecentObject(app, 'Week');
+  await tapButtons(page, 'Empty, row 1, column 1');
+  await captureScreen('grid-empty-cell-menu');
+
+  await tapButtons(page, 'Column 1');
+  await page.getByRole('button', { name: 'Insert column left' }).waitFor();
+  await captureScreen('grid-column-menu');
+
+  await submitSheet(page, 'Close');
+  await tapButtons(page, 'Header');
+  await captureScreen('grid-header');
 });
 
 for (const typeId of ['board', 'list', 'grid']) {

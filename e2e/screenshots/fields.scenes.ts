@@ -59,3 +59,19 @@ defineScene('new type', async ({ app, captureScreen }) => {
   await driver.getInput('Type name').fill('Client');
   await captureScreen('type-name-error');
 });
+
+defineScene('field sheets', async ({ app, captureScreen }) => {
+  const driver = await FieldsDriver.seedUniverse(app);
+  await driver.openObject('Kiln Ceramics');
+  await driver.getButton(/^Stage/).tap();
+  await captureScreen('select-sheet');
+  await driver.getButton('Close').tap();
+  await driver.waitForModalsToClose();
+  await driver.addField('Budget', 'Number');
+  await driver.waitForModalsToClose();
+  await driver.getButton('Actions for Budget').tap();
+  await captureScreen('field-menu');
+  await driver.getButton(/^Change kind/).tap();
+  await driver.getRadio('Date').waitFor();
+  await captureScreen('field-kinds');
+});

@@ -28,4 +28,7 @@ defineScene('pairs', async ({ app, page, captureScreen }) => {
   await submitSheet(page);
   await page.getByRole('button', { name: 'Copy Booking code' }).tap();
   await captureScreen('full');
+
+  await page.getByRole('searchbox').fill('visa');
+  await captureScreen('no-matches');
 });

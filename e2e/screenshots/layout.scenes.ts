@@ -38,3 +38,14 @@ defineScene('empty layout', async ({ app, page, captureScreen }) => {
   await tapButtons(page, 'Save');
   await captureScreen('nested');
 });
+
+defineScene('exporting', async ({ app, page, captureScreen }) => {
+  await app.loadSampleData();
+  await app.evaluate(({ platform }) => {
+    platform.viewCapture.capturePng = () => new Promise(() => {});
+  });
+  await tapButtons(page, 'Studio', '1 layout', 'Kiln moodboard');
+  await page.getByTestId('viewport').getByLabel('Mark sketches').waitFor();
+  await tapButtons(page, 'Export');
+  await captureScreen('exporting');
+});

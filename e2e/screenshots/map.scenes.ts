@@ -60,7 +60,10 @@ defineScene('new location', async ({ app, page, touch, captureScreen }) => {
   await openRecentObject(app, 'Workshop');
   await captureScreen('location-empty');
 
-  await tapButtons(page, 'Choose on map');
+  await tapButtons(page, 'Type or paste');
+  await captureScreen('location-coordinates');
+
+  await tapButtons(page, 'Cancel', 'Choose on map');
   await waitForMap(page);
   await touch.tap(page.locator('iframe'));
   await getPin(page, 'Workshop').waitFor();
@@ -96,4 +99,15 @@ defineScene('cards', async ({ app, captureScreen }) => {
   );
   await openRecentObject(app, 'Scrapbook');
   await captureScreen('cards');
+});
+
+defineScene('pin sheets', async ({ app, page, captureScreen }) => {
+  await openMap(app, [{ label: 'Ryokan', lat: 34.9961, lon: 135.7772 }]);
+  await getPin(page, 'Ryokan').tap();
+  await tapButtons(page, 'Pin actions');
+  await captureScreen('pin-menu');
+
+  await tapButtons(page, 'Delete pin');
+  await page.getByText('Pin deleted').waitFor();
+  await captureScreen('pin-deleted');
 });

@@ -1,3 +1,4 @@
+import { submitSheet } from '../support/itemForm';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import {
   getCell,
@@ -69,4 +70,41 @@ defineScene('empty', async ({ app, page, captureScreen }) => {
   await openRecentObject(app, 'Untitled');
   await page.getByText('No rows yet').waitFor();
   await captureScreen('empty');
+});
+
+defineScene('table sheets', async ({ app, page, captureScreen }) => {
+  await seedTable(app, ROWS.slice(0, 4));
+  await openRecentObject(app, 'Invoices');
+  await tapButton(page, 'Sort');
+  await captureScreen('sort');
+
+  await submitSheet(page, 'Close');
+  await tapButton(page, /^Hours column/);
+  await captureScreen('column-menu');
+
+  await tapButton(page, 'Edit column');
+  await page.getByRole('radio', { name: 'Currency' }).tap();
+  await captureScreen('column');
+
+  await submitSheet(page);
+  await tapButton(page, /^Total of Hours/);
+  await captureScreen('total');
+
+  await submitSheet(page, 'Close');
+  await getCell(page, 'Job', 2).tap();
+  await tapButton(page, 'Cell and row actions');
+  await captureScreen('cell-menu');
+
+  await submitSheet(page, 'Delete row');
+  await captureScreen('row-deleted');
+
+  await tapButton(page, 'Filter');
+  await page.getByRole('textbox', { name: 'Value' }).fill('999');
+  await submitSheet(page, 'Apply filter');
+  await captureScreen('no-matches');
+
+  await tapButton(page, /^Hours column/);
+  await tapButton(page, 'Delete column');
+  await page.getByRole('button', { name: 'Cancel' }).waitFor();
+  await captureScreen('delete-column');
 });
