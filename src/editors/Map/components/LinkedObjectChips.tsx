@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../../components';
+import { Chip, ChipRow, useStyles } from '../../../components';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useObjectTypes } from '../../../hooks/useObjectTypes';
 import { indexById } from '../../../models/arrays';
 import { getBodyDefinition } from '../../../models/objectTypes';
 import { useGetRelationSummaryQuery } from '../../../store/linksApi';
+import { createStyles } from '../styles/MapCard.styles';
 
 /** The first links and backlinks of a location, without the maps and other containers that hold it. */
 export function LinkedObjectChips({
@@ -14,6 +15,7 @@ export function LinkedObjectChips({
   objectId: string;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   const { openScreen } = useAppNavigation();
   const { getType } = useObjectTypes();
   const { currentData: summary } = useGetRelationSummaryQuery(objectId);
@@ -41,6 +43,7 @@ export function LinkedObjectChips({
           iconColor={getType(typeId).color}
           label={title || t('objects.untitled')}
           onPress={() => openScreen('ObjectEditor', { objectId: id })}
+          style={styles.linkedChip}
         />
       ))}
     </ChipRow>

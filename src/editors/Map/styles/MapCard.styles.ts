@@ -3,6 +3,8 @@ import type { Theme } from '../../../theme';
 
 const MAX_CARD_WIDTH = 480;
 
+const MAX_CHIP_WIDTH = 240;
+
 export const createStyles = ({ sizes, spacing }: Theme) =>
   StyleSheet.create({
     card: {
@@ -24,4 +26,5 @@ export const createStyles = ({ sizes, spacing }: Theme) =>
       marginLeft: -spacing.sm,
       marginRight: -spacing.md,
     },
+    linkedChip: { maxWidth: MAX_CHIP_WIDTH },
   });

@@ -32,6 +32,7 @@ export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
     cellValue: { flex: 1, marginRight: spacing.xs },
     filterBar: {
       paddingHorizontal: spacing.gutter,
+      paddingVertical: spacing.xs,
       borderBottomWidth: sizes.hairline,
       borderColor: colors.border,
     },
