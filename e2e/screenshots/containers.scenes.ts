@@ -1,5 +1,4 @@
 import {
-  dropItem,
   liftItem,
   openSample,
   pickImage,
@@ -9,19 +8,10 @@ import { submitSheet } from '../support/itemForm';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';
 
-defineScene('board', async ({ app, page, touch, captureScreen }) => {
+defineScene('board', async ({ app, page, captureScreen }) => {
   await app.loadSampleData();
   await openSample(app, 'Studio', 'Client work');
   await captureScreen('board');
-
-  await liftItem(
-    touch,
-    page.getByRole('group').getByText('Kiln colour palette'),
-  );
-  await touch.moveTo({ x: 260, y: 360 });
-  await captureScreen('board-dragging');
-  await dropItem(touch, page);
-  await tapButtons(page, /^Done$/);
 
   await tapButtons(page, 'Actions for Order box');
   await captureScreen('board-card-menu');
@@ -80,7 +70,7 @@ defineScene('grid', async ({ app, page, captureScreen }) => {
   await captureScreen('photo-access');
 });
 
-defineScene('board sheets', async ({ app, page, captureScreen }) => {
+defineScene('board sheets', async ({ app, page, touch, captureScreen }) => {
   await app.loadSampleData();
   await openSample(app, 'Studio', 'Client work');
   await tapButtons(page, 'Actions for Order box', 'Move to…');
@@ -100,6 +90,10 @@ defineScene('board sheets', async ({ app, page, captureScreen }) => {
   await tapButtons(page, 'Actions for Order box', 'Remove from board');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await captureScreen('board-removed');
+
+  await liftItem(touch, page.getByRole('group').getByText('Chase Fernway'));
+  await touch.moveTo({ x: 240, y: 360 });
+  await captureScreen('board-dragging');
 });
 
 defineScene('grid sheets', async ({ app, page, captureScreen }) => {
