@@ -27,3 +27,8 @@ export function reportProgress(
   }
   onProgress?.(progress);
 }
+
+/** Lets touch events, rendering and I/O run, which awaiting a resolved promise does not. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}

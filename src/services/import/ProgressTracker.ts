@@ -1,6 +1,7 @@
 import {
   OperationCancelledError,
   reportProgress,
+  yieldToEventLoop,
   type OperationOptions,
 } from '../../models/operations';
 import type { Clock } from '../../platform/Clock';
@@ -36,8 +37,7 @@ export class ProgressTracker {
   async yieldToEventLoop(): Promise<void> {
     if (this.clock.getTime() - this.sliceStartTime >= TIME_SLICE_MS) {
       this.reportCounts();
-      // Awaiting a resolved promise would not let touch events or rendering run.
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       this.sliceStartTime = this.clock.getTime();
     }
     if (this.options.signal?.aborted) {

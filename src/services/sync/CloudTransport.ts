@@ -2,6 +2,7 @@ import type { ApiClient } from '../../api/ApiClient';
 import { isApiError } from '../../api/ApiError';
 import type { Session } from '../../api/HttpClient';
 import type { SyncRequest } from '../../api/types';
+import { yieldToEventLoop } from '../../models/operations';
 import type { Socket } from '../../platform/ServerConnection';
 import { getRetryDelay } from './backoff';
 import {
@@ -12,7 +13,14 @@ import {
 
 const MAX_RECONNECT_DELAY_MS = 60_000;
 
+interface Prefetch {
+  cursor: string;
+  page: Promise<SyncPage>;
+}
+
 export class CloudTransport implements SyncTransport {
+  private prefetch: Prefetch | null = null;
+
   constructor(
     private readonly apiClient: ApiClient,
     private readonly session: Session,
@@ -22,16 +30,20 @@ export class CloudTransport implements SyncTransport {
     request: SyncRequest,
     signal: AbortSignal,
   ): Promise<SyncPage> {
-    const { apiClient, session } = this;
-    try {
-      return await apiClient.postJson('/sync', request, { session, signal });
-    } catch (error) {
-      const isCursorReset =
-        isApiError(error, 'conflict') &&
-        error.code === 'cursor_reset' &&
-        request.cursor !== null;
-      throw isCursorReset ? new CursorResetError() : error;
+    const { prefetch } = this;
+    this.prefetch = null;
+    if (request.records.length > 0) {
+      return this.requestPage(request, signal);
     }
+    const isPrefetched = prefetch?.cursor === request.cursor;
+    const page = await (isPrefetched
+      ? prefetch.page
+      : this.requestPage(request, signal));
+    if (page.hasMore) {
+      await this.prefetchPage(page.cursor, signal);
+    }
+    // The server may have changed since a prefetch, so a run never ends with one.
+    return { ...page, hasMore: page.hasMore || isPrefetched };
   }
 
   uploadAsset(
@@ -88,5 +100,34 @@ export class CloudTransport implements SyncTransport {
       clearTimeout(timer);
       socket.close();
     };
+  }
+
+  /** Downloads the page after `cursor` while the caller stores the previous one. */
+  private async prefetchPage(
+    cursor: string,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const page = this.requestPage({ cursor, records: [] }, signal);
+    // The exchange that uses the page reports its failure.
+    page.catch(() => {});
+    this.prefetch = { cursor, page };
+    // Sends the request before the caller occupies the thread.
+    await yieldToEventLoop();
+  }
+
+  private async requestPage(
+    request: SyncRequest,
+    signal: AbortSignal,
+  ): Promise<SyncPage> {
+    const { apiClient, session } = this;
+    try {
+      return await apiClient.postJson('/sync', request, { session, signal });
+    } catch (error) {
+      const isCursorReset =
+        isApiError(error, 'conflict') &&
+        error.code === 'cursor_reset' &&
+        request.cursor !== null;
+      throw isCursorReset ? new CursorResetError() : error;
+    }
   }
 }

@@ -1,4 +1,5 @@
 import { getTableId } from '../../models/objectTypes/table';
+import { yieldToEventLoop } from '../../models/operations';
 import type { ObjectHeader } from '../../models/records';
 import {
   ObjectRepository,
@@ -18,10 +19,6 @@ export interface RowCacheState {
   rowsById: ReadonlyMap<string, ObjectHeader> | null;
   isComplete: boolean;
   error: unknown;
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
 }
 
 /**
