@@ -6,7 +6,7 @@ from uuid import UUID
 
 import psycopg
 from psycopg.sql import SQL, Identifier
-from sqlalchemy import ColumnElement, Dialect, any_, cast
+from sqlalchemy import BindParameter, ColumnElement, Dialect, any_, cast
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Mapped, Session
 from sqlalchemy.types import UserDefinedType
@@ -31,9 +31,11 @@ class UuidArray(UserDefinedType[list[UUID]]):
         return format_uuid_array
 
 
-def match_any(column: Mapped[UUID], values: Iterable[UUID]) -> ColumnElement[bool]:
+def match_any(
+    column: Mapped[UUID], values: list[UUID] | BindParameter[list[UUID]]
+) -> ColumnElement[bool]:
     """Like `column.in_(values)`, but with one parameter for any number of values."""
-    return column == any_(cast(list(values), UuidArray()))
+    return column == any_(cast(values, UuidArray()))
 
 
 def copy_rows(

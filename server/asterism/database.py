@@ -9,7 +9,7 @@ import psycopg
 from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
-from pydantic_core import to_json
+from pydantic_core import from_json, to_json
 from sqlalchemy import (
     DateTime,
     Engine,
@@ -58,6 +58,7 @@ def create_database_engine(database_url: str) -> Engine:
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         # Unlike `json.dumps`, it accepts UUID keys.
         json_serializer=to_json,
+        json_deserializer=from_json,
         pool_size=POOL_SIZE,
         # Replaces the connections that a PostgreSQL restart closed.
         pool_pre_ping=True,

@@ -1,6 +1,7 @@
 """Production entry point: `uvicorn --factory asterism.main:create_app`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -41,6 +42,10 @@ ROUTERS = [
     content_router,
 ]
 
+# A page of records holds about 10,000 objects, which reference counting frees. Under the default
+# threshold of 700, the collector would traverse them a dozen times for each request.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 def get_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
@@ -59,6 +64,7 @@ def create_app(
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         storage.create_directories()
         scheduler = create_scheduler(database, storage)
         scheduler.start()

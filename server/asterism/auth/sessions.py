@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, and_, delete, func, select, update
+from sqlalchemy import and_, bindparam, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from asterism.auth.models import UserSession
@@ -17,6 +17,16 @@ JWT_ALGORITHM = "HS256"
 IDLE_TIMEOUT = timedelta(days=90)
 # Avoids a database write on every request.
 LAST_USE_RESOLUTION = timedelta(hours=1)
+
+IS_CLAIMED_SESSION = and_(
+    UserSession.user_id == bindparam("claimed_user_id"),
+    UserSession.id == bindparam("claimed_session_id"),
+)
+SELECT_SESSION_USER = (
+    select(User, UserSession.last_used_at < func.now() - LAST_USE_RESOLUTION)
+    .join_from(User, UserSession)
+    .where(IS_CLAIMED_SESSION, UserSession.last_used_at > func.now() - IDLE_TIMEOUT)
+)
 
 
 @dataclass(frozen=True)
@@ -38,8 +48,9 @@ def decode_token(token: str, jwt_secret: str) -> TokenClaims:
     return TokenClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
 
 
-def match_session(claims: TokenClaims) -> ColumnElement[bool]:
-    return and_(UserSession.user_id == claims.user_id, UserSession.id == claims.session_id)
+def bind_claims(claims: TokenClaims) -> dict[str, UUID]:
+    """Return the parameters of `IS_CLAIMED_SESSION`."""
+    return {"claimed_user_id": claims.user_id, "claimed_session_id": claims.session_id}
 
 
 def start_session(session: Session, user_id: UUID) -> TokenClaims:
@@ -51,24 +62,21 @@ def start_session(session: Session, user_id: UUID) -> TokenClaims:
 
 def authenticate_user(session: Session, claims: TokenClaims) -> User:
     """Return the user of a live session, and record the session's use."""
-    row = session.execute(
-        select(User, UserSession.last_used_at < func.now() - LAST_USE_RESOLUTION)
-        .join_from(User, UserSession)
-        .where(match_session(claims), UserSession.last_used_at > func.now() - IDLE_TIMEOUT)
-    ).one_or_none()
+    row = session.execute(SELECT_SESSION_USER, bind_claims(claims)).one_or_none()
     if row is None:
         raise UnauthorizedError("The session has ended")
     user, is_last_use_stale = row
     if is_last_use_stale:
         session.execute(
-            update(UserSession).where(match_session(claims)).values(last_used_at=func.now())
+            update(UserSession).where(IS_CLAIMED_SESSION).values(last_used_at=func.now()),
+            bind_claims(claims),
         )
         session.commit()
     return user
 
 
 def end_session(session: Session, claims: TokenClaims) -> None:
-    session.execute(delete(UserSession).where(match_session(claims)))
+    session.execute(delete(UserSession).where(IS_CLAIMED_SESSION), bind_claims(claims))
     notify_subscribers(session, claims.session_id)
     session.commit()
 

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Uuid, delete, func, literal_column, select, update
+from sqlalchemy import ColumnElement, Uuid, bindparam, delete, func, literal_column, select, update
 from sqlalchemy.orm import Session
 
 from asterism.bulk import match_any
@@ -16,20 +16,16 @@ from asterism.users.service import iterate_locked_users
 
 UNUSED_ASSET_RETENTION = timedelta(days=30)
 
-
-def select_used_keys(user_id: UUID) -> Select[UUID]:
-    # The partial index applies only if the empty array is a literal, not a parameter.
-    return select(func.unnest(Record.asset_keys, type_=Uuid())).where(
-        Record.user_id == user_id, Record.asset_keys != literal_column("'{}'")
-    )
-
-
-def select_stored_keys(user_id: UUID) -> Select[UUID]:
-    return select(Asset.key).where(Asset.user_id == user_id)
+# The partial index applies only if the empty array is a literal, not a parameter.
+SELECT_USED_KEYS = select(func.unnest(Record.asset_keys, type_=Uuid())).where(
+    Record.user_id == bindparam("owner_id"), Record.asset_keys != literal_column("'{}'")
+)
+SELECT_STORED_KEYS = select(Asset.key).where(Asset.user_id == bindparam("owner_id"))
+SELECT_MISSING_KEYS = SELECT_USED_KEYS.except_(SELECT_STORED_KEYS)
 
 
 def list_missing_asset_keys(session: Session, user_id: UUID) -> list[UUID]:
-    return sorted(session.scalars(select_used_keys(user_id).except_(select_stored_keys(user_id))))
+    return sorted(session.scalars(SELECT_MISSING_KEYS, {"owner_id": user_id}))
 
 
 def mark_assets_used(session: Session, user_id: UUID, asset_keys: Collection[UUID]) -> None:
@@ -37,7 +33,7 @@ def mark_assets_used(session: Session, user_id: UUID, asset_keys: Collection[UUI
         update(Asset)
         .where(
             Asset.user_id == user_id,
-            match_any(Asset.key, asset_keys),
+            match_any(Asset.key, list(asset_keys)),
             Asset.unused_since.is_not(None),
         )
         .values(unused_since=None)
@@ -45,11 +41,12 @@ def mark_assets_used(session: Session, user_id: UUID, asset_keys: Collection[UUI
 
 
 def mark_unused_assets(session: Session, user_id: UUID) -> None:
-    unused_keys = select_stored_keys(user_id).except_(select_used_keys(user_id))
+    unused_keys = SELECT_STORED_KEYS.except_(SELECT_USED_KEYS)
     session.execute(
         update(Asset)
         .where(Asset.user_id == user_id, Asset.key.in_(unused_keys), Asset.unused_since.is_(None))
-        .values(unused_since=func.now())
+        .values(unused_since=func.now()),
+        {"owner_id": user_id},
     )
 
 

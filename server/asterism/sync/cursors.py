@@ -12,7 +12,7 @@ from http import HTTPStatus
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, func, insert, select
+from sqlalchemy import bindparam, delete, func, insert, select
 from sqlalchemy.orm import Session
 
 from asterism.errors import ApiError
@@ -32,15 +32,16 @@ class Head(NamedTuple):
 
 
 INITIAL_HEAD = Head(sequence=0, tag="0")
+SELECT_HEAD = (
+    select(Commit.sequence, Commit.tag)
+    .where(Commit.user_id == bindparam("user_id"))
+    .order_by(Commit.sequence.desc())
+    .limit(1)
+)
 
 
 def get_head(session: Session, user_id: UUID) -> Head:
-    row = session.execute(
-        select(Commit.sequence, Commit.tag)
-        .where(Commit.user_id == user_id)
-        .order_by(Commit.sequence.desc())
-        .limit(1)
-    ).one_or_none()
+    row = session.execute(SELECT_HEAD, {"user_id": user_id}).one_or_none()
     return Head(*row) if row else INITIAL_HEAD
 
 
@@ -50,9 +51,9 @@ def advance_head(session: Session, user_id: UUID, sequence: int) -> Head:
     return Head(sequence, tag)
 
 
-def is_known_head(session: Session, user_id: UUID, head: Head) -> bool:
+def has_commit(session: Session, user_id: UUID, head: Head) -> bool:
     query = select(Commit.tag).where(Commit.user_id == user_id, Commit.sequence == head.sequence)
-    return head == INITIAL_HEAD or session.scalar(query) == head.tag
+    return session.scalar(query) == head.tag
 
 
 def delete_expired_commits(session: Session) -> None:
@@ -76,13 +77,14 @@ def format_cursor(position: int, head: Head) -> str:
     return f"{position}.{head.sequence}.{head.tag}"
 
 
-def resolve_position(session: Session, user_id: UUID, cursor: str | None) -> int:
+def resolve_position(session: Session, user_id: UUID, cursor: str | None, head: Head) -> int:
     if cursor is None:
         return 0
     if match := CURSOR_PATTERN.fullmatch(cursor):
         position = int(match["position"])
-        head = Head(int(match["sequence"]), match["tag"])
-        if position <= head.sequence and is_known_head(session, user_id, head):
+        cursor_head = Head(int(match["sequence"]), match["tag"])
+        is_known = cursor_head in (head, INITIAL_HEAD) or has_commit(session, user_id, cursor_head)
+        if is_known and position <= cursor_head.sequence:
             return position
     raise ApiError(
         HTTPStatus.CONFLICT,

@@ -45,6 +45,8 @@ class PageWriter:
         self._session = session
         self._user = user
         self._quota_bytes = quota_bytes
+        # Copied because each access to an ORM attribute is tracked, which is slow for each record.
+        self._storage_bytes = user.storage_bytes
         self.last_sequence = last_sequence
         self.rejected_records: list[RejectedRecord] = []
         # The records whose current revision is the pushed one.
@@ -55,6 +57,7 @@ class PageWriter:
         # Pushed conflicts go first, because resolving another record can derive the same conflict.
         self._write_records([record for record in records if record.kind == "conflict"])
         self._write_records([record for record in records if record.kind != "conflict"])
+        self._user.storage_bytes = self._storage_bytes
 
     def _write_records(self, records: list[SyncRecord]) -> None:
         stored_sizes = self._get_stored_sizes(records)
@@ -96,7 +99,7 @@ class PageWriter:
                 )
                 continue
             changes.extend(record_changes)
-            self._user.storage_bytes += added_bytes
+            self._storage_bytes += added_bytes
             if winner.revision_id == record.revision_id:
                 self.current_ids.append(record.id)
         return changes
@@ -105,7 +108,7 @@ class PageWriter:
         if record.payload_bytes > MAX_RECORD_PAYLOAD_BYTES:
             return "record_too_large"
         allowance_bytes = 0 if record.deleted_at is None else DELETION_ALLOWANCE_BYTES
-        is_over_quota = self._user.storage_bytes + added_bytes > self._quota_bytes + allowance_bytes
+        is_over_quota = self._storage_bytes + added_bytes > self._quota_bytes + allowance_bytes
         if is_over_quota and added_bytes > 0:
             return "quota_exceeded"
         return None

@@ -1,12 +1,12 @@
 """Reads and writes of pages of records. They bypass ORM instances, which cost more than the SQL."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Iterable
 from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
 from asterism.bulk import copy_rows, match_any
@@ -17,6 +17,30 @@ FIELD_NAMES = list(SyncRecord.model_fields)
 FIELD_COLUMNS = [Record.__table__.c[name] for name in FIELD_NAMES]
 # PostgreSQL reads the length without loading the value.
 PAYLOAD_BYTES = func.coalesce(func.octet_length(Record.payload), 0)
+
+# Built once, because building this statement takes about as long as running it.
+PAGE_CANDIDATES = (
+    select(
+        *FIELD_COLUMNS,
+        Record.sequence,
+        func.sum(PAYLOAD_BYTES).over(order_by=Record.sequence).label("cumulative_bytes"),
+        func.lead(Record.sequence).over(order_by=Record.sequence).label("next_sequence"),
+    )
+    .where(
+        Record.user_id == bindparam("user_id"),
+        Record.sequence > bindparam("position"),
+        Record.sequence <= bindparam("max_sequence"),
+        ~match_any(Record.id, bindparam("excluded_ids")),
+    )
+    .order_by(Record.sequence)
+    .limit(MAX_PAGE_RECORD_COUNT)
+    .subquery()
+)
+SELECT_PAGE = (
+    select(PAGE_CANDIDATES)
+    .where(PAGE_CANDIDATES.c.cumulative_bytes <= MAX_PAGE_PAYLOAD_BYTES)
+    .order_by(PAGE_CANDIDATES.c.sequence)
+)
 
 record_list_adapter = TypeAdapter(list[SyncRecord])
 
@@ -34,7 +58,7 @@ def convert_rows(rows: Iterable[Iterable[object]]) -> list[SyncRecord]:
     return record_list_adapter.validate_python(values)
 
 
-def get_payload_sizes(session: Session, user_id: UUID, ids: Collection[UUID]) -> dict[UUID, int]:
+def get_payload_sizes(session: Session, user_id: UUID, ids: list[UUID]) -> dict[UUID, int]:
     """Return the payload size in bytes of each stored record among `ids`."""
     if not ids:
         return {}
@@ -44,7 +68,7 @@ def get_payload_sizes(session: Session, user_id: UUID, ids: Collection[UUID]) ->
     return dict(rows.all())
 
 
-def get_records(session: Session, user_id: UUID, ids: Collection[UUID]) -> dict[UUID, SyncRecord]:
+def get_records(session: Session, user_id: UUID, ids: list[UUID]) -> dict[UUID, SyncRecord]:
     if not ids:
         return {}
     rows = session.execute(
@@ -58,39 +82,24 @@ def read_page(
     user_id: UUID,
     position: int,
     max_sequence: int,
-    excluded_ids: Collection[UUID],
+    excluded_ids: list[UUID],
 ) -> Page:
     """Read the records after `position`, in sequence order, up to the limits of a page."""
     if position == max_sequence:
         return Page([], position, has_more=False)
-    candidates = (
-        select(
-            *FIELD_COLUMNS,
-            Record.sequence,
-            func.sum(PAYLOAD_BYTES).over(order_by=Record.sequence).label("cumulative_bytes"),
-            func.lead(Record.sequence).over(order_by=Record.sequence).label("next_sequence"),
-        )
-        .where(
-            Record.user_id == user_id,
-            Record.sequence > position,
-            Record.sequence <= max_sequence,
-            ~match_any(Record.id, excluded_ids),
-        )
-        .order_by(Record.sequence)
-        .limit(MAX_PAGE_RECORD_COUNT)
-        .subquery()
-    )
-    rows = session.execute(
-        select(candidates)
-        .where(candidates.c.cumulative_bytes <= MAX_PAGE_PAYLOAD_BYTES)
-        .order_by(candidates.c.sequence)
-    ).all()
+    parameters = {
+        "user_id": user_id,
+        "position": position,
+        "max_sequence": max_sequence,
+        "excluded_ids": excluded_ids,
+    }
+    rows = session.execute(SELECT_PAGE, parameters).all()
     if rows and rows[-1].next_sequence is not None:
         return Page(convert_rows(rows), rows[-1].sequence, has_more=True)
     return Page(convert_rows(rows), max_sequence, has_more=False)
 
 
-def delete_records(session: Session, user_id: UUID, ids: Collection[UUID]) -> None:
+def delete_records(session: Session, user_id: UUID, ids: list[UUID]) -> None:
     if ids:
         session.execute(
             delete(Record).where(Record.user_id == user_id, match_any(Record.id, ids)),

@@ -13,11 +13,11 @@ from asterism.users.service import lock_user
 def sync_records(
     session: Session, user: User, request: SyncRequest, quota_bytes: int
 ) -> SyncResponse:
-    position = resolve_position(session, user.id, request.cursor)
     if request.records:
         # Pushes then commit in sequence order, so a cursor never passes an uncommitted record.
         user = lock_user(session, user.id)
     head = get_head(session, user.id)
+    position = resolve_position(session, user.id, request.cursor, head)
 
     writer = PageWriter(session, user, head.sequence, quota_bytes)
     writer.write_page(request.records)
