@@ -41,6 +41,16 @@ test('the journal reproduces a committed transaction', async () => {
   expect(listReplayedItems()).toEqual([{ id: 1 }]);
 });
 
+test('lets a timer run during a long transaction', async () => {
+  const handleTimeout = jest.fn();
+  const inserts = new Array(100).fill('INSERT INTO items VALUES (NULL)');
+  setTimeout(handleTimeout);
+
+  await executeStatements(['BEGIN', ...inserts]);
+
+  expect(handleTimeout).toHaveBeenCalledTimes(1);
+});
+
 test('the journal omits a rolled-back transaction', async () => {
   await executeStatements([
     'BEGIN',

@@ -6,6 +6,8 @@ import type {
 } from '../../src/platform/SqlDriver';
 import type { SqlStatement } from './browserStorage';
 
+const WRITES_PER_TASK = 100;
+
 /**
  * Executes statements in memory, and resolves a commit only after `saveTransaction`
  * has stored its writes. Replaying them rebuilds the database, provided that no
@@ -52,6 +54,10 @@ export class JournalingSqlConnection implements SqlConnection {
   private async recordWrite(statement: SqlStatement): Promise<void> {
     if (this.pendingWrites) {
       this.pendingWrites.push(statement);
+      // A phone's driver answers in a later task, so a long transaction shows its progress and can be cancelled.
+      if (this.pendingWrites.length % WRITES_PER_TASK === 0) {
+        await new Promise(resolve => setTimeout(resolve));
+      }
     } else {
       await this.saveTransaction([statement]);
     }
