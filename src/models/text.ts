@@ -31,6 +31,10 @@ const EXCERPT_LENGTH = 140;
 // Any run of white space other than a single space, which needs no replacement.
 const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g;
 
+export function isAscii(text: string): boolean {
+  return !NON_ASCII_PATTERN.test(text);
+}
+
 /** iOS truncates a bound string at its first NUL. */
 export function removeNulCharacters(text: string): string {
   return text.replaceAll('\0', '');
@@ -39,7 +43,7 @@ export function removeNulCharacters(text: string): string {
 /** Removes case and accents, so that text compares, sorts and matches without them. */
 export function foldText(text: string): string {
   const storableText = removeNulCharacters(text);
-  if (!NON_ASCII_PATTERN.test(storableText)) {
+  if (isAscii(storableText)) {
     return storableText.toLowerCase();
   }
   return storableText

@@ -1,5 +1,5 @@
 import type { SearchFilter } from '../../models/search';
-import { foldText } from '../../models/text';
+import { foldText, isAscii } from '../../models/text';
 
 // Thai, Lao, Myanmar, Khmer, kana and Han: scripts written without spaces between words.
 const UNSPACED_RANGES =
@@ -11,6 +11,8 @@ const SCRIPT_RUN_PATTERN = new RegExp(
 );
 // Each symbol of the category So, which includes emoji, is a word of its own.
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*|\p{So}/gu;
+// Equivalent for folded ASCII text, and faster.
+const ASCII_WORD_PATTERN = /[a-z0-9]+/g;
 
 // Punctuation, so no word starts with it. SQLite's tokenizer retains non-ASCII characters.
 const FILTER_TOKEN_PREFIX = '§';
@@ -37,6 +39,9 @@ function splitFoldedText(
   foldedText: string,
   splitUnspacedRun: (run: string) => string[],
 ): string[] {
+  if (isAscii(foldedText)) {
+    return foldedText.match(ASCII_WORD_PATTERN) ?? [];
+  }
   const words: string[] = foldedText.match(WORD_PATTERN) ?? [];
   if (!UNSPACED_PATTERN.test(foldedText)) {
     return words;
