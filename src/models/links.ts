@@ -1,4 +1,4 @@
-import { v5 as createUuidV5 } from 'uuid';
+import { parse as parseUuid, v5 as createUuidV5 } from 'uuid';
 import type { IdMapper } from './objectTypes/ObjectTypeDefinition';
 import type { Link, ObjectHeader } from './records';
 import { removeNulCharacters } from './text';
@@ -18,7 +18,7 @@ export const DEPENDENCY_KIND: BuiltInLinkKind = 'depends-on';
 export const MAX_LINK_KIND_LENGTH = 40;
 
 // Stored link ids derive from this value, so it must never change.
-const LINK_ID_NAMESPACE = '6f1c2a54-8d3b-4e07-9a61-52c7be0d94f3';
+const LINK_ID_NAMESPACE = parseUuid('6f1c2a54-8d3b-4e07-9a61-52c7be0d94f3');
 
 /** Seen from one object: its links are outgoing, and its backlinks are incoming. */
 export type RelationDirection = 'outgoing' | 'incoming';

@@ -42,6 +42,13 @@ export class FieldCountRepository extends Repository {
     }
   }
 
+  deleteUniverseEntries(universeId: string): Promise<void> {
+    return this.sql.executeStatement(
+      'DELETE FROM field_counts WHERE universe_id = ?',
+      [universeId],
+    );
+  }
+
   deleteAllEntries(): Promise<void> {
     return this.sql.executeStatement('DELETE FROM field_counts');
   }

@@ -14,6 +14,20 @@ const IS_DEPENDENCY = `links.kind = '${DEPENDENCY_KIND}' AND links.deleted_at IS
 export class LinkRepository extends RecordRepository<Link, LinkRow> {
   protected readonly tableName = 'links';
 
+  /** Omits deleted links and links to deleted objects. */
+  async listOutgoingLinks(objectIds: readonly string[]): Promise<Link[]> {
+    // The unary plus keeps the planner on the index of `from_id`.
+    const rows = await this.sql.executeForKeys<LinkRow>(
+      objectIds,
+      keys =>
+        `SELECT links.* FROM links CROSS JOIN objects ON objects.id = links.to_id
+         WHERE links.from_id IN (${keys})
+           AND links.deleted_at IS NULL AND objects.deleted_at IS NULL
+         ORDER BY +links.id`,
+    );
+    return rows.map(row => this.parseRow(row));
+  }
+
   /** Whether `fromId` depends on `toId`, directly or through other live objects. Links and bodies both count. */
   async hasDependencyPath(fromId: string, toId: string): Promise<boolean> {
     // UNION visits each object once, so the recursion also ends on a cycle that two devices made.

@@ -36,7 +36,11 @@ export interface TokenEntry {
 
 // Each of these has an `object_row_id` column.
 const FIELD_TABLES = ['field_values', 'event_ranges', 'reminder_triggers'];
-const RELATION_TABLES = ['object_references', 'body_dependencies'];
+const OBJECT_TABLES = [
+  ...FIELD_TABLES,
+  'object_references',
+  'body_dependencies',
+];
 
 const SEARCH_TABLES = ['title_search', 'body_search'] as const;
 
@@ -128,12 +132,13 @@ export class ObjectIndexRepository extends Repository {
     return this.deleteRows(SEARCH_TABLES, 'docid', rowIds);
   }
 
+  async deleteEntries(rowIds: readonly number[]): Promise<void> {
+    await this.deleteRows(OBJECT_TABLES, 'object_row_id', rowIds);
+    await this.deleteTokens(rowIds);
+  }
+
   async deleteAllEntries(): Promise<void> {
-    for (const table of [
-      ...FIELD_TABLES,
-      ...RELATION_TABLES,
-      ...SEARCH_TABLES,
-    ]) {
+    for (const table of [...OBJECT_TABLES, ...SEARCH_TABLES]) {
       await this.sql.executeStatement(`DELETE FROM ${table}`);
     }
   }

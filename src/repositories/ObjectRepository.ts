@@ -18,6 +18,11 @@ export interface StoredObject {
   object: DataObject;
 }
 
+export interface ObjectKey {
+  id: string;
+  rowId: number;
+}
+
 export interface StoredHeader {
   rowId: number;
   header: ObjectHeader;
@@ -33,7 +38,15 @@ function serializeSummary({ typeId, body }: DataObject): string {
   return JSON.stringify(getBodyDefinition(typeId).getSummary(body));
 }
 
-/** The `find` methods include deleted objects, in no particular order. */
+function parseStoredObject(row: ObjectRow): StoredObject {
+  return { rowId: row.row_id, object: parseObjectRow(row) };
+}
+
+/**
+ * The `find` methods include deleted objects, in no particular order. Only the write
+ * path calls the methods that write. Their `OR FAIL` spares SQLite a statement
+ * journal, which is of no use because any error rolls back the whole transaction.
+ */
 export class ObjectRepository extends Repository {
   async findById(objectId: string): Promise<DataObject | null> {
     const objects = await this.findByIds([objectId]);
@@ -41,11 +54,18 @@ export class ObjectRepository extends Repository {
   }
 
   async findByIds(objectIds: readonly string[]): Promise<DataObject[]> {
+    const storedObjects = await this.findStoredObjectsByIds(objectIds);
+    return storedObjects.map(({ object }) => object);
+  }
+
+  async findStoredObjectsByIds(
+    objectIds: readonly string[],
+  ): Promise<StoredObject[]> {
     const rows = await this.sql.executeForKeys<ObjectRow>(
       objectIds,
       keys => `${SELECT_OBJECTS} WHERE objects.id IN (${keys})`,
     );
-    return rows.map(parseObjectRow);
+    return rows.map(parseStoredObject);
   }
 
   async findHeadersByIds(
@@ -77,10 +97,7 @@ export class ObjectRepository extends Repository {
       `${SELECT_OBJECTS} WHERE objects.row_id > ? ORDER BY objects.row_id LIMIT ?`,
       [rowId, pageSize],
     );
-    return rows.map(row => ({
-      rowId: row.row_id,
-      object: parseObjectRow(row),
-    }));
+    return rows.map(parseStoredObject);
   }
 
   async getMaxRowId(): Promise<number> {
@@ -90,10 +107,46 @@ export class ObjectRepository extends Repository {
     return row.max_row_id ?? 0;
   }
 
-  /** Only the write path calls this. */
-  async storeObjects(storedObjects: readonly StoredObject[]): Promise<void> {
+  insertObjects(storedObjects: readonly StoredObject[]): Promise<void> {
+    return this.storeObjects('FAIL', storedObjects);
+  }
+
+  /** Also accepts new objects. */
+  replaceObjects(storedObjects: readonly StoredObject[]): Promise<void> {
+    return this.storeObjects('REPLACE', storedObjects);
+  }
+
+  /** Stores the fields, the body and `updatedAt`. Unlike a replacement, it leaves the other columns' indexes untouched. */
+  async updateContent({ rowId, object }: StoredObject): Promise<void> {
+    await this.sql.executeStatement(
+      'UPDATE objects SET updated_at = ?, summary = ?, fields = ?, asset_keys = ? WHERE row_id = ?',
+      [
+        object.updatedAt,
+        serializeSummary(object),
+        JSON.stringify(object.fields),
+        serializeAssetKeys(object),
+        rowId,
+      ],
+    );
+    await this.storeBodies([{ rowId, object }]);
+  }
+
+  /** Takes `updated_at` and `deleted_at` from the objects' revisions. */
+  async copyRevisionTimes(rowIds: readonly number[]): Promise<void> {
+    await this.sql.executeForKeys(
+      rowIds,
+      keys => `UPDATE OR FAIL objects SET (updated_at, deleted_at) = (
+          SELECT updated_at, deleted_at FROM record_revisions WHERE record_revisions.id = objects.id)
+        WHERE row_id IN (${keys})`,
+    );
+  }
+
+  private async storeObjects(
+    conflictAction: 'FAIL' | 'REPLACE',
+    storedObjects: readonly StoredObject[],
+  ): Promise<void> {
     await this.sql.insertRows(
-      `INSERT OR REPLACE INTO objects (row_id, id, created_at, updated_at, deleted_at, universe_id,
+      `INSERT OR ${conflictAction} INTO objects (row_id, id, created_at, updated_at, deleted_at, universe_id,
         type_id, container_id, is_pinned, title, title_sort_key, summary, fields, asset_keys)`,
       storedObjects.map(({ rowId, object }) => [
         rowId,
@@ -113,21 +166,6 @@ export class ObjectRepository extends Repository {
       ]),
     );
     await this.storeBodies(storedObjects);
-  }
-
-  /** Stores the fields, the body and `updatedAt`. Unlike a replacement, it leaves the other columns' indexes untouched. */
-  async updateContent({ rowId, object }: StoredObject): Promise<void> {
-    await this.sql.executeStatement(
-      'UPDATE objects SET updated_at = ?, summary = ?, fields = ?, asset_keys = ? WHERE row_id = ?',
-      [
-        object.updatedAt,
-        serializeSummary(object),
-        JSON.stringify(object.fields),
-        serializeAssetKeys(object),
-        rowId,
-      ],
-    );
-    await this.storeBodies([{ rowId, object }]);
   }
 
   private storeBodies(storedObjects: readonly StoredObject[]): Promise<void> {

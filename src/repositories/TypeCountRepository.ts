@@ -39,6 +39,13 @@ export class TypeCountRepository extends Repository {
     }
   }
 
+  deleteUniverseEntries(universeId: string): Promise<void> {
+    return this.sql.executeStatement(
+      'DELETE FROM type_counts WHERE universe_id = ?',
+      [universeId],
+    );
+  }
+
   deleteAllEntries(): Promise<void> {
     return this.sql.executeStatement('DELETE FROM type_counts');
   }

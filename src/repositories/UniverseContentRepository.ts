@@ -1,5 +1,6 @@
 import type { ObjectHeader } from '../models/records';
 import type { SqlValue } from '../platform/SqlDriver';
+import type { ObjectKey } from './ObjectRepository';
 import {
   OBJECT_HEADER_COLUMNS,
   parseObjectHeaderRow,
@@ -18,6 +19,9 @@ export interface ObjectSize {
   /** The number of characters in the JSON of the fields and the body. */
   jsonLength: number;
 }
+
+const LIVE_ROW_IDS =
+  'SELECT row_id FROM objects WHERE universe_id = ? AND deleted_at IS NULL';
 
 /** Reads what one universe holds. */
 export class UniverseContentRepository extends Repository {
@@ -55,6 +59,24 @@ export class UniverseContentRepository extends Repository {
     );
   }
 
+  /** In the order of their row ids. */
+  listLiveObjectKeys(universeId: string): Promise<ObjectKey[]> {
+    return this.sql.selectRows<ObjectKey>(
+      `SELECT id, row_id AS rowId FROM objects WHERE row_id IN (${LIVE_ROW_IDS}) ORDER BY row_id`,
+      [universeId],
+    );
+  }
+
+  /** The containers of the live objects, and the objects that they mention. */
+  async listRelatedObjectIds(universeId: string): Promise<string[]> {
+    const rows = await this.sql.selectRows<{ id: string }>(
+      `SELECT container_id AS id FROM objects WHERE row_id IN (${LIVE_ROW_IDS}) AND container_id IS NOT NULL
+       UNION SELECT target_id FROM object_references WHERE object_row_id IN (${LIVE_ROW_IDS})`,
+      [universeId, universeId],
+    );
+    return rows.map(row => row.id);
+  }
+
   /** Includes deleted objects. */
   listAllObjectIds(universeId: string): Promise<string[]> {
     return this.selectIds('objects', {
@@ -73,18 +95,6 @@ export class UniverseContentRepository extends Repository {
 
   listSavedQueryIds(filter: ContentFilter): Promise<string[]> {
     return this.selectIds('saved_queries', buildCondition(filter));
-  }
-
-  /** Omits deleted links and links to deleted objects. */
-  async listOutgoingLinkIds(objectIds: readonly string[]): Promise<string[]> {
-    const rows = await this.sql.executeForKeys<{ id: string }>(
-      objectIds,
-      keys =>
-        `SELECT links.id FROM links CROSS JOIN objects ON objects.id = links.to_id
-         WHERE links.from_id IN (${keys})
-           AND links.deleted_at IS NULL AND objects.deleted_at IS NULL`,
-    );
-    return rows.map(row => row.id);
   }
 
   async hasRecords(filter: ContentFilter): Promise<boolean> {

@@ -105,3 +105,41 @@ test.each([
 
   expect(await dumpDerivedTables(selectRows)).toEqual(maintainedTables);
 });
+
+test('replaces a reference with one to another object', async () => {
+  const { createObject, createObjects, objectService, selectRows } =
+    await createTestContext();
+  const [first, second] = await createObjects('note', 2);
+  const list = await createObject('list', 'Reading', {
+    body: { itemIds: [first.id] },
+  });
+
+  await objectService.updateObject(list.id, object => ({
+    ...object,
+    body: { itemIds: [second.id] },
+  }));
+
+  expect(await selectRows('SELECT target_id FROM object_references')).toEqual([
+    { target_id: second.id },
+  ]);
+});
+
+test('leaves the search index unchanged by an edit that changes no word', async () => {
+  const { createObject, objectService, selectRows } = await createTestContext();
+  await createObject('text', 'Clay');
+  const { id } = await createObject('text', 'Glaze', {
+    body: { text: 'Fire twice' },
+  });
+  const segments = await selectRows(
+    'SELECT level, idx FROM body_search_segdir',
+  );
+
+  await objectService.updateObject(id, object => ({
+    ...object,
+    body: { text: 'Fire twice!' },
+  }));
+
+  expect(await selectRows('SELECT level, idx FROM body_search_segdir')).toEqual(
+    segments,
+  );
+});

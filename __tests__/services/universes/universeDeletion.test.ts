@@ -1,3 +1,5 @@
+import { listStaleTables } from '../../../bench/faults/kill/invariants';
+import { loadSampleData } from '../../../dev/sampleData/loadSampleData';
 import { RecordNotFoundError } from '../../../src/models/errors';
 import { OperationCancelledError } from '../../../src/models/operations';
 import { entitlementPreference } from '../../../src/models/preferences';
@@ -8,6 +10,7 @@ import {
   createSavedQuery,
   readLiveRecords,
 } from '../../support/universeContent';
+import { createTableContext } from '../tables/createTableContext';
 
 describe('deleteUniverse', () => {
   test('gives the universe and its contents one deletedAt', async () => {
@@ -23,6 +26,72 @@ describe('deleteUniverse', () => {
         'SELECT DISTINCT deleted_at FROM record_revisions',
       ),
     ).toEqual([{ deleted_at: START_TIME }]);
+  });
+
+  test('gives an object the times of its new revision', async () => {
+    const { universeService, objectService, universe, createObject } =
+      await createTestContext();
+    const { id } = await createObject('note', 'Plan');
+
+    await universeService.deleteUniverse(universe.id);
+
+    expect(await objectService.findObject(id)).toMatchObject({
+      updatedAt: START_TIME + 1,
+      deletedAt: START_TIME,
+    });
+  });
+
+  test('reports the objects, their types, their containers and what they mention', async () => {
+    const {
+      universeService,
+      dataStore,
+      universe,
+      createObject,
+      createObjects,
+    } = await createTestContext();
+    const home = await universeService.createUniverse('Home');
+    const [table, mentioned] = await createObjects('table', 2, home.id);
+    const row = await createObject('record', 'Clay', {
+      containerId: table.id,
+      fields: { See: { objectId: mentioned.id } },
+    });
+    const listener = jest.fn();
+    dataStore.subscribeToChanges(listener);
+
+    await universeService.deleteUniverse(universe.id);
+
+    expect(listener.mock.calls).toMatchObject([
+      [
+        {
+          objectIds: new Set([row.id]),
+          typeIds: new Set(['record']),
+          relatedObjectIds: new Set([table.id, mentioned.id]),
+        },
+      ],
+    ]);
+  });
+
+  test('leaves the derived tables equal to a rebuild', async () => {
+    const { services } = await createTestContext({ entitlement: 'full' });
+    const { universeIds } = await loadSampleData(services);
+
+    await services.universeService.deleteUniverse(universeIds.Studio);
+
+    expect(await listStaleTables(services)).toEqual([]);
+  });
+
+  test('removes the indexed cells of a row that is in another universe', async () => {
+    const { services, universe, createUniverse, rowIds } =
+      await createTableContext();
+    const home = await createUniverse('Home');
+    await services.objectService.updateObject(rowIds[0], row => ({
+      ...row,
+      universeId: home.id,
+    }));
+
+    await services.universeService.deleteUniverse(universe.id);
+
+    expect(await listStaleTables(services)).toEqual([]);
   });
 
   test('leaves other universes unchanged', async () => {
@@ -41,7 +110,7 @@ describe('deleteUniverse', () => {
   test('deletes nothing when cancelled', async () => {
     const { universeService, universe, createObjects } =
       await createTestContext({ entitlement: 'full' });
-    await createObjects('note', 501);
+    await createObjects('note', 1000);
 
     const result = universeService.deleteUniverse(
       universe.id,
@@ -50,7 +119,7 @@ describe('deleteUniverse', () => {
 
     await expect(result).rejects.toThrow(OperationCancelledError);
     expect(await universeService.listUniverses()).toMatchObject([
-      { deletedAt: null, objectCount: 501 },
+      { deletedAt: null, objectCount: 1000 },
     ]);
   });
 });
@@ -72,6 +141,16 @@ describe('restoreUniverse', () => {
       objects: [{ title: 'Object 1' }, { title: 'Object 2' }],
       links: [{ kind: 'peer' }],
     });
+  });
+
+  test('leaves the derived tables equal to a rebuild', async () => {
+    const { services } = await createTestContext({ entitlement: 'full' });
+    const { universeIds } = await loadSampleData(services);
+    await services.universeService.deleteUniverse(universeIds.Studio);
+
+    await services.universeService.restoreUniverse(universeIds.Studio);
+
+    expect(await listStaleTables(services)).toEqual([]);
   });
 
   test.each([0, 1000])(

@@ -12,7 +12,10 @@ import type {
 import { AutomationRepository } from '../../repositories/AutomationRepository';
 import { CustomTypeRepository } from '../../repositories/CustomTypeRepository';
 import { LinkRepository } from '../../repositories/LinkRepository';
-import { ObjectRepository } from '../../repositories/ObjectRepository';
+import {
+  ObjectRepository,
+  type StoredObject,
+} from '../../repositories/ObjectRepository';
 import { SavedQueryRepository } from '../../repositories/SavedQueryRepository';
 import type { TypeCount } from '../../repositories/TypeCountRepository';
 import { UniverseRepository } from '../../repositories/UniverseRepository';
@@ -81,9 +84,33 @@ export class RecordWriter {
     const repository = new ObjectRepository(this.sql);
     if (writes.length === 1 && isContentEdit(writes[0])) {
       await repository.updateContent(writes[0]);
+    } else if (writes.every(({ previous }) => previous === null)) {
+      await repository.insertObjects(writes);
     } else {
-      await repository.storeObjects(writes);
+      await repository.replaceObjects(writes);
     }
+    return this.indexObjectWrites(writes);
+  }
+
+  /** Makes deleted objects live, as their stored revisions are. Returns the changes to the type counts. */
+  async restoreObjects(
+    storedObjects: readonly StoredObject[],
+  ): Promise<TypeCount[]> {
+    await new ObjectRepository(this.sql).copyRevisionTimes(
+      storedObjects.map(({ rowId }) => rowId),
+    );
+    return this.indexObjectWrites(
+      storedObjects.map(({ rowId, object }) => ({
+        rowId,
+        object,
+        previous: null,
+      })),
+    );
+  }
+
+  private async indexObjectWrites(
+    writes: readonly ObjectWrite[],
+  ): Promise<TypeCount[]> {
     const { countDeltas, referencedIds } = await updateDerivedTables(
       this.sql,
       writes,

@@ -2,10 +2,7 @@ import type { SqlExecutor } from '../../database/SqlExecutor';
 import { indexById } from '../../models/arrays';
 import type { Automation } from '../../models/automations/automation';
 import { createChangeSet, type ChangeSet } from '../../models/ChangeSet';
-import {
-  RecordNotFoundError,
-  UnsupportedRecordError,
-} from '../../models/errors';
+import { RecordNotFoundError } from '../../models/errors';
 import type { Preference } from '../../models/preferences';
 import type {
   BaseRecord,
@@ -16,16 +13,20 @@ import type {
   SavedQuery,
   Universe,
 } from '../../models/records';
+import type { RecordRevision } from '../../models/revisions';
 import {
-  getDeletionStoredAt,
-  type RecordRevision,
-  type StoredRevision,
-} from '../../models/revisions';
-import type { IdGenerator } from '../../platform/IdGenerator';
-import { ObjectRepository } from '../../repositories/ObjectRepository';
+  ObjectRepository,
+  type StoredObject,
+} from '../../repositories/ObjectRepository';
 import { PreferenceRepository } from '../../repositories/PreferenceRepository';
 import { RevisionRepository } from '../../repositories/RevisionRepository';
+import type { TypeCount } from '../../repositories/TypeCountRepository';
 import { UniverseRepository } from '../../repositories/UniverseRepository';
+import {
+  createRevision,
+  type RevisedRecord,
+  type RevisionContext,
+} from './createRevision';
 import { assertObjectCapacity, assertUniverseCapacity } from './freeLimits';
 import { createBaseRecord } from './recordFactory';
 import { RecordWriter } from './RecordWriter';
@@ -38,11 +39,8 @@ import {
   validateUniverse,
 } from './validation';
 
-export interface WriteContext {
+export interface WriteContext extends RevisionContext {
   sql: SqlExecutor;
-  idGenerator: IdGenerator;
-  deviceId: string;
-  currentTime: number;
 }
 
 type ObjectWriteObserver = (objects: readonly DataObject[]) => Promise<void>;
@@ -99,7 +97,7 @@ export class WriteTransaction {
 
   async saveUniverses(universes: readonly Universe[]): Promise<Universe[]> {
     this.initialUniverseCount ??= await this.countUniverses();
-    const records = await this.storeRevisions(
+    const records = await this.reviseRecords(
       'universe',
       universes.map(validateUniverse),
     );
@@ -110,7 +108,7 @@ export class WriteTransaction {
   async saveCustomTypes(
     customTypes: readonly CustomType[],
   ): Promise<CustomType[]> {
-    const records = await this.storeRevisions(
+    const records = await this.reviseRecords(
       'objectType',
       customTypes.map(validateCustomType),
     );
@@ -122,20 +120,33 @@ export class WriteTransaction {
     objects: readonly DataObject[],
     validate = validateObject,
   ): Promise<DataObject[]> {
-    const records = await this.storeRevisions('object', objects.map(validate));
+    const records = await this.reviseRecords('object', objects.map(validate));
     for (const observer of this.objectWriteObservers) {
       await observer(records);
     }
-    const countDeltas = await this.recordWriter.storeObjects(records);
-    for (const { universeId, objectCount } of countDeltas) {
-      const previousDelta = this.objectCountDeltas.get(universeId) ?? 0;
-      this.objectCountDeltas.set(universeId, previousDelta + objectCount);
-    }
+    this.addCountDeltas(await this.recordWriter.storeObjects(records));
     return records;
   }
 
+  /** Restores deleted objects that are unchanged since they were read. Their content is not written again. */
+  async restoreStoredObjects(
+    storedObjects: readonly StoredObject[],
+  ): Promise<void> {
+    const objects = await this.reviseRecords(
+      'object',
+      storedObjects.map(({ object }) => ({ ...object, deletedAt: null })),
+    );
+    const restoredObjects = storedObjects.map(({ rowId }, index) => ({
+      rowId,
+      object: objects[index],
+    }));
+    this.addCountDeltas(
+      await this.recordWriter.restoreObjects(restoredObjects),
+    );
+  }
+
   async saveLinks(links: readonly Link[]): Promise<Link[]> {
-    const records = await this.storeRevisions('link', links.map(validateLink));
+    const records = await this.reviseRecords('link', links.map(validateLink));
     await this.recordWriter.storeLinks(records);
     return records;
   }
@@ -143,7 +154,7 @@ export class WriteTransaction {
   async saveAutomations(
     automations: readonly Automation[],
   ): Promise<Automation[]> {
-    const records = await this.storeRevisions(
+    const records = await this.reviseRecords(
       'automation',
       automations.map(validateAutomation),
     );
@@ -154,12 +165,33 @@ export class WriteTransaction {
   async saveSavedQueries(
     savedQueries: readonly SavedQuery[],
   ): Promise<SavedQuery[]> {
-    const records = await this.storeRevisions(
+    const records = await this.reviseRecords(
       'savedQuery',
       savedQueries.map(validateSavedQuery),
     );
     await this.recordWriter.storeSavedQueries(records);
     return records;
+  }
+
+  /** Gives each record a new dirty revision. The caller must also write the records' own rows. */
+  async saveRevisions(
+    kind: RecordKind,
+    records: readonly RevisedRecord[],
+  ): Promise<RecordRevision[]> {
+    const repository = new RevisionRepository(this.sql);
+    const previousRevisions = indexById(
+      await repository.findByIds(records.map(record => record.id)),
+    );
+    const revisions = records.map(record =>
+      createRevision(
+        this.context,
+        kind,
+        record,
+        previousRevisions.get(record.id),
+      ),
+    );
+    await repository.storeRevisions(revisions);
+    return revisions;
   }
 
   /**
@@ -213,53 +245,22 @@ export class WriteTransaction {
     return universes.length;
   }
 
+  private addCountDeltas(countDeltas: readonly TypeCount[]): void {
+    for (const { universeId, objectCount } of countDeltas) {
+      const previousDelta = this.objectCountDeltas.get(universeId) ?? 0;
+      this.objectCountDeltas.set(universeId, previousDelta + objectCount);
+    }
+  }
+
   /** Returns the records with the `updatedAt` of their new revisions. */
-  private async storeRevisions<Model extends BaseRecord>(
+  private async reviseRecords<Model extends BaseRecord>(
     kind: RecordKind,
     records: readonly Model[],
   ): Promise<Model[]> {
-    const repository = new RevisionRepository(this.sql);
-    const previousRevisions = indexById(
-      await repository.findByIds(records.map(record => record.id)),
-    );
-    const revisions = records.map(record =>
-      this.createRevision(kind, record, previousRevisions.get(record.id)),
-    );
-    await repository.storeRevisions(revisions);
+    const revisions = await this.saveRevisions(kind, records);
     return records.map((record, index) => ({
       ...record,
       updatedAt: revisions[index].updatedAt,
     }));
-  }
-
-  private createRevision(
-    kind: RecordKind,
-    record: BaseRecord,
-    previous: StoredRevision | undefined,
-  ): RecordRevision {
-    const { deviceId } = this;
-    // Deleting and restoring are allowed, because `deletedAt` is not part of the payload.
-    if (
-      previous?.isUnsupported &&
-      (record.deletedAt === null) === (previous.deletedAt === null)
-    ) {
-      throw new UnsupportedRecordError(record.id);
-    }
-    // A write must outrank the version that it replaces, even when this device's clock is behind.
-    const updatedAt = Math.max(
-      this.currentTime,
-      (previous?.updatedAt ?? 0) + 1,
-    );
-    return {
-      id: record.id,
-      kind,
-      revisionId: this.createId(),
-      deviceId,
-      versionVector: { ...previous?.versionVector, [deviceId]: updatedAt },
-      updatedAt,
-      deletedAt: record.deletedAt,
-      deletionStoredAt: getDeletionStoredAt(record, previous, this.currentTime),
-      isDirty: true,
-    };
   }
 }

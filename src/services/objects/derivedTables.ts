@@ -29,7 +29,7 @@ import {
 const REBUILD_PAGE_SIZE = 500;
 
 export interface ObjectWrite extends StoredObject {
-  /** The version that the write replaces, or null for a new object. */
+  /** The version that the write replaces. It may be null unless that version is live. */
   previous: ObjectHeader | null;
 }
 

@@ -178,6 +178,17 @@ export async function updateCellIndexes(
   }
 }
 
+/** Removes the cells of the universe's tables, including those of rows in other universes. */
+export async function deleteCellIndexes(
+  sql: SqlExecutor,
+  universeId: string,
+): Promise<void> {
+  const repository = new TableIndexRepository(sql);
+  for (const index of await repository.listInUniverse(universeId)) {
+    await replaceColumns(sql, { ...index, columns: [] }, index.columns, []);
+  }
+}
+
 /** Recomputes the formula columns of the tables that use TODAY and were computed on another day. */
 export async function refreshCellIndexes(
   sql: SqlExecutor,

@@ -3,7 +3,6 @@ import { remapObjectIds } from '../../models/objectReferences';
 import type { DataObject } from '../../models/records';
 import { ContainerRepository } from '../../repositories/ContainerRepository';
 import { LinkRepository } from '../../repositories/LinkRepository';
-import { UniverseContentRepository } from '../../repositories/UniverseContentRepository';
 import type { WriteTransaction } from '../objects/WriteTransaction';
 
 /** Copies the object, the objects that it contains and their outgoing links. Backlinks stay with the originals. */
@@ -19,11 +18,9 @@ export async function duplicateObject(
   ];
   const newIds = new Map(sources.map(({ id }) => [id, transaction.createId()]));
   const mapId = (id: string): string => newIds.get(id) ?? id;
-  const links = await new LinkRepository(sql).findByIds(
-    await new UniverseContentRepository(sql).listOutgoingLinkIds([
-      ...newIds.keys(),
-    ]),
-  );
+  const links = await new LinkRepository(sql).listOutgoingLinks([
+    ...newIds.keys(),
+  ]);
 
   const [copy] = await transaction.saveObjects(
     sources.map(source => ({

@@ -1,11 +1,13 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
-import { indexById } from '../../models/arrays';
 import type { Automation } from '../../models/automations/automation';
 import { reportProgress, type OperationOptions } from '../../models/operations';
-import type { CustomType, DataObject, SavedQuery } from '../../models/records';
+import type { CustomType, SavedQuery } from '../../models/records';
 import { AutomationRepository } from '../../repositories/AutomationRepository';
 import { CustomTypeRepository } from '../../repositories/CustomTypeRepository';
-import { ObjectRepository } from '../../repositories/ObjectRepository';
+import {
+  ObjectRepository,
+  type StoredObject,
+} from '../../repositories/ObjectRepository';
 import { SavedQueryRepository } from '../../repositories/SavedQueryRepository';
 import {
   UniverseContentRepository,
@@ -16,14 +18,18 @@ import {
 const MAX_PAGE_OBJECT_COUNT = 500;
 const MAX_PAGE_JSON_LENGTH = 4_000_000;
 
-export interface UniverseContent {
+/** The records of a universe other than its objects and their links. */
+export interface UniverseDefinitions {
   customTypes: CustomType[];
   savedQueries: SavedQuery[];
   automations: Automation[];
+}
+
+export interface ObjectPages {
   objectCount: number;
   /** Holds one page of objects in memory at a time, and reports progress after each. */
   forEachObjectPage(
-    visitPage: (objects: DataObject[]) => Promise<unknown>,
+    visitPage: (storedObjects: StoredObject[]) => Promise<unknown>,
   ): Promise<void>;
 }
 
@@ -51,30 +57,43 @@ export function splitIntoPages(objectSizes: readonly ObjectSize[]): string[][] {
 async function readObjectsInOrder(
   sql: SqlExecutor,
   objectIds: readonly string[],
-): Promise<DataObject[]> {
-  const objectsById = indexById(
-    await new ObjectRepository(sql).findByIds(objectIds),
+): Promise<StoredObject[]> {
+  const storedObjects = await new ObjectRepository(sql).findStoredObjectsByIds(
+    objectIds,
   );
-  return objectIds.flatMap(id => objectsById.get(id) ?? []);
+  const storedById = new Map(
+    storedObjects.map(stored => [stored.object.id, stored]),
+  );
+  return objectIds.flatMap(id => storedById.get(id) ?? []);
 }
 
-export async function readUniverseContent(
+export async function readUniverseDefinitions(
   sql: SqlExecutor,
   filter: ContentFilter,
-  options: OperationOptions,
-): Promise<UniverseContent> {
+): Promise<UniverseDefinitions> {
   const repository = new UniverseContentRepository(sql);
   const customTypeIds = await repository.listCustomTypeIds(filter);
   const savedQueryIds = await repository.listSavedQueryIds(filter);
   const automationIds = await repository.listAutomationIds(filter);
-  const objectSizes = await repository.listObjectSizes(filter);
-  const totalCount = objectSizes.length;
-  const pages = splitIntoPages(objectSizes);
-
   return {
     customTypes: await new CustomTypeRepository(sql).findByIds(customTypeIds),
     savedQueries: await new SavedQueryRepository(sql).findByIds(savedQueryIds),
     automations: await new AutomationRepository(sql).findByIds(automationIds),
+  };
+}
+
+export async function readObjectPages(
+  sql: SqlExecutor,
+  filter: ContentFilter,
+  options: OperationOptions,
+): Promise<ObjectPages> {
+  const objectSizes = await new UniverseContentRepository(sql).listObjectSizes(
+    filter,
+  );
+  const totalCount = objectSizes.length;
+  const pages = splitIntoPages(objectSizes);
+
+  return {
     objectCount: totalCount,
     async forEachObjectPage(visitPage): Promise<void> {
       let completedCount = 0;

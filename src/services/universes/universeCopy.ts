@@ -19,6 +19,9 @@ import type { WriteTransaction } from '../objects/WriteTransaction';
 
 export const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
+// Bounds the memory that unsaved links take, and the pause in progress while they are saved.
+const LINK_BATCH_SIZE = 20_000;
+
 export interface SourcePage {
   objects: readonly DataObject[];
   /** Their ends may be on any page. */
@@ -85,6 +88,16 @@ function copyAutomation(automation: Automation, mapId: IdMapper): Automation {
   return remapAutomationIds({ ...automation, trigger }, mapId);
 }
 
+/** Link ids are hashes. In their order, a large batch writes each index page only once. */
+async function saveLinksInIdOrder(
+  transaction: WriteTransaction,
+  links: readonly Link[],
+): Promise<void> {
+  await transaction.saveLinks(
+    [...links].sort((left, right) => (left.id < right.id ? -1 : 1)),
+  );
+}
+
 /** Stores `source` as a new universe. Every record gets a new id, and references follow. */
 export async function copyUniverse(
   transaction: WriteTransaction,
@@ -113,13 +126,21 @@ export async function copyUniverse(
   await transaction.saveAutomations(
     source.automations.map(automation => copyAutomation(automation, mapId)),
   );
+  let unsavedLinks: Link[] = [];
   await source.forEachPage(async ({ objects, links }) => {
     // An object that was valid in the time zone that wrote it must be copied too.
     await transaction.saveObjects(
       objects.map(object => remapObjectIds(object, mapId)),
       validateSyncedObject,
     );
-    await transaction.saveLinks(links.map(link => remapLinkIds(link, mapId)));
+    unsavedLinks = unsavedLinks.concat(
+      links.map(link => remapLinkIds(link, mapId)),
+    );
+    if (unsavedLinks.length >= LINK_BATCH_SIZE) {
+      await saveLinksInIdOrder(transaction, unsavedLinks);
+      unsavedLinks = [];
+    }
   });
+  await saveLinksInIdOrder(transaction, unsavedLinks);
   return universe;
 }

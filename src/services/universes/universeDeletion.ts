@@ -6,34 +6,42 @@ import {
 } from '../../repositories/UniverseContentRepository';
 import { UniverseRepository } from '../../repositories/UniverseRepository';
 import { dropCyclicDependencies } from '../links/dependencyCycles';
+import { deleteUniverseObjects } from '../objects/deleteUniverseObjects';
 import type { WriteTransaction } from '../objects/WriteTransaction';
 import type { RestoreResult } from '../trash/objectDeletion';
-import { readUniverseContent } from './universeContent';
+import { readObjectPages, readUniverseDefinitions } from './universeContent';
 import { getVisibleUniverse } from './universeRecords';
 
-/** Sets `deletedAt` on the records that `filter` selects. Returns the ids of the objects among them. */
-async function setContentDeletedAt(
+/** Sets `deletedAt` on the custom types, saved queries and automations that `filter` selects. */
+async function setDefinitionsDeletedAt(
   transaction: WriteTransaction,
   filter: ContentFilter,
   deletedAt: number | null,
-  options: OperationOptions,
-): Promise<string[]> {
-  const content = await readUniverseContent(transaction.sql, filter, options);
+): Promise<void> {
+  const { customTypes, savedQueries, automations } =
+    await readUniverseDefinitions(transaction.sql, filter);
   await transaction.saveCustomTypes(
-    content.customTypes.map(type => ({ ...type, deletedAt })),
+    customTypes.map(type => ({ ...type, deletedAt })),
   );
   await transaction.saveSavedQueries(
-    content.savedQueries.map(query => ({ ...query, deletedAt })),
+    savedQueries.map(query => ({ ...query, deletedAt })),
   );
   await transaction.saveAutomations(
-    content.automations.map(automation => ({ ...automation, deletedAt })),
+    automations.map(automation => ({ ...automation, deletedAt })),
   );
+}
+
+/** Returns the ids of the restored objects. */
+async function restoreUniverseObjects(
+  transaction: WriteTransaction,
+  filter: ContentFilter,
+  options: OperationOptions,
+): Promise<string[]> {
+  const pages = await readObjectPages(transaction.sql, filter, options);
   const objectIds: string[] = [];
-  await content.forEachObjectPage(async objects => {
-    await transaction.saveObjects(
-      objects.map(object => ({ ...object, deletedAt })),
-    );
-    objectIds.push(...objects.map(object => object.id));
+  await pages.forEachObjectPage(async storedObjects => {
+    await transaction.restoreStoredObjects(storedObjects);
+    objectIds.push(...storedObjects.map(({ object }) => object.id));
   });
   return objectIds;
 }
@@ -63,12 +71,12 @@ export async function deleteUniverse(
     universe.deletedAt ??
     (await findUnusedDeletionTime(transaction, universeId));
   await transaction.saveUniverses([{ ...universe, deletedAt }]);
-  await setContentDeletedAt(
+  await setDefinitionsDeletedAt(
     transaction,
     { universeId, deletedAt: null },
     deletedAt,
-    options,
   );
+  await deleteUniverseObjects(transaction, universeId, deletedAt, options);
 }
 
 /** Restores the universe and only what was deleted with it. Does nothing to a live universe. */
@@ -87,12 +95,9 @@ export async function restoreUniverse(
     return { droppedDependencyCount: 0 };
   }
   await transaction.saveUniverses([{ ...universe, deletedAt: null }]);
-  const objectIds = await setContentDeletedAt(
-    transaction,
-    { universeId, deletedAt: universe.deletedAt },
-    null,
-    options,
-  );
+  const filter = { universeId, deletedAt: universe.deletedAt };
+  await setDefinitionsDeletedAt(transaction, filter, null);
+  const objectIds = await restoreUniverseObjects(transaction, filter, options);
   return {
     droppedDependencyCount: await dropCyclicDependencies(
       transaction,

@@ -2,7 +2,7 @@ import type { SqlExecutor } from '../../database/SqlExecutor';
 import type { OperationOptions } from '../../models/operations';
 import { LinkRepository } from '../../repositories/LinkRepository';
 import { UniverseContentRepository } from '../../repositories/UniverseContentRepository';
-import { readUniverseContent } from './universeContent';
+import { readObjectPages, readUniverseDefinitions } from './universeContent';
 import type { UniverseSource } from './universeCopy';
 import { getVisibleUniverse } from './universeRecords';
 
@@ -14,23 +14,25 @@ export async function readUniverseSource(
 ): Promise<UniverseSource> {
   const repository = new UniverseContentRepository(sql);
   const universe = await getVisibleUniverse(sql, universeId);
-  const { forEachObjectPage, ...content } = await readUniverseContent(
+  const filter = { universeId, deletedAt: null };
+  const { objectCount, forEachObjectPage } = await readObjectPages(
     sql,
-    { universeId, deletedAt: null },
+    filter,
     options,
   );
 
   return {
-    ...content,
+    ...(await readUniverseDefinitions(sql, filter)),
+    objectCount,
     universe,
     // With the deleted objects' ids replaced too, restoring one does not attach it to a copy.
     objectIds: await repository.listAllObjectIds(universeId),
     forEachPage: visitPage =>
-      forEachObjectPage(async objects => {
-        const linkIds = await repository.listOutgoingLinkIds(
+      forEachObjectPage(async storedObjects => {
+        const objects = storedObjects.map(({ object }) => object);
+        const links = await new LinkRepository(sql).listOutgoingLinks(
           objects.map(object => object.id),
         );
-        const links = await new LinkRepository(sql).findByIds(linkIds);
         await visitPage({ objects, links });
       }),
   };

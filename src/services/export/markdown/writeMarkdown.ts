@@ -4,7 +4,6 @@ import type { ExportDescription } from '../../../models/exports';
 import type { DataObject } from '../../../models/records';
 import { LinkRepository } from '../../../repositories/LinkRepository';
 import { ObjectTitleRepository } from '../../../repositories/ObjectTitleRepository';
-import { UniverseContentRepository } from '../../../repositories/UniverseContentRepository';
 import type { UniverseSource } from '../../universes/universeCopy';
 import type { ExportContext } from '../ExportContext';
 import { FieldReader } from '../FieldReader';
@@ -86,9 +85,7 @@ export async function writeObjectMarkdown(
   const { sql, vault, output } = context;
   const title = getDisplayTitle(object);
   vault.addObject(object.id, title, null);
-  const links = await new LinkRepository(sql).findByIds(
-    await new UniverseContentRepository(sql).listOutgoingLinkIds([object.id]),
-  );
+  const links = await new LinkRepository(sql).listOutgoingLinks([object.id]);
 
   let hasAttachments = false;
   await renderDocuments(
