@@ -16,6 +16,8 @@ test.each([
   '-1.2345E+03',
   '-£1,234.50',
   '-1.234,50 €',
+  '-1.234,50 EUR',
+  "CHF -1'234.50",
 ])('reads the number %s', async cell => {
   expect((await readCsvColumn([cell])).values).toEqual([-1234.5]);
 });
@@ -26,6 +28,7 @@ test.each([
   '25/03/2027',
   '3/25/2027',
   '3/25/27',
+  '03-25-27',
   '25.03.2027',
   '25 Mar 2027',
   '25-Mar-27',
@@ -56,6 +59,9 @@ test.each([
   ['phone numbers', ['+441234567890', '555 123 456']],
   ['IP addresses', ['192.168.100.200', '192.168.10.100']],
   ['several currencies', ['€5', '£5']],
+  ['several currency codes', ['5 EUR', '5 GBP']],
+  ['names that start with a currency code', ['PHP 7.4', 'PHP 8']],
+  ['a currency symbol between digits', ['5€50']],
   ['a bare number among percentages', ['12%', '15', '20%']],
   ['impossible days', ['2027-02-30', '31/31/2027']],
   ['unknown time zones', ['2027-03-04 09:30 PST']],
@@ -83,6 +89,14 @@ test.each([
     ['03/04/2027', '25/04/2027'],
     { question: null, values: ['2027-04-03', '2027-04-25'] },
   ],
+  [
+    ['99-03-27', '01-02-03'],
+    { question: null, values: ['1999-03-27', '2001-02-03'] },
+  ],
+  [
+    ['25-03-27', '03-04-32'],
+    { question: null, values: ['2027-03-25', '2032-04-03'] },
+  ],
   [['1.234', '0.125'], { question: null, values: [1.234, 0.125] }],
 ])('infers the column %j', async (cells, expectedColumn) => {
   expect(await readCsvColumn(cells)).toMatchObject(expectedColumn);
@@ -90,6 +104,8 @@ test.each([
 
 test.each([
   ['$5', 'en-GB', 'USD'],
+  ['5,00 EUR', 'en-GB', 'EUR'],
+  ['5 CAD', 'en-GB', 'CAD'],
   ['$5', 'fr-CA', 'CAD'],
   ['US$5', 'en-AU', 'USD'],
   ['￥5', 'en-US', 'JPY'],
@@ -112,6 +128,8 @@ test('takes the decimal mark from another column', async () => {
 test.each([
   [['01/01/2027', '03/04/2027'], 3, '03/04/2027'],
   [['25/03/2027', '03/25/2027', '03/04/2027'], 4, '03/04/2027'],
+  [['25-03-27', '26-03-27'], 2, '25-03-27'],
+  [['25/03/27'], 2, '25/03/27'],
   [['12', '1.234'], 3, '1.234'],
   [['1,234'], 2, '1,234'],
 ])('asks about the column %j', async (cells, line, value) => {
@@ -121,6 +139,8 @@ test.each([
 test.each([
   ['03/04/2027', 'dayFirst', '2027-04-03'],
   ['03/04/2027', 'monthFirst', '2027-03-04'],
+  ['25-03-27', 'dayFirst', '2027-03-25'],
+  ['25-03-27', 'yearFirst', '2025-03-27'],
   ['1.234', 'decimalPoint', 1.234],
   ['1.234', 'decimalComma', 1234],
 ] as const)(

@@ -16,6 +16,14 @@ test.each([
   ['blank columns', ';Item;;Price;\n;tea, green;;3,75;\n;milk;;1200;'],
   ['a title', 'Shopping\nItem;Price\ntea, green;3,75\nmilk;1200'],
   [
+    'a comment as wide as the header',
+    '# Shopping, May\nItem,Price\n"tea, green",3.75\nmilk,1200',
+  ],
+  [
+    'comments that contain another delimiter',
+    `${'# a, b\n#\n'.repeat(20)}Item;Price\ntea, green;3,75\nmilk;1200`,
+  ],
+  [
     'a padded title',
     'Shopping, May;\n;\nItem;Price\ntea, green;3,75\nmilk;1200',
   ],
@@ -70,6 +78,15 @@ test('skips a row of group names above the labels', async () => {
   );
 
   expect(labels).toEqual(['Name', 'Clay', 'Width', 'Height']);
+});
+
+test.each([
+  ['#,Table\nA,Window', '#'],
+  ['#Name,Table\nAda,Window', '#Name'],
+  ['# of guests,Table\n4,Window\n2,Door', '# of guests'],
+  ['# of guests,Table\n,Window\n2,Door', '# of guests'],
+])('reads the first line of %j as the header', async (text, expectedLabel) => {
+  expect((await readCsv(text)).labels).toEqual([expectedLabel, 'Table']);
 });
 
 test('uses the chosen header line', async () => {

@@ -2,7 +2,14 @@ import { createLinkId } from '../../../src/models/links';
 import { LinkRepository } from '../../../src/repositories/LinkRepository';
 import { planFile } from '../../support/importCsv';
 import { createZip, importFiles } from '../../support/importFiles';
-import { BOWL, HOME, NOTION_FILES, POTS } from '../../support/notionExport';
+import {
+  BOWL,
+  HOME,
+  MUG,
+  NOTION_FILES,
+  OTHER_MUG,
+  POTS,
+} from '../../support/notionExport';
 
 const IMAGE = { assetKey: expect.any(String) };
 const VIEW = '1'.repeat(32);
@@ -26,6 +33,19 @@ async function importExport() {
   const [home, glazes, pots, bowl, mug, otherMug] = context.objects;
   const table = await context.tableService.readTable(pots.id);
   return { ...context, home, glazes, pots, bowl, mug, otherMug, table };
+}
+
+/** Imports `cells` as the "Value" property of a database. */
+async function importProperty(cells: string[]) {
+  const lines = ['Name,Value', ...cells.map(cell => `Row,"${cell}"`)];
+  const { objects, tableService } = await importFiles({
+    [`Pots ${POTS}.csv`]: lines.join('\n'),
+  });
+  const { columns, rows } = await tableService.readTable(objects[0].id);
+  return {
+    columns: columns.slice(1),
+    values: rows.map(row => row.cells.slice(1)),
+  };
 }
 
 /** Returns a zip whose one entry claims to expand to 768 MB. */
@@ -82,6 +102,69 @@ test('converts the cells, including relations and images', async () => {
     ['Mug', 12, '2027-03-05T20:30:00.000Z', false, { objectId: bowl.id }, null],
     ['Mug', 14, null, false, null, null],
   ]);
+});
+
+test('reads a multi-select cell as a list', async () => {
+  const { values } = await importProperty(['Clay, Glaze', 'Glaze']);
+
+  expect(values).toEqual([[['Clay', 'Glaze']], [['Glaze']]]);
+});
+
+test('gives a multi-select column one option per element', async () => {
+  const { columns } = await importProperty(['Clay, Glaze', 'Glaze']);
+
+  expect(columns).toMatchObject([
+    { kind: 'select', options: ['Clay', 'Glaze'] },
+  ]);
+});
+
+test.each([
+  ['commas', ['Leeds, UK', 'York, UK']],
+  ['an arrow', ['Leeds → York', 'March 4, 2027 → March 6, 2027']],
+])('leaves text with %s unsplit', async (_description, cells) => {
+  expect((await importProperty(cells)).values.flat()).toEqual(cells);
+});
+
+test('gives date ranges a start column and an end column', async () => {
+  const { columns } = await importProperty([
+    'March 4, 2027 → March 6, 2027',
+    'March 9, 2027',
+  ]);
+
+  expect(columns).toMatchObject([
+    { label: 'Value', kind: 'date' },
+    { label: 'Value end', kind: 'date' },
+  ]);
+});
+
+test.each([
+  ['March 4, 2027 → March 6, 2027', '2027-03-04', '2027-03-06'],
+  [
+    'March 4, 2027 9:00 AM (GMT+1) → 10:30 AM',
+    '2027-03-04T08:00:00.000Z',
+    '2027-03-04T09:30:00.000Z',
+  ],
+  [
+    '2027/03/04 9:00 → 2027/03/05 10:30 (GMT+1)',
+    '2027-03-04T08:00:00.000Z',
+    '2027-03-05T09:30:00.000Z',
+  ],
+])('reads the date range %s', async (cell, expectedStart, expectedEnd) => {
+  expect((await importProperty([cell])).values).toEqual([
+    [expectedStart, expectedEnd],
+  ]);
+});
+
+test('joins rows that differ only in a date range with their pages', async () => {
+  const { objects } = await importFiles({
+    [`Pots ${POTS}.csv`]:
+      'Name,Dried\nMug,2027/03/04 → 2027/03/09\nMug,2027/03/04 → 2027/03/05',
+    [`Pots/Mug ${MUG}.md`]: '# Mug\n\nDried: 2027/03/04 → 2027/03/05\n\nFast',
+    [`Pots/Mug ${OTHER_MUG}.md`]:
+      '# Mug\n\nDried: 2027/03/04 → 2027/03/09\n\nSlow',
+  });
+
+  expect(objects.slice(1).map(row => row.body.text)).toEqual(['Slow', 'Fast']);
 });
 
 test('joins rows of the same title with their pages by their properties', async () => {

@@ -55,6 +55,7 @@ export const fileImport = {
   openUniverse: 'Open universe',
   table: {
     columnLabel: 'Column {{position}}',
+    rangeEndLabel: '{{label}} end',
     imageLabel: 'Image {{position}}',
     columnCount_one: '{{count, number}} column',
     columnCount_other: '{{count, number}} columns',
@@ -82,7 +83,7 @@ export const fileImport = {
     date: {
       title: 'Which date is {{value}}?',
       unanswered:
-        '{{path}}, line {{line}}: the date “{{value}}” could have the day or the month first. Choose one in the preview, or write dates as YYYY-MM-DD.',
+        '{{path}}, line {{line}}: the date “{{value}}” could have its day, month and year in more than one order. Choose one in the preview, or write dates as YYYY-MM-DD.',
     },
     number: {
       title: 'Which number is {{value}}?',
@@ -91,6 +92,7 @@ export const fileImport = {
     },
     dayFirst: 'Day first',
     monthFirst: 'Month first',
+    yearFirst: 'Year first',
     thousands: 'The mark groups thousands',
     decimals: 'The mark starts the decimals',
     approximately: 'About {{value}}',

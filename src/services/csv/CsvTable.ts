@@ -20,9 +20,11 @@ export interface CsvSettings extends CsvChoices {
   languageTag: string;
   /** False when each row is known to be an object, even one that adds up the others. */
   mayHaveTotalRows?: boolean;
+  /** True when no select option contains a comma, so that a comma separates options. */
+  mayHaveOptionLists?: boolean;
 }
 
-/** A column's first cell with two readings, when the file does not show which is meant. */
+/** A column's first cell with several readings, when the file does not show which is meant. */
 export interface CsvQuestion extends CsvLocation {
   kind: 'number' | 'date';
   readings: CellReadings;

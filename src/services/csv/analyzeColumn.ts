@@ -1,16 +1,13 @@
 import { splitIntoChunks } from '../../models/arrays';
 import type { FieldKind } from '../../models/fields';
-import { foldText } from '../../models/text';
 import { convertFieldValue } from '../fields/convertFieldValue';
 import type { ProgressTracker } from '../import/ProgressTracker';
 import { hasMixedUnits } from '../tables/numberUnits';
-import type { CellReadings } from './CellReadings';
-import { readDateCell } from './readDateCell';
+import { narrowReadings, type CellReadings } from './CellReadings';
+import { isDateSerial, readDateCell } from './readDateCell';
 import { POINT_SYMBOLS, readNumberCell } from './readNumberCell';
 
 const BATCH_CELL_COUNT = 100;
-const MAX_INFERRED_OPTION_COUNT = 12;
-const MAX_INFERRED_OPTION_LENGTH = 30;
 
 const CELL_READERS: Partial<Record<FieldKind, (text: string) => CellReadings>> =
   {
@@ -21,7 +18,7 @@ const CELL_READERS: Partial<Record<FieldKind, (text: string) => CellReadings>> =
 export interface ColumnAnalysis {
   kind: FieldKind;
   /** For a number or date column, the texts that are valid in its kind. */
-  readingsByText: Map<string, CellReadings>;
+  readingsByText: ReadonlyMap<string, CellReadings>;
 }
 
 export function readBooleanCell(text: string): boolean | null {
@@ -49,7 +46,7 @@ export async function analyzeColumn(
     }
     await tracker.yieldToEventLoop();
   }
-  return { kind, readingsByText };
+  return { kind, readingsByText: narrowReadings(readingsByText) };
 }
 
 /** Returns null unless all of `texts` are booleans, or most are numbers or dates. */
@@ -77,21 +74,7 @@ export async function inferValueColumn(
       : numbers;
   }
   // A bare number is a date serial only in a column that the user changed to date.
-  const dateTexts = texts.filter(text => !/^\d+([.,]\d+)?$/.test(text));
+  const dateTexts = texts.filter(text => !isDateSerial(text));
   const dates = await analyzeColumn(dateTexts, 'date', tracker);
   return isMostlyValid(dates) ? dates : null;
-}
-
-/** A few short values, which occur at least twice on average. */
-export function hasRepeatedOptions(texts: readonly string[]): boolean {
-  const options = [...new Set(texts)];
-  return (
-    options.length > 1 &&
-    options.length <= Math.min(MAX_INFERRED_OPTION_COUNT, texts.length / 2) &&
-    options.every(
-      option =>
-        option.length <= MAX_INFERRED_OPTION_LENGTH && !/\n|^\d+$/.test(option),
-    ) &&
-    new Set(options.map(foldText)).size === options.length
-  );
 }

@@ -7,11 +7,7 @@ import { createUniqueName, MAX_NAME_LENGTH } from '../fields/validateName';
 import type { ProgressTracker } from '../import/ProgressTracker';
 import { assertColumnCount } from '../tables/columnWrites';
 import { assertRowCount } from '../tables/rowWrites';
-import {
-  analyzeColumn,
-  hasRepeatedOptions,
-  inferValueColumn,
-} from './analyzeColumn';
+import { analyzeColumn, inferValueColumn } from './analyzeColumn';
 import type { Convention } from './CellReadings';
 import {
   convertCells,
@@ -31,6 +27,11 @@ import {
 } from './CsvTable';
 import { findHeaderLine } from './findHeaderLine';
 import type { CsvDocument, CsvRecord } from './parseCsv';
+import {
+  hasOptionLists,
+  hasRepeatedOptions,
+  splitOptionList,
+} from './selectOptions';
 import { findTotalRows, isTotalLabel, NO_TOTAL_ROWS } from './totalRows';
 
 /** The length of the longest suffix that makes a label unique, " 200". */
@@ -73,6 +74,7 @@ async function readColumn(
   { records, isAppExport }: CsvDocument,
   sourceIndex: number,
   chosenKind: FieldKind | undefined,
+  mayHaveOptionLists: boolean,
   tracker: ProgressTracker,
 ): Promise<SourceColumn> {
   const isQuotedCellText = isAppExport && chosenKind === undefined;
@@ -92,17 +94,22 @@ async function readColumn(
     chosenKind === undefined
       ? await inferValueColumn(texts, tracker)
       : await analyzeColumn(texts, chosenKind, tracker);
+  const hasLists =
+    mayHaveOptionLists && texts.some(text => splitOptionList(text).length > 1);
   if (analysis !== null) {
-    return { ...analysis, sourceIndex, cells };
+    const isMultiSelect = hasLists && analysis.kind === 'select';
+    return { ...analysis, sourceIndex, cells, isMultiSelect };
   }
+  const hasOptions = hasLists ? hasOptionLists : hasRepeatedOptions;
   const isSelect = isAppExport
     ? texts.length > 0 && new Set(texts).size <= MAX_DERIVED_OPTION_COUNT
-    : hasRepeatedOptions(texts);
+    : hasOptions(texts);
   return {
     kind: isSelect ? 'select' : 'text',
     readingsByText: new Map(),
     sourceIndex,
     cells,
+    isMultiSelect: hasLists && isSelect,
   };
 }
 
@@ -111,12 +118,11 @@ function inferConvention(
   column: SourceColumn,
   decimalConventions: readonly Convention[],
 ): Convention | undefined {
-  const ownConventions = listEvidentConventions(column);
-  const conventions =
-    column.kind === 'number' && ownConventions.length === 0
-      ? decimalConventions
-      : ownConventions;
-  return new Set(conventions).size === 1 ? conventions[0] : undefined;
+  const lacksEvidence =
+    column.kind === 'number' && listEvidentConventions(column).length === 0;
+  return lacksEvidence && new Set(decimalConventions).size === 1
+    ? decimalConventions[0]
+    : undefined;
 }
 
 function getRecordLocation({ line, cells }: CsvRecord): CsvLocation {
@@ -166,6 +172,7 @@ export async function buildCsvTable(
   {
     languageTag,
     mayHaveTotalRows = !document.isAppExport,
+    mayHaveOptionLists = false,
     ...choices
   }: CsvSettings,
   tracker: ProgressTracker,
@@ -193,7 +200,9 @@ export async function buildCsvTable(
   const sourceColumns: SourceColumn[] = [];
   for (const index of sourceIndexes) {
     const kind = index === sourceIndexes[0] ? 'text' : choices.kinds?.[index];
-    sourceColumns.push(await readColumn(body, index, kind, tracker));
+    sourceColumns.push(
+      await readColumn(body, index, kind, mayHaveOptionLists, tracker),
+    );
     await tracker.yieldToEventLoop();
   }
   const decimalConventions: Convention[] = isAppExport

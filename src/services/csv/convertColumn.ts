@@ -3,10 +3,11 @@ import { buildColumn, type NumberFormat } from '../../models/objectTypes/table';
 import { MAX_DERIVED_OPTION_COUNT } from '../fields/changeFields';
 import { findUnit, inferNumberFormat } from '../tables/numberUnits';
 import { readBooleanCell, type ColumnAnalysis } from './analyzeColumn';
-import type { CellReadings, Convention } from './CellReadings';
+import { isAmbiguous, type Convention } from './CellReadings';
 import type { CsvLocation } from './CsvError';
 import { createWarnings, type CsvQuestion, type CsvWarning } from './CsvTable';
 import { hasTwoDigitYear } from './readDateCell';
+import { splitOptionList } from './selectOptions';
 
 /** The numbers that spreadsheets store for the days from mid-2009 to late 2036. */
 const RECENT_SERIAL_PATTERN = /^4\d{4}([.,]\d+)?$/;
@@ -20,10 +21,8 @@ export interface SourceColumn extends ColumnAnalysis {
   sourceIndex: number;
   /** One per row. */
   cells: SourceCell[];
-}
-
-function isAmbiguous(readings: CellReadings): boolean {
-  return readings.some(({ value }) => value !== readings[0].value);
+  /** A select column whose values are lists of options. */
+  isMultiSelect: boolean;
 }
 
 /** Lists the conventions of the cells that are valid in only one. */
@@ -57,7 +56,7 @@ export function findQuestion({
 
 /** A cell that does not fit the column's kind keeps its text. */
 export function convertCells(
-  { kind, cells, readingsByText }: SourceColumn,
+  { kind, cells, readingsByText, isMultiSelect }: SourceColumn,
   convention: Convention | undefined,
 ): FieldValue[] {
   return cells.map(({ value, convertibleText }) => {
@@ -67,6 +66,9 @@ export function convertCells(
     if (kind === 'bool') {
       return readBooleanCell(convertibleText) ?? value;
     }
+    if (isMultiSelect) {
+      return splitOptionList(value);
+    }
     const readings = readingsByText.get(convertibleText) ?? [];
     const reading = isAmbiguous(readings)
       ? readings.find(candidate => candidate.convention === convention)
@@ -75,9 +77,13 @@ export function convertCells(
   });
 }
 
-export function listOptions({ kind, cells }: SourceColumn): string[] {
+export function listOptions({
+  kind,
+  cells,
+  isMultiSelect,
+}: SourceColumn): string[] {
   const values = kind === 'select' ? cells.map(cell => cell.value) : [];
-  return [...new Set(values)]
+  return [...new Set(isMultiSelect ? values.flatMap(splitOptionList) : values)]
     .filter(value => value.trim() !== '')
     .slice(0, MAX_DERIVED_OPTION_COUNT);
 }

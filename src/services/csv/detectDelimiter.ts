@@ -41,7 +41,8 @@ export function detectDelimiter(text: string): Delimiter {
   const sample = text
     .slice(0, SAMPLE_LENGTH)
     .replace(/\r\n?/g, '\n')
-    // The content of a quoted cell is no evidence for any delimiter.
+    // Leading comments and the content of a quoted cell are no evidence for any delimiter.
+    .replace(/^(?:#+(?: .*)?\n)+(?=.)/, '')
     .replace(/(^|[\n\t;,|]) ?(?:"[^"]*")+/g, '$1text');
   const scores = DELIMITERS.map(delimiter => scoreDelimiter(sample, delimiter));
   return DELIMITERS[scores.indexOf(Math.max(...scores))];

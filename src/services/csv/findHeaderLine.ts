@@ -8,6 +8,8 @@ export const NO_HEADER_LINE = 0;
 
 /** A year is as likely to be a label as a value. */
 const YEAR_PATTERN = /^(19|20)\d\d$/;
+/** The space tells a comment from a label or a value such as "#" or "#1001". */
+const COMMENT_PATTERN = /^#+( |$)/;
 
 type CellClass = 'number' | 'date' | 'text' | 'unknown';
 
@@ -90,9 +92,24 @@ function findHeaderBelowDetails(
   });
 }
 
-/** Finds the header below any titles and export details. `records` must not be empty. */
+/** Omits the leading comments. The last is a header, such as "# of guests,Table", when a row of its width follows. */
+function skipComments(records: readonly CsvRecord[]): readonly CsvRecord[] {
+  const index = records.findIndex(
+    ({ cells }) => !COMMENT_PATTERN.test(cells.join('')),
+  );
+  if (index <= 0) {
+    return records;
+  }
+  const nextRecord = records[index];
+  const isHeader =
+    records[index - 1].cells.length === nextRecord.cells.length &&
+    (hasValue(nextRecord) || nextRecord.cells[0] === '');
+  return records.slice(isHeader ? index - 1 : index);
+}
+
+/** Finds the header below any comments, titles and export details. `records` must not be empty. */
 export function findHeaderLine(records: readonly CsvRecord[]): number {
-  const sample = records.slice(0, LEADING_RECORD_COUNT);
+  const sample = skipComments(records).slice(0, LEADING_RECORD_COUNT);
   const tableWidth = findTypicalWidth(
     sample.map(getWidth).filter(width => width > 1),
   );

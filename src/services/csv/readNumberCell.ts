@@ -35,7 +35,7 @@ export function readNumberCell(cell: string): CellReadings {
     .replace(ACCOUNTING_SYMBOL_PATTERN, '($1')
     .replace(ACCOUNTING_NEGATIVE_PATTERN, '-$1$2')
     .replace(/^(-\D{1,3})\s/, '$1')
-    .replace('E', 'e');
+    .replace(/E(?=[+-])/, 'e');
   const pointValue = parseFormattedNumber(numberText, POINT_SYMBOLS);
   const commaValue = parseFormattedNumber(numberText, COMMA_SYMBOLS);
   const readings: CellReadings = [];

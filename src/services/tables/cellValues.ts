@@ -21,18 +21,18 @@ import {
   shiftDecimalPoint,
   type CellValue,
 } from '../formulas/values';
-import { UNIT_PATTERN } from './numberUnits';
+import { removeUnit } from './numberUnits';
 
 type ColumnFormat = Pick<TableColumn, 'kind' | 'format'>;
 
-/** Accepts a currency symbol or a percent sign. Returns null for text that is not a number. */
+/** Accepts a currency symbol or code, or a percent sign. Returns null for text that is not a number. */
 export function parseFormattedNumber(
   text: string,
   symbols: NumberSymbols,
   isPercentage = false,
 ): number | null {
   const trimmedText = text.trim();
-  const value = parseNumberText(trimmedText.replace(UNIT_PATTERN, ''), symbols);
+  const value = parseNumberText(removeUnit(trimmedText), symbols);
   return value !== null && (isPercentage || trimmedText.endsWith('%'))
     ? shiftDecimalPoint(value, -2)
     : value;

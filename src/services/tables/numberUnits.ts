@@ -1,6 +1,12 @@
-import type { NumberFormat } from '../../models/objectTypes/table';
+import {
+  CURRENCY_CODE_PATTERN,
+  type NumberFormat,
+} from '../../models/objectTypes/table';
 
-export const UNIT_PATTERN = /(?:US|CA|AU?|NZ|HK|MX|R)\$|\p{Sc}|%$/u;
+const SYMBOL_PATTERN = /(?:US|CA|AU?|NZ|HK|MX|R)\$|\p{Sc}|%$/u;
+/** A code that also starts names, such as "PHP 8" or "CAD 101", counts only after the amount. */
+const CODE_PATTERN =
+  /AED|AUD|BRL|CHF|CLP|CNY|CZK|DKK|EUR|GBP|HKD|HUF|IDR|JPY|KRW|MXN|NGN|NOK|NZD|PLN|SEK|SGD|THB|TWD|UAH|USD|VND|ZAR|(?:ARS|CAD|COP|ILS|INR|PHP|RON|RUB|TRY)$/;
 const REGION_PATTERN = /-([A-Z]{2})(?:-|$)/;
 
 const CURRENCY_BY_SYMBOL: Partial<Record<string, string>> = {
@@ -43,9 +49,24 @@ const REGIONAL_CURRENCIES: Partial<Record<string, string>> = {
   'TW $': 'TWD',
 };
 
-/** Returns the currency symbol or the percent sign of `text`. */
+function matchUnit(text: string): RegExpExecArray | null {
+  return SYMBOL_PATTERN.exec(text) ?? CODE_PATTERN.exec(text);
+}
+
+/** Returns the currency symbol, the currency code or the percent sign of `text`. */
 export function findUnit(text: string): string | undefined {
-  return UNIT_PATTERN.exec(text.normalize('NFKC'))?.[0];
+  return matchUnit(text.normalize('NFKC'))?.[0];
+}
+
+/** A unit between digits stays, so that "5€50" does not become 550. */
+export function removeUnit(text: string): string {
+  const match = matchUnit(text);
+  if (match === null) {
+    return text;
+  }
+  const prefix = text.slice(0, match.index);
+  const suffix = text.slice(match.index + match[0].length);
+  return /\d/.test(prefix) && /\d/.test(suffix) ? text : prefix + suffix;
 }
 
 /** A column has one unit. A bare number fits among amounts, but 15 among percentages would become 1,500%. */
@@ -68,6 +89,9 @@ export function inferNumberFormat(
   }
   if (unit === '%') {
     return { style: 'percent' };
+  }
+  if (CURRENCY_CODE_PATTERN.test(unit)) {
+    return { style: 'currency', currency: unit };
   }
   const region = REGION_PATTERN.exec(languageTag)?.[1];
   const currency =

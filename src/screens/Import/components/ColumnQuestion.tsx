@@ -35,18 +35,14 @@ export function ColumnQuestion({
     title: string;
     subtitle: string;
   } {
-    if (typeof value === 'string') {
+    if (convention !== 'decimalPoint' && convention !== 'decimalComma') {
       return {
         title: formatDate(value, {
           day: 'numeric',
           month: 'long',
           year: 'numeric',
         }),
-        subtitle: t(
-          convention === 'dayFirst'
-            ? 'fileImport.questions.dayFirst'
-            : 'fileImport.questions.monthFirst',
-        ),
+        subtitle: t(`fileImport.questions.${convention}`),
       };
     }
     const roundedValue = formatNumber(value, {

@@ -1,5 +1,4 @@
 import { foldText } from '../../../models/text';
-import type { CsvTable } from '../../csv/CsvTable';
 import type { CsvRecord } from '../../csv/parseCsv';
 import type { PlannedObject } from '../ImportPlan';
 import { getDirectory } from '../paths';
@@ -91,22 +90,24 @@ export class RowPageIndex {
   /** Returns the page of each row, or null. A page is joined with at most one row. */
   async joinRows(
     tablePath: string,
-    { columns, rows }: CsvTable,
+    [header, ...rows]: readonly CsvRecord[],
+    titleIndex: number,
     tracker: ProgressTracker,
   ): Promise<(PlannedObject | null)[]> {
     const directories = listRowDirectories(tablePath);
     const objects: (PlannedObject | null)[] = [];
     for (const { cells } of rows) {
+      const title = cells[titleIndex];
       const rowLines = new Set(
-        columns.map(({ label }, index) => `${label}: ${cells[index]}`),
+        header.cells.map((label, index) => `${label}: ${cells[index]}`),
       );
       // An export without directories has the rows' pages among all others.
       const siblingPages = this.listPages(
         [getDirectory(tablePath)],
-        cells[0],
+        title,
       ).filter(sibling => countSharedLines(sibling, rowLines) > 0);
       const page =
-        findClosestPage(this.listPages(directories, cells[0]), rowLines) ??
+        findClosestPage(this.listPages(directories, title), rowLines) ??
         findClosestPage(siblingPages, rowLines);
       if (page !== undefined) {
         this.joinedObjects.add(page.object);

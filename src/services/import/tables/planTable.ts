@@ -80,9 +80,15 @@ export async function planTableFile(
     table: {
       ...source,
       title: truncateText(getFileTitle(file.path), MAX_TITLE_LENGTH),
-      rowPages: isFromNotion
-        ? await rowPageIndex.joinRows(file.path, content, tracker)
-        : [],
+      rowPages:
+        notionTitleIndex === null
+          ? []
+          : await rowPageIndex.joinRows(
+              file.path,
+              document.records,
+              notionTitleIndex,
+              tracker,
+            ),
       viewPaths: [],
       preview: createPreview(document, content),
     },

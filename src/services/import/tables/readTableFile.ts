@@ -6,6 +6,7 @@ import type { Delimiter } from '../../csv/detectDelimiter';
 import { parseCsv, type CsvDocument } from '../../csv/parseCsv';
 import { decodeExactText } from '../decodeText';
 import type { ImportFile, TableSource } from '../ImportPlan';
+import { splitDateRanges } from '../notion/dateRanges';
 import { inferReferenceKind } from '../notion/notionCells';
 import type { ProgressTracker } from '../ProgressTracker';
 import { MAX_ARCHIVE_BYTES } from '../zip/listZipFiles';
@@ -36,7 +37,7 @@ export async function readCsvDocument(
   return document;
 }
 
-/** For a Notion database, this puts the title column first and finds the link and image columns. */
+/** For a Notion database, this puts the title column first and finds date ranges, lists, links and images. */
 export function buildSourceTable(
   document: CsvDocument,
   { choices, languageTag, notionTitleIndex }: TableSource,
@@ -45,10 +46,12 @@ export function buildSourceTable(
   if (notionTitleIndex === null) {
     return buildCsvTable(document, { ...choices, languageTag }, tracker);
   }
-  const records = document.records.map(record =>
-    record.cells.length > notionTitleIndex
-      ? { ...record, cells: moveItem(record.cells, notionTitleIndex, 0) }
-      : record,
+  const records = splitDateRanges(
+    document.records.map(record =>
+      record.cells.length > notionTitleIndex
+        ? { ...record, cells: moveItem(record.cells, notionTitleIndex, 0) }
+        : record,
+    ),
   );
   const [header, ...rows] = records;
   const kinds = header.cells.map(
@@ -64,6 +67,7 @@ export function buildSourceTable(
       kinds,
       languageTag,
       mayHaveTotalRows: false,
+      mayHaveOptionLists: true,
     },
     tracker,
   );
