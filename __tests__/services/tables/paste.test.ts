@@ -151,3 +151,38 @@ test('keeps amounts in different currencies as text', async () => {
 
   expect(await context.readColumn(1)).toEqual(['£5', '€7']);
 });
+
+test('omits a first line that repeats the column labels', async () => {
+  const context = await createTableContext();
+
+  await pasteText(context, 'job\tHours \nMenu\t3', 3, 'Job');
+
+  expect(await context.readColumn(0)).toEqual(['Logo', 'Site', 'Tags', 'Menu']);
+});
+
+test('labels added columns from a line that repeats the other labels', async () => {
+  const context = await createTableContext({
+    columns: [{ label: 'Job' }],
+    rows: [],
+  });
+
+  await pasteText(context, 'Job\tFee\tFee\t\nLogo\t5\t6\t7', 0, 'Job');
+
+  expect((await context.readStoredTable()).body.columns).toMatchObject([
+    { label: 'Job' },
+    { label: 'Fee' },
+    { label: 'Fee 2' },
+    { label: 'Column 4' },
+  ]);
+});
+
+test.each([
+  ['is the only line', 'Job', ['Job']],
+  ['repeats only some labels', 'Job\t3\nMenu\t4', ['Job', 'Menu']],
+])('pastes a first line that %s', async (_description, text, expected) => {
+  const context = await createTableContext({ rows: [] });
+
+  await pasteText(context, text, 0, 'Job');
+
+  expect(await context.readColumn(0)).toEqual(expected);
+});

@@ -6,6 +6,7 @@ import type {
   RowContent,
   TableColumn,
 } from '../../models/objectTypes/table';
+import { foldText, truncateText } from '../../models/text';
 import { MAX_DERIVED_OPTION_COUNT } from '../fields/changeFields';
 import {
   matchesDateOrder,
@@ -13,7 +14,7 @@ import {
   type DateOrder,
 } from '../fields/dateText';
 import type { NumberSymbols } from '../fields/numberText';
-import { createUniqueName } from '../fields/validateName';
+import { createUniqueName, MAX_NAME_LENGTH } from '../fields/validateName';
 import {
   parseCellText,
   parseFormattedNumber,
@@ -50,6 +51,22 @@ export function parseCellBlock(text: string): string[][] {
   return errors.length === 0
     ? data
     : Papa.parse<string[]>(content, { delimiter: '\t', fastMode: true }).data;
+}
+
+/** A first line that repeats `labels` is a header. Its further cells are the labels of new columns. */
+function splitHeader(
+  lines: string[][],
+  labels: readonly string[],
+): { header: string[]; block: string[][] } {
+  const header = lines[0].map(text =>
+    truncateText(text.trim(), MAX_NAME_LENGTH),
+  );
+  const repeatsLabels = header
+    .slice(0, labels.length)
+    .every((text, index) => foldText(text) === foldText(labels[index]));
+  return repeatsLabels && lines.length > 1
+    ? { header, block: lines.slice(1) }
+    : { header: [], block: lines };
 }
 
 function listColumnTexts(block: readonly string[][], index: number): string[] {
@@ -97,8 +114,8 @@ export async function pasteCells(
   { transaction, tableId, numberSymbols }: TableWriteContext,
   request: PasteRequest,
 ): Promise<void> {
-  const block = parseCellBlock(request.text);
-  if (block.length === 0) {
+  const lines = parseCellBlock(request.text);
+  if (lines.length === 0) {
     throw new UserFacingError(
       'Pasted text is empty',
       'table.errors.clipboardEmpty',
@@ -112,6 +129,8 @@ export async function pasteCells(
     throw new RecordNotFoundError('column', request.columnId);
   }
 
+  const labels = table.body.columns.map(column => column.label);
+  const { header, block } = splitHeader(lines, labels.slice(startIndex));
   const endIndex =
     startIndex + block.reduce((width, line) => Math.max(width, line.length), 0);
   assertColumnCount(endIndex);
@@ -120,11 +139,13 @@ export async function pasteCells(
   )
     ? request.dateOrder
     : null;
-  const labels = table.body.columns.map(column => column.label);
   const newColumns: ColumnInput[] = [];
   for (let index = labels.length; index < endIndex; index += 1) {
+    const label =
+      header[index - startIndex] || request.createColumnLabel(index + 1);
+    labels.push(createUniqueName(label, labels));
     newColumns.push({
-      label: createUniqueName(request.createColumnLabel(index + 1), labels),
+      label: labels[index],
       ...inferColumn(
         listColumnTexts(block, index - startIndex),
         numberSymbols,
