@@ -58,6 +58,29 @@ test('sets a select cell from its option chips', async () => {
   expect(await screen.findByLabelText('Status, row 2: Paid')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Web', 'Print, Rush, Web'],
+  ['Print', 'Rush'],
+])(
+  'toggles the option %s in a cell that holds a list',
+  async (option, expectedText) => {
+    const { user } = await renderTable({
+      columns: [
+        { label: 'Job' },
+        { label: 'Tags', kind: 'select', options: ['Print', 'Rush', 'Web'] },
+      ],
+      rows: [['Logo', ['Print', 'Rush']], ['Site']],
+    });
+    await user.press(screen.getByLabelText('Tags, row 1: Print, Rush'));
+
+    await user.press(screen.getByRole('checkbox', { name: option }));
+
+    expect(
+      await screen.findByLabelText(`Tags, row 1: ${expectedText}`),
+    ).toBeOnTheScreen();
+  },
+);
+
 test('shows the chosen total of a formula column', async () => {
   const { user } = await renderTable();
   await user.press(screen.getByLabelText('Total of Amount: None'));

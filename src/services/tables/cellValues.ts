@@ -83,6 +83,16 @@ export function omitError(value: CellValue): FieldValue {
   return isErrorValue(value) ? null : value;
 }
 
+/** A list gains or loses `option`. A single value is replaced or cleared. */
+export function toggleOption(value: FieldValue, option: string): FieldValue {
+  if (!Array.isArray(value)) {
+    return value === option ? null : option;
+  }
+  return value.includes(option)
+    ? value.filter(element => element !== option)
+    : [...value, option];
+}
+
 export function setCellValue<Row extends RowContent>(
   row: Row,
   columnId: string,

@@ -12,10 +12,10 @@ import {
 } from '../../../components';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCellFormatter } from '../../../hooks/useCellFormatter';
-import { matchesFieldKind } from '../../../models/fields';
+import { listScalarValues, matchesFieldKind } from '../../../models/fields';
 import { convertToField } from '../../../models/objectTypes/table';
 import { isErrorValue } from '../../../services/formulas/values';
-import { omitError } from '../../../services/tables/cellValues';
+import { omitError, toggleOption } from '../../../services/tables/cellValues';
 import { FieldValueInput } from '../../shared/fields/FieldValueInput';
 import { createStyles } from '../styles/Controls.styles';
 import type { SelectedCell } from '../viewmodel/selection';
@@ -29,17 +29,16 @@ interface CellBarProps extends TableViewProps {
 
 function OptionChips({ viewModel, cell }: CellBarProps): ReactElement {
   const { t } = useTranslation();
+  const value = omitError(cell.value);
   return (
     <ChipRow>
       {cell.column.options.map(option => (
         <Chip
           key={option}
-          role="radio"
+          role={Array.isArray(value) ? 'checkbox' : 'radio'}
           label={option}
-          isSelected={option === cell.value}
-          onPress={() =>
-            viewModel.saveValue(cell, option === cell.value ? null : option)
-          }
+          isSelected={listScalarValues(value).includes(option)}
+          onPress={() => viewModel.saveValue(cell, toggleOption(value, option))}
         />
       ))}
       <Chip

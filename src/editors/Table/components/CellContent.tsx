@@ -54,9 +54,10 @@ function getTextColor({
 export function CellContent(props: CellContentProps): ReactElement {
   const { column, value, text } = props;
   const styles = useStyles(createStyles);
+  const firstValue = Array.isArray(value) ? value[0] : value;
   const optionIndex =
     column.kind === 'select'
-      ? column.options.findIndex(option => option === value)
+      ? column.options.findIndex(option => option === firstValue)
       : -1;
 
   if (!isErrorValue(value) && isImageValue(value)) {
