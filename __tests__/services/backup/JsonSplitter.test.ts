@@ -47,5 +47,5 @@ test.each([
   '{"a":[1}}',
   '{"a":[]} x',
 ])('rejects %s', json => {
-  expect(() => splitJson(json)).toThrow('code=damaged');
+  expect(() => splitJson(json)).toThrow('code=invalidJson');
 });

@@ -59,8 +59,18 @@ test.each([
     ({ zip }) => changeByte(zip, Buffer.from(zip).indexOf('IDAT')),
   ],
   [
+    'a trailing comma',
+    'invalidJson',
+    ({ json }) => json.replace(/}\s*$/, ',}'),
+  ],
+  [
+    'Latin-1 text',
+    'notUtf8',
+    ({ json }) => Buffer.from(json.replace('Fire', 'Café'), 'latin1'),
+  ],
+  [
     'a missing list',
-    'damaged',
+    'invalidMember',
     ({ file }) => JSON.stringify({ ...file, links: undefined }),
   ],
   [
@@ -131,6 +141,17 @@ test.each([
   expect(await readLiveRecords(source, universe.id)).toMatchObject({
     objects: [{ title: 'Kiln' }, { title: 'Fire' }],
     links: [{ kind: 'depends-on' }],
+  });
+});
+
+test('names the member of the universe that is invalid', async () => {
+  const source = await createSource();
+  source.file.universe.createdAt = '5 March 2027';
+
+  const result = planRestore(source, JSON.stringify(source.file));
+
+  await expect(result).rejects.toMatchObject({
+    messageValues: { name: 'universe.createdAt' },
   });
 });
 

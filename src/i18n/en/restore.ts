@@ -51,10 +51,16 @@ export const restore = {
       'This zip has a password. Choose the backup as Asterism saved it.',
     invalidImage:
       'This backup is damaged: one of its images can’t be read. Try another copy of it.',
+    invalidJson:
+      'This backup isn’t valid JSON. If it was edited, look for comments, extra commas or text without quotes. Otherwise try another copy of it.',
+    invalidMember:
+      'This backup is damaged: “{{name}}” is missing or can’t be read. Try another copy of it.',
     invalidRecord:
       'This backup is damaged: entry {{position, number}} of “{{listName}}” can’t be read. Try another copy of it.',
     newer:
       'This backup was made by a newer version of Asterism. Update the app, then try again.',
+    notUtf8:
+      'This backup’s text isn’t UTF-8. If it was edited, save it again with the UTF-8 encoding.',
     recoveryCopy:
       'This is a recovery copy. Unzip it in your Files app, then choose a file from its Backups folder.',
     truncated:

@@ -4,8 +4,11 @@ type BackupErrorCode =
   | 'damaged'
   | 'encrypted'
   | 'invalidImage'
+  | 'invalidJson'
+  | 'invalidMember'
   | 'invalidRecord'
   | 'newer'
+  | 'notUtf8'
   | 'recoveryCopy'
   | 'truncated'
   | 'wrongKind';

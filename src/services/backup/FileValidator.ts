@@ -51,18 +51,20 @@ function parseRoot(root: unknown): Universe {
   if (Number(root.formatVersion) > UNIVERSE_FORMAT_VERSION) {
     throw new BackupError('newer');
   }
-  const universe = fileUniverseSchema.safeParse(root.universe).data;
-  const hasAllLists = Object.keys(fileRecordSchemas).every(name =>
-    Array.isArray(root[name]),
-  );
-  if (
-    root.formatVersion !== UNIVERSE_FORMAT_VERSION ||
-    universe === undefined ||
-    !hasAllLists
-  ) {
-    throw new BackupError('damaged');
+  if (root.formatVersion !== UNIVERSE_FORMAT_VERSION) {
+    throw new BackupError('invalidMember', { name: 'formatVersion' });
   }
-  return universe;
+  for (const name of Object.keys(fileRecordSchemas)) {
+    if (!Array.isArray(root[name])) {
+      throw new BackupError('invalidMember', { name });
+    }
+  }
+  const result = fileUniverseSchema.safeParse(root.universe);
+  if (!result.success) {
+    const name = ['universe', ...result.error.issues[0].path].join('.');
+    throw new BackupError('invalidMember', { name });
+  }
+  return result.data;
 }
 
 /** Checks the records of a universe file one at a time, in any order. */

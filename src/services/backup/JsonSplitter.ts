@@ -27,7 +27,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new BackupError('damaged');
+    throw new BackupError('invalidJson');
   }
 }
 
@@ -110,7 +110,7 @@ export class JsonSplitter {
     try {
       return decodeText(bytes);
     } catch {
-      throw new BackupError('damaged');
+      throw new BackupError('notUtf8');
     }
   }
 
