@@ -43,6 +43,7 @@ test.each([
   '2027-03-25 20:30+01:00',
   '2027-03-25 13:30:00',
   '3/25/2027 1:30 PM',
+  '2027-03-25, 1:30 p.m.',
   'March 25, 2027 9:30 PM (GMT+2)',
 ])('reads the instant %s in Denver', async cell => {
   setTimeZone('America/Denver');

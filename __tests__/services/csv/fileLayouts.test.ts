@@ -13,7 +13,9 @@ test.each([
   ['mixed line endings', 'Item,Price\r"tea, green",3.75\r\nmilk,1200\n'],
   ['spaces around cells', 'Item , Price\n "tea, green" , 3.75\nmilk , 1200'],
   ['blank rows', '\nItem;Price\n;\ntea, green;3,75\n  \nmilk;1200\n;\n\n'],
+  ['a repeated header', 'Item;Price\ntea, green;3,75\nItem;Price\nmilk;1200'],
   ['blank columns', ';Item;;Price;\n;tea, green;;3,75;\n;milk;;1200;'],
+  ['a code fence', '```csv\nItem;Price\ntea, green;3,75\nmilk;1200\n```\n'],
   ['a title', 'Shopping\nItem;Price\ntea, green;3,75\nmilk;1200'],
   [
     'a comment as wide as the header',
@@ -50,6 +52,7 @@ test.each([
   ['"Blue" glaze', '"Blue" glaze'],
   ["'90s", "'90s"],
   ['=1+1', '=1+1'],
+  ['="00420"', '00420'],
 ])('reads the cell %j as %j', async (cell, expectedText) => {
   const { values } = await readCsv(`Name,Note\r\nA,${cell}\r\nB,"x"`);
 
@@ -126,6 +129,7 @@ test.each([
   ['dateSerials', 'A,B\na,46450', 2, '46450'],
   ['extraCells', 'A,B\na,b\nc,d,e', 3, 'e'],
   ['renamedColumn', 'A,A\na,b', 1, 'A'],
+  ['repeatedHeader', 'A,B\na,1\nA,B\nb,2', 3, 'A B'],
   ['totalRow', 'A,B\na,1\nTotal,1', 3, 'Total 1'],
   ['unmatchedTotal', 'A,B\na,1\nTotal,7', 3, 'Total'],
   ['keptAsText', 'A,B\na,1\nb,2\n\nc,tbc', 5, 'tbc'],

@@ -112,3 +112,11 @@ test('stores nothing when it is cancelled after a batch of rows', async () => {
   await expect(result).rejects.toThrow(OperationCancelledError);
   expect(await listStoredObjects(context)).toEqual([]);
 });
+
+test('says how to import a .txt file', async () => {
+  const plan = await planFile('Prices.txt', 'Item\tPrice');
+
+  expect(plan.skippedFiles).toEqual([
+    { path: 'Prices.txt', messageKey: 'fileImport.reasons.plainText' },
+  ]);
+});

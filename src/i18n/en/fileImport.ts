@@ -115,6 +115,8 @@ export const fileImport = {
     notUtf8:
       'The text isn’t UTF-8. Open it in a text editor, choose Save As with the UTF-8 encoding, and import it again.',
     noteTooLarge: 'A note can be up to 1 MB. Split it into smaller files.',
+    plainText:
+      'Rename it to end in .md if it’s a note, or .csv if it’s a table, then import it again.',
     unsupportedType: 'This kind of file can’t be imported.',
     unusedImage: 'None of the notes uses this image.',
   },
@@ -131,6 +133,7 @@ export const fileImport = {
       'A title can have up to 500 characters. The whole text goes in the row’s notes.',
     renamedColumn:
       'A repeated column name gets a number, and one over 100 characters is shortened.',
+    repeatedHeader: 'Lines that repeat the header row are left out.',
     totalRow:
       'Rows of totals are left out. The table adds up those columns itself.',
     twoDigitYear: 'Two-digit years are read as 1950 to 2049.',

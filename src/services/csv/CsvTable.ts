@@ -18,8 +18,8 @@ export interface CsvChoices {
 export interface CsvSettings extends CsvChoices {
   /** The device's. It selects the currency for "$" and "¥". */
   languageTag: string;
-  /** False when each row is known to be an object, even one that adds up the others. */
-  mayHaveTotalRows?: boolean;
+  /** False when each row is known to be an object, even one that adds up the others or repeats the header. */
+  mayHaveNonDataRows?: boolean;
   /** True when no select option contains a comma, so that a comma separates options. */
   mayHaveOptionLists?: boolean;
 }
@@ -58,6 +58,7 @@ export interface CsvWarning {
     | 'keptAsText'
     | 'longTitle'
     | 'renamedColumn'
+    | 'repeatedHeader'
     | 'totalRow'
     | 'twoDigitYear'
     | 'unmatchedTotal';

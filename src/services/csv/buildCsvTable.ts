@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n';
 import type { FieldKind, FieldValue } from '../../models/fields';
-import { MAX_TITLE_LENGTH } from '../../models/limits';
+import { isJsonEqual } from '../../models/json';
 import { removeNulCharacters, truncateText } from '../../models/text';
 import { MAX_DERIVED_OPTION_COUNT } from '../fields/changeFields';
 import { createUniqueName, MAX_NAME_LENGTH } from '../fields/validateName';
@@ -18,21 +18,20 @@ import {
   listOptions,
   type SourceColumn,
 } from './convertColumn';
-import type { CsvLocation } from './CsvError';
-import {
-  createWarnings,
-  type CsvSettings,
-  type CsvTable,
-  type CsvWarning,
-} from './CsvTable';
+import { createWarnings, type CsvSettings, type CsvTable } from './CsvTable';
 import { findHeaderLine } from './findHeaderLine';
 import type { CsvDocument, CsvRecord } from './parseCsv';
+import {
+  getRecordLocation,
+  listRecordWarnings,
+  listTitleWarnings,
+} from './recordWarnings';
 import {
   hasOptionLists,
   hasRepeatedOptions,
   splitOptionList,
 } from './selectOptions';
-import { findTotalRows, isTotalLabel, NO_TOTAL_ROWS } from './totalRows';
+import { findTotalRows, NO_TOTAL_ROWS } from './totalRows';
 
 /** The length of the longest suffix that makes a label unique, " 200". */
 const LABEL_SUFFIX_LENGTH = 4;
@@ -125,45 +124,12 @@ function inferConvention(
     : undefined;
 }
 
-function getRecordLocation({ line, cells }: CsvRecord): CsvLocation {
-  return { line, value: cells.filter(cell => cell !== '').join(' ') };
-}
-
-function listRecordWarnings(
-  records: readonly CsvRecord[],
+/** Files that were joined have a header each. A single cell may equal its label by chance. */
+function repeatsHeader(
+  { cells }: CsvRecord,
   header: CsvRecord | undefined,
-): CsvWarning[] {
-  if (header === undefined) {
-    return [];
-  }
-  const linesAbove = records
-    .filter(({ line }) => line < header.line)
-    .map(getRecordLocation);
-  const extraCells = records
-    .map(({ line, cells }) => ({
-      line,
-      value: cells.slice(header.cells.length).join(' ').trim(),
-    }))
-    .filter(({ line, value }) => line > header.line && value !== '');
-  return [
-    ...createWarnings('aboveHeader', linesAbove),
-    ...createWarnings('extraCells', extraCells),
-  ];
-}
-
-function listTitleWarnings({ cells }: SourceColumn): CsvWarning[] {
-  return [
-    ...createWarnings(
-      'longTitle',
-      cells.filter(
-        ({ value }) => truncateText(value, MAX_TITLE_LENGTH) !== value,
-      ),
-    ),
-    ...createWarnings(
-      'unmatchedTotal',
-      cells.slice(-1).filter(({ value }) => isTotalLabel(value)),
-    ),
-  ];
+): boolean {
+  return cells.length > 1 && isJsonEqual(cells, header?.cells);
 }
 
 /** Finds the header and converts each column to its kind. `document` must have a record. */
@@ -171,7 +137,7 @@ export async function buildCsvTable(
   document: CsvDocument,
   {
     languageTag,
-    mayHaveTotalRows = !document.isAppExport,
+    mayHaveNonDataRows = !document.isAppExport,
     mayHaveOptionLists = false,
     ...choices
   }: CsvSettings,
@@ -182,12 +148,20 @@ export async function buildCsvTable(
     choices.headerLine ??
     (isAppExport ? records[0].line : findHeaderLine(records));
   const header = records.find(({ line }) => line === headerLine);
-  const bodyRecords = records.filter(({ line }) => line > headerLine);
+  const recordsBelow = records.filter(({ line }) => line > headerLine);
+  const repeatedHeaders = new Set(
+    mayHaveNonDataRows
+      ? recordsBelow.filter(record => repeatsHeader(record, header))
+      : [],
+  );
+  const bodyRecords = recordsBelow.filter(
+    record => !repeatedHeaders.has(record),
+  );
   const sourceIndexes = listUsedIndexes(
     records.filter(({ line }) => line >= headerLine),
   );
   assertColumnCount(sourceIndexes.length);
-  const totalRows = mayHaveTotalRows
+  const totalRows = mayHaveNonDataRows
     ? await findTotalRows(bodyRecords, sourceIndexes[0], tracker)
     : NO_TOTAL_ROWS;
   const totalRecords = new Set(totalRows.records);
@@ -227,6 +201,10 @@ export async function buildCsvTable(
     warnings: [
       ...listRecordWarnings(records, header),
       ...createWarnings('renamedColumn', renamedLabels),
+      ...createWarnings(
+        'repeatedHeader',
+        [...repeatedHeaders].map(getRecordLocation),
+      ),
       ...createWarnings('totalRow', totalRows.records.map(getRecordLocation)),
       ...listTitleWarnings(sourceColumns[0]),
     ],

@@ -19,6 +19,10 @@ const MAX_ROW_BYTES = MAX_OBJECT_BYTES - 12_000;
 const MAX_JSON_BYTES_PER_CHARACTER = 6;
 /** Excel's way to declare the delimiter. */
 const SEPARATOR_LINE_PATTERN = /^"?sep=([\t;,|])"?[\t;,]*(?=[\r\n])/i;
+/** Exports write `="00420"` so that a spreadsheet retains every digit. */
+const QUOTED_DIGITS_PATTERN = /^="(\d*)"$/;
+/** A Markdown code block around the whole text, as copied from a chat or a README. */
+const CODE_BLOCK_PATTERN = /^```\w*([\r\n][\s\S]*[\r\n])```\s*$/;
 
 /**
  * The header that `formatCsv` writes: the first label has quotes only if it needs them, and
@@ -100,7 +104,12 @@ function createRecord(
   return {
     line,
     cells: cells.map((cell, index) =>
-      unescapeFormula(quotedFlags[index] ? cell : cell.trim()),
+      unescapeFormula(
+        (quotedFlags[index] ? cell : cell.trim()).replace(
+          QUOTED_DIGITS_PATTERN,
+          '$1',
+        ),
+      ),
     ),
     quotedFlags,
   };
@@ -168,7 +177,9 @@ export async function parseCsv(
   tracker: ProgressTracker,
   chosenDelimiter?: Delimiter,
 ): Promise<CsvDocument> {
-  const text = fileText.replace(/^\uFEFF/, '');
+  const text = fileText
+    .replace(/^\uFEFF/, '')
+    .replace(CODE_BLOCK_PATTERN, '$1');
   const hasExportHeader = APP_EXPORT_PATTERN.test(fileText);
   const [separatorLine = '', declaredDelimiter] =
     SEPARATOR_LINE_PATTERN.exec(text) ?? [];

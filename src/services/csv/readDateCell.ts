@@ -9,7 +9,7 @@ const MAX_DATE_LENGTH = 60;
 const PIVOT_YEAR = 50;
 
 const TIME_PATTERN =
-  /(?:T|,? (?:at )?)(\d{1,2})(:\d\d(?::\d\d(?:\.\d+)?)?)\s?([ap]m)?\s?(.*)$/i;
+  /(?:T|,? (?:at )?)(\d{1,2})(:\d\d(?::\d\d(?:\.\d+)?)?)\s?([ap]\.?m\.?)?\s?(.*)$/i;
 const ZONE_PATTERN = /^\(?(?:Z|UTC|GMT)?(?:([+-])(\d{1,2}):?(\d\d)?)?\)?$/;
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
 const SHORT_YEAR_PATTERN =

@@ -21,6 +21,7 @@ import { RowPageIndex } from './notion/RowPageIndex';
 import {
   isImagePath,
   isMarkdownPath,
+  isPlainTextPath,
   isSpreadsheetPath,
   isTablePath,
   isZipPath,
@@ -53,6 +54,9 @@ function describeFileError(
 function describeUnsupportedFile({ path }: ImportFile): FileDiagnostic {
   if (isSpreadsheetPath(path)) {
     return { path, messageKey: 'fileImport.reasons.spreadsheet' };
+  }
+  if (isPlainTextPath(path)) {
+    return { path, messageKey: 'fileImport.reasons.plainText' };
   }
   const reason = isZipPath(path) ? 'nestedZip' : 'unsupportedType';
   return { path, messageKey: `fileImport.reasons.${reason}` };

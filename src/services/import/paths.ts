@@ -56,3 +56,7 @@ export function isTablePath(path: string): boolean {
 export function isSpreadsheetPath(path: string): boolean {
   return /\.(xlsx?|xlsm|ods|numbers)$/i.test(path);
 }
+
+export function isPlainTextPath(path: string): boolean {
+  return /\.txt$/i.test(path);
+}

@@ -66,7 +66,7 @@ export function buildSourceTable(
       headerLine: header.line,
       kinds,
       languageTag,
-      mayHaveTotalRows: false,
+      mayHaveNonDataRows: false,
       mayHaveOptionLists: true,
     },
     tracker,
