@@ -61,7 +61,7 @@ test('fails with the line, the value and the fix for an ambiguous cell', async (
     exitCode: 1,
     outputLines: [],
     errorLines: [
-      'firings.csv, line 2: the date “03/04/2027” could have the day or the month first. Choose one in the preview, or write dates as YYYY-MM-DD.',
+      'firings.csv, line 2: the date “03/04/2027” could have its day, month and year in more than one order. Choose one in the preview, or write dates as YYYY-MM-DD.',
     ],
   });
 });

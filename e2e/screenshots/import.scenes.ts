@@ -15,6 +15,11 @@ Sieve;9,90 €;06/05/2027;Delivered;yes
 Wax resist;6,20 €;07/05/2027;Ordered;no
 `;
 
+const FIRINGS_CSV = `Name,Glazes,Fired,Kiln built
+Bisque,"Ash, Shino","March 4, 2027 → March 6, 2027",05-03-12
+Raku,Shino,"March 9, 2027",
+`;
+
 function createVault(noteCount: number) {
   const files: Zippable = {
     '.obsidian/app.json': strToU8('{}'),
@@ -133,3 +138,25 @@ defineScene('import from Notion', async ({ app, page, captureScreen }) => {
   await page.getByText('Goes with').first().waitFor();
   await captureScreen('notion-row');
 });
+
+defineScene(
+  'import lists and short dates',
+  async ({ app, page, captureScreen }) => {
+    await openImport(app);
+    await chooseFile(
+      page,
+      `Firings ${'a'.repeat(32)}.csv`,
+      strToU8(FIRINGS_CSV),
+    );
+    await page.getByText('Which date is 05-03-12?').waitFor();
+    await captureScreen('year-question');
+    await page.getByRole('radio', { name: /Year first/ }).tap();
+    await page.getByRole('button', { name: 'Import 1 table' }).tap();
+    await page.getByText('Import complete').waitFor();
+    await app.openTab('Search');
+    await page.getByRole('searchbox').fill('Firings');
+    await page.getByRole('button', { name: /^Firings.*Table/ }).tap();
+    await page.getByLabel('Glazes, row 1: Ash, Shino').tap();
+    await captureScreen('multi-select');
+  },
+);
