@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DragScrollBoundary, DragScrollView } from './drag/DragScrollView';
+import { HasGutterContext } from './HasGutterContext';
 import { ModalLayer, type ModalProps } from './ModalLayer';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { createStyles } from './styles/BottomSheet.styles';
@@ -43,18 +44,20 @@ function SheetPanel({
           <SheetHeader {...headerProps} />
         </View>
       </GestureDetector>
-      {isScrollable ? (
-        <DragScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          style={heightStyle}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </DragScrollView>
-      ) : (
-        <View style={heightStyle}>{children}</View>
-      )}
+      <HasGutterContext value={isScrollable}>
+        {isScrollable ? (
+          <DragScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={heightStyle}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </DragScrollView>
+        ) : (
+          <View style={heightStyle}>{children}</View>
+        )}
+      </HasGutterContext>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>
   );

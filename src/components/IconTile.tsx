@@ -20,11 +20,13 @@ export interface IconTileProps {
 
 export function IconTile({
   icon,
-  color,
+  color: requestedColor,
   size = 'medium',
 }: IconTileProps): ReactElement {
   const { colors, typeColors } = useTheme();
   const styles = useStyles(createStyles);
+  // The neutral tint is too close to the light page's colour for a tile.
+  const color = requestedColor === 'neutral' ? 'slate' : requestedColor;
   const backgroundColor = isTypeColor(color)
     ? typeColors[color].tile
     : colors[TONE_COLORS[color].background];

@@ -24,6 +24,7 @@ export function ListHeader({
       <AppText
         variant="secondary"
         color="textSecondary"
+        numberOfLines={3}
         style={isTextLarge ? styles.wideDescription : styles.description}
       >
         {description}

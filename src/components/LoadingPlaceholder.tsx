@@ -1,6 +1,13 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { HasGutterContext } from './HasGutterContext';
 import { SkeletonRows } from './SkeletonRows';
 import { createStyles } from './styles/LoadingPlaceholder.styles';
 import { useStyles } from './useStyles';
@@ -15,6 +22,7 @@ export function LoadingPlaceholder({
 }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const hasGutter = useContext(HasGutterContext);
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
   useEffect(() => {
@@ -33,7 +41,7 @@ export function LoadingPlaceholder({
       aria-label={t('common.loading')}
     >
       {children ?? (
-        <View style={styles.page}>
+        <View style={[styles.page, !hasGutter && styles.gutter]}>
           <SkeletonRows />
         </View>
       )}

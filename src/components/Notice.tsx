@@ -6,6 +6,7 @@ import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { createStyles } from './styles/Notice.styles';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsTextLarge } from './useIsTextLarge';
 import { useStyles } from './useStyles';
 import { useTheme } from './useTheme';
 
@@ -35,15 +36,26 @@ export function Notice({
   const styles = useStyles(createStyles);
   const { icon, foreground, background } = NOTICE_APPEARANCES[tone];
   const isAlert = tone === 'error';
+  const isInline = !useIsTextLarge() && Boolean(action) && !message;
   useAnnouncement(isAlert ? title : undefined);
 
   return (
     <View
-      style={[styles.notice, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.notice,
+        isInline && styles.inlineNotice,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
     >
       <Icon name={icon} size={20} color={foreground} />
-      <View style={styles.body}>
-        <View accessible role={isAlert ? 'alert' : 'status'} aria-live="polite">
+      <View style={isInline ? styles.inlineBody : styles.body}>
+        <View
+          accessible
+          role={isAlert ? 'alert' : 'status'}
+          aria-live="polite"
+          style={isInline && styles.inlineLabels}
+        >
           <AppText variant="secondaryStrong" color={foreground}>
             {title}
           </AppText>
@@ -54,7 +66,7 @@ export function Notice({
             {...action}
             variant="outlined"
             isCompact
-            style={styles.action}
+            style={!isInline && styles.action}
           />
         )}
       </View>

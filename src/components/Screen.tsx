@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from './BottomBar';
 import { DragScrollView } from './drag/DragScrollView';
+import { HasGutterContext } from './HasGutterContext';
 import { ScreenBannerContext } from './ScreenBannerContext';
 import { createStyles } from './styles/Screen.styles';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
@@ -62,7 +63,7 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
           >
-            {children}
+            <HasGutterContext value>{children}</HasGutterContext>
           </DragScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>

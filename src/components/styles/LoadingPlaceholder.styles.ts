@@ -3,5 +3,6 @@ import type { Theme } from '../../theme';
 
 export const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    page: { padding: spacing.gutter },
+    page: { paddingVertical: spacing.lg },
+    gutter: { paddingHorizontal: spacing.gutter },
   });
