@@ -27,6 +27,16 @@ test('previews the computed cells of a table that is not stored', async () => {
   expect(await context.universeService.listUniverses()).toHaveLength(1);
 });
 
+test('previews the board and column of a drop trigger', async () => {
+  const context = await createTestContext();
+
+  await renderScreen(context, 'TemplatePreview', {
+    templateId: 'freelance-studio',
+  });
+
+  expect(await screen.findByText('Drop on Jobs, Doing')).toBeOnTheScreen();
+});
+
 test('opens Upgrade at the free limit', async () => {
   const context = await createTestContext();
   await context.createUniverse('Two');

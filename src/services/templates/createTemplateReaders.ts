@@ -7,12 +7,15 @@ import { selectEvents } from '../calendar/CalendarService';
 import type { Services } from '../createServices';
 import { readRows } from '../tables/readTable';
 
-/** The reads that object cards make. */
+/** The reads that object cards and trigger descriptions make. */
 export interface CardReaders {
   assetService: Pick<Services['assetService'], 'getAssetUri'>;
   calendarService: Pick<Services['calendarService'], 'listEvents'>;
   customTypeService: Pick<Services['customTypeService'], 'listAllTypes'>;
-  objectListService: Pick<Services['objectListService'], 'listItemsByIds'>;
+  objectListService: Pick<
+    Services['objectListService'],
+    'listItemsByIds' | 'listObjectsByIds'
+  >;
   objectService: Pick<
     Services['objectService'],
     'findObject' | 'listLiveHeaders'
@@ -59,6 +62,8 @@ export function createTemplateReaders(
       // Cards show no link counts.
       listItemsByIds: async objectIds =>
         listHeaders(objectIds).map(header => ({ ...header, linkCount: 0 })),
+      listObjectsByIds: async objectIds =>
+        objectIds.flatMap(id => objectsById.get(id) ?? []),
     },
     objectService: {
       findObject: async objectId => objectsById.get(objectId) ?? null,
