@@ -56,7 +56,7 @@ defineScene('board drop', async ({ app, page, touch, captureScreen }) => {
   await tapButtons(page, 'Close');
   await page.getByText('Run on drop').waitFor({ state: 'detached' });
   await liftItem(touch, page.getByTestId('draggable-item').first());
-  await touch.moveTo({ x: 265, y: 580 });
+  await touch.moveTo({ x: 265, y: page.viewportSize()!.height * 0.68 });
   await captureScreen('board-drag');
 });
 

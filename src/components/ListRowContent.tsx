@@ -19,6 +19,8 @@ export interface ListRowContentProps {
   leading?: ReactNode;
   /** Not interactive, such as a `Pill`. */
   trailing?: ReactNode;
+  /** An icon or a `Radio`. Unlike `trailing`, it stays at the end of the row with large text. */
+  indicator?: ReactNode;
   hasChevron?: boolean;
 }
 
@@ -31,6 +33,7 @@ export function ListRowContent({
   iconColor = titleColor,
   leading,
   trailing,
+  indicator,
   hasChevron,
 }: ListRowContentProps): ReactElement {
   const styles = useStyles(createStyles);
@@ -76,6 +79,7 @@ export function ListRowContent({
           </View>
         ) : null}
       </View>
+      {indicator}
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" size={20} color="iconMuted" />

@@ -48,7 +48,7 @@ export function OptionSheet<Value extends string | number>({
                 iconColor={option.iconColor}
                 title={option.label}
                 subtitle={option.description}
-                trailing={<Radio isChecked={isSelected} />}
+                indicator={<Radio isChecked={isSelected} />}
                 onPress={() => selectValue(option.value)}
               />
             );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, useStyles, type IconName } from '../../components';
 import type { ColorName } from '../../theme';
 import { createStyles } from './styles/StatusLine.styles';
@@ -18,9 +18,10 @@ export function StatusLine({
   textColor = 'textSecondary',
 }: StatusLineProps): ReactElement {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={16} color={color} />
+      <Icon name={icon} size={16 * fontScale} color={color} />
       <AppText
         variant="caption"
         color={textColor}

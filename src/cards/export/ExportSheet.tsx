@@ -46,7 +46,7 @@ function ExportForm({ subject }: { subject: ExportSubject }): ReactElement {
               leading={<IconTile {...FORMAT_TILES[format]} />}
               title={t(`fileExport.formats.${format}.name`)}
               subtitle={t(`fileExport.formats.${format}.description`)}
-              trailing={<Radio isChecked={format === viewModel.format} />}
+              indicator={<Radio isChecked={format === viewModel.format} />}
               onPress={() => viewModel.selectFormat(format)}
             />
           ))}

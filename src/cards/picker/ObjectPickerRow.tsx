@@ -36,7 +36,7 @@ export function ObjectPickerRow({
       leading={<TypeTile typeId={object.typeId} />}
       title={<HighlightedText text={title} ranges={titleRanges} />}
       subtitle={subtitle}
-      trailing={isRadio && <Radio isChecked={isSelected} />}
+      indicator={isRadio && <Radio isChecked={isSelected} />}
       trailingControl={
         indicator === 'checkbox' && (
           <Checkbox label={title} isChecked={isSelected} onChange={onPress} />

@@ -7,6 +7,7 @@ export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
       minHeight: sizes.touchTarget,
       minWidth: sizes.touchTarget,
       justifyContent: 'center',
+      paddingVertical: spacing.xs,
     },
     chip: {
       minHeight: sizes.compactControl,

@@ -21,7 +21,7 @@ export const account = {
     message:
       'This device holds the data of {{previousEmail}}. To sign in as {{nextEmail}}, remove it first. It is never added to another account.',
     unsyncedHint:
-      'Anything that hasn’t synced is lost forever. To keep it, back it up, or cancel and sign in to the previous account first.',
+      'Unsynced changes are lost forever. Back up, or sync the previous account first.',
     confirm: 'Remove data',
   },
   delete: {

@@ -18,8 +18,7 @@ export const objectTypes = {
     count_other: '{{count, number}} notes',
     create: 'New note',
     emptyTitle: 'No notes in {{universeName}} yet',
-    description:
-      'A note holds your writing, with headings, lists and links to other objects.',
+    description: 'A note holds your writing, with headings, lists and links.',
   },
   markdown: {
     name: 'Markdown',

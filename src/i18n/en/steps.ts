@@ -90,7 +90,7 @@ export const steps = {
     },
     appendToMarkdown: {
       name: 'Append to Markdown',
-      description: 'Adds text to the end of a Markdown page or note',
+      description: 'Adds text to a Markdown page or note',
       output: 'Text',
     },
     fetchFromTopic: {

@@ -58,9 +58,8 @@ export const universes = {
     },
     deleted: {
       title: 'This universe was deleted',
-      message:
-        'A deleted universe stays in Trash for {{dayCount}} days, where you can restore it.',
-      openTrash: 'Open Trash',
+      message: 'You can restore it from Trash for {{dayCount}} days.',
+      openTrash: 'Go to Trash',
     },
   },
   newObject: {

@@ -19,7 +19,7 @@ export const upgrade = {
     title: 'With the full version',
     universes: 'Unlimited universes',
     objects: 'Unlimited objects in each',
-    devices: 'On every device you sign in to',
+    devices: 'On every signed-in device',
   },
   terms: 'One-time purchase, no subscription',
   purchase: 'Unlock Asterism',

@@ -8,6 +8,7 @@ import {
   TextField,
   useStyles,
 } from '../../../components';
+import { useIsWindowNarrow } from '../../../hooks/useIsWindowNarrow';
 import {
   BUILT_IN_LINK_KINDS,
   MAX_LINK_KIND_LENGTH,
@@ -34,7 +35,10 @@ export function RelationChooser({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isCustom = value.option === 'custom';
-  const chipStyle = !isSingleRow && styles.option;
+  const isNarrow = useIsWindowNarrow();
+  const chipStyle =
+    !isSingleRow &&
+    (isNarrow ? styles.halfWidthOption : styles.thirdWidthOption);
   const chips = (
     <>
       {BUILT_IN_LINK_KINDS.map(option => (

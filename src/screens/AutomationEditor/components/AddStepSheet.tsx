@@ -141,7 +141,7 @@ function StepCatalog({
               leading={<IconTile {...getStepTile(definition)} />}
               title={t(`steps.kinds.${definition.kind}.name`)}
               subtitle={t(`steps.kinds.${definition.kind}.description`)}
-              trailing={
+              indicator={
                 <Icon name="plus-circle-outline" color="primaryStrong" />
               }
               onPress={() => onSelect(definition)}

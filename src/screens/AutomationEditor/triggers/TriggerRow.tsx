@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useTriggerDescription } from '../../../cards/automations/useTriggerDescription';
-import { AppText, ListRow, RowGroup, useStyles } from '../../../components';
+import {
+  AppText,
+  ListRow,
+  RowGroup,
+  useIsTextLarge,
+  useStyles,
+} from '../../../components';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { ScheduleStatus } from './ScheduleStatus';
 import { createStyles } from './styles/Triggers.styles';
@@ -16,6 +22,7 @@ export function TriggerRow(props: TriggerRowProps): ReactElement {
   const { trigger } = props.automation;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isStacked = useIsTextLarge();
   const { openScreen } = useAppNavigation();
   const { text, icon, isTargetDeleted } = useTriggerDescription(trigger);
   const viewModel = useTriggerViewModel(props);
@@ -41,7 +48,7 @@ export function TriggerRow(props: TriggerRowProps): ReactElement {
               variant="bodyMedium"
               color={isTargetDeleted ? 'error' : 'text'}
               numberOfLines={3}
-              style={styles.value}
+              style={[styles.value, !isStacked && styles.inlineValue]}
             >
               {text}
             </AppText>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatAutomationName } from '../../../cards/automations/labels';
 import { AppText, useStyles, useTheme } from '../../../components';
 import { useGetAutomationQuery } from '../../../store/automationsApi';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { createStyles } from '../styles/RunProgress.styles';
 
 // Most runs end sooner, and the indicator would only flash.
@@ -39,6 +40,7 @@ export function RunProgress({
         variant="secondaryMedium"
         color="onInverseSurface"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.label}
       >
         {t('automations.running', {

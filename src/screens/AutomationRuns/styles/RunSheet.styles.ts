@@ -10,7 +10,12 @@ export const createStyles = ({ colors, radius, spacing }: Theme) =>
       borderRadius: radius.lg,
       backgroundColor: colors.surfaceMuted,
     },
-    target: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    targetChip: { flexShrink: 1 },
+    target: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+    },
+    targetChip: { maxWidth: '100%' },
     hint: { textAlign: 'center' },
   });

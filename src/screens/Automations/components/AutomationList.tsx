@@ -1,17 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { RowGroupItem, SectionHeader, useStyles } from '../../../components';
 import { createStyles } from '../../../components/styles/RowList.styles';
+import { useIsWindowNarrow } from '../../../hooks/useIsWindowNarrow';
 import type {
   AutomationItem,
   AutomationsViewModel,
 } from '../viewmodel/useAutomationsViewModel';
 import { AutomationRow } from './AutomationRow';
-
-/** In a narrower window, the labels need the width of the tile. */
-const MIN_WINDOW_WIDTH_FOR_TILES = 350;
 
 interface AutomationListProps {
   items: readonly AutomationItem[];
@@ -24,8 +21,7 @@ export function AutomationList({
 }: AutomationListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { width, fontScale } = useWindowDimensions();
-  const hasTiles = width >= MIN_WINDOW_WIDTH_FOR_TILES * fontScale;
+  const hasTiles = !useIsWindowNarrow();
   const { manualRun } = viewModel;
 
   return (

@@ -11,6 +11,7 @@ import {
   IconButton,
   IconTile,
   Touchable,
+  useIsTextLarge,
   useStyles,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -74,16 +75,17 @@ export function AutomationRow({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { now, formatTime } = useFormatters();
+  const isStacked = useIsTextLarge();
   const name = formatAutomationName(automation.name);
   const snoozeEnd = isSnoozed(automation, now) ? automation.snoozeUntil : null;
 
   return (
-    <View style={styles.row}>
+    <View style={!isStacked && styles.row}>
       <Touchable
         feedback="fade"
         onPress={onEdit}
         onLongPress={onOpenMenu}
-        style={styles.body}
+        style={[styles.body, !isStacked && styles.inlineBody]}
       >
         {hasTile && (
           <IconTile
@@ -114,7 +116,7 @@ export function AutomationRow({
           )}
         </View>
       </Touchable>
-      <View style={styles.controls}>
+      <View style={[styles.controls, isStacked && styles.stackedControls]}>
         <Button
           label={t('automations.run')}
           aria-label={t('automations.runNamed', { name })}

@@ -3,17 +3,19 @@ import type { Theme } from '../../../theme';
 
 export const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    // With large text the controls move to a second line.
-    row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+    row: { flexDirection: 'row' },
     body: {
-      flex: 1,
-      minWidth: '52%',
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
       padding: spacing.md,
-      paddingRight: spacing.xs,
     },
+    inlineBody: { flex: 1, paddingRight: spacing.xs },
     labels: { flex: 1 },
     controls: { flexDirection: 'row', alignItems: 'center' },
+    stackedControls: {
+      justifyContent: 'space-between',
+      paddingLeft: spacing.md,
+      paddingBottom: spacing.md,
+    },
   });

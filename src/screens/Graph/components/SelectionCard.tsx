@@ -10,6 +10,7 @@ import {
   IconButton,
   useStyles,
 } from '../../../components';
+import { useIsWindowNarrow } from '../../../hooks/useIsWindowNarrow';
 import { useObjectTypes } from '../../../hooks/useObjectTypes';
 import type { TitledNode } from '../../../services/graph/nodeGeometry';
 import { createStyles } from '../styles/GraphScreen.styles';
@@ -27,14 +28,18 @@ export function SelectionCard({
 }: SelectionCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isNarrow = useIsWindowNarrow();
   const { object, universeName, relationCounts } = node;
   const typeName = useObjectTypes().getType(object.typeId).name;
 
   return (
     <Card style={styles.card}>
-      <TypeTile typeId={object.typeId} size="large" />
-      <View aria-live="polite" style={styles.cardText}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+      {!isNarrow && <TypeTile typeId={object.typeId} size="large" />}
+      <View
+        aria-live="polite"
+        style={[styles.cardText, !isNarrow && styles.afterTile]}
+      >
+        <AppText variant="bodyStrong" numberOfLines={2}>
           {node.title}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>

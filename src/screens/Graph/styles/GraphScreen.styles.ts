@@ -21,7 +21,8 @@ export const createStyles = ({ colors, radius, spacing }: Theme) =>
       alignItems: 'center',
       padding: spacing.md,
     },
-    cardText: { flex: 1, marginLeft: spacing.md },
+    cardText: { flex: 1 },
+    afterTile: { marginLeft: spacing.md },
     footer: {
       flexDirection: 'row',
       flexWrap: 'wrap',

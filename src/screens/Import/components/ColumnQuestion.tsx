@@ -76,7 +76,7 @@ export function ColumnQuestion({
           {...describeReading(reading)}
           role="radio"
           aria-checked={reading === answer}
-          trailing={<Radio isChecked={reading === answer} />}
+          indicator={<Radio isChecked={reading === answer} />}
           onPress={() =>
             onChange({
               conventions: {

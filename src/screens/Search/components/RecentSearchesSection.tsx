@@ -42,7 +42,7 @@ export function RecentSearchesSection({
                 search.text
               )
             }
-            trailing={
+            indicator={
               <Icon name="arrow-top-left" size={20} color="iconMuted" />
             }
             onPress={() => onRepeat(search)}

@@ -9,37 +9,43 @@ import {
   Icon,
   Notice,
   Touchable,
+  useIsTextLarge,
   useStyles,
 } from '../../../components';
+import { useIsWindowNarrow } from '../../../hooks/useIsWindowNarrow';
 import { createStyles } from '../styles/AccountCard.styles';
 import { useAccountViewModel } from '../viewmodel/useAccountViewModel';
 
 export function AccountCard(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isNarrow = useIsWindowNarrow();
+  const isStacked = useIsTextLarge();
   const viewModel = useAccountViewModel();
   const { email, entitlement, unsyncedChanges } = viewModel;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isStacked && styles.inlineCard]}>
       <Touchable
         feedback="fade"
         onPress={viewModel.openUpgrade}
-        style={styles.identity}
+        style={[styles.identity, !isStacked && styles.inlineIdentity]}
       >
-        <View aria-hidden style={styles.avatar}>
-          {email === null ? (
-            <Icon name="account-outline" color="primaryStrong" />
-          ) : (
-            <AppText
-              variant="bodyStrong"
-              color="primaryStrong"
-              allowFontScaling={false}
-            >
-              {email[0].toUpperCase()}
-            </AppText>
-          )}
-        </View>
+        {!isNarrow && (
+          <View aria-hidden style={styles.avatar}>
+            {email === null ? (
+              <Icon name="account-outline" color="primaryStrong" />
+            ) : (
+              <AppText
+                variant="bodyStrong"
+                color="primaryStrong"
+                allowFontScaling={false}
+              >
+                {email[0].toUpperCase()}
+              </AppText>
+            )}
+          </View>
+        )}
         <View style={styles.labels}>
           <AppText
             variant="bodyMedium"

@@ -6,14 +6,13 @@ const AVATAR_SIZE = 40;
 export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
   StyleSheet.create({
     card: {
-      flexDirection: 'row',
-      alignItems: 'center',
       gap: spacing.sm,
       marginTop: spacing.lg,
       padding: spacing.md,
     },
+    inlineCard: { flexDirection: 'row', alignItems: 'center' },
+    inlineIdentity: { flex: 1 },
     identity: {
-      flex: 1,
       minHeight: sizes.touchTarget,
       flexDirection: 'row',
       alignItems: 'center',

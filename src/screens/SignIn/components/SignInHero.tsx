@@ -16,10 +16,10 @@ const MIN_FULL_WINDOW_HEIGHT = 720;
 export function SignInHero(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
 
-  if (isKeyboardVisible || height < MIN_FULL_WINDOW_HEIGHT) {
+  if (isKeyboardVisible || height < MIN_FULL_WINDOW_HEIGHT * fontScale) {
     return (
       <View style={[styles.hero, styles.compact]}>
         <AsterismMark size={56} hasTile={false} />

@@ -26,7 +26,7 @@ export function TutorialRow({
         watched ? t('tutorials.watched') : topic,
       ])}
       leading={<TutorialThumbnail url={thumbnailUrl} size="small" />}
-      trailing={
+      indicator={
         <Icon
           name={watched ? 'check-circle-outline' : 'play-circle-outline'}
           color={watched ? 'success' : 'primaryStrong'}

@@ -43,7 +43,7 @@ export function FirstObjectCard({
             leading={<IconTile icon={type.icon} color={type.color} />}
             title={type.createLabel}
             subtitle={type.description}
-            trailing={<Icon name="plus" color="primaryStrong" />}
+            indicator={<Icon name="plus" color="primaryStrong" />}
             onPress={() => onSelectType(type.id)}
           />
         ))}
