@@ -15,6 +15,7 @@ async function renderRow(typeId: string, input: Partial<NewObjectInput>) {
 }
 
 test.each([
+  ['2020-05-01', '1 May 2020'],
   ['2027-03-03', '2 days late'],
   ['2027-03-04T23:30:00.000Z', '1 day late'],
   ['2027-03-05', 'Today'],

@@ -4,6 +4,9 @@ import { Pill } from '../components';
 import { useFormatters } from '../hooks/useFormatters';
 import { countDaysBetween, getLocalDay } from '../models/dates';
 
+/** Beyond this, the date is easier to read than a count of days. */
+const MAX_OVERDUE_DAY_COUNT = 99;
+
 interface DuePillProps {
   /** A calendar day or an instant. */
   due: string;
@@ -19,7 +22,7 @@ export function DuePill({ due }: DuePillProps): ReactElement {
       <Pill
         tone="error"
         icon="alert-circle-outline"
-        label={t('cards.daysLate', { count: overdueDayCount })}
+        label={overdueDayCount > MAX_OVERDUE_DAY_COUNT ? formatRelativeDay(due) : t('cards.daysLate', { count: overdueDayCount })}
       />
     );
   }

@@ -32,7 +32,7 @@ export function KeyValueEditor(props: EditorProps<KeyValueBody>): ReactElement {
     <>
       <DocumentLayout
         {...props}
-        subtitleDetail={t('keyValue.pairCount', { count: pairCount })}
+        subtitleDetail={pairCount > 0 ? t('keyValue.pairCount', { count: pairCount }) : undefined}
       >
         {pairCount === 0 ? (
           <Card style={styles.emptyCard}>

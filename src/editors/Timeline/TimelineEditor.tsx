@@ -27,13 +27,14 @@ export function TimelineEditor(props: EditorProps<TimelineBody>): ReactElement {
     addEntry,
     toggleOrder,
   } = useTimelineViewModel(props);
+  const addAction = { label: t('timeline.addEntry'), onPress: addEntry };
 
   return (
     <>
       <DocumentLayout
         {...props}
         subtitleDetail={subtitle}
-        addAction={{ label: t('timeline.addEntry'), onPress: addEntry }}
+        addAction={entries.length > 0 ? addAction : undefined}
       >
         <QueryBoundary query={members} skeleton={<SkeletonRows />}>
           {membersById =>
@@ -44,11 +45,7 @@ export function TimelineEditor(props: EditorProps<TimelineBody>): ReactElement {
                   color="orange"
                   title={t('timeline.empty.title')}
                   message={t('timeline.empty.message')}
-                  action={{
-                    icon: 'plus',
-                    label: t('timeline.empty.action'),
-                    onPress: addEntry,
-                  }}
+                  action={{ ...addAction, icon: 'plus' }}
                 />
               </Card>
             ) : (

@@ -14,6 +14,7 @@ import { ObjectFieldsButton, ObjectFieldsCard } from './ObjectFields';
 import { ObjectSubtitle } from './ObjectSubtitle';
 import { createStyles } from './styles/DocumentLayout.styles';
 import { TitleInput } from './TitleInput';
+import { useTitleHeight } from './useTitleHeight';
 
 interface DocumentLayoutProps extends EditorProps {
   /** Precedes the title, such as a task's checkbox. */
@@ -43,6 +44,7 @@ export function DocumentLayout({
   children,
 }: DocumentLayoutProps): ReactElement {
   const styles = useStyles(createStyles);
+  const firstLineHeight = useTitleHeight(1);
   const header = useContext(EditorHeaderContext);
 
   return (
@@ -53,7 +55,7 @@ export function DocumentLayout({
     >
       <View style={styles.titleRow}>
         {titleControl ? (
-          <View style={styles.titleControl}>{titleControl}</View>
+          <View style={[styles.titleControl, { minHeight: firstLineHeight }]}>{titleControl}</View>
         ) : null}
         <TitleInput
           object={object}

@@ -9,6 +9,7 @@ import { ObjectFieldsButton } from './ObjectFields';
 import { ObjectSubtitle } from './ObjectSubtitle';
 import { createStyles } from './styles/FullScreenLayout.styles';
 import { TitleInput } from './TitleInput';
+import { useTitleHeight } from './useTitleHeight';
 
 interface FullScreenLayoutProps extends EditorProps {
   /** `text` has a subtitle and a readable width. `canvas` has a border and the window's width. */
@@ -30,6 +31,7 @@ export function FullScreenLayout({
   children,
 }: FullScreenLayoutProps): ReactElement {
   const styles = useStyles(createStyles);
+  const firstLineHeight = useTitleHeight(1);
   const header = useContext(EditorHeaderContext);
   const isCanvas = variant === 'canvas';
   const hasDetails = !isCanvas || Object.keys(object.fields).length > 0;
@@ -49,10 +51,10 @@ export function FullScreenLayout({
             maxLineCount={2}
             onSubmit={onSubmitTitle}
           />
-          <LinksChip
+<View style={[styles.links, { minHeight: firstLineHeight }]}><LinksChip
             object={object}
             ensureStored={() => session.ensureStored()}
-          />
+          /></View>
         </View>
         {hasDetails && (
           <View style={styles.detailsRow}>

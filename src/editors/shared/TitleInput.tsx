@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
-import { AppText, AutoGrowInput, useStyles, useTheme } from '../../components';
+import { Keyboard, View } from 'react-native';
+import { AppText, AutoGrowInput, useStyles } from '../../components';
 import type { EditorProps } from '../EditorProps';
 import { createStyles } from './styles/TitleInput.styles';
+import { useTitleHeight } from './useTitleHeight';
 
 interface TitleInputProps extends EditorProps {
   /** A longer title ends in an ellipsis while it does not have the focus. */
@@ -21,14 +22,12 @@ export function TitleInput({
   onSubmit = Keyboard.dismiss,
 }: TitleInputProps): ReactElement {
   const { t } = useTranslation();
-  const { spacing, typography } = useTheme();
   const styles = useStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const [inputHeight, setInputHeight] = useState(0);
-  const lineHeight = typography.title.lineHeight * fontScale;
-  const maxHeight = maxLineCount * lineHeight + 2 * spacing.sm;
-  const isTruncated = !isFocused && inputHeight > maxHeight + lineHeight / 2;
+  // Half a line allows for rounding.
+  const maxHeight = useTitleHeight(maxLineCount + 0.5);
+  const isTruncated = !isFocused && inputHeight > maxHeight;
 
   function endEditing(): void {
     setIsFocused(false);

@@ -5,7 +5,6 @@ export const timeline = {
   empty: {
     title: 'No entries yet',
     message: 'Record what happened and when, in words or with an object.',
-    action: 'Add the first entry',
   },
   addEntry: 'Add entry',
   editEntry: 'Edit entry',

@@ -45,7 +45,7 @@ export function CardFieldRow({
     <AppText
       variant="caption"
       color="textSecondary"
-      numberOfLines={2}
+      numberOfLines={1}
       style={styles.fieldLabel}
     >
       {definition.label}
@@ -132,7 +132,7 @@ export function CardFieldRow({
   return (
     <View style={[styles.field, isDate && styles.dateField]}>
       {label}
-      <View style={[styles.fieldValue, isDate && styles.dateValue]}>
+      <View style={isDate ? styles.dateValue : styles.fieldValue}>
         {isActive && <View style={styles.focusFrame} />}
         <Input
           field={definition}

@@ -107,7 +107,7 @@ export function GridCanvas({ grid }: { grid: GridViewModel }): ReactElement {
             <AppText
               variant="secondary"
               color="textSecondary"
-              style={styles.hint}
+              style={[styles.hint, { width: width - 2 * spacing.md }]}
             >
               {t('grid.emptyHint')}
             </AppText>

@@ -14,6 +14,10 @@ import type { FieldEditing } from '../viewmodel/useFieldEditing';
 import { useSlotLabels } from '../viewmodel/useSlotLabels';
 import { CardFieldRow } from './CardFieldRow';
 
+/** Minimum heights, as shares of the cell's width. */
+const IMAGE_HEIGHT_RATIO = 2 / 3;
+const PREVIEW_HEIGHT_RATIO = 1 / 2;
+
 interface SlotViewProps {
   slot: GridSlot;
   /** Says what a drop runs. It applies only to a drag from one of `cardSlotIds`. */
@@ -28,6 +32,7 @@ interface SlotViewProps {
 
 function SlotContent({
   slot,
+  width,
   activeFieldId,
   onOpenMenu,
   onActivateField,
@@ -63,7 +68,7 @@ function SlotContent({
     case 'image':
       return (
         <Touchable {...buttonProps} feedback="fade" style={styles.fill}>
-          <AssetImage assetKey={cell.ref} style={styles.image} />
+          <AssetImage assetKey={cell.ref} style={[styles.image, { minHeight: width * IMAGE_HEIGHT_RATIO }]} />
         </Touchable>
       );
     case 'object':
@@ -80,7 +85,7 @@ function SlotContent({
             </AppText>
           </Touchable>
           {cell.definitions.length === 0 && (
-            <ObjectPreview object={cell.object} style={styles.preview} />
+            <ObjectPreview object={cell.object} style={[styles.preview, { minHeight: width * PREVIEW_HEIGHT_RATIO }]} />
           )}
           {cell.shownFields.map(field => (
             <CardFieldRow

@@ -1,11 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../../theme';
 
-const MIN_IMAGE_HEIGHT = 112;
-const MIN_PREVIEW_HEIGHT = 92;
 const MIN_EMPTY_HEIGHT = 64;
-/** Fits "12:30 PM" and a chevron. */
-const MIN_DATE_WIDTH = 100;
 const FOCUS_BORDER_WIDTH = 2;
 
 export const createStyles = ({
@@ -34,7 +30,6 @@ export const createStyles = ({
     },
     image: {
       flexGrow: 1,
-      minHeight: MIN_IMAGE_HEIGHT,
       borderRadius: radius.lg,
       pointerEvents: 'none',
     },
@@ -69,7 +64,6 @@ export const createStyles = ({
       paddingVertical: spacing.sm,
     },
     preview: {
-      minHeight: MIN_PREVIEW_HEIGHT,
       borderBottomLeftRadius: radius.lg - sizes.hairline,
       borderBottomRightRadius: radius.lg - sizes.hairline,
     },
@@ -81,11 +75,11 @@ export const createStyles = ({
       columnGap: spacing.sm,
       paddingHorizontal: spacing.md,
     },
-    fieldLabel: { maxWidth: '45%' },
+    fieldLabel: { maxWidth: '50%' },
     fieldValue: { flex: 1 },
-    // On a narrow card, a date goes below its label.
+    // A date that does not fit beside its label goes below it.
     dateField: { flexWrap: 'wrap' },
-    dateValue: { minWidth: MIN_DATE_WIDTH },
+    dateValue: { flexGrow: 1, flexShrink: 1 },
     fieldText: { flex: 1, textAlign: 'right' },
     focusFrame: {
       position: 'absolute',

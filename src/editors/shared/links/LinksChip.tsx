@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Chip, useStyles } from '../../../components';
+import { View } from 'react-native';
+import { AppText, Chip, IconButton, useIsTextLarge, useStyles, type IconAction } from '../../../components';
 import { useGetRelationSummaryQuery } from '../../../store/linksApi';
 import { LinksCard } from './LinksCard';
 import { RelationSheet } from './RelationSheet';
@@ -13,20 +14,22 @@ import { usePageRelationHandlers } from './viewmodel/usePageRelationHandlers';
 export function LinksChip(props: LinksPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   const { onOpenObject } = usePageRelationHandlers();
   const graphAction = useGraphAction(props);
   const { data } = useGetRelationSummaryQuery(props.object.id);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const count = data && data.outgoing.totalCount + data.incoming.totalCount;
+  const action: IconAction = {
+    icon: 'link-variant',
+    label: t('links.title.outgoing'),
+    onPress: () => setIsSheetVisible(true),
+  };
 
   return (
     <>
-      <Chip
-        icon="link-variant"
-        label={t('links.title.outgoing')}
-        count={count || undefined}
-        onPress={() => setIsSheetVisible(true)}
-      />
+{/* A large label would take half of the title's width. */}
+{isTextLarge ? <View style={styles.iconButton}><IconButton {...action} /></View> : <Chip {...action} count={count || undefined} />}
       <RelationSheet
         object={props.object}
         title={t('links.title.outgoing')}

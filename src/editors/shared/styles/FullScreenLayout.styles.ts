@@ -19,6 +19,7 @@ export const createStyles = ({ colors, sizes, spacing }: Theme) =>
       alignItems: 'flex-start',
       gap: spacing.sm,
     },
+    links: { justifyContent: 'center' },
     detailsRow: {
       flexDirection: 'row',
       alignItems: 'center',
