@@ -217,18 +217,23 @@ test('punctuation stays on the line of the link before it', async ({ app }) => {
   // Each paragraph is a few points longer, so that one of the links ends at the margin.
   const paragraphs = Array.from(
     { length: 16 },
-    (_, index) => `Take the textures fr${'i'.repeat(index)}om the latest [[Kiln moodboard]]…`,
+    (_, index) =>
+      `Take the textures fr${'i'.repeat(
+        index,
+      )}om the latest [[Kiln moodboard]]…`,
   );
   const note = await NoteDriver.openNote(app, paragraphs.join('\n'));
   await note.frame.getByRole('link').nth(15).waitFor();
 
-  const overhangs = await note.frame.getByRole('link').evaluateAll(links =>
-    links.map(
-      link =>
-        link.closest('.cm-line')!.getBoundingClientRect().bottom -
-        link.getBoundingClientRect().bottom,
-    ),
-  );
+  const overhangs = await note.frame
+    .getByRole('link')
+    .evaluateAll(links =>
+      links.map(
+        link =>
+          link.closest('.cm-line')!.getBoundingClientRect().bottom -
+          link.getBoundingClientRect().bottom,
+      ),
+    );
 
   expect(Math.max(...overhangs)).toBeLessThan(12);
 });

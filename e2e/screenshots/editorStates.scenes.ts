@@ -20,7 +20,9 @@ const TITLE_SUFFIX = ', with every detail that came up along the way'.repeat(5);
 async function findSample(app: AppDriver, title: string) {
   await app.openTab('Search');
   await app.page.getByRole('searchbox').fill(title);
-  const row = app.page.getByRole('button', { name: new RegExp(`^${title}`) }).first();
+  const row = app.page
+    .getByRole('button', { name: new RegExp(`^${title}`) })
+    .first();
   await row.waitFor();
   return row;
 }
@@ -30,9 +32,14 @@ async function loadSamplesWithLongTitles(app: AppDriver) {
   await app.evaluate(
     ({ services }, { ids, suffix }) =>
       services.dataStore.runWrite(async transaction => {
-        const objects = await Promise.all(ids.map(id => transaction.getLiveObject(id)));
+        const objects = await Promise.all(
+          ids.map(id => transaction.getLiveObject(id)),
+        );
         await transaction.saveObjects(
-          objects.map(object => ({ ...object, title: (object.title + suffix).slice(0, 200) })),
+          objects.map(object => ({
+            ...object,
+            title: (object.title + suffix).slice(0, 200),
+          })),
         );
       }),
     { ids: Object.values(objectIds), suffix: TITLE_SUFFIX },
@@ -44,65 +51,83 @@ async function suspendContentReads(app: AppDriver) {
   await app.evaluate(({ services }) => {
     const { calendarService, objectListService, tableService } = services;
     const result = new Promise<never>((_, reject) =>
-      window.addEventListener('rejectreads', () => reject(new Error('disk I/O error'))),
+      window.addEventListener('rejectreads', () =>
+        reject(new Error('disk I/O error')),
+      ),
     );
     calendarService.listEvents = () => result;
     objectListService.listItemsByIds = () => result;
     objectListService.listObjectsByIds = () => result;
     tableService.readTable = () => result;
   });
-  return () => app.page.evaluate(() => window.dispatchEvent(new Event('rejectreads')));
+  return () =>
+    app.page.evaluate(() => window.dispatchEvent(new Event('rejectreads')));
 }
 
 defineScene.beforeEach(({ page }) => page.clock.setSystemTime(START_TIME));
 
-defineScene('containers with long titles', async ({ app, page, captureScreen }) => {
-  await loadSamplesWithLongTitles(app);
-  for (const [typeId, title] of Object.entries(CONTAINER_TITLES)) {
-    await (await findSample(app, title)).tap();
+defineScene(
+  'containers with long titles',
+  async ({ app, page, captureScreen }) => {
+    await loadSamplesWithLongTitles(app);
+    for (const [typeId, title] of Object.entries(CONTAINER_TITLES)) {
+      await (await findSample(app, title)).tap();
+      await page.getByRole('textbox', { name: 'Title' }).waitFor();
+      await captureScreen(`${typeId}-long`);
+      await tapButtons(page, /^Back$/);
+    }
+  },
+);
+
+defineScene(
+  'documents with long titles',
+  async ({ app, page, captureScreen }) => {
+    await loadSamplesWithLongTitles(app);
+    await (await findSample(app, 'Send logo concepts')).tap();
     await page.getByRole('textbox', { name: 'Title' }).waitFor();
-    await captureScreen(`${typeId}-long`);
+    await captureScreen('task-long');
+
     await tapButtons(page, /^Back$/);
-  }
-});
+    await (await findSample(app, 'Kiln kickoff notes')).tap();
+    await page.frameLocator('iframe').getByRole('textbox').waitFor();
+    await captureScreen('note-long');
+    await page.getByRole('textbox', { name: 'Title' }).focus();
+    await captureScreen('note-long-editing');
 
-defineScene('documents with long titles', async ({ app, page, captureScreen }) => {
-  await loadSamplesWithLongTitles(app);
-  await (await findSample(app, 'Send logo concepts')).tap();
-  await page.getByRole('textbox', { name: 'Title' }).waitFor();
-  await captureScreen('task-long');
-
-  await tapButtons(page, /^Back$/);
-  await (await findSample(app, 'Kiln kickoff notes')).tap();
-  await page.frameLocator('iframe').getByRole('textbox').waitFor();
-  await captureScreen('note-long');
-  await page.getByRole('textbox', { name: 'Title' }).focus();
-  await captureScreen('note-long-editing');
-
-  await tapButtons(page, /^Back$/);
-  await (await findSample(app, 'Spring route')).tap();
-  await waitForMap(page);
-  await tapButtons(page, '7 pins');
-  await captureScreen('map-list-long');
-  await page.getByRole('dialog').getByRole('button', { name: /^Kyoto/ }).tap();
-  await captureScreen('map-long');
-});
-
-defineScene('loading and failed reads', async ({ app, page, browserErrors, captureScreen }) => {
-  await app.loadSampleData();
-  const titles = { ...CONTAINER_TITLES, map: 'Spring route' };
-  for (const [typeId, title] of Object.entries(titles)) {
-    const row = await findSample(app, title);
-    const rejectReads = await suspendContentReads(app);
-    await row.tap();
-    await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
-    await captureScreen(`${typeId}-loading`);
-
-    await rejectReads();
-    await page.getByRole('button', { name: 'Retry' }).first().waitFor();
-    await captureScreen(`${typeId}-error`);
     await tapButtons(page, /^Back$/);
-  }
-  // The app logs each failed read.
-  browserErrors.splice(0);
-});
+    await (await findSample(app, 'Spring route')).tap();
+    await waitForMap(page);
+    await tapButtons(page, '7 pins');
+    await captureScreen('map-list-long');
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Kyoto/ })
+      .tap();
+    await captureScreen('map-long');
+  },
+);
+
+defineScene(
+  'loading and failed reads',
+  async ({ app, page, browserErrors, captureScreen }) => {
+    await app.loadSampleData();
+    const titles = { ...CONTAINER_TITLES, map: 'Spring route' };
+    for (const [typeId, title] of Object.entries(titles)) {
+      const row = await findSample(app, title);
+      const rejectReads = await suspendContentReads(app);
+      await row.tap();
+      await page
+        .getByRole('progressbar', { name: 'Loading' })
+        .first()
+        .waitFor();
+      await captureScreen(`${typeId}-loading`);
+
+      await rejectReads();
+      await page.getByRole('button', { name: 'Retry' }).first().waitFor();
+      await captureScreen(`${typeId}-error`);
+      await tapButtons(page, /^Back$/);
+    }
+    // The app logs each failed read.
+    browserErrors.splice(0);
+  },
+);

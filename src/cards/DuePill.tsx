@@ -22,7 +22,11 @@ export function DuePill({ due }: DuePillProps): ReactElement {
       <Pill
         tone="error"
         icon="alert-circle-outline"
-        label={overdueDayCount > MAX_OVERDUE_DAY_COUNT ? formatRelativeDay(due) : t('cards.daysLate', { count: overdueDayCount })}
+        label={
+          overdueDayCount > MAX_OVERDUE_DAY_COUNT
+            ? formatRelativeDay(due)
+            : t('cards.daysLate', { count: overdueDayCount })
+        }
       />
     );
   }

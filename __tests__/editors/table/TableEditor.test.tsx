@@ -145,11 +145,17 @@ describe('a currency cell of an opened row', () => {
     const context = await createTableContext({
       columns: [
         { label: 'Job' },
-        { label: 'Fee', kind: 'number', format: { style: 'currency', currency: 'EUR' } },
+        {
+          label: 'Fee',
+          kind: 'number',
+          format: { style: 'currency', currency: 'EUR' },
+        },
       ],
       rows: [['Logo', 1920]],
     });
-    await renderScreen(context, 'ObjectEditor', { objectId: context.rowIds[0] });
+    await renderScreen(context, 'ObjectEditor', {
+      objectId: context.rowIds[0],
+    });
     return screen.findByLabelText('Fee');
   }
 

@@ -22,7 +22,9 @@ export function ChecklistPreview({
   const styles = useStyles(createStyles);
   const { itemCount, doneCount } = getProgress(body);
   // Few lines fit, so open items come first.
-  const items = listOrderedItems(body).filter(item => item.text !== '').sort((a, b) => Number(a.done) - Number(b.done));
+  const items = listOrderedItems(body)
+    .filter(item => item.text !== '')
+    .sort((a, b) => Number(a.done) - Number(b.done));
 
   if (itemCount === 0) {
     return <PreviewPlaceholder message={t('cards.noItems')} />;

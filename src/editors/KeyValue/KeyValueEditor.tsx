@@ -32,7 +32,11 @@ export function KeyValueEditor(props: EditorProps<KeyValueBody>): ReactElement {
     <>
       <DocumentLayout
         {...props}
-        subtitleDetail={pairCount > 0 ? t('keyValue.pairCount', { count: pairCount }) : undefined}
+        subtitleDetail={
+          pairCount > 0
+            ? t('keyValue.pairCount', { count: pairCount })
+            : undefined
+        }
       >
         {pairCount === 0 ? (
           <Card style={styles.emptyCard}>

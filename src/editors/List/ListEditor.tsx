@@ -40,13 +40,25 @@ export function ListEditor(props: EditorProps<ListBody>): ReactElement {
       <QueryBoundary query={list.query} skeleton={<SkeletonRows />}>
         {() => (
           <View>
-{itemCount === 0 ? (
-<AppText variant="secondary" color="textSecondary" style={styles.hint}>{t('list.empty')}</AppText>
-) : (
-<View style={styles.summary}>
-<SectionHeader label={counts} action={{ label: t(list.isEditing ? 'common.done' : 'common.edit'), onPress: list.toggleEditing }} />
-</View>
-)}
+            {itemCount === 0 ? (
+              <AppText
+                variant="secondary"
+                color="textSecondary"
+                style={styles.hint}
+              >
+                {t('list.empty')}
+              </AppText>
+            ) : (
+              <View style={styles.summary}>
+                <SectionHeader
+                  label={counts}
+                  action={{
+                    label: t(list.isEditing ? 'common.done' : 'common.edit'),
+                    onPress: list.toggleEditing,
+                  }}
+                />
+              </View>
+            )}
             <Card style={styles.card}>
               <ListItems list={list} />
               {hiddenCount > 0 && (

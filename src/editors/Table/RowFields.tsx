@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, QueryBoundary, SectionHeader, SkeletonRows } from '../../components';
+import {
+  ListRow,
+  QueryBoundary,
+  SectionHeader,
+  SkeletonRows,
+} from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCellFormatter } from '../../hooks/useCellFormatter';
 import { useCellReader } from '../../hooks/useCellReader';

@@ -55,7 +55,9 @@ export function DocumentLayout({
     >
       <View style={styles.titleRow}>
         {titleControl ? (
-          <View style={[styles.titleControl, { minHeight: firstLineHeight }]}>{titleControl}</View>
+          <View style={[styles.titleControl, { minHeight: firstLineHeight }]}>
+            {titleControl}
+          </View>
         ) : null}
         <TitleInput
           object={object}

@@ -51,10 +51,12 @@ export function FullScreenLayout({
             maxLineCount={2}
             onSubmit={onSubmitTitle}
           />
-<View style={[styles.links, { minHeight: firstLineHeight }]}><LinksChip
-            object={object}
-            ensureStored={() => session.ensureStored()}
-          /></View>
+          <View style={[styles.links, { minHeight: firstLineHeight }]}>
+            <LinksChip
+              object={object}
+              ensureStored={() => session.ensureStored()}
+            />
+          </View>
         </View>
         {hasDetails && (
           <View style={styles.detailsRow}>

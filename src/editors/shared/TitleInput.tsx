@@ -46,24 +46,36 @@ export function TitleInput({
   }
 
   return (
-<View style={styles.container}>
-{isTruncated && (
-<AppText aria-hidden variant="title" numberOfLines={maxLineCount} style={styles.truncatedText}>{object.title}</AppText>
-)}
-<View style={isTruncated && styles.overlay} onLayout={event => setInputHeight(event.nativeEvent.layout.height)}>
-<AutoGrowInput
-      aria-label={t('editor.title')}
-      placeholder={t('editor.title')}
-      variant="title"
-      value={object.title}
-      autoFocus={session.isNewObject}
-      returnKeyType="next"
-      submitBehavior="submit"
-      onChangeText={changeTitle}
-      onSubmitEditing={() => onSubmit()}
-      onFocus={() => setIsFocused(true)}
-      onBlur={endEditing}
-      style={[styles.input, isTruncated && styles.transparentText]}
-    /></View></View>
+    <View style={styles.container}>
+      {isTruncated && (
+        <AppText
+          aria-hidden
+          variant="title"
+          numberOfLines={maxLineCount}
+          style={styles.truncatedText}
+        >
+          {object.title}
+        </AppText>
+      )}
+      <View
+        style={isTruncated && styles.overlay}
+        onLayout={event => setInputHeight(event.nativeEvent.layout.height)}
+      >
+        <AutoGrowInput
+          aria-label={t('editor.title')}
+          placeholder={t('editor.title')}
+          variant="title"
+          value={object.title}
+          autoFocus={session.isNewObject}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onChangeText={changeTitle}
+          onSubmitEditing={() => onSubmit()}
+          onFocus={() => setIsFocused(true)}
+          onBlur={endEditing}
+          style={[styles.input, isTruncated && styles.transparentText]}
+        />
+      </View>
+    </View>
   );
 }

@@ -45,12 +45,14 @@ export function ArrangeForm({
 
   function renderButton({ name, icon }: Step, nextFrame: Frame): ReactElement {
     return (
-<View key={name} style={styles.buttonCell}><IconButton
-        isLabelVisible
-        icon={icon}
-        label={t(`diagram.arrange.${name}`)}
-        onPress={() => onChange(nextFrame)}
-      /></View>
+      <View key={name} style={styles.buttonCell}>
+        <IconButton
+          isLabelVisible
+          icon={icon}
+          label={t(`diagram.arrange.${name}`)}
+          onPress={() => onChange(nextFrame)}
+        />
+      </View>
     );
   }
 

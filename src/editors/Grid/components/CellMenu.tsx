@@ -55,20 +55,26 @@ export function CellMenu({ grid }: { grid: GridViewModel }): ReactElement {
   }
 
   const moveActions: SheetAction[] = cell
-    ? [{
+    ? [
+        {
           icon: 'arrow-all',
           label: t('members.moveTo'),
           onPress: () => openModal('move'),
-        }] : [];
+        },
+      ]
+    : [];
   const removeActions: SheetAction[] = cell
-    ? [{
+    ? [
+        {
           icon: 'minus-circle-outline',
           label: t('grid.clearCell'),
           description:
             cell.kind === 'object' ? t('members.removeDescription') : undefined,
           isDestructive: true,
           onPress: () => grid.removeCell(cell.id),
-        }] : [];
+        },
+      ]
+    : [];
   const dropAction: SheetAction = {
     icon: 'lightning-bolt-outline',
     label: t('triggers.drop.action'),

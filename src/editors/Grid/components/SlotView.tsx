@@ -68,7 +68,10 @@ function SlotContent({
     case 'image':
       return (
         <Touchable {...buttonProps} feedback="fade" style={styles.fill}>
-          <AssetImage assetKey={cell.ref} style={[styles.image, { minHeight: width * IMAGE_HEIGHT_RATIO }]} />
+          <AssetImage
+            assetKey={cell.ref}
+            style={[styles.image, { minHeight: width * IMAGE_HEIGHT_RATIO }]}
+          />
         </Touchable>
       );
     case 'object':
@@ -85,7 +88,13 @@ function SlotContent({
             </AppText>
           </Touchable>
           {cell.definitions.length === 0 && (
-            <ObjectPreview object={cell.object} style={[styles.preview, { minHeight: width * PREVIEW_HEIGHT_RATIO }]} />
+            <ObjectPreview
+              object={cell.object}
+              style={[
+                styles.preview,
+                { minHeight: width * PREVIEW_HEIGHT_RATIO },
+              ]}
+            />
           )}
           {cell.shownFields.map(field => (
             <CardFieldRow

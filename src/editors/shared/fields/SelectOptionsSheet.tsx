@@ -132,7 +132,11 @@ export function SelectOptionsSheet({
             onChangeText={changeNewOption}
             onSubmitEditing={() => submitAction(addOption)}
           />
-          <Button label={t('common.done')} onPress={closeSheet} style={styles.doneButton} />
+          <Button
+            label={t('common.done')}
+            onPress={closeSheet}
+            style={styles.doneButton}
+          />
         </>
       }
     >

@@ -1,7 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Chip, IconButton, useIsTextLarge, useStyles, type IconAction } from '../../../components';
+import {
+  AppText,
+  Chip,
+  IconButton,
+  useIsTextLarge,
+  useStyles,
+  type IconAction,
+} from '../../../components';
 import { useGetRelationSummaryQuery } from '../../../store/linksApi';
 import { LinksCard } from './LinksCard';
 import { RelationSheet } from './RelationSheet';
@@ -28,8 +35,14 @@ export function LinksChip(props: LinksPanelProps): ReactElement {
 
   return (
     <>
-{/* A large label would take half of the title's width. */}
-{isTextLarge ? <View style={styles.iconButton}><IconButton {...action} /></View> : <Chip {...action} count={count || undefined} />}
+      {/* A large label would take half of the title's width. */}
+      {isTextLarge ? (
+        <View style={styles.iconButton}>
+          <IconButton {...action} />
+        </View>
+      ) : (
+        <Chip {...action} count={count || undefined} />
+      )}
       <RelationSheet
         object={props.object}
         title={t('links.title.outgoing')}

@@ -9,7 +9,10 @@ export const createStyles = ({ sizes, spacing }: Theme) =>
       marginTop: spacing.sm,
     },
     // Aligns the control's icon, not its touch target, with the gutter.
-    titleControl: { justifyContent: 'center', marginLeft: (sizes.rowIcon - sizes.touchTarget) / 2 },
+    titleControl: {
+      justifyContent: 'center',
+      marginLeft: (sizes.rowIcon - sizes.touchTarget) / 2,
+    },
     // As high without the Fields button as with it.
     subtitle: {
       minHeight: sizes.touchTarget - 2 * spacing.sm,
