@@ -229,6 +229,17 @@ describe('diagram steps', () => {
     });
   });
 
+  test('styleShapes passes on the diagram', async () => {
+    const { container: diagram, runSteps } = await createDiagramContext();
+
+    const result = await runSteps(
+      ['getShapeIds', { diagram }],
+      ['styleShapes', { diagram, shapes: PREVIOUS, fill: 'emerald' }],
+    );
+
+    expect(result.value).toMatchObject([{ kind: 'object', typeId: 'diagram' }]);
+  });
+
   test('styleShapes fails on a shape that no diagram has', async () => {
     const { runSteps } = await createDiagramContext();
 

@@ -164,6 +164,11 @@ describe('sources', () => {
       [['getCurrentDate']],
       { text: createTextParameter(PREVIOUS) },
     ],
+    [
+      'styleShapes',
+      [['getShapeIds', { diagram: chooseObjects({ id: 'flow' }) }]],
+      { diagram: chooseObjects({ id: 'flow' }), shapes: PREVIOUS },
+    ],
     ['runQuery', [], { scope: { source: 'fixed', value: 'universe' } }],
   ])(
     'a new %s step after %j has its defaults',

@@ -166,7 +166,7 @@ export const steps = {
     styleShapes: {
       name: 'Style diagram shape',
       description: 'Sets the fill, border or text size',
-      output: 'Shapes',
+      output: 'Diagram',
     },
     backUpUniverse: {
       name: 'Back up universe',

@@ -217,6 +217,13 @@ export function createStep(
     if (parameter !== null) {
       params[descriptor.key] = parameter;
     }
+    // The previous step's shapes are in the diagram that it read.
+    if (descriptor.kind === 'shapes' && parameter?.source === 'previous') {
+      const owner = workflow.steps[stepIndex - 1].params[descriptor.ownerKey];
+      if (owner !== undefined && owner.source !== 'previous') {
+        params[descriptor.ownerKey] = owner;
+      }
+    }
   }
   return { id, kind: definition.kind, category: definition.category, params };
 }

@@ -14,7 +14,7 @@ import {
   styleShape,
 } from '../../diagrams/shapes';
 import { readBodies, updateObjects } from '../liveObjects';
-import type { StepDefinition, StepOutcome } from '../StepDefinition';
+import type { StepDefinition } from '../StepDefinition';
 import { createOptions, describeTypes } from './descriptors';
 
 const STYLE_KEYS = ['fill', 'border', 'textSize'] as const;
@@ -26,11 +26,8 @@ const DIAGRAM_INPUT: ParameterDescriptor = {
   isInput: true,
 };
 
-function createShapesOutcome(shapeIds: ReadonlySet<string>): StepOutcome {
-  return {
-    value: Array.from(shapeIds, id => ({ kind: 'shape', id })),
-    summary: i18n.t('diagram.shapeCount', { count: shapeIds.size }),
-  };
+function formatShapeCount(shapeIds: ReadonlySet<string>): string {
+  return i18n.t('diagram.shapeCount', { count: shapeIds.size });
 }
 
 const getShapeIds: StepDefinition = {
@@ -53,7 +50,11 @@ const getShapeIds: StepDefinition = {
       .filter(({ text }) =>
         filters.some(filter => foldText(text).includes(filter)),
       );
-    return createShapesOutcome(new Set(shapes.map(shape => shape.id)));
+    const shapeIds = new Set(shapes.map(shape => shape.id));
+    return {
+      value: Array.from(shapeIds, id => ({ kind: 'shape', id })),
+      summary: formatShapeCount(shapeIds),
+    };
   },
 };
 
@@ -85,7 +86,8 @@ const styleShapes: StepDefinition = {
       options: createOptions(TEXT_SIZES, size => `diagram.textSizes.${size}`),
     },
   ],
-  output: 'shape',
+  output: 'object',
+  outputOriginKey: 'diagram',
   runStep: ({ args, runWrite }) =>
     runWrite(async transaction => {
       const style: Partial<ShapeStyle> = Object.fromEntries(
@@ -96,7 +98,7 @@ const styleShapes: StepDefinition = {
       );
       const shapeIds = new Set(args.listTexts('shapes'));
       const missingIds = new Set(shapeIds);
-      await updateObjects<DiagramBody>(
+      const diagrams = await updateObjects<DiagramBody>(
         transaction,
         args.listObjectIds('diagram'),
         diagram => {
@@ -114,7 +116,7 @@ const styleShapes: StepDefinition = {
       if (missingIds.size > 0) {
         throw new ShapeNotFoundError([...missingIds][0]);
       }
-      return createShapesOutcome(shapeIds);
+      return { value: diagrams, summary: formatShapeCount(shapeIds) };
     }),
 };
 
