@@ -66,3 +66,9 @@ export function remapLinkIds(link: Link, mapId: IdMapper): Link {
   const toId = mapId(link.toId);
   return { ...link, id: createLinkId(fromId, toId, link.kind), fromId, toId };
 }
+
+/** The start of a link whose target is not stored yet. */
+export interface LinkSource {
+  fromId: string;
+  kind: string;
+}

@@ -4,13 +4,16 @@ import type { Trigger } from '../models/automations/automation';
 import type { FreeLimitViolation } from '../models/errors';
 import type { FieldValues } from '../models/fields';
 import type { GraphDepth } from '../models/graph';
+import type { LinkSource } from '../models/links';
 
 export interface NewObjectParams {
   universeId: string;
   typeId: string;
   /** The list, board or other container that receives the new object. */
   containerId?: string;
+  title?: string;
   fields?: FieldValues;
+  linkSource?: LinkSource;
 }
 
 /** The screens that show the tab bar. */
@@ -52,6 +55,7 @@ export type FullScreenParamList = {
   SignIn: undefined;
   SignInCode: { email: string };
   SignInLink: { linkToken: string };
+  TimelogTotals: { universeId: string };
   TutorialPlayer: { tutorialId: string };
   TypeEditor: { universeId: string; typeId?: string };
   Upgrade: { violation?: FreeLimitViolation } | undefined;

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { LinksChip } from '../../../src/editors/shared/links/LinksChip';
 import { LinksPanel } from '../../../src/editors/shared/links/LinksPanel';
 import { createLinkTestContext } from '../../services/links/linkTestContext';
-import { findButton } from '../../support/buttons';
+import { findButton, pressButtons } from '../../support/buttons';
 import { renderLinks } from './renderLinks';
 
 /** Task A has a link of `kind` to task B. */
@@ -225,4 +225,28 @@ describe('LinksChip', () => {
       ['B', 'link', 'child'],
     ]);
   });
+});
+
+test('"New object" opens a linked object that is titled with the search text', async () => {
+  const context = await createLinkTestContext();
+  const { user, getCurrentRoute } = await renderLinks(
+    context,
+    LinksChip,
+    context.taskA,
+  );
+  await pressButtons('Links', 'Add link');
+  await user.paste(await screen.findByRole('searchbox'), 'Packing');
+
+  await pressButtons('New object: “Packing”', 'Checklist');
+
+  await waitFor(() =>
+    expect(getCurrentRoute()?.params).toEqual({
+      newObject: {
+        universeId: context.universe.id,
+        typeId: 'checklist',
+        title: 'Packing',
+        linkSource: { fromId: context.taskA.id, kind: 'reference' },
+      },
+    }),
+  );
 });

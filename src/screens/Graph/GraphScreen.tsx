@@ -10,6 +10,7 @@ import {
   type IconAction,
 } from '../../components';
 import { LinkPickerSheet } from '../../editors/shared/links/LinkPickerSheet';
+import { useOpenNewObject } from '../../hooks/useOpenNewObject';
 import type { ScreenProps } from '../../navigation/types';
 import { GraphCanvas } from './components/GraphCanvas';
 import { GraphFooter } from './components/GraphFooter';
@@ -18,6 +19,7 @@ import { useGraphViewModel } from './viewmodel/useGraphViewModel';
 
 export function GraphScreen({ route }: ScreenProps<'Graph'>): ReactElement {
   const { t } = useTranslation();
+  const openNewObject = useOpenNewObject();
   const styles = useStyles(createStyles);
   const viewModel = useGraphViewModel(route.params);
   const { layout } = viewModel;
@@ -85,6 +87,7 @@ export function GraphScreen({ route }: ScreenProps<'Graph'>): ReactElement {
       </QueryBoundary>
       {layout && (
         <LinkPickerSheet
+          onOpenNewObject={openNewObject}
           {...viewModel.getModalProps('linkPicker')}
           object={layout.nodes[0].object}
           ensureStored={() => Promise.resolve()}

@@ -1,9 +1,11 @@
 import type { ChangeSet } from '../../models/ChangeSet';
 import { RecordNotFoundError } from '../../models/errors';
+import type { LinkSource } from '../../models/links';
 import type { DataObject } from '../../models/records';
 import { hasSameContent, type ObjectContent } from '../../models/versions';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
 import { snapshotVersions } from '../history/versions';
+import { createLinkIfSourceIsLive } from '../links/linkWrites';
 import type { DataStore } from '../objects/DataStore';
 import type { WriteTransaction } from '../objects/WriteTransaction';
 import { mergeObjects } from './mergeObjects';
@@ -23,13 +25,16 @@ export interface Draft {
 export class DraftWriter {
   private readonly dataStore: DataStore;
   private readonly objectId: string;
+  /** Links to a new object in the transaction that first stores it. */
+  private readonly linkSource: LinkSource | undefined;
   private ownChanges: ChangeSet | null = null;
   /** The last content that this session wrote. Replacing it needs no snapshot. */
   private ownContent: ObjectContent | null = null;
 
-  constructor(dataStore: DataStore, objectId: string) {
+  constructor(dataStore: DataStore, objectId: string, linkSource?: LinkSource) {
     this.dataStore = dataStore;
     this.objectId = objectId;
+    this.linkSource = linkSource;
   }
 
   readObject(): Promise<DataObject | null> {
@@ -55,6 +60,9 @@ export class DraftWriter {
       this.ownChanges = transaction.changes;
       const previous = draft.base && (await this.getStoredObject(transaction));
       let stored = await storeDraft(transaction, draft, previous);
+      if (previous === null && this.linkSource !== undefined) {
+        await createLinkIfSourceIsLive(transaction, this.linkSource, stored.id);
+      }
       if (operation !== undefined) {
         await operation(transaction);
         stored = await this.getStoredObject(transaction);

@@ -1,3 +1,4 @@
+import type { LinkSource } from '../../models/links';
 import type { Clock } from '../../platform/Clock';
 import type { IdGenerator } from '../../platform/IdGenerator';
 import type { DataStore } from '../objects/DataStore';
@@ -11,7 +12,7 @@ import { EditingSession } from './EditingSession';
 
 export type SessionTarget =
   | { objectId: string }
-  | { newObject: NewObjectInput };
+  | { newObject: NewObjectInput & { linkSource?: LinkSource } };
 
 export interface SessionHandle {
   session: EditingSession;
@@ -42,7 +43,8 @@ export class EditingService {
           target.newObject,
         )
       : null;
-    const writer = new DraftWriter(this.dataStore, objectId);
+    const linkSource = isNew ? target.newObject.linkSource : undefined;
+    const writer = new DraftWriter(this.dataStore, objectId, linkSource);
     const session = new EditingSession(writer, this.clock, newObject);
     return { session, openSession: () => this.openSession(session, writer) };
   }
@@ -77,6 +79,8 @@ export class EditingService {
       session.loadObject(),
     );
     session.loadObject();
+    // A new object that starts with a title is stored at once.
+    session.flushDraft();
 
     return async () => {
       unsubscribe();

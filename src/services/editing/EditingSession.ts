@@ -54,7 +54,8 @@ export class EditingSession implements EditActions {
       object: newObject,
       isLoading: newObject === null,
       isStored: false,
-      isDirty: false,
+      // The user typed this title on the previous screen, so it counts as an edit.
+      isDirty: Boolean(newObject?.title),
       error: null,
       canUndo: false,
       canRedo: false,

@@ -4,6 +4,7 @@ import {
   DEPENDENCY_KIND,
   MAX_LINK_KIND_LENGTH,
   normalizeLinkKind,
+  type LinkSource,
 } from '../../models/links';
 import type { Link } from '../../models/records';
 import { countCharacters } from '../../models/text';
@@ -71,6 +72,19 @@ export async function createLink(
     { ...baseRecord, fromId, toId, kind },
   ]);
   return link;
+}
+
+/** Sync can delete the source while its new target is being typed, which must still be stored. */
+export async function createLinkIfSourceIsLive(
+  transaction: WriteTransaction,
+  { fromId, kind }: LinkSource,
+  toId: string,
+): Promise<void> {
+  const repository = new ObjectRepository(transaction.sql);
+  const [source] = await repository.findHeadersByIds([fromId]);
+  if (source?.deletedAt === null) {
+    await createLink(transaction, fromId, toId, kind);
+  }
 }
 
 /** Returns the deleted link. Throws `RecordNotFoundError` when it is missing or already deleted. */

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { ObjectPickerList } from '../../../cards/picker/ObjectPickerList';
+import { TypeGrid } from '../../../cards/typeGrid/TypeGrid';
 import {
   BottomSheet,
   Button,
@@ -9,13 +10,15 @@ import {
   useIsKeyboardVisible,
 } from '../../../components';
 import { RelationChooser } from './RelationChooser';
-import type { LinksPanelProps } from './types';
-import { useLinkPickerViewModel } from './viewmodel/useLinkPickerViewModel';
+import {
+  useLinkPickerViewModel,
+  type LinkPickerInput,
+} from './viewmodel/useLinkPickerViewModel';
 
 /** Below this window height at normal text size, a grid of relations would hide the results. */
 const MIN_GRID_WINDOW_HEIGHT = 660;
 
-interface LinkPickerSheetProps extends LinksPanelProps {
+interface LinkPickerSheetProps extends LinkPickerInput {
   isVisible: boolean;
   onClose: () => void;
 }
@@ -26,52 +29,70 @@ export function LinkPickerSheet({
   ...panelProps
 }: LinkPickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { form, target, selectTarget, clearTarget, resetPicker, addLink } =
-    useLinkPickerViewModel(panelProps, onClose);
-  const { id, title } = panelProps.object;
+  const viewModel = useLinkPickerViewModel(panelProps, onClose);
+  const { form, target, isChoosingType } = viewModel;
+  const { id, title, universeId } = panelProps.object;
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isHeightLimited =
     isKeyboardVisible || height / fontScale < MIN_GRID_WINDOW_HEIGHT;
   // While the user types a search, the results need the space above the keyboard.
-  const isSearching = isKeyboardVisible && target === null;
+  const isSearching = isKeyboardVisible && target === null && !isChoosingType;
 
   return (
     <BottomSheet
       isVisible={isVisible}
       title={t('links.add')}
       subtitle={t('links.from', { title: title || t('objects.untitled') })}
+      action={
+        isChoosingType
+          ? { label: t('members.addExisting'), onPress: viewModel.showSearch }
+          : undefined
+      }
       isTall
-      isScrollable={false}
+      isScrollable={isChoosingType}
       onClose={onClose}
-      onHidden={resetPicker}
+      onHidden={viewModel.handleHidden}
       footer={
         !isSearching && (
           <>
             <RelationChooser
               direction="outgoing"
-              isSingleRow={isHeightLimited}
+              isSingleRow={isHeightLimited || isChoosingType}
               value={form.selection}
               onChange={form.setSelection}
             />
             {form.error && <Notice tone="error" {...form.error} />}
-            <Button
-              label={t('links.add')}
-              disabled={target === null || !form.canSubmit}
-              isLoading={form.isSubmitting}
-              onPress={addLink}
-            />
+            {!isChoosingType && (
+              <Button
+                label={t('links.add')}
+                disabled={target === null || !form.canSubmit}
+                isLoading={form.isSubmitting}
+                onPress={viewModel.addLink}
+              />
+            )}
           </>
         )
       }
     >
-      <ObjectPickerList
-        indicator="radio"
-        excludedIds={[id]}
-        selectedIds={target ? [target.id] : []}
-        onPressObject={selectTarget}
-        onSearchTextChange={clearTarget}
-      />
+      {isChoosingType ? (
+        <TypeGrid
+          universeId={universeId}
+          onSelectType={viewModel.createTarget}
+        />
+      ) : (
+        <ObjectPickerList
+          indicator="radio"
+          excludedIds={[id]}
+          selectedIds={target ? [target.id] : []}
+          createAction={{
+            label: t('universes.newObject.title'),
+            onCreate: viewModel.showTypes,
+          }}
+          onPressObject={viewModel.selectTarget}
+          onSearchTextChange={viewModel.clearTarget}
+        />
+      )}
     </BottomSheet>
   );
 }

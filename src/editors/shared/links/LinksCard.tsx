@@ -26,6 +26,7 @@ export function LinksCard({
   object,
   ensureStored,
   onOpenObject,
+  onOpenNewObject,
   onLinkDeleted,
   hasBacklinksHeader = true,
 }: LinksCardProps): ReactElement {
@@ -85,6 +86,7 @@ export function LinksCard({
         object={object}
         ensureStored={ensureStored}
         isVisible={isPickerVisible}
+        onOpenNewObject={onOpenNewObject}
         onClose={() => setIsPickerVisible(false)}
       />
       <EditLinkSheet

@@ -1,4 +1,5 @@
 import type { Link, ObjectHeader } from '../../../models/records';
+import type { NewObjectParams } from '../../../navigation/types';
 
 /** The object whose relations are shown. It may not be stored yet. */
 export type PanelObject = Pick<
@@ -15,5 +16,6 @@ export interface LinksPanelProps {
 /** A page and a sheet respond to these differently. */
 export interface RelationHandlers {
   onOpenObject: (objectId: string) => void;
+  onOpenNewObject: (newObject: NewObjectParams) => void;
   onLinkDeleted: (link: Link) => void;
 }

@@ -1,25 +1,38 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useDeferredAction } from '../../../../components';
 import { useServices } from '../../../../hooks/useServices';
 import type { ObjectHeader } from '../../../../models/records';
-import type { LinksPanelProps } from '../types';
+import { validateLinkKind } from '../../../../services/links/linkWrites';
+import type { LinksPanelProps, RelationHandlers } from '../types';
 import { useLinkForm, type LinkForm } from './useLinkForm';
+
+export type LinkPickerInput = LinksPanelProps &
+  Pick<RelationHandlers, 'onOpenNewObject'>;
 
 interface LinkPickerViewModel {
   form: LinkForm;
   target: ObjectHeader | null;
   selectTarget: (target: ObjectHeader) => void;
   clearTarget: () => void;
-  resetPicker: () => void;
+  /** Whether the types for a new target replace the search. */
+  isChoosingType: boolean;
+  showTypes: (title: string) => void;
+  showSearch: () => void;
+  /** Opens the editor on a new target. The link is stored with it. */
+  createTarget: (typeId: string) => void;
   addLink: () => void;
+  handleHidden: () => void;
 }
 
 export function useLinkPickerViewModel(
-  { object, ensureStored }: LinksPanelProps,
+  { object, ensureStored, onOpenNewObject }: LinkPickerInput,
   onClose: () => void,
 ): LinkPickerViewModel {
   const { linkService } = useServices();
   const [target, setTarget] = useState<ObjectHeader | null>(null);
+  const [newTitle, setNewTitle] = useState<string>();
+  const { deferAction, runDeferredAction } = useDeferredAction();
   const form = useLinkForm({
     initialKind: 'reference',
     fromTitle: object.title,
@@ -37,9 +50,32 @@ export function useLinkPickerViewModel(
     form.clearError();
   }
 
-  function resetPicker(): void {
+  function handleHidden(): void {
     setTarget(null);
+    setNewTitle(undefined);
     form.resetForm();
+    runDeferredAction();
+  }
+
+  function showTypes(title: string): void {
+    Keyboard.dismiss();
+    clearTarget();
+    setNewTitle(title);
+  }
+
+  function createTarget(typeId: string): void {
+    form.submitForm(async () => {
+      const linkSource = {
+        fromId: object.id,
+        kind: validateLinkKind(form.kind),
+      };
+      const { universeId } = object;
+      await ensureStored();
+      deferAction(() =>
+        onOpenNewObject({ universeId, typeId, title: newTitle, linkSource }),
+      );
+      onClose();
+    });
   }
 
   function addLink(): void {
@@ -53,5 +89,16 @@ export function useLinkPickerViewModel(
     });
   }
 
-  return { form, target, selectTarget, clearTarget, resetPicker, addLink };
+  return {
+    form,
+    target,
+    selectTarget,
+    clearTarget,
+    isChoosingType: newTitle !== undefined,
+    showTypes,
+    showSearch: () => setNewTitle(undefined),
+    createTarget,
+    addLink,
+    handleHidden,
+  };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDeferredAction, useSubmission } from '../../../../components';
+import { useOpenNewObject } from '../../../../hooks/useOpenNewObject';
 import { useServices } from '../../../../hooks/useServices';
 import type { Link } from '../../../../models/records';
 import type { RelationHandlers } from '../types';
@@ -18,6 +19,7 @@ export function useRelationSheetViewModel(
   onOpenObject: RelationHandlers['onOpenObject'],
 ): RelationSheetViewModel {
   const { linkService } = useServices();
+  const openNewObject = useOpenNewObject();
   const { errorMessage, setErrorMessage, submitAction } = useSubmission();
   const [deletedLink, setDeletedLink] = useState<Link | null>(null);
   const { deferAction, runDeferredAction } = useDeferredAction();
@@ -46,6 +48,8 @@ export function useRelationSheetViewModel(
   return {
     handlers: {
       onOpenObject: objectId => closeThenRun(() => onOpenObject(objectId)),
+      onOpenNewObject: newObject =>
+        closeThenRun(() => openNewObject(newObject)),
       onLinkDeleted: setUndoTarget,
     },
     deletedLink,
