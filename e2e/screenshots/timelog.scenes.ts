@@ -1,4 +1,4 @@
-import { openSample } from '../support/containers';
+import { openSample, tapButtons } from '../support/containers';
 import { pickDate, submitSheet } from '../support/itemForm';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';
@@ -50,4 +50,14 @@ defineScene('totals and sessions', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: '1 timelog' }).tap();
   await page.getByText('1 timelog in Studio').waitFor();
   await captureScreen('list', RUNNING);
+});
+
+defineScene('all timelogs', async ({ app, page, captureScreen }) => {
+  await app.loadSampleData();
+  await tapButtons(page, 'Studio', '1 timelog', 'This month');
+  await page.getByRole('heading', { name: 'By timelog' }).waitFor();
+  await captureScreen('all-timelogs');
+
+  await tapButtons(page, 'Previous month', 'Previous month');
+  await captureScreen('all-timelogs-empty');
 });

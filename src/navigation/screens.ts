@@ -20,6 +20,7 @@ import { SignInLinkScreen } from '../screens/SignIn/SignInLinkScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { TemplatePreviewScreen } from '../screens/Templates/TemplatePreviewScreen';
 import { TemplatesScreen } from '../screens/Templates/TemplatesScreen';
+import { TimelogTotalsScreen } from '../screens/TimelogTotals/TimelogTotalsScreen';
 import { TrashScreen } from '../screens/Trash/TrashScreen';
 import { TutorialPlayerScreen } from '../screens/TutorialPlayer/TutorialPlayerScreen';
 import { TutorialsScreen } from '../screens/Tutorials/TutorialsScreen';
@@ -67,6 +68,7 @@ export const screens: ScreenRegistry = {
   SignInLink: { getComponent: () => SignInLinkScreen },
   TemplatePreview: { getComponent: () => TemplatePreviewScreen },
   Templates: { getComponent: () => TemplatesScreen },
+  TimelogTotals: { getComponent: () => TimelogTotalsScreen },
   Trash: { getComponent: () => TrashScreen },
   TutorialPlayer: {
     getComponent: () => TutorialPlayerScreen,

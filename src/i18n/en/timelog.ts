@@ -33,6 +33,11 @@ export const timelog = {
     month: 'Next month',
     range: 'Next range',
   },
+  combined: {
+    title: 'All timelogs',
+    thisMonth: 'This month',
+    byTimelog: 'By timelog',
+  },
   thisWeek: 'This week',
   firstDay: 'From',
   lastDay: 'To',

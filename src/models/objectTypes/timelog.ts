@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatClockDuration } from '../durations';
-import type { BodySummary } from '../records';
+import type { BodySummary, DataObject } from '../records';
 import { formatListDate, formatListItem } from './markdownList';
 import type { DateMapper, ObjectTypeDefinition } from './ObjectTypeDefinition';
 
@@ -22,6 +22,8 @@ export type TimelogSession = z.infer<typeof timelogSessionSchema>;
 export interface TimelogBody {
   sessions: TimelogSession[];
 }
+
+export type Timelog = DataObject<TimelogBody>;
 
 export function isOpenSession(session: TimelogSession): boolean {
   return session.end === undefined;

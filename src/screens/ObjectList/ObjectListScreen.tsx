@@ -12,6 +12,7 @@ import {
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenParamList, ScreenProps } from '../../navigation/types';
 import { EmptyList } from './components/EmptyList';
+import { MonthTotalRow } from './components/MonthTotalRow';
 import { SortBar } from './components/SortBar';
 import { useObjectListViewModel } from './viewmodel/useObjectListViewModel';
 
@@ -49,12 +50,17 @@ function ObjectList({
               <RowList
                 items={items}
                 header={
-                  <SortBar
-                    countLabel={viewModel.countLabel}
-                    universeName={universeName}
-                    sort={viewModel.sort}
-                    onSelectKey={viewModel.selectSortKey}
-                  />
+                  <>
+                    {typeId === 'timelog' && (
+                      <MonthTotalRow universeId={universeId} />
+                    )}
+                    <SortBar
+                      countLabel={viewModel.countLabel}
+                      universeName={universeName}
+                      sort={viewModel.sort}
+                      onSelectKey={viewModel.selectSortKey}
+                    />
+                  </>
                 }
                 renderRow={object => (
                   <ObjectRow

@@ -1,4 +1,4 @@
-import type { TimelogBody } from '../../models/objectTypes/timelog';
+import type { Timelog, TimelogBody } from '../../models/objectTypes/timelog';
 import type { ObjectHeader } from '../../models/records';
 import { TimelogRepository } from '../../repositories/TimelogRepository';
 import type { DataStore } from '../objects/DataStore';
@@ -11,6 +11,13 @@ export class TimelogService {
 
   constructor(dataStore: DataStore) {
     this.dataStore = dataStore;
+  }
+
+  /** With their sessions, in title order. */
+  listTimelogs(universeId: string): Promise<Timelog[]> {
+    return this.dataStore.runRead(sql =>
+      new TimelogRepository(sql).listTimelogs(universeId),
+    );
   }
 
   listRunningTimelogs(universeId: string): Promise<ObjectHeader[]> {

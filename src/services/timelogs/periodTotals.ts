@@ -3,6 +3,7 @@ import { getLocalDay } from '../../models/dates';
 import { MILLISECONDS_PER_HOUR } from '../../models/durations';
 import {
   sortNewestFirst,
+  type Timelog,
   type TimelogBody,
   type TimelogSession,
 } from '../../models/objectTypes/timelog';
@@ -35,6 +36,10 @@ export interface PeriodTotals {
   dailyAverageMs: number;
   bucketUnit: BucketUnit;
   buckets: Bucket[];
+}
+
+export interface TimelogTotal extends Pick<Timelog, 'id' | 'title'> {
+  durationMs: number;
 }
 
 /** Counts only the part of each session that lies in `interval`. */
@@ -96,4 +101,31 @@ export function computePeriodTotals(
       durationMs: sumDurationWithin(sessions, part, now),
     })),
   };
+}
+
+/** Sessions of different timelogs that overlap each count in full. */
+export function computeCombinedTotals(
+  timelogs: readonly Timelog[],
+  period: Period,
+  now: number,
+): PeriodTotals {
+  const sessions = timelogs.flatMap(timelog => timelog.body.sessions);
+  return computePeriodTotals({ sessions }, period, now);
+}
+
+/** Longest first, without the timelogs that have no time in `period`. */
+export function listTimelogTotals(
+  timelogs: readonly Timelog[],
+  period: Period,
+  now: number,
+): TimelogTotal[] {
+  const interval = getPeriodInterval(period);
+  return timelogs
+    .map(({ id, title, body }) => ({
+      id,
+      title,
+      durationMs: sumDurationWithin(body.sessions, interval, now),
+    }))
+    .filter(total => total.durationMs > 0)
+    .sort((left, right) => right.durationMs - left.durationMs);
 }

@@ -29,7 +29,7 @@ function buildPeriod(
   return { unit, firstDay, lastDay: addDays(firstDay, dayCount - 1) };
 }
 
-function createMonthPeriod(day: string): Period {
+export function createMonthPeriod(day: string): Period {
   return { unit: 'month', ...getMonthRange(getMonthIndex(day)) };
 }
 

@@ -18,10 +18,13 @@ export interface PeriodSelection {
   revealDay: (day: string) => void;
 }
 
-export function usePeriodSelection(today: string): PeriodSelection {
+export function usePeriodSelection(
+  today: string,
+  initialUnit: PeriodUnit,
+): PeriodSelection {
   const firstDayOfWeek = useFirstDayOfWeek();
   const [period, setPeriod] = useState(() =>
-    createPeriod('week', today, firstDayOfWeek),
+    createPeriod(initialUnit, today, firstDayOfWeek),
   );
   const isPast = period.lastDay < today;
 

@@ -51,7 +51,7 @@ export function useTimelogViewModel({
   // The totals change when the minutes of the running clock do.
   const now = useNow(MILLISECONDS_PER_MINUTE, runningSince);
   const today = getLocalDay(now);
-  const selection = usePeriodSelection(today);
+  const selection = usePeriodSelection(today, 'week');
   const { period } = selection;
   const totals = useMemo(
     () => computePeriodTotals(body, period, now),

@@ -1,0 +1,38 @@
+import { act, screen } from '@testing-library/react-native';
+import { createTimelogContext } from '../../services/timelogs/createTimelogContext';
+import { findButton, pressButtons } from '../../support/buttons';
+import { renderScreen } from '../../support/renderApp';
+
+async function renderTimelogList() {
+  const context = await createTimelogContext();
+  await renderScreen(context, 'ObjectList', {
+    universeId: context.universe.id,
+    typeId: 'timelog',
+  });
+  return context;
+}
+
+test("the list's month total follows a new session", async () => {
+  const { createTimelog } = await renderTimelogList();
+  await findButton(/^This month.*4\sh$/);
+
+  await act(() => createTimelog('Site', -1, 0));
+
+  expect(await findButton(/^This month.*5\sh$/)).toBeOnTheScreen();
+});
+
+test("shows each timelog's share of this month", async () => {
+  await renderTimelogList();
+
+  await pressButtons(/^This month/);
+
+  expect(await findButton(/^Menu 75% 3\sh/)).toBeOnTheScreen();
+});
+
+test('says that a period has no sessions', async () => {
+  await renderTimelogList();
+
+  await pressButtons(/^This month/, 'Previous month', 'Previous month');
+
+  expect(screen.getByText('No sessions in this period.')).toBeOnTheScreen();
+});
