@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createSyncContext } from '../../support/createSyncContext';
-import { pressButton } from '../../support/buttons';
+import { findButton, pressButton } from '../../support/buttons';
 import { renderApp, renderScreen } from '../../support/renderApp';
 
 /** The phone's title, "Phone title", loses to the tablet's. */
@@ -59,5 +59,48 @@ test('restores an edit that lost to a deletion', async () => {
   expect(await phone.objectService.findObject(note.id)).toMatchObject({
     title: 'Phone title',
     deletedAt: null,
+  });
+});
+
+describe('in the editor', () => {
+  test.each([
+    ['phone', 'A newer edit replaced yours'],
+    ['tablet', 'An edit from another device was replaced'],
+  ] as const)('the %s shows %j', async (deviceName, expected) => {
+    const context = await createConflictContext();
+
+    await renderScreen(context[deviceName], 'ObjectEditor', {
+      objectId: context.note.id,
+    });
+
+    expect(await screen.findByText(expected)).toBeVisible();
+  });
+
+  test('another object shows no notice', async () => {
+    const { phone, note } = await createConflictContext();
+    const task = await phone.objectService.createObject({
+      universeId: note.universeId,
+      typeId: 'task',
+      title: 'Pack',
+    });
+    const { openScreen } = await renderApp(phone);
+    await findButton('Sync status: 1 conflict');
+
+    await openScreen('ObjectEditor', { objectId: task.id });
+
+    await screen.findByDisplayValue('Pack');
+    expect(screen.queryByText('Compare versions')).toBeNull();
+  });
+
+  test('comparing opens the losing version and removes the notice', async () => {
+    const { phone, note } = await createConflictContext();
+    await renderScreen(phone, 'ObjectEditor', { objectId: note.id });
+
+    await pressButton('Compare versions');
+
+    expect(await screen.findByText(/Phone title/)).toBeOnTheScreen();
+    expect(
+      screen.queryByText('Compare versions', { includeHiddenElements: true }),
+    ).toBeNull();
   });
 });

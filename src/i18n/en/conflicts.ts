@@ -12,6 +12,13 @@ export const conflicts = {
   summary: 'edited before syncing',
   explanation:
     'The newer edit was kept. This one is saved here in case you want it back.',
+  notice: {
+    thisDevice: 'A newer edit replaced yours',
+    otherDevice: 'An edit from another device was replaced',
+    message:
+      'Two devices changed this before syncing. Both versions are saved.',
+    compare: 'Compare versions',
+  },
   restore: {
     title: 'Restore “{{title, abbreviated}}”?',
     replaceMessage:

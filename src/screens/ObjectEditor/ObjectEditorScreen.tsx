@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { EditorHeader } from './components/EditorHeader';
 import { EditorMenu } from './components/EditorMenu';
 import { EditorPlaceholder } from './components/EditorPlaceholder';
+import { HistorySheet } from './components/HistorySheet';
 import { ReadOnlyObject } from './components/ReadOnlyObject';
 import {
   useObjectEditorViewModel,
@@ -20,7 +21,7 @@ function EditorContent({
 }: {
   viewModel: ObjectEditorViewModel;
 }): ReactElement {
-  const { session } = viewModel;
+  const { session, history } = viewModel;
   const { object } = viewModel.state;
   const [editorAction, setEditorAction] = useState<SheetAction | null>(null);
   const header = <EditorHeader viewModel={viewModel} />;
@@ -53,8 +54,15 @@ function EditorContent({
         session={session}
         editorAction={editorAction}
         canRedo={viewModel.state.canRedo}
-        initialConflictId={viewModel.initialConflictId}
+        onOpenHistory={history.openSheet}
         onClose={viewModel.closeMenu}
+      />
+      <HistorySheet
+        isVisible={history.isVisible}
+        initialConflictId={history.conflictId}
+        object={object}
+        session={session}
+        onClose={history.closeSheet}
       />
     </EditorHeaderContext>
   );

@@ -13,6 +13,7 @@ export function EditorHeader({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { state, type, errorMessage } = viewModel;
+  const { unseenConflict, openConflict } = viewModel.history;
   const isEditable = state.object?.deletedAt === null && !viewModel.isReadOnly;
   const actions: IconAction[] = [
     {
@@ -44,6 +45,22 @@ export function EditorHeader({
           action={{
             label: t('common.retry'),
             onPress: viewModel.retryOperation,
+          }}
+          style={styles.notice}
+        />
+      )}
+      {isEditable && unseenConflict && (
+        <Notice
+          tone="warning"
+          title={t(
+            unseenConflict.isFromThisDevice
+              ? 'conflicts.notice.thisDevice'
+              : 'conflicts.notice.otherDevice',
+          )}
+          message={t('conflicts.notice.message')}
+          action={{
+            label: t('conflicts.notice.compare'),
+            onPress: () => openConflict(unseenConflict.id),
           }}
           style={styles.notice}
         />

@@ -7,7 +7,6 @@ import {
   useEditorMenuViewModel,
   type EditorMenuInput,
 } from '../viewmodel/useEditorMenuViewModel';
-import { HistorySheet } from './HistorySheet';
 
 interface EditorMenuProps extends EditorMenuInput {
   isVisible: boolean;
@@ -20,7 +19,7 @@ export function EditorMenu({
   ...input
 }: EditorMenuProps): ReactElement {
   const { t } = useTranslation();
-  const { object, session } = input;
+  const { object } = input;
   const { actions, visibleSheet, closeSheet, moveObject } =
     useEditorMenuViewModel(input);
   // A move to a full universe opens Upgrade, so it waits until the picker has hidden.
@@ -46,13 +45,6 @@ export function EditorMenu({
         isVisible={visibleSheet === 'export'}
         subject={{ kind: 'object', objectId: object.id }}
         subtitle={object.title || t('objects.untitled')}
-        onClose={closeSheet}
-      />
-      <HistorySheet
-        isVisible={visibleSheet === 'history'}
-        initialConflictId={input.initialConflictId}
-        object={object}
-        session={session}
         onClose={closeSheet}
       />
     </>

@@ -18,11 +18,10 @@ export interface EditorMenuInput {
   /** The action that the type's editor adds with `useMenuAction`. */
   editorAction: SheetAction | null;
   canRedo: boolean;
-  /** Opens History at once, with this conflict expanded. */
-  initialConflictId?: string;
+  onOpenHistory: () => void;
 }
 
-type MenuSheet = 'move' | 'history' | 'export' | null;
+type MenuSheet = 'move' | 'export' | null;
 
 interface EditorMenuViewModel {
   actions: SheetAction[];
@@ -36,7 +35,7 @@ export function useEditorMenuViewModel({
   session,
   editorAction,
   canRedo,
-  initialConflictId,
+  onOpenHistory,
 }: EditorMenuInput): EditorMenuViewModel {
   const { t } = useTranslation();
   const { objectTransferService } = useServices();
@@ -45,9 +44,7 @@ export function useEditorMenuViewModel({
   const { data: universes = [] } = useListUniversesQuery();
   const runAction = useActionRunner();
   const deleteObject = useDeleteObject();
-  const [visibleSheet, setVisibleSheet] = useState<MenuSheet>(
-    initialConflictId === undefined ? null : 'history',
-  );
+  const [visibleSheet, setVisibleSheet] = useState<MenuSheet>(null);
   const hasOtherUniverse = universes.length > 1;
 
   function togglePinned(): void {
@@ -132,7 +129,7 @@ export function useEditorMenuViewModel({
       {
         icon: 'history',
         label: t('history.title'),
-        onPress: () => setVisibleSheet('history'),
+        onPress: onOpenHistory,
       },
       {
         icon: 'tray-arrow-up',

@@ -17,6 +17,7 @@ import type {
 import { describeError } from '../../../store/describeError';
 import { useIsRecordUnsupportedQuery } from '../../../store/syncApi';
 import { useEditingSession } from './useEditingSession';
+import { useHistorySheet, type HistorySheetState } from './useHistorySheet';
 import {
   useLeaveGuard,
   type LeaveGuard,
@@ -30,7 +31,7 @@ export interface ObjectEditorViewModel {
   leaveGuard: LeaveGuard;
   /** A newer app wrote the object's latest version. Unsaved text keeps the editor open. */
   isReadOnly: boolean;
-  initialConflictId: string | undefined;
+  history: HistorySheetState;
   isMenuVisible: boolean;
   openMenu: () => void;
   closeMenu: () => void;
@@ -53,6 +54,7 @@ export function useObjectEditorViewModel(
   const { data: isUnsupported = false } = useIsRecordUnsupportedQuery(
     state.object?.id ?? skipToken,
   );
+  const history = useHistorySheet(state.object?.id, target.conflictId);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const error = useMemo(
     () => (state.error === null ? undefined : describeError(state.error)),
@@ -66,7 +68,7 @@ export function useObjectEditorViewModel(
     errorMessage: error && t(error.messageKey, error.messageValues),
     leaveGuard,
     isReadOnly: isUnsupported && !state.isDirty,
-    initialConflictId: target.conflictId,
+    history,
     isMenuVisible,
     openMenu: () => {
       Keyboard.dismiss();
