@@ -45,6 +45,20 @@ test('an edit made while its record is in flight is pushed too', async () => {
   expect(await tablet.findTitle(note.id)).toBe('Second');
 });
 
+test('reports no progress for an edit made while a page is in flight', async () => {
+  const { phone, note } = await createSyncContext();
+  await phone.renameObject(note.id, 'First');
+  phone.interceptNextResponse(() => phone.renameObject(note.id, 'Second'));
+  const progressValues = new Set();
+  phone.syncService.subscribeToStatus(({ progress }) =>
+    progressValues.add(progress),
+  );
+
+  await phone.syncNow();
+
+  expect([...progressValues]).toEqual([null]);
+});
+
 test('reports progress after each page of a large sync', async () => {
   const { account, phone, tablet } = await createSyncContext();
   await phone.createUniverse('A');

@@ -31,6 +31,8 @@ import {
 } from './SyncTransport';
 
 const MAX_PAGE_SIZE = 500;
+/** Typing while a page is in flight leaves fewer pending records than this. */
+const MIN_BACKLOG_SIZE = 10;
 
 export interface SyncEngineDependencies {
   assetService: AssetService;
@@ -39,8 +41,14 @@ export interface SyncEngineDependencies {
   editingService: EditingService;
 }
 
-export interface PageResult extends SyncProgress {
+interface RemainingWork {
+  /** Whether there is more to push or pull. */
   hasMore: boolean;
+  /** Whether enough remains to report progress. */
+  hasBacklog: boolean;
+}
+
+export interface PageResult extends SyncProgress, RemainingWork {
   /** Whether there may be new images to upload or download. */
   hasAssets: boolean;
 }
@@ -81,7 +89,7 @@ export class SyncEngine {
       await this.dependencies.editingService.flushPendingWrites();
     }
 
-    const hasMore = await this.runWrite(async transaction => {
+    const remainingWork = await this.runWrite(async transaction => {
       await storePushResults(transaction, pushedRecords, reasonsByRejectedId);
       await applyPulledRecords(transaction, pulledRecords);
       await replaceUploads(transaction, uploadKeys);
@@ -93,7 +101,7 @@ export class SyncEngine {
       pulledRecords.some(({ assetKeys = [] }) => assetKeys.length > 0);
     this.missingAssetKeys = page.missingAssetKeys;
     return {
-      hasMore,
+      ...remainingWork,
       uploadedCount: pushedRecords.length,
       downloadedCount: pulledRecords.length,
       hasAssets,
@@ -190,11 +198,10 @@ export class SyncEngine {
   }
 }
 
-/** Returns whether there is more to push or pull. */
 async function storePageState(
   transaction: WriteTransaction,
   page: SyncPage,
-): Promise<boolean> {
+): Promise<RemainingWork> {
   const { sql, currentTime } = transaction;
   await transaction.savePreference(syncCursorPreference, page.cursor);
   if (page.entitlement !== undefined) {
@@ -202,10 +209,13 @@ async function storePageState(
   }
   const pendingRevisions = await new RevisionRepository(
     sql,
-  ).listPendingRevisions(1);
+  ).listPendingRevisions(MIN_BACKLOG_SIZE);
   const hasMore = page.hasMore || pendingRevisions.length > 0;
   if (!hasMore) {
     await transaction.savePreference(lastSyncedAtPreference, currentTime);
   }
-  return hasMore;
+  return {
+    hasMore,
+    hasBacklog: page.hasMore || pendingRevisions.length >= MIN_BACKLOG_SIZE,
+  };
 }

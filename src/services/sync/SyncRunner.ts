@@ -129,7 +129,7 @@ export class SyncRunner {
         uploadedCount: progress.uploadedCount + page.uploadedCount,
         downloadedCount: progress.downloadedCount + page.downloadedCount,
       };
-      if (hasMore) {
+      if (page.hasBacklog) {
         await this.updateState({ progress, recordError: null });
       }
     }
