@@ -8,8 +8,8 @@ import {
 } from 'react-native';
 
 /** What `forwardRef` returns, which is how react-native-web defines `Text` and `TextInput`. */
-interface ForwardRefComponent {
-  render(props: TextProps, ref: Ref<unknown>): ReactNode;
+export interface ForwardRefComponent<Props = TextProps> {
+  render(props: Props, ref: Ref<unknown>): ReactNode;
 }
 
 /**

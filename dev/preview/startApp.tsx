@@ -10,6 +10,7 @@ import {
 import { createBrowserPlatform } from '../browser/createBrowserPlatform';
 import { emulateFontScale } from '../browser/emulateFontScale';
 import { emulateNativeDragGestures } from '../browser/emulateNativeDragGestures';
+import { emulateSubmitBehavior } from '../browser/emulateSubmitBehavior';
 import { suppressClicksOnNewModals } from '../browser/suppressClicksOnNewModals';
 import { createPageRoot } from './createPageRoot';
 import { createPreviewHandle } from './createPreviewHandle';
@@ -41,6 +42,7 @@ export async function startApp(): Promise<void> {
     emulateFontScale(window.previewFontScale);
   }
   emulateNativeDragGestures();
+  emulateSubmitBehavior();
   suppressClicksOnNewModals();
   root.render(<App platform={platform} loadServices={loadServices} />);
 }
