@@ -171,3 +171,13 @@ describe('a currency cell of an opened row', () => {
     expect(input).toHaveDisplayValue('1920');
   });
 });
+
+test('asks for the options of a new select column', async () => {
+  const { user } = await renderTable();
+  await user.press(screen.getAllByLabelText('Add column')[0]);
+  await user.press(await screen.findByRole('radio', { name: 'Select' }));
+
+  await user.press(screen.getByRole('button', { name: 'Add' }));
+
+  expect(await screen.findByLabelText('New option')).toBeOnTheScreen();
+});

@@ -1,6 +1,10 @@
 import { isDateText } from '../../models/dates';
 import { isEmptyValue, type FieldKind } from '../../models/fields';
-import { TOTAL_KINDS, type TotalKind } from '../../models/objectTypes/table';
+import {
+  TOTAL_KINDS,
+  type TableColumn,
+  type TotalKind,
+} from '../../models/objectTypes/table';
 import { sumNumbers } from '../formulas/operators';
 import {
   createNumberValue,
@@ -16,6 +20,15 @@ export function listTotalKinds(valueKind: FieldKind): readonly TotalKind[] {
   return valueKind === 'date'
     ? ['none', 'min', 'max', 'count']
     : ['none', 'count'];
+}
+
+/** A formula can return text or a date, so it is summed only when formatted as money. */
+export function getDefaultTotal({
+  kind,
+  format,
+}: Pick<TableColumn, 'kind' | 'format'>): TotalKind {
+  const isAmount = kind === 'formula' && format.style === 'currency';
+  return kind === 'number' || isAmount ? 'sum' : 'none';
 }
 
 function findExtreme(

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import {
   BottomSheet,
   Button,
@@ -30,13 +30,21 @@ export function ColumnSheet({ viewModel }: TableViewProps): ReactElement {
   const form = useColumnForm(viewModel);
   const { draft, isNew, updateDraft } = form;
   const { deferAction, runDeferredAction } = useDeferredAction();
+  const nameInputRef = useRef<TextInput>(null);
+
+  function focusNameIfNew(): void {
+    if (isNew) {
+      nameInputRef.current?.focus();
+    }
+  }
 
   return (
     <BottomSheet
       isVisible={isNew || viewModel.visibleModal === 'editColumn'}
       title={t(isNew ? 'table.column.new' : 'table.column.edit')}
       onClose={form.requestClose}
-      onHidden={form.resetForm}
+      onShown={focusNameIfNew}
+      onHidden={form.handleHidden}
       footer={
         <>
           {form.errorMessage && (
@@ -52,6 +60,7 @@ export function ColumnSheet({ viewModel }: TableViewProps): ReactElement {
     >
       <View style={styles.form}>
         <TextField
+          ref={nameInputRef}
           label={t('table.column.name')}
           placeholder={form.defaultLabel}
           enterKeyHint="done"

@@ -10,6 +10,7 @@ import {
   updateColumn,
   type ColumnSettings,
 } from '../../../services/tables/columnWrites';
+import { getDefaultTotal } from '../../../services/tables/totals';
 import type { TableModal, TableState } from './useTableState';
 
 /** An action without a column id applies to the selected column. */
@@ -42,7 +43,7 @@ export function createColumnActions({
     },
     addColumn: settings =>
       saveChange(async ({ transaction, tableId }) => {
-        const total = settings.kind === 'number' ? 'sum' : 'none';
+        const total = getDefaultTotal(settings);
         selectColumn(
           await addColumn(transaction, tableId, { ...settings, total }),
         );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSubmission } from '../../../components';
+import { useDeferredAction, useSubmission } from '../../../components';
 import { usePlatform } from '../../../hooks/usePlatform';
 import {
   buildColumn,
@@ -27,7 +27,8 @@ interface ColumnForm {
   /** Asks first when there is typed text. */
   requestClose: () => void;
   cancelDiscard: () => void;
-  resetForm: () => void;
+  /** Resets the form, and opens the options of a select column that was just added. */
+  handleHidden: () => void;
 }
 
 export function useColumnForm(viewModel: TableViewModel): ColumnForm {
@@ -36,6 +37,7 @@ export function useColumnForm(viewModel: TableViewModel): ColumnForm {
   const { deviceLocale } = usePlatform();
   const { errorMessage, isSubmitting, setErrorMessage, submitAction } =
     useSubmission();
+  const { deferAction, runDeferredAction } = useDeferredAction();
   const [edits, setEdits] = useState<Partial<ColumnSettings>>({});
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isNew = viewModel.visibleModal === 'newColumn';
@@ -69,6 +71,9 @@ export function useColumnForm(viewModel: TableViewModel): ColumnForm {
           ? format
           : { ...format, currency: column.format.currency },
       });
+      if (isNew && kind === 'select') {
+        deferAction(() => viewModel.showModal('options'));
+      }
       closeModal();
     });
   }
@@ -90,9 +95,10 @@ export function useColumnForm(viewModel: TableViewModel): ColumnForm {
         ? closeModal()
         : setIsConfirmingDiscard(true),
     cancelDiscard: () => setIsConfirmingDiscard(false),
-    resetForm: () => {
+    handleHidden: () => {
       setEdits({});
       setErrorMessage(undefined);
+      runDeferredAction();
     },
   };
 }

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import {
   BottomSheet,
   Button,
@@ -36,6 +36,7 @@ export function SelectOptionsSheet({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { errorMessage, setErrorMessage, submitAction } = useSubmission();
+  const inputRef = useRef<TextInput>(null);
   const [newOption, setNewOption] = useState('');
   // Empty while no option is being renamed.
   const [renamedOption, setRenamedOption] = useState('');
@@ -64,6 +65,12 @@ export function SelectOptionsSheet({
       await addOption();
       onClose();
     });
+  }
+
+  function focusIfEmpty(): void {
+    if (options.length === 0) {
+      inputRef.current?.focus();
+    }
   }
 
   function renderOption({
@@ -113,9 +120,11 @@ export function SelectOptionsSheet({
           : 'typeEditor.options.hint',
       )}
       onClose={closeSheet}
+      onShown={focusIfEmpty}
       footer={
         <>
           <TextField
+            ref={inputRef}
             label={t('typeEditor.options.new')}
             value={newOption}
             error={errorMessage}
