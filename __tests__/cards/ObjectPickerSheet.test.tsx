@@ -109,3 +109,14 @@ test('passes the search text to the create action', async () => {
 
   await waitFor(() => expect(onCreate).toHaveBeenCalledWith('Call Mia'));
 });
+
+test('shows the date of an event', async () => {
+  const context = await createPickerContext();
+  await context.createObject('event', 'Lecture', {
+    fields: { start: '2027-03-12', end: '2027-03-12' },
+  });
+
+  await renderPicker(context);
+
+  expect(await screen.findByText('Event · Studio · 12 Mar')).toBeOnTheScreen();
+});

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Checkbox, HighlightedText, ListRow, Radio } from '../../components';
 import { useObjectTypes } from '../../hooks/useObjectTypes';
 import { joinDetails } from '../joinDetails';
+import { getRowDefinition } from '../rows';
 import { TypeTile } from '../TypeTile';
+import { useObjectSummary } from '../useObjectSummary';
 import type { PickerOption } from './useObjectPickerViewModel';
 
 export type SelectionIndicator = 'none' | 'radio' | 'checkbox';
@@ -25,7 +27,12 @@ export function ObjectPickerRow({
   const { getType } = useObjectTypes();
   const { object, titleRanges, universeName } = option;
   const title = object.title || t('objects.untitled');
-  const subtitle = joinDetails([getType(object.typeId).name, universeName]);
+  const summary = useObjectSummary(object);
+  const subtitle = joinDetails([
+    getType(object.typeId).name,
+    universeName,
+    getRowDefinition(object.typeId).hasRepeatedTitles ? summary : undefined,
+  ]);
   const isRadio = indicator === 'radio';
 
   return (

@@ -21,6 +21,8 @@ export interface RowDefinition {
   formatSummary(object: ObjectHeader, context: SummaryContext): string;
   /** Puts the summary last, so that truncation does not hide the other details. */
   hasLongSummary?: boolean;
+  /** Many objects of the type share a title, so a picker adds the summary. */
+  hasRepeatedTitles?: boolean;
   /** Returns a calendar day or an instant. */
   getDueDate?(object: ObjectHeader): string | null;
   /** Define this when the user can tick the object off. */

@@ -4,6 +4,7 @@ import { joinDetails } from '../joinDetails';
 import type { RowDefinition } from './RowDefinition';
 
 export const eventRow: RowDefinition = {
+  hasRepeatedTitles: true,
   formatSummary: ({ fields }, { t, formatFieldValue }) => {
     const range = getEventRange(fields);
     const start = formatFieldValue(range?.start ?? null);
