@@ -31,7 +31,8 @@ export type TabStackParamList = {
   Tutorials: undefined;
   Conflicts: undefined;
   Rejections: undefined;
-  Import: undefined;
+  /** `universeId` is the initial destination. */
+  Import: { universeId: string } | undefined;
   Export: undefined;
   Restore: undefined;
 };

@@ -4,7 +4,7 @@ import {
   MemoryDocumentPicker,
 } from '../../../dev/node/MemoryDocumentPicker';
 import type { PickedDocument } from '../../../src/platform/DocumentPicker';
-import { pressButton } from '../../support/buttons';
+import { pressButton, pressButtons } from '../../support/buttons';
 import { createTestContext } from '../../support/createTestContext';
 import { createNoteFiles, createZipDocument } from '../../support/importFiles';
 import { renderScreen } from '../../support/renderApp';
@@ -130,4 +130,22 @@ test('previews the table below the chosen header row', async () => {
   expect(
     await screen.findByRole('button', { name: 'Glaze, Text' }),
   ).toBeVisible();
+});
+
+test("a universe's menu imports into that universe", async () => {
+  const documentPicker = new MemoryDocumentPicker();
+  documentPicker.enqueueSelection([createMemoryDocument('A.md', '')]);
+  const context = await createTestContext({ platform: { documentPicker } });
+  await renderScreen(context, 'UniverseHome', {
+    universeId: context.universe.id,
+  });
+
+  await pressButtons(
+    'More actions',
+    'Import files',
+    'Choose files',
+    'Import 1 note',
+  );
+
+  expect(await screen.findByText('1 note is now in “Studio”.')).toBeVisible();
 });

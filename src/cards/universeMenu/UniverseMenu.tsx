@@ -6,6 +6,7 @@ import {
   OperationProgress,
   PromptDialog,
 } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { UniverseSummary } from '../../models/universes';
 import { ExportSheet } from '../export/ExportSheet';
 import { DeleteUniverseDialog } from './DeleteUniverseDialog';
@@ -24,6 +25,7 @@ export function UniverseMenu({
   onClose,
 }: UniverseMenuProps): ReactElement {
   const { t } = useTranslation();
+  const { openScreen } = useAppNavigation();
   const [visibleDialog, setVisibleDialog] = useState<
     'rename' | 'export' | 'delete' | null
   >(null);
@@ -46,6 +48,11 @@ export function UniverseMenu({
             icon: 'content-copy',
             label: t('common.duplicate'),
             onPress: duplicateUniverse,
+          },
+          {
+            icon: 'tray-arrow-down',
+            label: t('fileImport.universeAction'),
+            onPress: () => openScreen('Import', { universeId: universe.id }),
           },
           {
             icon: 'tray-arrow-up',

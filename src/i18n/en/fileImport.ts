@@ -1,5 +1,6 @@
 export const fileImport = {
   title: 'Import',
+  universeAction: 'Import files',
   intro: {
     title: 'Bring your data with you',
     message:

@@ -7,14 +7,15 @@ import {
   ScreenHeader,
   useStyles,
 } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
 import { ImportContent } from './components/ImportContent';
 import { createStyles } from './styles/ImportScreen.styles';
 import { useImportViewModel } from './viewmodel/useImportViewModel';
 
-export function ImportScreen(): ReactElement {
+function ImportFlow({ universeId }: { universeId?: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const viewModel = useImportViewModel();
+  const viewModel = useImportViewModel(universeId);
   const { progress, errorMessage, primaryAction, goBack } = viewModel;
 
   return (
@@ -33,4 +34,11 @@ export function ImportScreen(): ReactElement {
       <ImportContent viewModel={viewModel} />
     </Screen>
   );
+}
+
+/** Navigation reuses the screen with new params. The key discards the previous destination. */
+export function ImportScreen({
+  route: { params },
+}: ScreenProps<'Import'>): ReactElement {
+  return <ImportFlow key={params?.universeId} {...params} />;
 }

@@ -21,9 +21,13 @@ export interface DestinationForm {
   validateDestination: () => ImportDestination | null;
 }
 
-export function useDestinationForm(): DestinationForm {
+export function useDestinationForm(
+  initialUniverseId: string | undefined,
+): DestinationForm {
   const { data: universes } = useListUniversesQuery();
-  const [option, selectOption] = useState(NEW_UNIVERSE_OPTION);
+  const [option, selectOption] = useState(
+    initialUniverseId ?? NEW_UNIVERSE_OPTION,
+  );
   const [name, setName] = useState('');
   const [nameError, setNameError] = useState<string>();
   const [isPickerVisible, setIsPickerVisible] = useState(false);

@@ -44,14 +44,16 @@ async function deleteCopies(
   await Promise.allSettled(documents.map(document => document.deleteCopy()));
 }
 
-export function useImportViewModel(): ImportViewModel {
+export function useImportViewModel(
+  initialUniverseId: string | undefined,
+): ImportViewModel {
   const { t } = useTranslation();
   const { documentPicker } = usePlatform();
   const { importService } = useServices();
   const { openScreen, goBack } = useAppNavigation();
   const { progress, errorMessage, setErrorMessage, startOperation } =
     useInlineOperation();
-  const destinationForm = useDestinationForm();
+  const destinationForm = useDestinationForm(initialUniverseId);
   const [step, setStep] = useState<ImportStep>({ name: 'intro' });
   const tableChoices = useTableChoices({
     onReplace: replaceTable,
