@@ -17,6 +17,7 @@ function getQueryTags(): Tag[] {
 
 export const {
   useCountQueryResultsQuery,
+  useListExampleQueriesQuery,
   useListQueryResultsInfiniteQuery,
   useListQuerySuggestionsQuery,
   useListSavedQueriesQuery,
@@ -39,6 +40,12 @@ export const {
     listQuerySuggestions: defineQuery(build, {
       read: ({ queryService }, request: SuggestionRequest) =>
         queryService.listSuggestions(request),
+      getTags: getQueryTags,
+      canPause: true,
+    }),
+    listExampleQueries: defineQuery(build, {
+      read: ({ queryService }, universeId: string | null) =>
+        queryService.listExampleQueries(universeId),
       getTags: getQueryTags,
       canPause: true,
     }),

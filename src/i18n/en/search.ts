@@ -42,6 +42,13 @@ export const search = {
       action: 'Go to Universes',
     },
   },
+  examples: {
+    title: 'Try a query',
+    dueSoon: 'Due in the next 7 days',
+    overdue: 'Overdue tasks',
+    upcomingEvents: 'Events in the next 7 days',
+    upcomingField: '“{{fieldLabel}}” in the next 7 days',
+  },
   help: {
     title: 'How a query is built',
     select: 'A type, or * for all',

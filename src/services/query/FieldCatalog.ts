@@ -67,6 +67,16 @@ function getSuggestedName(entry: FieldEntry): string {
   return foldText(label) === foldText(entry.fieldKey) ? entry.fieldKey : label;
 }
 
+function selectDistinctLabels(labels: readonly string[]): string[] {
+  // A generated key is its own label only after its definition was removed.
+  const labelsByName = new Map(
+    labels
+      .filter(label => !isGeneratedFieldKey(label))
+      .map(label => [foldText(label), label]),
+  );
+  return [...labelsByName.values()];
+}
+
 /** The fields that a query can name for the types that it selects. */
 export class FieldCatalog {
   private readonly entries: FieldEntry[];
@@ -96,17 +106,21 @@ export class FieldCatalog {
 
   /** Returns the names as a query spells them, the user's fields first. */
   listNames(): string[] {
-    // A generated key is its own label only after its definition was removed.
-    const labels = new Map(
-      this.entries
-        .map(getSuggestedName)
-        .filter(label => !isGeneratedFieldKey(label))
-        .map(label => [foldText(label), label]),
-    );
-    const userNames = Array.from(labels.values(), label =>
+    const labels = selectDistinctLabels(this.entries.map(getSuggestedName));
+    const userNames = labels.map(label =>
       findCommonField(label) ? quoteName(label) : formatName(label),
     );
     return [...userNames, ...COMMON_FIELDS.map(field => field.label)];
+  }
+
+  /** Returns one label for each name under which some object holds a date. */
+  listDateLabels(): string[] {
+    const labels = this.entries
+      .filter(
+        ({ shapes }) => shapes.includes('day') || shapes.includes('instant'),
+      )
+      .map(getLabel);
+    return selectDistinctLabels(labels);
   }
 
   private buildUserField(foldedName: string): UserField | undefined {

@@ -4,6 +4,7 @@ import type { Clock } from '../../platform/Clock';
 import type { ResolvedQuery } from '../../repositories/query/resolvedQuery';
 import type { DataStore } from '../objects/DataStore';
 import { addIndexedCells } from '../tables/cellIndex';
+import { listExampleQueries, type ExampleQuery } from './exampleQueries';
 import {
   countMatches,
   listQueryMatches,
@@ -103,6 +104,12 @@ export class QueryService {
 
   listSuggestions(request: SuggestionRequest): Promise<QuerySuggestion[]> {
     return this.dataStore.runRead(sql => listSuggestions(sql, request));
+  }
+
+  listExampleQueries(universeId: string | null): Promise<ExampleQuery[]> {
+    return this.dataStore.runRead(sql =>
+      listExampleQueries(sql, universeId, this.clock.getTime()),
+    );
   }
 
   private async readQuery<Result>(

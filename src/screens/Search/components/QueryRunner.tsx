@@ -6,6 +6,7 @@ import type { SavedQuery, Universe } from '../../../models/records';
 import { useQueryResults } from '../viewmodel/useQueryResults';
 import type { QuerySearch } from '../viewmodel/useQuerySearch';
 import { useUniverseLookup } from '../viewmodel/useUniverseLookup';
+import { ExampleQueriesSection } from './ExampleQueriesSection';
 import { ExportResultsButton } from './ExportResultsButton';
 import { QueryHelp } from './QueryHelp';
 import { QueryPanel } from './QueryPanel';
@@ -110,6 +111,12 @@ export function QueryRunner({
           </QueryBoundary>
         ) : (
           <>
+            {draft.text === '' && (
+              <ExampleQueriesSection
+                universeId={universeId}
+                onRun={querySearch.loadQuery}
+              />
+            )}
             <QueryHelp />
             <SavedQueriesSection onOpen={onOpenSavedQuery} />
           </>
