@@ -101,3 +101,20 @@ test.each([
 
   await expect(nativeImagePicker.pickImage()).rejects.toThrow(expectedError);
 });
+
+test('returns each image of a multiple selection', async () => {
+  ImageCropPicker.openPicker.mockResolvedValueOnce([{ size: 1 }, { size: 2 }]);
+
+  expect(await nativeImagePicker.pickImages()).toMatchObject([
+    { size: 1 },
+    { size: 2 },
+  ]);
+});
+
+test('returns no images when the user cancels a multiple selection', async () => {
+  ImageCropPicker.openPicker.mockRejectedValueOnce({
+    code: 'E_PICKER_CANCELLED',
+  });
+
+  expect(await nativeImagePicker.pickImages()).toEqual([]);
+});

@@ -19,12 +19,11 @@ export function setPhotoAccess(isGranted: boolean): void {
 
 export const browserImagePicker: ImagePicker = {
   async pickImage() {
-    if (!isPhotoAccessGranted) {
-      throw new PhotoAccessDeniedError();
-    }
-    const [file] = await chooseFiles({ accept: 'image/*' });
-    return file ? createPickedImage(file) : null;
+    const [image = null] = await chooseImages({ multiple: false });
+    return image;
   },
+
+  pickImages: () => chooseImages({ multiple: true }),
 
   async cropImage(uri, options) {
     const source = new Image();
@@ -49,6 +48,16 @@ export const browserImagePicker: ImagePicker = {
   /** Acts as a user who grants the permission in the system's settings. */
   openPermissionSettings: async () => setPhotoAccess(true),
 };
+
+async function chooseImages(options: {
+  multiple: boolean;
+}): Promise<PickedImage[]> {
+  if (!isPhotoAccessGranted) {
+    throw new PhotoAccessDeniedError();
+  }
+  const files = await chooseFiles({ ...options, accept: 'image/*' });
+  return Promise.all(files.map(createPickedImage));
+}
 
 async function createPickedImage(blob: Blob): Promise<PickedImage> {
   const { width, height } = await createImageBitmap(blob).catch(() => {

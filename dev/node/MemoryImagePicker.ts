@@ -21,10 +21,13 @@ export class MemoryImagePicker implements ImagePicker {
   }
 
   async pickImage(): Promise<PickedImage | null> {
-    if (!this.isAccessGranted) {
-      throw new PhotoAccessDeniedError();
-    }
+    this.assertAccess();
     return this.images.shift() ?? null;
+  }
+
+  async pickImages(): Promise<PickedImage[]> {
+    this.assertAccess();
+    return this.images.splice(0);
   }
 
   async cropImage(): Promise<PickedImage | null> {
@@ -33,5 +36,11 @@ export class MemoryImagePicker implements ImagePicker {
 
   async openPermissionSettings(): Promise<void> {
     this.isAccessGranted = true;
+  }
+
+  private assertAccess(): void {
+    if (!this.isAccessGranted) {
+      throw new PhotoAccessDeniedError();
+    }
   }
 }

@@ -21,6 +21,8 @@ export interface CropOptions {
 export interface ImagePicker {
   /** Rejects with `PhotoAccessDeniedError` when the permission is refused. */
   pickImage(): Promise<PickedImage | null>;
+  /** As `pickImage`, but a cancelled picker resolves an empty array. */
+  pickImages(): Promise<PickedImage[]>;
   /** `uri` comes from `FileStorage.getFileUri`. That file is not changed. */
   cropImage(uri: string, options: CropOptions): Promise<PickedImage | null>;
   openPermissionSettings(): Promise<void>;

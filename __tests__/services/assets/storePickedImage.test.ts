@@ -1,4 +1,7 @@
-import { storePickedImage } from '../../../src/services/assets/storePickedImage';
+import {
+  storePickedImage,
+  storePickedImages,
+} from '../../../src/services/assets/storePickedImage';
 import { createTestContext } from '../../support/createTestContext';
 import { PNG_BYTES } from '../../support/sampleImage';
 
@@ -44,4 +47,16 @@ test('leaves no file when the object cannot be saved', async () => {
 
   expect(await assetService.listStoredKeys()).toEqual([]);
   expect(image.deleteCopy).toHaveBeenCalled();
+});
+
+test('stores the rest of a selection before it reports an oversized image', async () => {
+  const { assetService } = await createTestContext();
+  const images = [createImage(21_000_000), createImage()];
+  const saveImage = jest.fn();
+
+  await expect(
+    storePickedImages(assetService, images, saveImage),
+  ).rejects.toMatchObject({ messageKey: 'assets.imageTooLarge' });
+
+  expect(saveImage).toHaveBeenCalledTimes(1);
 });

@@ -4,6 +4,7 @@ import {
   type GridCell,
 } from '../../../src/models/objectTypes/grid';
 import {
+  addImageCell,
   moveCell,
   normalizeGrid,
   removeCell,
@@ -116,4 +117,27 @@ test('an image cell keeps its asset in use', () => {
   };
 
   expect(gridType.getAssetKeys?.({ ...GRID, cells: [cell] })).toEqual(['key']);
+});
+
+describe('addImageCell', () => {
+  function createImage(id: string): GridCell {
+    return { id, row: 0, col: 1, kind: 'image', ref: id };
+  }
+
+  test('puts further images in the free positions, and adds rows', () => {
+    const images = ['1', '2', '3'].map(createImage);
+
+    const grid = images.reduce(addImageCell, parseGrid('a.', '.b'));
+
+    expect(formatGrid(grid)).toEqual(['a1', '2b', '3.']);
+  });
+
+  test('rejects an image when the grid is full', () => {
+    const grid = addImageCell(
+      parseGrid('a.', ...Array(39).fill('bc')),
+      createImage('1'),
+    );
+
+    expect(() => addImageCell(grid, createImage('2'))).toThrow('Grid is full');
+  });
 });

@@ -9,12 +9,14 @@ import {
   type PickedImage,
 } from '../../platform/ImagePicker';
 import {
-  storePickedImage,
+  storePickedImages,
   type SaveImage,
 } from '../../services/assets/storePickedImage';
 
 export interface ImagePicking {
   pickImage: (saveImage: SaveImage) => Promise<void>;
+  /** Calls `saveImage` for each selected image, in order. */
+  pickImages: (saveImage: SaveImage) => Promise<void>;
   /** The result is a new asset. */
   cropImage: (
     assetKey: string,
@@ -34,17 +36,15 @@ export function usePickImage({ shouldReject = false } = {}): ImagePicking {
   const [isPicking, setIsPicking] = useState(false);
   const [isAccessDenied, setIsAccessDenied] = useState(false);
 
-  async function importImage(
-    requestImage: () => Promise<PickedImage | null>,
+  async function importImages(
+    requestImages: () => Promise<(PickedImage | null)[]>,
     saveImage: SaveImage,
   ): Promise<void> {
-    async function storeImage(): Promise<void> {
+    async function storeImages(): Promise<void> {
       setIsPicking(true);
       try {
-        const image = await requestImage();
-        if (image !== null) {
-          await storePickedImage(assetService, image, saveImage);
-        }
+        const images = (await requestImages()).filter(image => image !== null);
+        await storePickedImages(assetService, images, saveImage);
       } catch (error) {
         if (!(error instanceof PhotoAccessDeniedError)) {
           throw error;
@@ -55,16 +55,18 @@ export function usePickImage({ shouldReject = false } = {}): ImagePicking {
       }
     }
 
-    await (shouldReject ? storeImage() : runAction(storeImage));
+    await (shouldReject ? storeImages() : runAction(storeImages));
   }
 
   return {
     pickImage: saveImage =>
-      importImage(() => imagePicker.pickImage(), saveImage),
+      importImages(async () => [await imagePicker.pickImage()], saveImage),
+    pickImages: saveImage =>
+      importImages(() => imagePicker.pickImages(), saveImage),
     cropImage: (assetKey, options, saveImage) =>
-      importImage(async () => {
+      importImages(async () => {
         const uri = await assetService.getAssetUri(assetKey);
-        return imagePicker.cropImage(uri, options);
+        return [await imagePicker.cropImage(uri, options)];
       }, saveImage),
     isPicking,
     accessDialog: {

@@ -22,15 +22,27 @@ const OUTPUT_DIRECTORIES = [
   TemporaryDirectoryPath,
 ];
 
+const PICKER_OPTIONS = {
+  mediaType: 'photo',
+  // By default iOS recompresses at 0.8, and reports the size of the result.
+  compressImageQuality: 1,
+} as const;
+
+/** The library copies every selected photo before it resolves. Its default limit is 5. */
+const MAX_SELECTION_COUNT = 30;
+
 export const nativeImagePicker: ImagePicker = {
-  pickImage: () =>
-    resolveImage(
+  pickImage: () => resolveImage(ImageCropPicker.openPicker(PICKER_OPTIONS)),
+  async pickImages() {
+    const images = await resolveRequest(
       ImageCropPicker.openPicker({
-        mediaType: 'photo',
-        // By default iOS recompresses at 0.8, and reports the size of the result.
-        compressImageQuality: 1,
+        ...PICKER_OPTIONS,
+        multiple: true,
+        maxFiles: MAX_SELECTION_COUNT,
       }),
-    ),
+    );
+    return (images ?? []).map(createPickedImage);
+  },
   cropImage: (uri, { width, height, isAspectRatioLocked }) =>
     resolveImage(
       ImageCropPicker.openCropper({
@@ -73,8 +85,16 @@ function isTemporaryFile(path: string): boolean {
 async function resolveImage(
   request: Promise<Image>,
 ): Promise<PickedImage | null> {
+  const image = await resolveRequest(request);
+  return image && createPickedImage(image);
+}
+
+/** Resolves null when the user cancels. */
+async function resolveRequest<Result>(
+  request: Promise<Result>,
+): Promise<Result | null> {
   try {
-    return createPickedImage(await request);
+    return await request;
   } catch (error) {
     const { code } = error as { code?: string };
     if (code === 'E_PICKER_CANCELLED') {

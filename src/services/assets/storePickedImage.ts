@@ -29,3 +29,20 @@ export async function storePickedImage(
     await image.deleteCopy();
   }
 }
+
+/** Stores one image at a time, to bound memory. A failure does not stop the rest; the first is thrown at the end. */
+export async function storePickedImages(
+  assetService: AssetService,
+  images: readonly PickedImage[],
+  saveImage: SaveImage,
+): Promise<void> {
+  const errors: unknown[] = [];
+  for (const image of images) {
+    await storePickedImage(assetService, image, saveImage).catch(error =>
+      errors.push(error),
+    );
+  }
+  if (errors.length > 0) {
+    throw errors[0];
+  }
+}

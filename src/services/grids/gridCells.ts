@@ -1,3 +1,4 @@
+import { UserFacingError } from '../../models/errors';
 import {
   findCell,
   listPositionRows,
@@ -41,6 +42,21 @@ export function removeCell(body: GridBody, cellId: string): GridBody {
 export function setCell(body: GridBody, cell: GridCell): GridBody {
   const { cells } = removeCell(body, cell.id);
   return normalizeGrid({ ...body, cells: [cell, ...cells] });
+}
+
+/** If an image is at the position of `cell`, such as an earlier one of the same selection, it takes the first free position. */
+export function addImageCell(body: GridBody, cell: GridCell): GridBody {
+  if (findCell(body.cells, cell)?.kind !== 'image') {
+    return setCell(body, cell);
+  }
+  const position = findFreePosition(body);
+  if (position === undefined) {
+    throw new UserFacingError(
+      `Grid is full: cellCount=${body.cells.length}`,
+      'grid.full',
+    );
+  }
+  return setCell(body, { ...cell, ...position });
 }
 
 /** Swaps with the cell at the target position, if there is one. */

@@ -20,7 +20,7 @@ export function CellMenu({ grid }: { grid: GridViewModel }): ReactElement {
     const imageAction: SheetAction = {
       icon: 'image-outline',
       label: t(cell ? 'grid.replaceImage' : 'grid.addImage'),
-      onPress: () => grid.pickImage(slot),
+      onPress: () => (cell ? grid.replaceImage(slot) : grid.addImages(slot)),
     };
     switch (cell?.kind) {
       case 'header':

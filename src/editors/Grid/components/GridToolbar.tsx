@@ -71,7 +71,7 @@ export function GridToolbar({ grid }: { grid: GridViewModel }): ReactElement {
         {
           icon: 'image-plus-outline',
           label: t('grid.image'),
-          onPress: () => fillFreeSlot(grid.pickImage),
+          onPress: () => fillFreeSlot(grid.addImages),
         },
         {
           icon: 'table-row-plus-after',

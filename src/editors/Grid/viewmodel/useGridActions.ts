@@ -12,6 +12,7 @@ import {
 } from '../../../models/objectTypes/grid';
 import type { MemberSource } from '../../../services/containers/members';
 import {
+  addImageCell,
   moveCell,
   normalizeGrid,
   removeCell,
@@ -32,7 +33,9 @@ import type { GridSlot } from './gridSlots';
 export interface GridActions {
   addObject: (slot: GridSlot, source: MemberSource) => Promise<boolean>;
   saveHeader: (slot: GridSlot, text: string, detail: string) => void;
-  pickImage: (slot: GridSlot) => Promise<void>;
+  /** Fills the empty `slot`, then other free ones. */
+  addImages: (slot: GridSlot) => Promise<void>;
+  replaceImage: (slot: GridSlot) => Promise<void>;
   accessDialog: ModalProps;
   /** Every cell that is dragged or moved by menu goes through here. */
   moveCell: (cellId: string, target: GridPosition) => void;
@@ -50,7 +53,7 @@ export function useGridActions(props: EditorProps<GridBody>): GridActions {
   const { t } = useTranslation();
   const { idGenerator } = usePlatform();
   const { showSnackbar } = useSnackbar();
-  const { pickImage, accessDialog } = usePickImage();
+  const { pickImage, pickImages, accessDialog } = usePickImage();
   const addMembers = useAddMembers(props);
   const { formatDropHint, runDropAutomations } = useDropAutomations();
 
@@ -63,6 +66,21 @@ export function useGridActions(props: EditorProps<GridBody>): GridActions {
     position,
   }: GridSlot): GridPosition & { id: string } {
     return { ...position, id: cell?.id ?? idGenerator.createId() };
+  }
+
+  function saveImageCell(
+    slot: GridSlot,
+    assetKey: string,
+    insertCell: typeof setCell,
+  ): Promise<void> {
+    return session.runTransaction((transaction, grid) => {
+      const body = insertCell(grid.body, {
+        ...createBaseCell(slot),
+        kind: 'image',
+        ref: assetKey,
+      });
+      return transaction.saveObjects([{ ...grid, body }]);
+    });
   }
 
   function getDropTrigger(position: GridPosition): DropTrigger {
@@ -103,17 +121,10 @@ export function useGridActions(props: EditorProps<GridBody>): GridActions {
           detail,
         }),
       ),
-    pickImage: slot =>
-      pickImage(({ assetKey }) =>
-        session.runTransaction((transaction, grid) => {
-          const body = setCell(grid.body, {
-            ...createBaseCell(slot),
-            kind: 'image',
-            ref: assetKey,
-          });
-          return transaction.saveObjects([{ ...grid, body }]);
-        }),
-      ),
+    addImages: slot =>
+      pickImages(({ assetKey }) => saveImageCell(slot, assetKey, addImageCell)),
+    replaceImage: slot =>
+      pickImage(({ assetKey }) => saveImageCell(slot, assetKey, setCell)),
     accessDialog,
     moveCell: moveCellAndRunAutomations,
     getDropTrigger,
