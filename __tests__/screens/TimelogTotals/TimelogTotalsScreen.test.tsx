@@ -36,3 +36,13 @@ test('says that a period has no sessions', async () => {
 
   expect(screen.getByText('No sessions in this period.')).toBeOnTheScreen();
 });
+
+test("labels the chart's days of last year without the year", async () => {
+  await renderTimelogList();
+
+  await pressButtons(/^This month/, ...Array(3).fill('Previous month'));
+
+  expect(
+    screen.getByText('9 Dec', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});

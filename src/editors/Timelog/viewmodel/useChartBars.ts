@@ -53,6 +53,10 @@ export function useChartBars(
         ? t('time.today')
         : formatDate(time, { weekday: 'short' });
     }
+    // `formatDay` adds the year to a day of another year, and those labels overlap.
+    if (bucketUnit === 'day') {
+      return formatDate(time, { day: 'numeric', month: 'short' });
+    }
     return hasWideBars && bucketUnit === 'month'
       ? formatDate(time, { month: 'short' })
       : formatName(time);
