@@ -82,7 +82,7 @@ test('a refused photo permission offers the settings', async () => {
 
   await pressButtons('Image');
   await screen.findByText('Allow photo access');
-  await pressButtons('Settings');
+  await pressButtons('Open settings');
 
   expect(imagePicker.isAccessGranted).toBe(true);
 });

@@ -77,7 +77,7 @@ describe('in the editor', () => {
   });
 
   test('another object shows no notice', async () => {
-    const { phone, note } = await createConflictContext();
+    const { phone, note, syncDevices } = await createConflictContext();
     const task = await phone.objectService.createObject({
       universeId: note.universeId,
       typeId: 'task',
