@@ -86,7 +86,7 @@ export class SqlExecutor {
     const rowPlaceholder = `(${createPlaceholders(columnCount)})`;
     const rowsPerStatement = Math.floor(MAX_PARAMETER_COUNT / columnCount);
     for (const chunk of splitIntoChunks(rows, rowsPerStatement)) {
-      await this.connection.executeSql(
+      await this.executeStatement(
         buildSql(`VALUES ${repeatWithCommas(rowPlaceholder, chunk.length)}`),
         joinArrays(chunk),
       );
