@@ -83,6 +83,7 @@ describe('in the editor', () => {
       typeId: 'task',
       title: 'Pack',
     });
+    await syncDevices();
     const { openScreen } = await renderApp(phone);
     await findButton('Sync status: 1 conflict');
 
