@@ -26,8 +26,6 @@ export const createStyles = ({
       paddingVertical: spacing.sm + spacing.xxs,
       paddingHorizontal: spacing.md,
     },
-    times: { minWidth: 48 },
-    timesWithPeriod: { minWidth: 68 },
     accent: {
       width: 3,
       alignSelf: 'stretch',

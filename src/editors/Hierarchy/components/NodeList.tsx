@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStyles, useTheme } from '../../../components';
 import {
   DragArea,
@@ -12,7 +12,7 @@ import type { RowHandlers } from '../viewmodel/useHierarchyViewModel';
 import type { NodeRowData } from '../viewmodel/useNodeRows';
 import { NodeRow } from './NodeRow';
 
-/** The tree scrolls sideways when its deepest row would be narrower than this, at the default text size. */
+/** The tree scrolls sideways when its deepest row would be narrower than this. */
 const MIN_ROW_WIDTH = 250;
 
 interface NodeListProps {
@@ -24,11 +24,10 @@ interface NodeListProps {
 function List({ rows, selectedId, handlers }: NodeListProps): ReactElement {
   const { sizes } = useTheme();
   const styles = useStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
   const listRef = useRef<DropListHandle>(null);
   const selectedIndex = rows.findIndex(row => row.id === selectedId);
   const maxDepth = rows.reduce((depth, row) => Math.max(depth, row.depth), 0);
-  const width = maxDepth * INDENT_WIDTH + MIN_ROW_WIDTH * fontScale;
+  const width = maxDepth * INDENT_WIDTH + MIN_ROW_WIDTH;
 
   // An added or moved row can be off screen.
   useEffect(() => listRef.current?.revealItem(selectedIndex), [selectedIndex]);

@@ -9,6 +9,7 @@ import {
   IconTile,
   Pill,
   Touchable,
+  useIsTextLarge,
   useStyles,
 } from '../../../components';
 import { DEPENDENCY_KIND, isBuiltInLinkKind } from '../../../models/links';
@@ -36,6 +37,7 @@ function Row({
 }: NodeRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isStacked = useIsTextLarge();
   const { title, typeId, kind, depth, descendantCount, isCollapsed } = row;
   const isLive = typeId !== null;
   const hasChildren = descendantCount > 0;
@@ -65,39 +67,41 @@ function Row({
         ) : (
           <IconTile icon="trash-can-outline" color="neutral" size="small" />
         )}
-        <View style={styles.labels}>
-          <AppText
-            variant={hasChildren && isLive ? 'bodyMedium' : 'body'}
-            color={isLive ? 'text' : 'textSecondary'}
-            numberOfLines={2}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-          {hasChildren && (isCollapsed || isLifted) && depth > 0 && (
-            <AppText variant="caption" color="textSecondary">
-              {t('hierarchy.inside', { count: descendantCount })}
-            </AppText>
-          )}
-        </View>
-        <View style={styles.trailing}>
-          {depth > 0 && (
-            <Pill
-              label={kindLabel}
-              tone={kind === DEPENDENCY_KIND ? 'warning' : 'neutral'}
-            />
-          )}
-          {depth === 0 && hasChildren && (
+        <View style={isStacked ? styles.stacked : styles.inline}>
+          <View style={[styles.labels, !isStacked && styles.inlineLabels]}>
             <AppText
-              variant="caption"
-              color="textSecondary"
+              variant={hasChildren && isLive ? 'bodyMedium' : 'body'}
+              color={isLive ? 'text' : 'textSecondary'}
+              numberOfLines={2}
               style={styles.title}
             >
-              {t('hierarchy.nodeCount', {
-                count: descendantCount + Number(isLive),
-              })}
+              {title}
             </AppText>
-          )}
+            {hasChildren && (isCollapsed || isLifted) && depth > 0 && (
+              <AppText variant="caption" color="textSecondary">
+                {t('hierarchy.inside', { count: descendantCount })}
+              </AppText>
+            )}
+          </View>
+          <View style={[styles.trailing, !isStacked && styles.inlineTrailing]}>
+            {depth > 0 && (
+              <Pill
+                label={kindLabel}
+                tone={kind === DEPENDENCY_KIND ? 'warning' : 'neutral'}
+              />
+            )}
+            {depth === 0 && hasChildren && (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                style={styles.title}
+              >
+                {t('hierarchy.nodeCount', {
+                  count: descendantCount + Number(isLive),
+                })}
+              </AppText>
+            )}
+          </View>
         </View>
       </Touchable>
       {hasChildren && (

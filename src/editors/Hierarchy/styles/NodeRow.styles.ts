@@ -25,14 +25,22 @@ export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
       paddingVertical: spacing.xs,
       borderRadius: radius.md,
     },
-    labels: {
+    inline: {
       flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+    },
+    stacked: { flex: 1, paddingVertical: spacing.xs },
+    inlineLabels: { flex: 1 },
+    labels: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'baseline',
       columnGap: spacing.sm,
     },
     title: { flexShrink: 1 },
-    trailing: { flexDirection: 'row', maxWidth: '45%' },
+    trailing: { flexDirection: 'row' },
+    inlineTrailing: { maxWidth: '45%' },
     toggle: { position: 'absolute', marginLeft: -sizes.touchTarget / 2 },
   });
