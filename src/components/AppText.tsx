@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { MAX_FONT_SCALES, type ColorName, type TextVariant } from '../theme';
+import { FontScalingContext } from './FontScalingContext';
 import { useTheme } from './useTheme';
 
 interface AppTextProps extends TextProps {
@@ -15,8 +16,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { typography, colors } = useTheme();
+  const allowFontScaling = useContext(FontScalingContext);
   return (
     <Text
+      allowFontScaling={allowFontScaling}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[typography[variant], { color: colors[color] }, style]}
       {...textProps}

@@ -20,6 +20,7 @@ export { DialogButtons } from './DialogButtons';
 export { Divider } from './Divider';
 export { EmptyPlaceholder } from './EmptyPlaceholder';
 export { ErrorPlaceholder } from './ErrorPlaceholder';
+export { FontScalingContext } from './FontScalingContext';
 export { FramedInput } from './FramedInput';
 export { getErrorMessage } from './getErrorMessage';
 export { HighlightedText } from './HighlightedText';

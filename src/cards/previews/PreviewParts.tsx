@@ -1,11 +1,17 @@
 import {
+  useContext,
   useState,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
-import { AppText, useStyles, useTheme } from '../../components';
+import {
+  AppText,
+  FontScalingContext,
+  useStyles,
+  useTheme,
+} from '../../components';
 import { createStyles } from './styles/Preview.styles';
 
 /** Pads a preview and shows the lines that fit. A picture omits it, and reaches the card's edges. */
@@ -22,8 +28,9 @@ export function PreviewText({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles(createStyles);
   const { typography } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const scale = useContext(FontScalingContext) ? fontScale : 1;
   const [availableHeight, setAvailableHeight] = useState(0);
-  const lineHeight = typography.caption.lineHeight * fontScale;
+  const lineHeight = typography.caption.lineHeight * scale;
   const height = Math.floor(availableHeight / lineHeight) * lineHeight;
 
   return (

@@ -1,7 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ObjectCard, ObjectCardFrame } from '../../../cards/ObjectCard';
-import { AppText, Card, useStyles } from '../../../components';
+import {
+  AppText,
+  Card,
+  FontScalingContext,
+  useStyles,
+} from '../../../components';
 import type { LayoutItem, TextItem } from '../../../models/objectTypes/layout';
 import type { DataObject } from '../../../models/records';
 import type { TextVariant } from '../../../theme';
@@ -22,7 +27,7 @@ export interface ItemContentProps {
   title?: string;
 }
 
-function ItemContentView({
+function Content({
   item,
   object,
   typeId,
@@ -33,11 +38,9 @@ function ItemContentView({
   if (item.kind === 'text') {
     return (
       <View style={[styles.fill, item.style === 'sticky' && styles.stickyBase]}>
-        {/* The frame has a fixed size. Zooming enlarges the text. */}
         <AppText
           variant={TEXT_VARIANTS[item.style]}
           adjustsFontSizeToFit
-          allowFontScaling={false}
           style={[styles.text, item.style === 'sticky' && styles.stickyTint]}
         >
           {item.text}
@@ -52,6 +55,15 @@ function ItemContentView({
     <ObjectCardFrame typeId={typeId} title={title} style={styles.fill} />
   ) : (
     <Card style={styles.fill}>{null}</Card>
+  );
+}
+
+/** The frame has a fixed size, so the text has too. Zooming enlarges both. */
+function ItemContentView(props: ItemContentProps): ReactElement {
+  return (
+    <FontScalingContext value={false}>
+      <Content {...props} />
+    </FontScalingContext>
   );
 }
 
