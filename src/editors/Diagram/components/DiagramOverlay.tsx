@@ -15,6 +15,7 @@ import {
   ZoomChip,
 } from '../../../components/viewport';
 import { SHAPE_KINDS } from '../../../models/objectTypes/diagram';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { createStyles } from '../styles/DiagramOverlay.styles';
 import { SHAPE_ICONS } from '../viewmodel/describeElement';
 import { listSelectionActions } from '../viewmodel/diagramActions';
@@ -104,6 +105,7 @@ export function DiagramOverlay({ viewModel }: OverlayProps): ReactElement {
             aria-live="polite"
             variant="captionMedium"
             color="onInverseSurface"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {t(
               selection.shape ? 'diagram.hints.target' : 'diagram.hints.source',

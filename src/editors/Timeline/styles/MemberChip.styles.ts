@@ -9,6 +9,7 @@ export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
       minHeight: sizes.touchTarget,
       justifyContent: 'center',
       paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
     },
     chip: {
       flexDirection: 'row',

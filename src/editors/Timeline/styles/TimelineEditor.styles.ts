@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../../theme';
 
-const DATE_WIDTH = 32;
+const DATE_WIDTH = 36;
 const LINE_CENTER = 49;
 const LINE_WIDTH = 2;
 const CARD_LEFT = 68;
