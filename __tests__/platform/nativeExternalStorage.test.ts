@@ -24,7 +24,7 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 jest.mock('../../src/platform/native/specs/NativeExternalDirectory', () => ({
   getDisplayName: async () => 'Notes',
-  listNames: jest.fn(),
+  listEntries: jest.fn(),
   readFile: jest.fn(),
   writeFile: jest.fn(),
 }));
@@ -83,13 +83,17 @@ test.each([
   ['ACCESS_LOST', DirectoryAccessError],
   ['IO_ERROR', DirectoryIoError],
 ])('converts the code %s to its error', async (code, expectedError) => {
-  nativeModule.listNames.mockRejectedValueOnce({ code });
+  nativeModule.listEntries.mockRejectedValueOnce({ code });
 
   await expect(directory.listNames()).rejects.toThrow(expectedError);
 });
 
 test('lists each name once, in order', async () => {
-  nativeModule.listNames.mockResolvedValueOnce(['b', 'a', 'b']);
+  nativeModule.listEntries.mockResolvedValueOnce([
+    { name: 'b' },
+    { name: 'a' },
+    { name: 'b' },
+  ]);
 
   expect(await directory.listNames()).toEqual(['a', 'b']);
 });

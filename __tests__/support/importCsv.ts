@@ -3,15 +3,16 @@ import { buildCsvTable } from '../../src/services/csv/buildCsvTable';
 import type { CsvSettings } from '../../src/services/csv/CsvTable';
 import { parseCsv } from '../../src/services/csv/parseCsv';
 import { createImportPlan } from '../../src/services/import/createImportPlan';
+import { listDocumentFiles } from '../../src/services/import/listDocumentFiles';
 import { ProgressTracker } from '../../src/services/import/ProgressTracker';
 
 function createTracker() {
   return new ProgressTracker({ getTime: () => 0 }, {});
 }
 
-export function planFile(name: string, content: string | Uint8Array) {
+export async function planFile(name: string, content: string | Uint8Array) {
   return createImportPlan(
-    [createMemoryDocument(name, content)],
+    await listDocumentFiles([createMemoryDocument(name, content)]),
     'en-GB',
     createTracker(),
   );

@@ -1,10 +1,14 @@
 import { openDB } from 'idb';
-import type { ExternalStorage } from '../../src/platform/ExternalStorage';
+import type {
+  ExternalDirectory,
+  ExternalStorage,
+} from '../../src/platform/ExternalStorage';
 import type { FileStorage } from '../../src/platform/FileStorage';
 import { KeyValueDirectory } from '../shared/KeyValueDirectory';
 import type { FileStore } from '../shared/KeyValueFileStorage';
 import { BrowserPermission } from './BrowserPermission';
-import { showDirectoryDialog } from './showDirectoryDialog';
+import { chooseFiles } from './chooseFiles';
+import { COMPUTER_OPTION, showDirectoryDialog } from './showDirectoryDialog';
 
 const STORE_NAME = 'files';
 
@@ -28,25 +32,42 @@ export function createBrowserExternalStorage(
   fileStorage: FileStorage,
 ): ExternalStorage {
   let localStore: FileStore | undefined;
+
+  function openDirectory(handle: string): ExternalDirectory {
+    localStore ??= openIndexedDbStore();
+    return new KeyValueDirectory({
+      handle,
+      fileStorage,
+      store: window.sharedDirectoryStore ?? localStore,
+      hasAccess: async () =>
+        (await directoryPermission.getPermission()) !== 'denied',
+    });
+  }
+
+  /** Resolves to the name of the copy, or null when cancelled. */
+  async function copyComputerDirectory(): Promise<string | null> {
+    let name: string | null = null;
+    for (const file of await chooseFiles({ webkitdirectory: true })) {
+      const [rootName, ...segments] = file.webkitRelativePath.split('/');
+      const bytes = new Uint8Array(await file.arrayBuffer());
+      await openDirectory(rootName).writeFile(segments.join('/'), bytes);
+      name = rootName;
+    }
+    return name;
+  }
+
   return {
     async pickDirectory() {
-      const name = await showDirectoryDialog();
-      if (name === null) {
+      const option = await showDirectoryDialog();
+      if (option === null) {
         return null;
       }
       directoryPermission.setStatus('granted');
-      return { name, handle: name };
+      const name =
+        option === COMPUTER_OPTION ? await copyComputerDirectory() : option;
+      return name === null ? null : { name, handle: name };
     },
 
-    openDirectory({ handle }) {
-      localStore ??= openIndexedDbStore();
-      return new KeyValueDirectory({
-        handle,
-        fileStorage,
-        store: window.sharedDirectoryStore ?? localStore,
-        hasAccess: async () =>
-          (await directoryPermission.getPermission()) !== 'denied',
-      });
-    },
+    openDirectory: ({ handle }) => openDirectory(handle),
   };
 }

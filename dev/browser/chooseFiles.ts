@@ -2,6 +2,8 @@
 export async function chooseFiles(options: {
   accept?: string;
   multiple?: boolean;
+  /** Chooses a directory, and resolves to all files below it. */
+  webkitdirectory?: boolean;
 }): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), options);
   input.type = 'file';

@@ -1,5 +1,8 @@
 import { DirectoryAccessError } from '../../src/models/directories';
-import type { ExternalDirectory } from '../../src/platform/ExternalStorage';
+import type {
+  DirectoryEntry,
+  ExternalDirectory,
+} from '../../src/platform/ExternalStorage';
 import {
   validateFilePath,
   type FilePath,
@@ -19,6 +22,16 @@ interface KeyValueDirectoryOptions {
 /** An external directory over a key-value store. */
 export class KeyValueDirectory implements ExternalDirectory {
   constructor(private readonly options: KeyValueDirectoryOptions) {}
+
+  async listEntries(directoryPath?: string): Promise<DirectoryEntry[]> {
+    const directoryKey = await this.resolveKey(directoryPath);
+    const entries: DirectoryEntry[] = [];
+    for (const name of await this.listNames(directoryPath)) {
+      const bytes = await this.options.store.get(`${directoryKey}/${name}`);
+      entries.push({ name, isDirectory: !bytes, size: bytes?.length ?? 0 });
+    }
+    return entries;
+  }
 
   async listNames(directoryPath?: string): Promise<string[]> {
     const prefix = `${await this.resolveKey(directoryPath)}/`;

@@ -1,5 +1,7 @@
-import type { Page } from '@playwright/test';
-import { strToU8, zipSync, type Zippable } from 'fflate';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { test, type Page } from '@playwright/test';
+import { strToU8, unzipSync, zipSync, type Zippable } from 'fflate';
 import { NOTION_FILES } from '../../__tests__/support/notionExport';
 import { PNG_BYTES } from '../../__tests__/support/sampleImage';
 import type { AppDriver } from '../support/AppDriver';
@@ -63,6 +65,21 @@ defineScene('import a vault', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Import 128 notes' }).tap();
   await page.getByText('Import complete').waitFor();
   await captureScreen('result');
+});
+
+defineScene('import a directory', async ({ app, page, captureScreen }) => {
+  const directory = test.info().outputPath('Pottery');
+  for (const [path, bytes] of Object.entries(unzipSync(createVault(12)))) {
+    mkdirSync(dirname(join(directory, path)), { recursive: true });
+    writeFileSync(join(directory, path), bytes);
+  }
+  await openImport(app);
+  await page.getByRole('button', { name: 'Choose folder' }).tap();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /on this computer/ }).tap();
+  await (await fileChooser).setFiles(directory);
+  await page.getByRole('button', { name: 'Import 12 notes' }).waitFor();
+  await captureScreen('directory-preview');
 });
 
 defineScene('import progress', async ({ app, page, captureScreen }) => {

@@ -1,15 +1,24 @@
 import type { DirectoryReference } from '../models/directories';
 import type { FilePath } from './FileStorage';
 
+export interface DirectoryEntry {
+  name: string;
+  isDirectory: boolean;
+  /** In bytes. It may be too low for a file that the provider has not downloaded. */
+  size: number;
+}
+
 /**
  * A directory outside the app's storage. Paths are relative to it and use `/`.
  * Every method may reject with `DirectoryAccessError` or `DirectoryIoError`.
  */
 export interface ExternalDirectory {
   /**
-   * Returns the sorted names of the files and directories directly inside `directoryPath`,
-   * or inside the root when it is omitted. A missing subdirectory is empty.
+   * Returns the files and directories directly inside `directoryPath`, or inside the root
+   * when it is omitted, sorted by name. A missing subdirectory is empty.
    */
+  listEntries(directoryPath?: string): Promise<DirectoryEntry[]>;
+  /** Returns the names of `listEntries`. */
   listNames(directoryPath?: string): Promise<string[]>;
   /** Resolves to null when the file is missing. */
   readFile(path: string): Promise<Uint8Array | null>;

@@ -173,12 +173,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     editingService,
     exportService,
     historyService: new HistoryService(dataStore),
-    importService: new ImportService(
-      dataStore,
-      assetService,
-      clock,
-      platform.deviceLocale,
-    ),
+    importService: new ImportService(dataStore, assetService, platform),
     graphService: new GraphService(dataStore),
     linkService: new LinkService(dataStore),
     objectListService: new ObjectListService(dataStore),

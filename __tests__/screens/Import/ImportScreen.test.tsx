@@ -27,6 +27,19 @@ test('imports into a new universe named after the zip', async () => {
   expect(await screen.findByText('2 notes are now in “Vault”.')).toBeVisible();
 });
 
+test('imports a directory into a new universe named after it', async () => {
+  const context = await createTestContext();
+  const { externalStorage } = context.platform;
+  externalStorage.files.set('Pottery/Kiln.md', new Uint8Array());
+  externalStorage.enqueueSelection('Pottery');
+  await renderScreen(context, 'Import');
+  await pressButton('Choose folder');
+
+  await pressButton('Import 1 note');
+
+  expect(await screen.findByText('1 note is now in “Pottery”.')).toBeVisible();
+});
+
 test('imports into the chosen universe', async () => {
   const { user } = await chooseDocument(createMemoryDocument('A.md', ''));
   await pressButton('New universe');

@@ -11,13 +11,14 @@ export const fileImport = {
     tableDetail: 'Each CSV or TSV file becomes a table',
     notionTitle: 'A Notion export',
     notionDetail: 'Export as Markdown & CSV, then choose the zip',
-    zipTitle: 'A zipped folder or vault',
-    zipDetail: 'Links and images come along',
-    hint: 'Coming from Obsidian? In your Files app, touch and hold the vault’s folder, tap Compress, then choose the zip here.',
+    directoryTitle: 'A folder, zip or Obsidian vault',
+    directoryDetail: 'Links and images come along',
   },
   chooseFiles: 'Choose files',
   chooseOtherFiles: 'Choose other files',
   changeFiles: 'Change files',
+  chooseDirectory: 'Choose folder',
+  changeDirectory: 'Change folder',
   reading: 'Reading files',
   importing: 'Importing',
   progressHint: 'Nothing is added until the import finishes.',
@@ -38,7 +39,8 @@ export const fileImport = {
     '{{path}}, line {{line}}: “{{value}}” and {{otherCount, number}} more',
   nothingFound: {
     title: 'Nothing to import',
-    message: 'Choose Markdown, CSV or TSV files, or a zip that holds some.',
+    message:
+      'Choose Markdown, CSV or TSV files, or a folder or zip that holds some.',
   },
   destination: 'Import into',
   newUniverse: 'New universe',
@@ -144,6 +146,13 @@ export const fileImport = {
       'The front matter has comments, so it also stays at the top of the note.',
     invalidFrontMatter:
       'The front matter can’t be read as fields, so it stays at the top of the note.',
+  },
+  directory: {
+    missingFile: 'A file is no longer in the folder. Choose the folder again.',
+    tooLarge:
+      '“{{name}}” holds more than 1 GB. Import the folders inside it one at a time.',
+    tooManyEntries:
+      '“{{name}}” holds more than 50,000 files and folders. Import the folders inside it one at a time.',
   },
   archive: {
     damaged: '“{{name}}” is damaged or incomplete. Download or zip it again.',

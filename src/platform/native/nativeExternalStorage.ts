@@ -9,7 +9,11 @@ import {
   DirectoryAccessError,
   DirectoryIoError,
 } from '../../models/directories';
-import type { ExternalDirectory, ExternalStorage } from '../ExternalStorage';
+import type {
+  DirectoryEntry,
+  ExternalDirectory,
+  ExternalStorage,
+} from '../ExternalStorage';
 import { validateFilePath, type FilePath } from '../FileStorage';
 import { nativeFileStorage, resolvePath } from './nativeFileStorage';
 import nativeModule from './specs/NativeExternalDirectory';
@@ -47,15 +51,22 @@ async function runWithTemporaryFile<Result>(
 class NativeDirectory implements ExternalDirectory {
   constructor(private readonly handle: string) {}
 
-  async listNames(directoryPath?: string): Promise<string[]> {
+  async listEntries(directoryPath?: string): Promise<DirectoryEntry[]> {
     if (directoryPath !== undefined) {
       validateFilePath(directoryPath);
     }
-    const names = await nativeModule
-      .listNames(this.handle, directoryPath ?? '')
+    const entries = await nativeModule
+      .listEntries(this.handle, directoryPath ?? '')
       .catch(throwDirectoryError);
     // An iCloud file and its placeholder can both exist during a download.
-    return [...new Set(names)].sort();
+    const entriesByName = new Map(entries.map(entry => [entry.name, entry]));
+    return [...entriesByName.values()].sort((first, second) =>
+      first.name < second.name ? -1 : 1,
+    );
+  }
+
+  async listNames(directoryPath?: string): Promise<string[]> {
+    return (await this.listEntries(directoryPath)).map(entry => entry.name);
   }
 
   async readFile(path: string): Promise<Uint8Array | null> {

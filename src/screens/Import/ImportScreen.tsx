@@ -16,12 +16,22 @@ function ImportFlow({ universeId }: { universeId?: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const viewModel = useImportViewModel(universeId);
-  const { progress, errorMessage, primaryAction, goBack } = viewModel;
+  const { progress, errorMessage, primaryAction, secondaryAction, goBack } =
+    viewModel;
 
   return (
     <Screen
       header={<ScreenHeader title={t('fileImport.title')} onBack={goBack} />}
-      footer={progress === null && <Button {...primaryAction} />}
+      footer={
+        progress === null && (
+          <>
+            <Button {...primaryAction} />
+            {secondaryAction && (
+              <Button variant="outlined" {...secondaryAction} />
+            )}
+          </>
+        )
+      }
     >
       {errorMessage !== null && (
         <Notice

@@ -1,12 +1,12 @@
 import { NIL as EMPTY_UNIVERSE_ID } from 'uuid';
 import type { SqlExecutor } from '../../database/SqlExecutor';
+import type { DirectoryReference } from '../../models/directories';
 import { RecordNotFoundError } from '../../models/errors';
 import type { ImageValue, LinkValue } from '../../models/fields';
 import type { OperationOptions } from '../../models/operations';
 import type { Universe } from '../../models/records';
-import type { Clock } from '../../platform/Clock';
-import type { DeviceLocale } from '../../platform/DeviceLocale';
 import type { PickedDocument } from '../../platform/DocumentPicker';
+import type { Platform } from '../../platform/Platform';
 import { ObjectTitleRepository } from '../../repositories/ObjectTitleRepository';
 import { UniverseRepository } from '../../repositories/UniverseRepository';
 import type { AssetService } from '../assets/AssetService';
@@ -19,6 +19,7 @@ import type { WriteTransaction } from '../objects/WriteTransaction';
 import { createUniverse } from '../universes/universeRecords';
 import { createImportPlan } from './createImportPlan';
 import type {
+  ImportFile,
   ImportPlan,
   LinkResolver,
   PlannedTable,
@@ -26,6 +27,8 @@ import type {
 } from './ImportPlan';
 import { ImportWriter } from './ImportWriter';
 import { LinkTargetIndex } from './LinkTargetIndex';
+import { listDirectoryFiles } from './listDirectoryFiles';
+import { listDocumentFiles } from './listDocumentFiles';
 import { assertQuestionsAnswered, countObjects } from './planSummary';
 import { ProgressTracker } from './ProgressTracker';
 import { readTablePreview } from './tables/planTable';
@@ -34,6 +37,11 @@ import { saveTable } from './tables/saveTable';
 export type ImportDestination =
   | { universeId: string }
   | { newUniverseName: string };
+
+type ImportPlatform = Pick<
+  Platform,
+  'clock' | 'deviceLocale' | 'externalStorage'
+>;
 
 type TargetIndex = LinkTargetIndex<LinkValue | ImageValue>;
 
@@ -114,31 +122,36 @@ async function savePlannedObjects(
 export class ImportService {
   private readonly dataStore: DataStore;
   private readonly assetService: AssetService;
-  private readonly clock: Clock;
-  private readonly deviceLocale: DeviceLocale;
+  private readonly platform: ImportPlatform;
 
   constructor(
     dataStore: DataStore,
     assetService: AssetService,
-    clock: Clock,
-    deviceLocale: DeviceLocale,
+    platform: ImportPlatform,
   ) {
     this.dataStore = dataStore;
     this.assetService = assetService;
-    this.clock = clock;
-    this.deviceLocale = deviceLocale;
+    this.platform = platform;
   }
 
   /** `documents` must stay readable until the plan has run. */
-  planImport(
+  async planImport(
     documents: readonly PickedDocument[],
     options: OperationOptions = {},
   ): Promise<ImportPlan> {
-    return createImportPlan(
-      documents,
-      this.deviceLocale.getLanguageTag(),
-      new ProgressTracker(this.clock, options),
+    return this.planFiles(await listDocumentFiles(documents), options);
+  }
+
+  async planDirectoryImport(
+    reference: DirectoryReference,
+    options: OperationOptions = {},
+  ): Promise<ImportPlan> {
+    const files = await listDirectoryFiles(
+      reference.name,
+      this.platform.externalStorage.openDirectory(reference),
+      this.createTracker(options),
     );
+    return this.planFiles(files, options);
   }
 
   /** Reads the table's file again, with its current `choices`. */
@@ -146,7 +159,7 @@ export class ImportService {
     table: PlannedTable,
     options: OperationOptions = {},
   ): Promise<TablePreview> {
-    return readTablePreview(table, new ProgressTracker(this.clock, options));
+    return readTablePreview(table, this.createTracker(options));
   }
 
   /** Stores all of the plan's objects and images, or none. Resolves to the universe that holds them. */
@@ -161,7 +174,7 @@ export class ImportService {
     await this.dataStore.runRead(sql =>
       assertCapacity(sql, destination, objectCount),
     );
-    const tracker = new ProgressTracker(this.clock, options);
+    const tracker = this.createTracker(options);
     tracker.setTotalCount(plan.images.length + objectCount);
 
     return this.assetService.runWithNewAssets(async storeImage => {
@@ -183,5 +196,20 @@ export class ImportService {
         return universe;
       });
     });
+  }
+
+  private planFiles(
+    files: readonly ImportFile[],
+    options: OperationOptions,
+  ): Promise<ImportPlan> {
+    return createImportPlan(
+      files,
+      this.platform.deviceLocale.getLanguageTag(),
+      this.createTracker(options),
+    );
+  }
+
+  private createTracker(options: OperationOptions): ProgressTracker {
+    return new ProgressTracker(this.platform.clock, options);
   }
 }

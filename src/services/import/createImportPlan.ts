@@ -1,14 +1,17 @@
+import {
+  DirectoryAccessError,
+  DirectoryIoError,
+} from '../../models/directories';
 import { UserFacingError } from '../../models/errors';
 import type { InlineLink } from '../../models/inlineLinks';
 import { MAX_UNIVERSE_NAME_LENGTH } from '../../models/limits';
 import { OperationCancelledError } from '../../models/operations';
 import { truncateText } from '../../models/text';
-import type { PickedDocument } from '../../platform/DocumentPicker';
 import { assertImageSize, assertValidImage } from '../assets/imageValidation';
 import { CsvError } from '../csv/CsvError';
+import { createFileListing } from './createFileListing';
 import type { FileDiagnostic, ImportFile, ImportPlan } from './ImportPlan';
 import { LinkTargetIndex } from './LinkTargetIndex';
-import { listImportFiles } from './listImportFiles';
 import { planMarkdownFile } from './markdown/planMarkdownFile';
 import { mergeLinkedViews } from './notion/linkedViews';
 import {
@@ -39,6 +42,8 @@ function describeFileError(
   if (
     !(error instanceof UserFacingError) ||
     error instanceof ArchiveError ||
+    error instanceof DirectoryAccessError ||
+    error instanceof DirectoryIoError ||
     error instanceof OperationCancelledError
   ) {
     throw error;
@@ -82,11 +87,11 @@ function suggestUniverseName(rootName: string, { tables }: ImportPlan): string {
 
 /** Reads and checks every file once, and writes nothing. */
 export async function createImportPlan(
-  documents: readonly PickedDocument[],
+  pickedFiles: readonly ImportFile[],
   languageTag: string,
   tracker: ProgressTracker,
 ): Promise<ImportPlan> {
-  const { rootName, files, skippedFiles } = await listImportFiles(documents);
+  const { rootName, files, skippedFiles } = createFileListing(pickedFiles);
   const markdownFiles = files.filter(file => isMarkdownPath(file.path));
   const tableFiles = listTableFiles(files);
   const imageFiles = files.filter(file => isImagePath(file.path));

@@ -26,7 +26,7 @@ export function ImportContent({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { step, progress, tableChoices, destinationForm, chooseFiles } =
+  const { step, progress, tableChoices, destinationForm, changeAction } =
     viewModel;
 
   if (progress !== null) {
@@ -82,10 +82,7 @@ export function ImportContent({
   const isSingleTable = count === 1 && plan.tables.length === 1;
   return (
     <DiagnosticList plan={plan}>
-      <SectionHeader
-        label={t('fileImport.found')}
-        action={{ label: t('fileImport.changeFiles'), onPress: chooseFiles }}
-      />
+      <SectionHeader label={t('fileImport.found')} action={changeAction} />
       {!isSingleTable && <ImportCounts plan={plan} />}
       {plan.tables.map((table, index) => (
         <View key={index} style={!isSingleTable && styles.nextGroup}>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import {
-  AppText,
   HeroHeading,
   IconTile,
   ListRow,
@@ -35,9 +34,9 @@ export function ImportIntro(): ReactElement {
           subtitle={t('fileImport.intro.markdownDetail')}
         />
         <ListRow
-          leading={<IconTile icon="folder-zip-outline" color="slate" />}
-          title={t('fileImport.intro.zipTitle')}
-          subtitle={t('fileImport.intro.zipDetail')}
+          leading={<IconTile icon="folder-outline" color="slate" />}
+          title={t('fileImport.intro.directoryTitle')}
+          subtitle={t('fileImport.intro.directoryDetail')}
         />
         <ListRow
           leading={<IconTile icon="file-tree-outline" color="violet" />}
@@ -45,9 +44,6 @@ export function ImportIntro(): ReactElement {
           subtitle={t('fileImport.intro.notionDetail')}
         />
       </RowGroup>
-      <AppText variant="secondary" color="textSecondary" style={styles.hint}>
-        {t('fileImport.intro.hint')}
-      </AppText>
     </ScrollView>
   );
 }

@@ -13,27 +13,39 @@ import type {
   ImportPlan,
   PlannedTable,
 } from '../../../services/import/ImportPlan';
-import { listOpenQuestions } from '../../../services/import/planSummary';
+import {
+  countObjects,
+  listOpenQuestions,
+} from '../../../services/import/planSummary';
 import { describeContents } from './describeContents';
 import { useDestinationForm, type DestinationForm } from './useDestinationForm';
 import { useTableChoices, type TableChoices } from './useTableChoices';
 
+interface ImportAction {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+  isLoading?: boolean;
+}
+
 type ImportStep =
   | { name: 'intro' }
-  | { name: 'preview'; plan: ImportPlan; documents: PickedDocument[] }
+  | {
+      name: 'preview';
+      plan: ImportPlan;
+      /** Null for a directory. */
+      documents: PickedDocument[] | null;
+    }
   | { name: 'result'; plan: ImportPlan; universe: Universe };
 
 export interface ImportViewModel extends InlineOperationState {
   step: ImportStep;
   destinationForm: DestinationForm;
   tableChoices: TableChoices;
-  primaryAction: {
-    label: string;
-    onPress: () => void;
-    disabled?: boolean;
-    isLoading?: boolean;
-  };
-  chooseFiles: () => void;
+  primaryAction: ImportAction;
+  secondaryAction: ImportAction | null;
+  /** Opens the picker that the previewed files came from. */
+  changeAction: ImportAction;
   goBack: () => void;
 }
 
@@ -48,7 +60,7 @@ export function useImportViewModel(
   initialUniverseId: string | undefined,
 ): ImportViewModel {
   const { t } = useTranslation();
-  const { documentPicker } = usePlatform();
+  const { documentPicker, externalStorage } = usePlatform();
   const { importService } = useServices();
   const { openScreen, goBack } = useAppNavigation();
   const { progress, errorMessage, setErrorMessage, startOperation } =
@@ -80,6 +92,17 @@ export function useImportViewModel(
     });
   }
 
+  function showPreview(
+    plan: ImportPlan,
+    documents: PickedDocument[] | null,
+  ): void {
+    destinationForm.changeName(
+      plan.suggestedUniverseName || t('fileImport.defaultUniverseName'),
+    );
+    tableChoices.expandInitialTable(plan.tables);
+    setStep({ name: 'preview', plan, documents });
+  }
+
   function chooseFiles(): void {
     startOperation(t('fileImport.reading'), async options => {
       const documents = await documentPicker.pickDocuments({
@@ -90,15 +113,22 @@ export function useImportViewModel(
       }
       try {
         const plan = await importService.planImport(documents, options);
-        destinationForm.changeName(
-          plan.suggestedUniverseName || t('fileImport.defaultUniverseName'),
-        );
-        tableChoices.expandInitialTable(plan.tables);
-        setStep({ name: 'preview', plan, documents });
+        showPreview(plan, documents);
       } catch (error) {
         await deleteCopies(documents);
         throw error;
       }
+    });
+  }
+
+  function chooseDirectory(): void {
+    startOperation(t('fileImport.reading'), async options => {
+      const reference = await externalStorage.pickDirectory();
+      if (reference === null) {
+        return;
+      }
+      const plan = await importService.planDirectoryImport(reference, options);
+      showPreview(plan, null);
     });
   }
 
@@ -123,7 +153,7 @@ export function useImportViewModel(
     openScreen('UniverseHome', { universeId });
   }
 
-  function getPrimaryAction(): ImportViewModel['primaryAction'] {
+  function getPrimaryAction(): ImportAction {
     if (step.name === 'intro') {
       return { label: t('fileImport.chooseFiles'), onPress: chooseFiles };
     }
@@ -149,6 +179,8 @@ export function useImportViewModel(
     };
   }
 
+  const needsFiles = step.name === 'intro' || countObjects(step.plan) === 0;
+
   return {
     step,
     progress,
@@ -156,7 +188,13 @@ export function useImportViewModel(
     destinationForm,
     tableChoices,
     primaryAction: getPrimaryAction(),
-    chooseFiles,
+    secondaryAction: needsFiles
+      ? { label: t('fileImport.chooseDirectory'), onPress: chooseDirectory }
+      : null,
+    changeAction:
+      pickedDocuments === null
+        ? { label: t('fileImport.changeDirectory'), onPress: chooseDirectory }
+        : { label: t('fileImport.changeFiles'), onPress: chooseFiles },
     goBack,
   };
 }

@@ -31,7 +31,7 @@ async function listPartFiles({
 
 /** Replaces the inner zips of a Notion export with their files, one level deep. The limits apply to the total. */
 export async function expandNotionParts(
-  archive: Archive,
+  archive: Pick<Archive, 'name' | 'size'>,
   outerFiles: readonly ImportFile[],
 ): Promise<ImportFile[]> {
   const parts = outerFiles.filter(file => isNotionPartPath(file.path));

@@ -15,7 +15,7 @@ type ArchiveErrorCode =
 
 /** Rejects the whole zip, unlike an error that skips one file. */
 export class ArchiveError extends UserFacingError {
-  constructor(archive: Archive, code: ArchiveErrorCode) {
+  constructor(archive: Pick<Archive, 'name' | 'size'>, code: ArchiveErrorCode) {
     super(
       `Zip archive rejected: code=${code}, size=${archive.size}`,
       `fileImport.archive.${code}`,

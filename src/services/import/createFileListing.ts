@@ -1,16 +1,8 @@
-import type { PickedDocument } from '../../platform/DocumentPicker';
 import type { FileDiagnostic, ImportFile } from './ImportPlan';
-import { expandNotionParts } from './notion/expandNotionParts';
-import {
-  findCommonDirectory,
-  getFileName,
-  isZipPath,
-  removeExtension,
-} from './paths';
-import { listZipFiles } from './zip/listZipFiles';
+import { findCommonDirectory, getFileName } from './paths';
 
 /** Metadata that operating systems add. It is not the user's content, so it is not reported. */
-const SYSTEM_FILE_PATTERN =
+export const SYSTEM_FILE_PATTERN =
   /(^|\/)(__MACOSX\/|\._|(\.DS_Store|Thumbs\.db|desktop\.ini)$)/;
 /** Matches a path up to the end of its first segment that starts with a dot. */
 const HIDDEN_PATH_PATTERN = /^(?:.*?\/)??\.[^/]+\/?/;
@@ -23,32 +15,13 @@ export interface FileListing {
   skippedFiles: FileDiagnostic[];
 }
 
-/** A zip counts as a directory of the same name. */
-async function listDocumentFiles(
-  document: PickedDocument,
-): Promise<ImportFile[]> {
-  const { name, size } = document;
-  if (!isZipPath(name)) {
-    return [{ path: name, size, readBytes: () => document.readRange(0, size) }];
-  }
-  const files = await expandNotionParts(document, await listZipFiles(document));
-  return files.map(file => ({
-    ...file,
-    path: `${removeExtension(name)}/${file.path}`,
-  }));
-}
-
-export async function listImportFiles(
-  documents: readonly PickedDocument[],
-): Promise<FileListing> {
-  const fileLists = await Promise.all(
-    documents
-      .filter(document => !SYSTEM_FILE_PATTERN.test(document.name))
-      .map(listDocumentFiles),
+/** Makes the paths relative to their common directory, and omits system files and hidden files. */
+export function createFileListing(
+  pickedFiles: readonly ImportFile[],
+): FileListing {
+  const allFiles = pickedFiles.filter(
+    file => !SYSTEM_FILE_PATTERN.test(file.path),
   );
-  const allFiles = fileLists
-    .flat()
-    .filter(file => !SYSTEM_FILE_PATTERN.test(file.path));
   const rootDirectory = findCommonDirectory(allFiles.map(file => file.path));
 
   const files: ImportFile[] = [];
