@@ -177,3 +177,17 @@ defineScene(
     await captureScreen('multi-select');
   },
 );
+
+defineScene('import sort codes', async ({ app, page, captureScreen }) => {
+  await openImport(app);
+  await chooseFile(
+    page,
+    'Suppliers.csv',
+    strToU8('Supplier,Sort code\nClayworks,40-11-18\nKiln Care,40-02-25'),
+  );
+  await page.getByText('Is 40-11-18 a date?').waitFor();
+  await captureScreen('code-question');
+  await page.getByRole('radio', { name: /Not a date/ }).tap();
+  await page.getByRole('button', { name: 'Sort code, Text' }).waitFor();
+  await captureScreen('code-column');
+});

@@ -142,6 +142,7 @@ test.each([
   ['03/04/2027', 'monthFirst', '2027-03-04'],
   ['25-03-27', 'dayFirst', '2027-03-25'],
   ['25-03-27', 'yearFirst', '2025-03-27'],
+  ['40-11-18', 'yearFirst', '2040-11-18'],
   ['1.234', 'decimalPoint', 1.234],
   ['1.234', 'decimalComma', 1234],
 ] as const)(
@@ -154,6 +155,46 @@ test.each([
     expect(values).toEqual([expectedValue]);
   },
 );
+
+test.each([
+  [['40-11-18', '40-02-25'], '40-11-18'],
+  [['12.12.12'], '12.12.12'],
+  [['05/05/98', '05/25/98'], '05/25/98'],
+])(
+  'retains the column %j until %s is confirmed as a date',
+  async (cells, value) => {
+    expect(await readCsvColumn(cells)).toMatchObject({
+      question: { kind: 'dateOrCode', value },
+      values: cells,
+    });
+  },
+);
+
+test('reads two-digit triples as text when one is no date', async () => {
+  const column = await readCsvColumn(['40-11-18', '40-02-25', '20-00-00']);
+
+  expect(column).toMatchObject({ kind: 'text', question: null });
+});
+
+test('reads a two-digit triple as a date beside a date with a full year', async () => {
+  const { values } = await readCsvColumn(['03/25/27', '03/26/2027']);
+
+  expect(values).toEqual(['2027-03-25', '2027-03-26']);
+});
+
+test('reads a two-digit triple as a date under a label that names a date', async () => {
+  const { values } = await readCsv('Item,Due date\nClay,03/25/27');
+
+  expect(values).toEqual([['Clay', '2027-03-25']]);
+});
+
+test('reads a two-digit triple as a date in a column that is changed to date', async () => {
+  const { values } = await readCsvColumn(['03/25/27'], {
+    kinds: { 1: 'date' },
+  });
+
+  expect(values).toEqual(['2027-03-25']);
+});
 
 test('retains the spelling of numbers in a column that is changed to text', async () => {
   const { values } = await readCsvColumn(['1.10'], { kinds: { 1: 'text' } });

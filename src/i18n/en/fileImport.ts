@@ -88,6 +88,11 @@ export const fileImport = {
       unanswered:
         '{{path}}, line {{line}}: the date “{{value}}” could have its day, month and year in more than one order. Choose one in the preview, or write dates as YYYY-MM-DD.',
     },
+    dateOrCode: {
+      title: 'Is {{value}} a date?',
+      unanswered:
+        '{{path}}, line {{line}}: “{{value}}” could be a date or a code. Choose one in the preview, or write dates as YYYY-MM-DD.',
+    },
     number: {
       title: 'Which number is {{value}}?',
       unanswered:
@@ -96,6 +101,8 @@ export const fileImport = {
     dayFirst: 'Day first',
     monthFirst: 'Month first',
     yearFirst: 'Year first',
+    notDate: 'Not a date',
+    notDateDetail: 'Keep it as text',
     thousands: 'The mark groups thousands',
     decimals: 'The mark starts the decimals',
     approximately: 'About {{value}}',

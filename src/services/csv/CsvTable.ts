@@ -24,9 +24,9 @@ export interface CsvSettings extends CsvChoices {
   mayHaveOptionLists?: boolean;
 }
 
-/** A column's first cell with several readings, when the file does not show which is meant. */
+/** A cell with several readings, or a date that could be a code, when the file does not show which is meant. */
 export interface CsvQuestion extends CsvLocation {
-  kind: 'number' | 'date';
+  kind: 'number' | 'date' | 'dateOrCode';
   readings: CellReadings;
 }
 

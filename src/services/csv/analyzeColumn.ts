@@ -4,10 +4,12 @@ import { convertFieldValue } from '../fields/convertFieldValue';
 import type { ProgressTracker } from '../import/ProgressTracker';
 import { hasMixedUnits } from '../tables/numberUnits';
 import { narrowReadings, type CellReadings } from './CellReadings';
-import { isDateSerial, readDateCell } from './readDateCell';
+import { isDateSerial, isTwoDigitTriple, readDateCell } from './readDateCell';
 import { POINT_SYMBOLS, readNumberCell } from './readNumberCell';
 
 const BATCH_CELL_COUNT = 100;
+/** Such as "Date", "Due date" or "order_date". */
+const DATE_LABEL_PATTERN = /(^|[ _])date$/i;
 
 const CELL_READERS: Partial<Record<FieldKind, (text: string) => CellReadings>> =
   {
@@ -19,6 +21,8 @@ export interface ColumnAnalysis {
   kind: FieldKind;
   /** For a number or date column, the texts that are valid in its kind. */
   readingsByText: ReadonlyMap<string, CellReadings>;
+  /** The dates could also be codes, so they are converted only after the user confirms them. */
+  mayBeCodes?: boolean;
 }
 
 export function readBooleanCell(text: string): boolean | null {
@@ -51,6 +55,7 @@ export async function analyzeColumn(
 
 /** Returns null unless all of `texts` are booleans, or most are numbers or dates. */
 export async function inferValueColumn(
+  label: string,
   texts: readonly string[],
   tracker: ProgressTracker,
 ): Promise<ColumnAnalysis | null> {
@@ -76,5 +81,15 @@ export async function inferValueColumn(
   // A bare number is a date serial only in a column that the user changed to date.
   const dateTexts = texts.filter(text => !isDateSerial(text));
   const dates = await analyzeColumn(dateTexts, 'date', tracker);
-  return isMostlyValid(dates) ? dates : null;
+  if (!isMostlyValid(dates)) {
+    return null;
+  }
+  const mayBeCodes =
+    !DATE_LABEL_PATTERN.test(label) &&
+    [...dates.readingsByText.keys()].every(isTwoDigitTriple);
+  // One "20-00-00" shows that the other triples are codes too.
+  const hasCodes = texts.some(
+    text => isTwoDigitTriple(text) && !dates.readingsByText.has(text),
+  );
+  return mayBeCodes && hasCodes ? null : { ...dates, mayBeCodes };
 }

@@ -69,11 +69,16 @@ function createLabels(headerTexts: readonly string[]): string[] {
   return labels;
 }
 
+interface ColumnSettings {
+  sourceIndex: number;
+  label: string;
+  chosenKind: FieldKind | undefined;
+  mayHaveOptionLists: boolean;
+}
+
 async function readColumn(
   { records, isAppExport }: CsvDocument,
-  sourceIndex: number,
-  chosenKind: FieldKind | undefined,
-  mayHaveOptionLists: boolean,
+  { sourceIndex, label, chosenKind, mayHaveOptionLists }: ColumnSettings,
   tracker: ProgressTracker,
 ): Promise<SourceColumn> {
   const isQuotedCellText = isAppExport && chosenKind === undefined;
@@ -91,7 +96,7 @@ async function readColumn(
     .filter(text => text !== '');
   const analysis =
     chosenKind === undefined
-      ? await inferValueColumn(texts, tracker)
+      ? await inferValueColumn(label, texts, tracker)
       : await analyzeColumn(texts, chosenKind, tracker);
   const hasLists =
     mayHaveOptionLists && texts.some(text => splitOptionList(text).length > 1);
@@ -172,11 +177,14 @@ export async function buildCsvTable(
   assertRowCount(body.records.length);
 
   const sourceColumns: SourceColumn[] = [];
-  for (const index of sourceIndexes) {
-    const kind = index === sourceIndexes[0] ? 'text' : choices.kinds?.[index];
-    sourceColumns.push(
-      await readColumn(body, index, kind, mayHaveOptionLists, tracker),
-    );
+  for (const [index, sourceIndex] of sourceIndexes.entries()) {
+    const settings: ColumnSettings = {
+      sourceIndex,
+      label: header?.cells[sourceIndex] ?? '',
+      chosenKind: index === 0 ? 'text' : choices.kinds?.[sourceIndex],
+      mayHaveOptionLists,
+    };
+    sourceColumns.push(await readColumn(body, settings, tracker));
     await tracker.yieldToEventLoop();
   }
   const decimalConventions: Convention[] = isAppExport

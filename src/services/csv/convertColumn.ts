@@ -39,24 +39,30 @@ export function findQuestion({
   kind,
   cells,
   readingsByText,
+  mayBeCodes,
 }: SourceColumn): CsvQuestion | null {
-  for (const { line, convertibleText } of cells) {
-    const readings = readingsByText.get(convertibleText) ?? [];
-    if (isAmbiguous(readings)) {
-      return {
-        kind: kind === 'date' ? 'date' : 'number',
-        line,
-        value: convertibleText,
-        readings,
-      };
-    }
+  const candidates = cells.flatMap(({ line, convertibleText: value }) => {
+    const readings = readingsByText.get(value);
+    return readings === undefined ? [] : { line, value, readings };
+  });
+  const ambiguousCell = candidates.find(({ readings }) =>
+    isAmbiguous(readings),
+  );
+  if (ambiguousCell !== undefined) {
+    return { ...ambiguousCell, kind: kind === 'date' ? 'date' : 'number' };
   }
-  return null;
+  if (!mayBeCodes) {
+    return null;
+  }
+  // A cell such as "12-12-12" does not show the column's order.
+  const cell =
+    candidates.find(({ readings }) => readings.length === 1) ?? candidates[0];
+  return { ...cell, kind: 'dateOrCode', readings: cell.readings.slice(0, 1) };
 }
 
 /** A cell that does not fit the column's kind keeps its text. */
 export function convertCells(
-  { kind, cells, readingsByText, isMultiSelect }: SourceColumn,
+  { kind, cells, readingsByText, isMultiSelect, mayBeCodes }: SourceColumn,
   convention: Convention | undefined,
 ): FieldValue[] {
   return cells.map(({ value, convertibleText }) => {
@@ -68,6 +74,9 @@ export function convertCells(
     }
     if (isMultiSelect) {
       return splitOptionList(value);
+    }
+    if (mayBeCodes && convention === undefined) {
+      return value;
     }
     const readings = readingsByText.get(convertibleText) ?? [];
     const reading = isAmbiguous(readings)

@@ -14,7 +14,7 @@ const ZONE_PATTERN = /^\(?(?:Z|UTC|GMT)?(?:([+-])(\d{1,2}):?(\d\d)?)?\)?$/;
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
 const SHORT_YEAR_PATTERN =
   /^(\d\d?\/\d\d?\/|\d\d?-\d\d?-|\d\d\.\d\d\.|\d\d?[ -][a-z]{3}[ -])(\d\d)(?=$|,? )/i;
-const SHORT_YEAR_FIRST_PATTERN = /^(\d\d)[./-](\d\d)[./-](\d\d)$/;
+const TWO_DIGIT_TRIPLE_PATTERN = /^(\d\d)[./-](\d\d)[./-](\d\d)$/;
 
 /** Spreadsheets count days from this one. */
 const SERIAL_EPOCH = '1899-12-30';
@@ -39,6 +39,11 @@ function expandSerial(text: string): string {
 
 export function hasTwoDigitYear(text: string): boolean {
   return SHORT_YEAR_PATTERN.test(text);
+}
+
+/** Such as "40-11-18", which is also how codes are written. */
+export function isTwoDigitTriple(text: string): boolean {
+  return TWO_DIGIT_TRIPLE_PATTERN.test(text);
 }
 
 function expandYear(year: string): string {
@@ -69,7 +74,7 @@ function normalizeDay(text: string): string {
 
 /** Reads "27-03-25" as 25 March 2027. Returns null for any other spelling. */
 function parseYearFirstDay(text: string): string | null {
-  const match = SHORT_YEAR_FIRST_PATTERN.exec(
+  const match = TWO_DIGIT_TRIPLE_PATTERN.exec(
     text.replace(WEEKDAY_PATTERN, ''),
   );
   if (match === null) {

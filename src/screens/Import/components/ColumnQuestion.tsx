@@ -5,6 +5,7 @@ import { ListRow, Notice, Radio, useStyles } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { CellReadings } from '../../../services/csv/CellReadings';
 import type { CsvColumn, CsvQuestion } from '../../../services/csv/CsvTable';
+import { isTwoDigitTriple } from '../../../services/csv/readDateCell';
 import { createStyles } from '../styles/TableCard.styles';
 import type { TableChoiceProps } from './TableChoiceProps';
 
@@ -22,7 +23,7 @@ export function ColumnQuestion({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { formatDate, formatNumber } = useFormatters();
-  const { conventions } = table.choices;
+  const { conventions, kinds } = table.choices;
   const answer = question.readings.find(
     ({ convention }) => convention === conventions?.[sourceIndex],
   );
@@ -87,6 +88,19 @@ export function ColumnQuestion({
           }
         />
       ))}
+      {isTwoDigitTriple(question.value) && (
+        <ListRow
+          title={t('fileImport.questions.notDate')}
+          subtitle={t('fileImport.questions.notDateDetail')}
+          role="radio"
+          // A text column has no question, so this row is never shown checked.
+          aria-checked={false}
+          trailing={<Radio isChecked={false} />}
+          onPress={() =>
+            onChange({ kinds: { ...kinds, [sourceIndex]: 'text' } })
+          }
+        />
+      )}
     </View>
   );
 }
