@@ -1,4 +1,5 @@
 import { boardType, listColumns } from '../../../src/models/objectTypes/board';
+import { removeCards } from '../../../src/services/boards/boardCards';
 import {
   addColumns,
   deleteColumn,
@@ -71,6 +72,12 @@ test('the next column receives the deleted cards of the only column', () => {
       { id: 'paid', name: 'Paid', cardIds: [] },
     ],
   });
+});
+
+test('removing a card keeps the cards that have no column', () => {
+  const body = { columns: [], unassignedCardIds: ['a'] };
+
+  expect(removeCards(body, ['b'])).toEqual(body);
 });
 
 test('remaps the cards that have no column', () => {

@@ -27,10 +27,10 @@ export function listCardIds(body: BoardBody): string[] {
 
 /** A merge of two moves can store a card in two columns. It is read in the first. */
 export function listColumns(body: BoardBody): BoardColumn[] {
-  const unassignedIds = new Set(listCardIds(body));
+  const remainingIds = new Set(listCardIds(body));
   return body.columns.map(column => ({
     ...column,
-    cardIds: column.cardIds.filter(id => unassignedIds.delete(id)),
+    cardIds: column.cardIds.filter(id => remainingIds.delete(id)),
   }));
 }
 

@@ -20,6 +20,7 @@ export function removeCards(
   cardIds: readonly string[],
 ): BoardBody {
   return {
+    ...body,
     columns: body.columns.map(column => ({
       ...column,
       cardIds: removeMemberIds(column.cardIds, cardIds),
