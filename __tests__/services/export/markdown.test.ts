@@ -1,12 +1,14 @@
 import { unzipSync } from 'fflate';
 import { loadCompleteUniverse } from '../../../dev/fixtures/loadCompleteUniverse';
 import { listInlineLinks } from '../../../src/models/inlineLinks';
+import { formatDrawingSvg } from '../../../src/services/export/markdown/drawingSvg';
 import { retargetLinks } from '../../../src/services/export/markdown/linkTargets';
 import { LinkTargetIndex } from '../../../src/services/import/LinkTargetIndex';
 import {
   createEmptyTestContext,
   createTestContext,
 } from '../../support/createTestContext';
+import { createTestStroke } from '../../support/createTestStroke';
 import {
   createImage,
   exportBytes,
@@ -174,4 +176,13 @@ test('every link in an export of all types leads to one of its files', async () 
 
   expect(targets.length).toBeGreaterThan(20);
   expect(targets).not.toContain(null);
+});
+
+test('a drawing exports a later highlighter below the ink', () => {
+  const svg = formatDrawingSvg([
+    createTestStroke('pen'),
+    createTestStroke('highlighter', 0, { tool: 'highlighter', color: 'amber' }),
+  ]);
+
+  expect(svg).toMatch(/stroke="goldenrod".*stroke="black"/s);
 });

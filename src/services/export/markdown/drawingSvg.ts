@@ -1,6 +1,7 @@
 import type { InkColor, Stroke } from '../../../models/objectTypes/drawing';
 import { formatPathData, smoothPoints } from '../../drawings/polylines';
 import { getCenterLine, getDrawingBounds } from '../../drawings/strokeGeometry';
+import { sortInPaintOrder } from '../../drawings/strokes';
 
 /** A file has no theme, so each ink takes the nearest CSS colour. */
 const CSS_COLORS: Record<InkColor, string> = {
@@ -31,7 +32,7 @@ export function formatDrawingSvg(strokes: readonly Stroke[]): string | null {
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${x} ${y} ${w} ${h}" width="${w}" height="${h}" fill="none" stroke-linecap="round" stroke-linejoin="round">`,
     `<rect x="${x}" y="${y}" width="${w}" height="${h}" fill="white"/>`,
-    ...strokes.map(formatStroke),
+    ...sortInPaintOrder(strokes).map(formatStroke),
     '</svg>',
   ].join('\n');
 }
