@@ -15,6 +15,28 @@ export function indexById<Item extends { id: string }>(
   return new Map(items.map(item => [item.id, item]));
 }
 
+export function addToGroup<Key, Item>(
+  groups: Map<Key, Item[]>,
+  key: Key,
+  item: Item,
+): void {
+  const group = groups.get(key) ?? [];
+  group.push(item);
+  groups.set(key, group);
+}
+
+/** The groups, and the items of each, keep the order of `items`. */
+export function groupByKey<Key, Item>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    addToGroup(groups, getKey(item), item);
+  }
+  return groups;
+}
+
 /** Replaces the item that has the same id, or appends `item`. */
 export function upsertById<Item extends { id: string }>(
   items: readonly Item[],

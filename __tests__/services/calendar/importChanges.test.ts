@@ -114,6 +114,15 @@ test('an entry keeps its event when the device assigns new ids', async () => {
   expect(await context.listAllEvents()).toEqual([context.event]);
 });
 
+test('identical entries keep their events when the device assigns new ids', async () => {
+  const createEntries = (sourceIds: string[]) =>
+    sourceIds.map(sourceId => createEntry('Busy', { sourceId }));
+  const { runImport, source } = await importOnce(createEntries(['a', 'b']));
+  source.entries = createEntries(['c', 'd']);
+
+  expect(await runImport()).toMatchObject({ addedCount: 0, removedCount: 0 });
+});
+
 test('an occurrence keeps its event when its series moves to another hour', async () => {
   const createOccurrence = (start: string) =>
     createEntry('Class', { sourceId: `series/${start}`, start });

@@ -1,3 +1,4 @@
+import { groupByKey } from '../../../models/arrays';
 import { getLocalDay } from '../../../models/dates';
 import { overlapsDays } from '../../../models/eventRange';
 import { isJsonEqual } from '../../../models/json';
@@ -66,19 +67,19 @@ function compareUnmatched(
         readCalendarIds.has(id) || !listedCalendarIds.has(id),
     ),
   );
-  const orphansByContent = new Map(
-    [...orphans].map(mapping => [getContentKey(mapping.content), mapping]),
+  const orphansByContent = groupByKey(orphans, mapping =>
+    getContentKey(mapping.content),
   );
-  const orphansByOccurrence = new Map(
-    [...orphans].map(mapping => [getOccurrenceKey(mapping), mapping]),
-  );
+  const orphansByOccurrence = groupByKey(orphans, getOccurrenceKey);
   const differences: Difference[] = [];
 
   for (const entry of entries) {
-    const mapping =
-      orphansByContent.get(getContentKey(entry.content)) ??
-      orphansByOccurrence.get(getOccurrenceKey(entry));
-    if (mapping !== undefined && orphans.has(mapping)) {
+    const candidates = [
+      ...(orphansByContent.get(getContentKey(entry.content)) ?? []),
+      ...(orphansByOccurrence.get(getOccurrenceKey(entry)) ?? []),
+    ];
+    const mapping = candidates.find(candidate => orphans.has(candidate));
+    if (mapping !== undefined) {
       orphans.delete(mapping);
       differences.push({ kind: 'changed', entry, mapping });
     } else if (overlapsDays(entry.content, window)) {
