@@ -30,8 +30,28 @@ export class ObjectService {
   /** The objects of all universes that were updated last, newest first. */
   listRecentHeaders(limit: number, typeId?: string): Promise<ObjectHeader[]> {
     return this.dataStore.runRead(sql =>
-      new RecentObjectRepository(sql).listHeaders(limit, typeId),
+      new RecentObjectRepository(sql).listHeaders(limit, { typeId }),
     );
+  }
+
+  /** The universe's objects of `typeIds` that were updated last, newest first. */
+  listRecentHeadersOfTypes(
+    universeId: string,
+    typeIds: readonly string[],
+    limit: number,
+  ): Promise<ObjectHeader[]> {
+    return this.dataStore.runRead(async sql => {
+      const repository = new RecentObjectRepository(sql);
+      const headers: ObjectHeader[] = [];
+      for (const typeId of typeIds) {
+        headers.push(
+          ...(await repository.listHeaders(limit, { typeId, universeId })),
+        );
+      }
+      return headers
+        .sort((left, right) => right.updatedAt - left.updatedAt)
+        .slice(0, limit);
+    });
   }
 
   /** Throws `FreeLimitError` when the universe is full, so a screen can refuse before the user types. */
