@@ -1,3 +1,4 @@
+import { indexById } from '../models/arrays';
 import { listAssetKeys } from '../models/objectAssets';
 import { getBodyDefinition } from '../models/objectTypes';
 import type { DataObject, ObjectHeader } from '../models/records';
@@ -73,6 +74,14 @@ export class ObjectRepository extends Repository {
   ): Promise<ObjectHeader[]> {
     const storedHeaders = await this.findStoredHeadersByIds(objectIds);
     return storedHeaders.map(({ header }) => header);
+  }
+
+  /** Omits missing and deleted objects. `objectIds` may have duplicates. */
+  async readLiveHeadersById(
+    objectIds: readonly string[],
+  ): Promise<Map<string, ObjectHeader>> {
+    const headers = await this.findHeadersByIds([...new Set(objectIds)]);
+    return indexById(headers.filter(header => header.deletedAt === null));
   }
 
   async findStoredHeadersByIds(

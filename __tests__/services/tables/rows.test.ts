@@ -1,5 +1,6 @@
 import { v7 as createUuid } from 'uuid';
 import { FreeLimitError } from '../../../src/models/errors';
+import { setCellValue } from '../../../src/services/tables/cellValues';
 import {
   insertRows,
   moveRow,
@@ -81,6 +82,34 @@ test.each([
   );
 
   expect(await readColumn(1)).toEqual(expected);
+});
+
+test('sorts a link to a deleted object with the empty cells', async () => {
+  const context = await createTableContext({
+    columns: [{ label: 'Job' }, { label: 'Client', kind: 'link' }],
+    rows: [['Logo'], ['Site']],
+  });
+  const { changeTable, createObject, objectService, columnIds, rowIds } =
+    context;
+  const clients = [
+    await createObject('record', 'Ada'),
+    await createObject('record', 'Zoe'),
+  ];
+  for (const [index, { id: objectId }] of clients.entries()) {
+    await objectService.updateObject(rowIds[index], row =>
+      setCellValue(row, columnIds.Client, { objectId }),
+    );
+  }
+  await objectService.updateObject(clients[0].id, client => ({
+    ...client,
+    deletedAt: client.updatedAt,
+  }));
+
+  await changeTable(({ transaction, tableId }) =>
+    sortRows(transaction, tableId, columnIds.Client, 'ascending'),
+  );
+
+  expect(await context.readColumn(0)).toEqual(['Site', 'Logo']);
 });
 
 test('leaves the table whole when a row would pass the free limit', async () => {

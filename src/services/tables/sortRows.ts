@@ -16,21 +16,17 @@ import { getLiveTable, saveTableBody } from './tableRecords';
 
 export type SortDirection = 'ascending' | 'descending';
 
-/** A link sorts by the title of its target. A value that has no order gets null. */
+/** A link sorts by the title of its live target. A value that has no order gets null. */
 async function createSortKeys(
   sql: SqlExecutor,
   values: readonly (ScalarValue | null)[],
 ): Promise<(SortKey | null)[]> {
-  const targetIds = new Set(
+  const targetsById = await new ObjectRepository(sql).readLiveHeadersById(
     values.filter(isLinkValue).map(link => link.objectId),
   );
-  const targets = await new ObjectRepository(sql).findHeadersByIds([
-    ...targetIds,
-  ]);
-  const titlesById = new Map(targets.map(({ id, title }) => [id, title]));
   return values.map(value => {
     const sortValue = isLinkValue(value)
-      ? titlesById.get(value.objectId) ?? null
+      ? targetsById.get(value.objectId)?.title ?? null
       : value;
     return typeof sortValue === 'object' ? null : createSortKey(sortValue);
   });
