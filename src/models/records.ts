@@ -97,3 +97,9 @@ export type RecordKind =
   | 'link'
   | 'automation'
   | 'savedQuery';
+
+export function getTitlesById(
+  headersById: ReadonlyMap<string, ObjectHeader>,
+): Map<string, string> {
+  return new Map(Array.from(headersById, ([id, { title }]) => [id, title]));
+}

@@ -13,8 +13,8 @@ import {
   FieldCountRepository,
   type FieldShape,
 } from '../../repositories/FieldCountRepository';
+import { ObjectRepository } from '../../repositories/ObjectRepository';
 import { loadTypeCatalog, type CatalogType } from '../query/TypeCatalog';
-import { findLiveHeadersById } from './liveObjects';
 import {
   loadSchemaCatalog,
   TITLE_KEY,
@@ -85,8 +85,7 @@ async function listColumnOptions(
   const tables = schemas.tables.filter(
     table => table.universeId === universeId,
   );
-  const headersById = await findLiveHeadersById(
-    sql,
+  const headersById = await new ObjectRepository(sql).readLiveHeadersById(
     tables.map(table => table.tableId),
   );
   return tables.flatMap(({ tableId, columns }) =>
@@ -136,7 +135,9 @@ export async function listFieldOptions(
   request: FieldOptionsRequest,
 ): Promise<FieldOption[]> {
   const schemas = await loadSchemaCatalog(sql);
-  const headersById = await findLiveHeadersById(sql, request.objectIds ?? []);
+  const headersById = await new ObjectRepository(sql).readLiveHeadersById(
+    request.objectIds ?? [],
+  );
   const options =
     headersById.size > 0
       ? [...headersById.values()].flatMap(header =>

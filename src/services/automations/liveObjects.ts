@@ -45,15 +45,6 @@ export async function getLiveHeaders(
   );
 }
 
-/** Omits missing and deleted objects. */
-export async function findLiveHeadersById(
-  sql: SqlExecutor,
-  ids: readonly string[],
-): Promise<Map<string, ObjectHeader>> {
-  const headers = await new ObjectRepository(sql).findHeadersByIds(ids);
-  return indexById(headers.filter(header => header.deletedAt === null));
-}
-
 async function getLiveObjects<Body>(
   sql: SqlExecutor,
   ids: readonly string[],

@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import { isLinkValue, listScalarValues } from '../../models/fields';
+import { getTitlesById } from '../../models/records';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
 import { omitError } from '../tables/cellValues';
 import { readTable } from '../tables/readTable';
@@ -13,14 +14,10 @@ export async function exportCsv(
   const targetIds = content.rows
     .flatMap(values => values.flatMap(listScalarValues).filter(isLinkValue))
     .map(link => link.objectId);
-  const targets = await new ObjectRepository(sql).findHeadersByIds([
-    ...new Set(targetIds),
-  ]);
-  const liveTargets = targets.filter(target => target.deletedAt === null);
-  return formatCsv(
-    content,
-    new Map(liveTargets.map(({ id, title }) => [id, title])),
+  const targetsById = await new ObjectRepository(sql).readLiveHeadersById(
+    targetIds,
   );
+  return formatCsv(content, getTitlesById(targetsById));
 }
 
 /** Writes every row, whatever the table's filters. A formula cell holds its result on `today`. */

@@ -27,13 +27,10 @@ import {
 } from '../../models/objectTypes/timelog';
 import { buildLiveOutline, type HierarchyBody } from '../../models/outline';
 import type { DataObject } from '../../models/records';
+import { ObjectRepository } from '../../repositories/ObjectRepository';
 import { resolvePins } from '../places/pins';
 import type { LabeledValue, ObjectAttributes } from './FieldReader';
-import {
-  listCalendarEvents,
-  readLiveHeaders,
-  type HeadersById,
-} from './relatedObjects';
+import { listCalendarEvents, type HeadersById } from './relatedObjects';
 
 const HOUR_DECIMAL_COUNT = 4;
 
@@ -162,8 +159,7 @@ export async function listCsvRows(
   object: DataObject,
 ): Promise<CsvRow[]> {
   const { typeId, body } = object;
-  const members = await readLiveHeaders(
-    sql,
+  const members = await new ObjectRepository(sql).readLiveHeadersById(
     getBodyDefinition(typeId).getReferencedIds?.(body) ?? [],
   );
   const source = isBuiltInTypeId(typeId) ? ROW_SOURCES[typeId] : undefined;

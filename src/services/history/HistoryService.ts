@@ -1,5 +1,6 @@
 import { RecordNotFoundError } from '../../models/errors';
 import { getBodyDefinition } from '../../models/objectTypes';
+import { getTitlesById } from '../../models/records';
 import type { Conflict } from '../../models/sync';
 import type {
   ObjectContent,
@@ -136,17 +137,12 @@ export class HistoryService {
       }
       const version = key ? await getVersionContent(sql, key) : current;
       const definition = getBodyDefinition(current.typeId);
-      const headers = await new ObjectRepository(sql).findHeadersByIds(
+      const headersById = await new ObjectRepository(sql).readLiveHeadersById(
         [version, current].flatMap(
           ({ body }) => definition.getReferencedIds?.(body) ?? [],
         ),
       );
-      const titlesById = new Map(
-        headers
-          .filter(header => header.deletedAt === null)
-          .map(header => [header.id, header.title]),
-      );
-      return compareVersions(version, current, titlesById);
+      return compareVersions(version, current, getTitlesById(headersById));
     });
   }
 }

@@ -1,14 +1,12 @@
 import { NIL as EMPTY_UNIVERSE_ID } from 'uuid';
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import type { DirectoryReference } from '../../models/directories';
-import { RecordNotFoundError } from '../../models/errors';
 import type { ImageValue, LinkValue } from '../../models/fields';
 import type { OperationOptions } from '../../models/operations';
 import type { Universe } from '../../models/records';
 import type { PickedDocument } from '../../platform/DocumentPicker';
 import type { Platform } from '../../platform/Platform';
 import { ObjectTitleRepository } from '../../repositories/ObjectTitleRepository';
-import { UniverseRepository } from '../../repositories/UniverseRepository';
 import type { AssetService } from '../assets/AssetService';
 import type { DataStore } from '../objects/DataStore';
 import {
@@ -16,7 +14,10 @@ import {
   assertUniverseCapacity,
 } from '../objects/freeLimits';
 import type { WriteTransaction } from '../objects/WriteTransaction';
-import { createUniverse } from '../universes/universeRecords';
+import {
+  createUniverse,
+  getVisibleUniverse,
+} from '../universes/universeRecords';
 import { createImportPlan } from './createImportPlan';
 import type {
   ImportFile,
@@ -58,21 +59,13 @@ async function assertCapacity(
   }
 }
 
-async function resolveDestination(
+function resolveDestination(
   transaction: WriteTransaction,
   destination: ImportDestination,
 ): Promise<Universe> {
-  if ('newUniverseName' in destination) {
-    return createUniverse(transaction, destination.newUniverseName);
-  }
-  const universes = await new UniverseRepository(
-    transaction.sql,
-  ).listVisibleUniverses();
-  const universe = universes.find(({ id }) => id === destination.universeId);
-  if (universe === undefined) {
-    throw new RecordNotFoundError('universe', destination.universeId);
-  }
-  return universe;
+  return 'universeId' in destination
+    ? getVisibleUniverse(transaction.sql, destination.universeId)
+    : createUniverse(transaction, destination.newUniverseName);
 }
 
 async function savePlannedObjects(

@@ -33,9 +33,9 @@ async function assertObjectsAreLive(
   objectIds: readonly string[],
 ): Promise<void> {
   const repository = new ObjectRepository(transaction.sql);
-  const headers = await repository.findHeadersByIds(objectIds);
+  const headersById = await repository.readLiveHeadersById(objectIds);
   for (const objectId of objectIds) {
-    if (headers.find(header => header.id === objectId)?.deletedAt !== null) {
+    if (!headersById.has(objectId)) {
       throw new RecordNotFoundError('object', objectId);
     }
   }

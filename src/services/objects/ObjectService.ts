@@ -21,10 +21,10 @@ export class ObjectService {
 
   /** Omits missing and deleted objects. The order is unspecified. */
   async listLiveHeaders(objectIds: readonly string[]): Promise<ObjectHeader[]> {
-    const headers = await this.dataStore.runRead(sql =>
-      new ObjectRepository(sql).findHeadersByIds(objectIds),
+    const headersById = await this.dataStore.runRead(sql =>
+      new ObjectRepository(sql).readLiveHeadersById(objectIds),
     );
-    return headers.filter(header => header.deletedAt === null);
+    return [...headersById.values()];
   }
 
   /** The objects of all universes that were updated last, newest first. */

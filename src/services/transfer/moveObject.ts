@@ -5,8 +5,8 @@ import type { CustomType } from '../../models/records';
 import { foldText } from '../../models/text';
 import { ContainerRepository } from '../../repositories/ContainerRepository';
 import { CustomTypeRepository } from '../../repositories/CustomTypeRepository';
-import { UniverseRepository } from '../../repositories/UniverseRepository';
 import type { WriteTransaction } from '../objects/WriteTransaction';
+import { getVisibleUniverse } from '../universes/universeRecords';
 
 function hasAllFields(candidate: CustomType, source: CustomType): boolean {
   return source.fields.every(field =>
@@ -41,11 +41,9 @@ async function ensureTypeInUniverse(
 
   let name = source.name;
   let candidate = typesByName.get(foldText(name));
-  for (
-    let suffix = 2;
-    candidate && !hasAllFields(candidate, source);
-    suffix += 1
-  ) {
+  let suffix = 1;
+  while (candidate !== undefined && !hasAllFields(candidate, source)) {
+    suffix += 1;
     name = `${source.name} ${suffix}`;
     candidate = typesByName.get(foldText(name));
   }
@@ -77,12 +75,7 @@ export async function moveObject(
       'editor.containedMove',
     );
   }
-  const universes = await new UniverseRepository(
-    transaction.sql,
-  ).listVisibleUniverses();
-  if (!universes.some(universe => universe.id === universeId)) {
-    throw new RecordNotFoundError('universe', universeId);
-  }
+  await getVisibleUniverse(transaction.sql, universeId);
 
   const objects = [
     { ...object, containerId: null },

@@ -1,11 +1,8 @@
 import { getLocalDay } from '../../../models/dates';
 import { isLinkValue, listScalarValues } from '../../../models/fields';
+import { ObjectRepository } from '../../../repositories/ObjectRepository';
 import { convertToItems } from '../fieldItems';
-import {
-  findLiveHeadersById,
-  getLiveHeaders,
-  updateObjects,
-} from '../liveObjects';
+import { getLiveHeaders, updateObjects } from '../liveObjects';
 import { createFieldReader, writeField } from '../objectFields';
 import { loadSchemaCatalog } from '../SchemaCatalog';
 import type { StepDefinition } from '../StepDefinition';
@@ -35,8 +32,7 @@ const getField: StepDefinition = {
       const links = fields
         .flatMap(({ value }) => listScalarValues(value))
         .filter(isLinkValue);
-      const targetsById = await findLiveHeadersById(
-        sql,
+      const targetsById = await new ObjectRepository(sql).readLiveHeadersById(
         links.map(link => link.objectId),
       );
       return {

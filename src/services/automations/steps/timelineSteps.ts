@@ -1,12 +1,13 @@
 import type { ParameterDescriptor } from '../../../models/automations/ParameterDescriptor';
 import { createObjectItem } from '../../../models/automations/values';
 import type { TimelineBody } from '../../../models/objectTypes/timeline';
+import { ObjectRepository } from '../../../repositories/ObjectRepository';
 import {
   addTimelineObjects,
   listTimelineObjectIds,
   removeTimelineObjects,
 } from '../../timelines/timelineEntries';
-import { findLiveHeadersById, readBodies, updateBodies } from '../liveObjects';
+import { readBodies, updateBodies } from '../liveObjects';
 import type { StepDefinition } from '../StepDefinition';
 import { defineRemovalStep } from './defineRemovalStep';
 import { describeTypes, OBJECTS_INPUT, OBJECTS_OUTPUT } from './descriptors';
@@ -56,7 +57,7 @@ const getTimelineObjects: StepDefinition = {
     const bodies = await readBodies<TimelineBody>(context, 'timeline');
     const ids = [...new Set(bodies.flatMap(listTimelineObjectIds))];
     const headersById = await context.runRead(sql =>
-      findLiveHeadersById(sql, ids),
+      new ObjectRepository(sql).readLiveHeadersById(ids),
     );
     return {
       value: ids.flatMap(id => headersById.get(id) ?? []).map(createObjectItem),

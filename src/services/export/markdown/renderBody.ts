@@ -21,6 +21,7 @@ import {
   formatListItem,
 } from '../../../models/objectTypes/markdownList';
 import type { DataObject } from '../../../models/records';
+import { ObjectRepository } from '../../../repositories/ObjectRepository';
 import { isErrorValue, type CellValue } from '../../formulas/values';
 import { sanitizeLinkName } from '../../markdown/linkBindings';
 import { resolvePins } from '../../places/pins';
@@ -29,7 +30,6 @@ import { readTable } from '../../tables/readTable';
 import {
   getDisplayTitle,
   listCalendarEvents,
-  readLiveHeaders,
   type HeadersById,
 } from '../relatedObjects';
 import { formatDrawingSvg } from './drawingSvg';
@@ -138,8 +138,7 @@ async function renderTable(
   for (const { assetKey } of values.filter(isImageValue)) {
     await vault.addImage(assetKey, getDisplayTitle(table));
   }
-  const targets = await readLiveHeaders(
-    sql,
+  const targets = await new ObjectRepository(sql).readLiveHeadersById(
     values.filter(isLinkValue).map(link => link.objectId),
   );
   const cellContext = { ...context, targets };

@@ -5,6 +5,7 @@ import { listAssetKeys } from '../../../models/objectAssets';
 import { listObjectReferences } from '../../../models/objectReferences';
 import { formatListItem } from '../../../models/objectTypes/markdownList';
 import type { DataObject, Link } from '../../../models/records';
+import { ObjectRepository } from '../../../repositories/ObjectRepository';
 import { getFileName, removeExtension } from '../../import/paths';
 import type { SourcePage } from '../../universes/universeCopy';
 import type { ExportContext } from '../ExportContext';
@@ -13,7 +14,7 @@ import {
   type FieldReader,
   type LabeledValue,
 } from '../FieldReader';
-import { getDisplayTitle, readLiveHeaders } from '../relatedObjects';
+import { getDisplayTitle } from '../relatedObjects';
 import {
   formatMention,
   formatScalarValue,
@@ -92,7 +93,7 @@ export async function renderDocuments(
   { objects, links }: SourcePage,
   visitDocument: (document: MarkdownDocument) => Promise<void>,
 ): Promise<void> {
-  const targets = await readLiveHeaders(sql, [
+  const targets = await new ObjectRepository(sql).readLiveHeadersById([
     ...objects.map(object => object.id),
     ...objects
       .flatMap(listObjectReferences)
