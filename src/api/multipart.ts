@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import { concatenateBytes } from '../models/bytes';
 
 interface MultipartBody {
   contentType: string;
@@ -19,12 +20,8 @@ export function encodeFileField(
       'Content-Type: application/octet-stream\r\n\r\n',
   );
   const footer = strToU8(`\r\n--${boundary}--\r\n`);
-  const body = new Uint8Array(header.length + bytes.length + footer.length);
-  body.set(header);
-  body.set(bytes, header.length);
-  body.set(footer, header.length + bytes.length);
   return {
     contentType: `multipart/form-data; boundary=${boundary}`,
-    data: body.buffer,
+    data: concatenateBytes([header, bytes, footer]).buffer,
   };
 }

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-const CALENDAR_DAY_FORMAT = 'YYYY-MM-DD';
+export const CALENDAR_DAY_FORMAT = 'YYYY-MM-DD';
 const CALENDAR_DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const INSTANT_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { indexById } from './arrays';
+import { groupByKey, indexById } from './arrays';
 
 export const DEFAULT_EDGE_KIND = 'child';
 
@@ -49,12 +49,7 @@ function listTreeNodes({ nodes, edges }: HierarchyBody): TreeNode[] {
  */
 export function buildOutline(body: HierarchyBody): OutlineNode[] {
   const nodes = listTreeNodes(body);
-  const childrenByParentId = new Map<string | null, TreeNode[]>();
-  for (const node of nodes) {
-    const siblings = childrenByParentId.get(node.parentId) ?? [];
-    siblings.push(node);
-    childrenByParentId.set(node.parentId, siblings);
-  }
+  const childrenByParentId = groupByKey(nodes, node => node.parentId);
 
   const outline = new Map<string, OutlineNode>();
   // No root reaches a cycle, so each node that is left afterwards becomes a root.

@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { createMemoryDocument } from '../../../dev/node/MemoryDocumentPicker';
+import { concatenateBytes } from '../../../src/models/bytes';
 import { openBackupFile } from '../../../src/services/backup/backupFile';
-import { concatenateBytes } from '../../../src/services/export/FileWriter';
 import {
   encodeDirectoryHeader,
   encodeEndRecords,

@@ -1,3 +1,4 @@
+import { groupByKey } from '../arrays';
 import { countTicks } from './durations';
 import { CLEFS, type Clef, type ScoreBody, type ScoreNote } from './notes';
 import { getStep } from './pitches';
@@ -15,16 +16,10 @@ function separateRests(notes: ScoreNote[]): Chord[] {
 }
 
 export function listChords(body: ScoreBody, clef: Clef): Chord[] {
-  const notesByIndex = new Map<number, ScoreNote[]>();
   const notes = body.notes
     .filter(note => note.clef === clef)
     .sort((a, b) => a.index - b.index);
-  for (const note of notes) {
-    notesByIndex.set(note.index, [
-      ...(notesByIndex.get(note.index) ?? []),
-      note,
-    ]);
-  }
+  const notesByIndex = groupByKey(notes, note => note.index);
   return [...notesByIndex.values()].flatMap(separateRests);
 }
 

@@ -1,5 +1,5 @@
+import { concatenateBytes } from '../../models/bytes';
 import { decodeText } from '../import/decodeText';
-import { concatenateBytes } from '../export/FileWriter';
 import { BackupError } from './BackupError';
 
 const [

@@ -1,19 +1,8 @@
 import { strToU8 } from 'fflate';
+import { concatenateBytes } from '../../models/bytes';
 import type { FilePath, FileStorage } from '../../platform/FileStorage';
 
 const BUFFER_LENGTH = 512 * 1024;
-
-export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(
-    chunks.reduce((length, chunk) => length + chunk.length, 0),
-  );
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 /** Appends to a file through a buffer, so that small writes share one call to the file system. */
 export class FileWriter {

@@ -1,7 +1,8 @@
 import { buf as computeCrc32 } from 'crc-32';
 import { Deflate, strToU8 } from 'fflate';
+import { concatenateBytes } from '../../models/bytes';
 import { DEFLATE_METHOD, STORED_METHOD } from '../import/zip/readEntry';
-import { concatenateBytes, type FileWriter } from './FileWriter';
+import type { FileWriter } from './FileWriter';
 import {
   encodeDescriptor,
   encodeDirectoryHeader,

@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import { concatenateBytes } from '../../models/bytes';
 import {
   END_SIGNATURE,
   ENTRY_SIGNATURE,
@@ -7,7 +8,6 @@ import {
   ZIP64_MARKER,
   type ZipEntry,
 } from '../import/zip/centralDirectory';
-import { concatenateBytes } from './FileWriter';
 
 // The records follow section 4.3 of the zip format (PKWARE's APPNOTE.TXT).
 

@@ -10,6 +10,7 @@ import {
   type FieldValues,
   type ScalarValue,
 } from '../../models/fields';
+import { isJsonEqual } from '../../models/json';
 import { parseDateText } from './dateText';
 import {
   formatNumberText,
@@ -68,10 +69,6 @@ export function convertFieldValue(
   );
 }
 
-function areValuesEqual(left: FieldValue, right: FieldValue): boolean {
-  return JSON.stringify(left) === JSON.stringify(right);
-}
-
 /** Returns the source text if the value is still its conversion, and otherwise the value. */
 function getOriginalValue(
   values: FieldValues,
@@ -81,7 +78,7 @@ function getOriginalValue(
   const value = getFieldValue(values, field.key);
   const sourceText = getFieldValue(values, getSourceTextKey(field.key));
   const convertedSource = convertFieldValue(sourceText, field.kind, symbols);
-  return areValuesEqual(convertedSource, value) ? sourceText : value;
+  return isJsonEqual(convertedSource, value) ? sourceText : value;
 }
 
 /**
@@ -98,7 +95,7 @@ export function convertStoredField(
   const originalValue = getOriginalValue(values, field, symbols);
   const convertedValue = convertFieldValue(originalValue, kind, symbols);
   const convertedValues = setFieldValue(values, field.key, convertedValue);
-  const isReversible = areValuesEqual(
+  const isReversible = isJsonEqual(
     convertFieldValue(originalValue, 'text', symbols),
     convertFieldValue(convertedValue, 'text', symbols),
   );

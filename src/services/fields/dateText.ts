@@ -1,10 +1,9 @@
 import moment from 'moment';
-import { isCalendarDay } from '../../models/dates';
+import { CALENDAR_DAY_FORMAT, isCalendarDay } from '../../models/dates';
 
 /** How to read a date such as 03/04/2027. */
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-const CALENDAR_DAY_FORMAT = 'YYYY-MM-DD';
 const UNAMBIGUOUS_DATE_FORMATS = [
   'YYYY/MM/DD',
   'YYYY/M/D',

@@ -137,7 +137,7 @@ class FormulaParser {
     if (!acceptsArgumentCount(definition, operands.length)) {
       throw new InvalidFormulaError('argumentCount', { name });
     }
-    this.usesToday ||= name === 'TODAY';
+    this.usesToday ||= definition.readsToday === true;
     return { kind: 'call', definition, operands };
   }
 

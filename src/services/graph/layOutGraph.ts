@@ -1,4 +1,4 @@
-import { indexById } from '../../models/arrays';
+import { groupByKey, indexById } from '../../models/arrays';
 import {
   centerFrame,
   expandFrame,
@@ -53,11 +53,9 @@ export interface GraphLayout {
 }
 
 function mergeEdges(edges: LabeledEdge[]): Connection[] {
-  const edgesByPair = new Map<string, LabeledEdge[]>();
-  for (const edge of edges) {
-    const key = [edge.fromId, edge.toId].sort().join();
-    edgesByPair.set(key, [...(edgesByPair.get(key) ?? []), edge]);
-  }
+  const edgesByPair = groupByKey(edges, edge =>
+    [edge.fromId, edge.toId].sort().join(),
+  );
   return [...edgesByPair.values()].map(pairEdges => ({
     ...pairEdges[0],
     label: [...new Set(pairEdges.map(edge => edge.label))].join(', '),

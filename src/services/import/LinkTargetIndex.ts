@@ -1,3 +1,4 @@
+import { addToGroup } from '../../models/arrays';
 import type { InlineLink } from '../../models/inlineLinks';
 import { findNotionId } from './notion/notionNames';
 import {
@@ -22,16 +23,6 @@ function createKey(path: string): string {
   return isMarkdownPath(key) ? removeExtension(key) : key;
 }
 
-function appendEntry<Entry>(
-  entriesByKey: Map<string, Entry[]>,
-  key: string,
-  entry: Entry,
-): void {
-  const entries = entriesByKey.get(key) ?? [];
-  entries.push(entry);
-  entriesByKey.set(key, entries);
-}
-
 /** Finds the file that a link names: by its full path, then by the end of its path, then by an alias or a Notion id. */
 export class LinkTargetIndex<Value> {
   private readonly entriesByPath = new Map<string, IndexEntry<Value>[]>();
@@ -41,8 +32,8 @@ export class LinkTargetIndex<Value> {
 
   addPath(path: string, value: Value): void {
     const entry = { path, pathKey: createKey(path), value };
-    appendEntry(this.entriesByPath, entry.pathKey, entry);
-    appendEntry(this.entriesByName, getFileName(entry.pathKey), entry);
+    addToGroup(this.entriesByPath, entry.pathKey, entry);
+    addToGroup(this.entriesByName, getFileName(entry.pathKey), entry);
     const notionId = findNotionId(path);
     if (notionId !== null) {
       this.valuesByNotionId.set(notionId, value);

@@ -1,3 +1,5 @@
+import { addToGroup } from '../../models/arrays';
+
 interface Edge {
   fromId: string;
   toId: string;
@@ -12,9 +14,7 @@ function buildAdjacencyMap(
 ): AdjacencyMap {
   const adjacencyMap: AdjacencyMap = new Map();
   for (const edge of edges) {
-    const neighborIds = adjacencyMap.get(edge[nodeKey]) ?? [];
-    neighborIds.push(edge[neighborKey]);
-    adjacencyMap.set(edge[nodeKey], neighborIds);
+    addToGroup(adjacencyMap, edge[nodeKey], edge[neighborKey]);
   }
   return adjacencyMap;
 }

@@ -42,8 +42,8 @@ function createCellMapper(
   const keys = columns.map(getCellKey);
   return row =>
     Object.fromEntries(
-      columns.map(({ id }, position) => [
-        keys[position],
+      columns.map(({ id }, columnIndex) => [
+        keys[columnIndex],
         omitError(reader.readCell(row, id)),
       ]),
     );

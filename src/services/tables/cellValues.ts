@@ -1,3 +1,4 @@
+import { toggleElement } from '../../models/arrays';
 import {
   isEmptyValue,
   removeFieldValue,
@@ -88,9 +89,7 @@ export function toggleOption(value: FieldValue, option: string): FieldValue {
   if (!Array.isArray(value)) {
     return value === option ? null : option;
   }
-  return value.includes(option)
-    ? value.filter(element => element !== option)
-    : [...value, option];
+  return toggleElement(value, option);
 }
 
 export function setCellValue<Row extends RowContent>(

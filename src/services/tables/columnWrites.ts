@@ -5,6 +5,7 @@ import {
   getFieldValue,
   isEmptyValue,
 } from '../../models/fields';
+import { clampNumber } from '../../models/geometry';
 import { moveItem } from '../../models/moveItem';
 import {
   buildColumn,
@@ -137,10 +138,7 @@ export function resizeColumn(
   columnId: string,
   width: number,
 ): TableBody {
-  const clampedWidth = Math.min(
-    Math.max(width, MIN_COLUMN_WIDTH),
-    MAX_COLUMN_WIDTH,
-  );
+  const clampedWidth = clampNumber(width, MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH);
   return updateColumn(body, columnId, { width: Math.round(clampedWidth) });
 }
 

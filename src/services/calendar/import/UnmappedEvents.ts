@@ -1,3 +1,4 @@
+import { addToGroup } from '../../../models/arrays';
 import { getStoredRange } from '../../../models/eventRange';
 import type { ObjectHeader } from '../../../models/records';
 import type { EntryContent } from '../../../repositories/ImportedEventRepository';
@@ -12,8 +13,7 @@ export class UnmappedEvents {
       const range = getStoredRange(fields);
       if (range !== null) {
         const key = getContentKey({ title, ...range });
-        const ids = this.idsByContentKey.get(key) ?? [];
-        this.idsByContentKey.set(key, [...ids, id]);
+        addToGroup(this.idsByContentKey, key, id);
       }
     }
   }

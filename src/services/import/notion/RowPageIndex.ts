@@ -1,3 +1,4 @@
+import { addToGroup } from '../../../models/arrays';
 import { foldText } from '../../../models/text';
 import type { CsvRecord } from '../../csv/parseCsv';
 import type { PlannedObject } from '../ImportPlan';
@@ -63,9 +64,7 @@ export class RowPageIndex {
 
   addPage(object: PlannedObject, { title, propertyLines }: PageSummary): void {
     const key = createKey(getDirectory(object.path), title);
-    const pages = this.pagesByKey.get(key) ?? [];
-    pages.push({ object, propertyLines });
-    this.pagesByKey.set(key, pages);
+    addToGroup(this.pagesByKey, key, { object, propertyLines });
   }
 
   isJoined(object: PlannedObject): boolean {

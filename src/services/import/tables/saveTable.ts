@@ -1,5 +1,6 @@
 import { i18n } from '../../../i18n';
 import type { FieldValue, FieldValues } from '../../../models/fields';
+import { clampNumber } from '../../../models/geometry';
 import { MAX_TITLE_LENGTH } from '../../../models/limits';
 import type { MarkdownBody } from '../../../models/objectTypes/markdownBody';
 import {
@@ -39,10 +40,7 @@ function listColumnInputs({ columns, rows }: CsvTable): ColumnInput[] {
       ...sample.map(({ values }) => String(values[index] ?? '').length),
     );
     const textWidth = length * CHARACTER_WIDTH + CELL_PADDING;
-    const width = Math.min(
-      Math.max(textWidth, MIN_INITIAL_WIDTH),
-      MAX_INITIAL_WIDTH,
-    );
+    const width = clampNumber(textWidth, MIN_INITIAL_WIDTH, MAX_INITIAL_WIDTH);
     return { label, kind, options, format, total, width };
   });
 }
