@@ -1,3 +1,4 @@
+import { listAllMatches } from '../../dev/shared/listAllMatches';
 import {
   MemoryDeviceCalendar,
   type MemoryCalendar,
@@ -67,7 +68,7 @@ export async function createCalendarContext(entries: DeviceEntry[] = []) {
         fields: { ...object.fields, ...fields },
       })),
     listAllEvents: () =>
-      context.queryService.listAllMatches({
+      listAllMatches(context.queryService, {
         text: 'SELECT event ORDER BY title',
         universeId: null,
       }),

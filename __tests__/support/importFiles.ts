@@ -1,9 +1,9 @@
 import { strToU8, zipSync } from 'fflate';
+import { listAllObjects } from '../../dev/node/listAllObjects';
 import { createMemoryDocument } from '../../dev/node/MemoryDocumentPicker';
 import { listObjectReferences } from '../../src/models/objectReferences';
 import type { MarkdownBody } from '../../src/models/objectTypes/markdownBody';
 import type { DataObject } from '../../src/models/records';
-import { ObjectRepository } from '../../src/repositories/ObjectRepository';
 import { createTestContext, type TestContext } from './createTestContext';
 
 type Files = Record<string, string | Uint8Array>;
@@ -30,9 +30,7 @@ export function createNoteFiles(count: number): Files {
 }
 
 export async function listStoredObjects({ dataStore }: TestContext) {
-  const rows = await dataStore.runRead(sql =>
-    new ObjectRepository(sql).listObjectsAfter(0, 1000),
-  );
+  const rows = await dataStore.runRead(listAllObjects);
   return rows.map(row => row.object as DataObject<MarkdownBody>);
 }
 

@@ -3,6 +3,7 @@ import type { FileStorage } from '../../src/platform/FileStorage';
 import type { Services } from '../../src/services/createServices';
 import type { ExportRequest } from '../../src/services/export/ExportService';
 import { isMarkdownPath } from '../../src/services/import/paths';
+import { listAllMatches } from '../shared/listAllMatches';
 
 export const INSPECT_FORMATS = ['json', 'csv', 'markdown'];
 
@@ -20,7 +21,7 @@ async function listRequests(
       },
     ];
   }
-  const tables = await queryService.listAllMatches({
+  const tables = await listAllMatches(queryService, {
     text: 'SELECT table ORDER BY title',
     universeId,
   });

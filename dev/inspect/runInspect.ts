@@ -21,6 +21,7 @@ import {
 import { InvalidQueryError } from '../../src/services/query/queryErrors';
 import { executeStatement } from '../browser/JournalingSqlConnection';
 import { createNodePlatform } from '../node/createNodePlatform';
+import { listAllMatches } from '../shared/listAllMatches';
 import { formatExport, INSPECT_FORMATS } from './formatExport';
 import { formatObjects } from './formatObjects';
 import { restoreBackups } from './restoreBackups';
@@ -85,7 +86,7 @@ async function listMatches(
   { mode, text }: InspectRequest,
 ): Promise<ObjectHeader[]> {
   if (mode === 'query') {
-    return queryService.listAllMatches({ text, universeId: null });
+    return listAllMatches(queryService, { text, universeId: null });
   }
   const matches: ObjectHeader[] = [];
   let cursor: SearchCursor | null = null;

@@ -31,11 +31,11 @@ test('importing one device event twice gives exactly one event object', async ({
   await expect(page.getByText('Already up to date')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Import now' })).toBeEnabled();
 
-  const events = await app.evaluate(({ services }) =>
-    services.queryService.listAllMatches({
+  const { rows } = await app.evaluate(({ services }) =>
+    services.queryService.runQuery({
       text: 'SELECT event',
       universeId: null,
     }),
   );
-  expect(events.map(event => event.title)).toEqual(['Dentist']);
+  expect(rows.map(row => row.header.title)).toEqual(['Dentist']);
 });

@@ -48,8 +48,4 @@ export class FieldCountRepository extends Repository {
       [universeId],
     );
   }
-
-  deleteAllEntries(): Promise<void> {
-    return this.sql.executeStatement('DELETE FROM field_counts');
-  }
 }

@@ -137,12 +137,6 @@ export class ObjectIndexRepository extends Repository {
     await this.deleteTokens(rowIds);
   }
 
-  async deleteAllEntries(): Promise<void> {
-    for (const table of [...OBJECT_TABLES, ...SEARCH_TABLES]) {
-      await this.sql.executeStatement(`DELETE FROM ${table}`);
-    }
-  }
-
   private async deleteRows(
     tables: readonly string[],
     rowIdColumn: string,

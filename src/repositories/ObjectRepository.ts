@@ -98,17 +98,6 @@ export class ObjectRepository extends Repository {
     }));
   }
 
-  async listObjectsAfter(
-    rowId: number,
-    pageSize: number,
-  ): Promise<StoredObject[]> {
-    const rows = await this.sql.selectRows<ObjectRow>(
-      `${SELECT_OBJECTS} WHERE objects.row_id > ? ORDER BY objects.row_id LIMIT ?`,
-      [rowId, pageSize],
-    );
-    return rows.map(parseStoredObject);
-  }
-
   async getMaxRowId(): Promise<number> {
     const [row] = await this.sql.selectRows<{ max_row_id: number | null }>(
       'SELECT max(row_id) AS max_row_id FROM objects',

@@ -94,8 +94,4 @@ export class TableIndexRepository extends Repository {
       [tableId, ...cellKeys],
     );
   }
-
-  deleteAllEntries(): Promise<void> {
-    return this.sql.executeStatement('DELETE FROM table_indexes');
-  }
 }

@@ -45,8 +45,4 @@ export class TypeCountRepository extends Repository {
       [universeId],
     );
   }
-
-  deleteAllEntries(): Promise<void> {
-    return this.sql.executeStatement('DELETE FROM type_counts');
-  }
 }

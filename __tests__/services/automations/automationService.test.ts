@@ -1,4 +1,5 @@
 import { buildSteps } from '../../../dev/buildSteps';
+import { listAllMatches } from '../../../dev/shared/listAllMatches';
 import { purgeRecords } from '../../../src/services/trash/purge';
 import {
   chooseObjects,
@@ -202,7 +203,7 @@ describe('universe', () => {
       'Copy',
     );
 
-    const [copiedTimelog] = await context.queryService.listAllMatches({
+    const [copiedTimelog] = await listAllMatches(context.queryService, {
       text: 'SELECT timelog',
       universeId,
     });

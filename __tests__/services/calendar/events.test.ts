@@ -1,3 +1,4 @@
+import { listAllMatches } from '../../../dev/shared/listAllMatches';
 import { EndBeforeStartError } from '../../../src/models/eventRange';
 import { duplicateObject } from '../../../src/services/transfer/duplicateObject';
 import { moveObject } from '../../../src/services/transfer/moveObject';
@@ -47,7 +48,7 @@ test('a query finds an event by its start', async () => {
   const { queryService, createEvent } = await createEventContext();
   await createEvent('Call', { start: '2027-05-11T10:00:00.000Z' });
 
-  const matches = await queryService.listAllMatches({
+  const matches = await listAllMatches(queryService, {
     text: "SELECT event WHERE start >= '2027-05-12'",
     universeId: null,
   });

@@ -1,4 +1,4 @@
-import { rebuildDerivedTables } from '../../../src/services/objects/derivedTables';
+import { rebuildDerivedTables } from '../../../dev/node/rebuildDerivedTables';
 import { createTestContext, START_TIME } from '../../support/createTestContext';
 
 function dumpDerivedTables(selectRows) {

@@ -1,3 +1,4 @@
+import { listAllMatches } from '../../../dev/shared/listAllMatches';
 import { mapType, type MapBody } from '../../../src/models/objectTypes/map';
 import type { DataObject } from '../../../src/models/records';
 import {
@@ -158,7 +159,7 @@ test('a query compares the coordinates of locations', async () => {
     fields: { lat: -33.87, lon: 151.21 },
   });
 
-  const matches = await queryService.listAllMatches({
+  const matches = await listAllMatches(queryService, {
     text: 'SELECT location WHERE latitude < -10 AND lon > 130',
     universeId: null,
   });

@@ -49,7 +49,7 @@ test.each([
   expect(applyTextEdit(text, error.fix).text).toBe(expectedText);
 });
 
-test('listAllMatches rejects an invalid query with its position', async () => {
+test('listQueryMatches rejects an invalid query with its position', async () => {
   const { listTitles } = await createQueryTestContext();
 
   await expect(listTitles('SELEC task')).rejects.toMatchObject({

@@ -1,3 +1,4 @@
+import { listAllMatches } from '../../../dev/shared/listAllMatches';
 import {
   createTestContext,
   type TestContext,
@@ -10,7 +11,7 @@ async function runExample(
 ) {
   const examples = await queryService.listExampleQueries(universe.id);
   const { text } = examples.find(example => example.kind === kind)!;
-  const matches = await queryService.listAllMatches({
+  const matches = await listAllMatches(queryService, {
     text,
     universeId: universe.id,
   });

@@ -1,4 +1,5 @@
 import { QueryRepository } from '../../../src/repositories/query/QueryRepository';
+import { listQueryMatches } from '../../../src/services/query/execution';
 import { tokenizeQuery } from '../../../src/services/query/tokenizer';
 import { setTimeZone } from '../../support/setTimeZone';
 import { createRandom, type Random } from './support/createRandom';
@@ -62,7 +63,7 @@ test.each([
     setTimeZone(timeZone);
     const random = createRandom(seed);
     const { context, data } = await createRandomData(random);
-    const { queryService } = context;
+    const { clock, dataStore, queryService } = context;
     const listMatches = jest.spyOn(QueryRepository.prototype, 'listMatches');
 
     for (let index = 0; index < QUERY_COUNT; index += 1) {
@@ -73,7 +74,9 @@ test.each([
       };
       const expectedIds = evaluateQuery(data, query);
 
-      const headers = await queryService.listAllMatches(request);
+      const headers = await dataStore.runRead(sql =>
+        listQueryMatches(sql, request, clock.getTime()),
+      );
       const pagedIds = await listPagedIds(queryService, request, random);
       const { count } = await queryService.countResults(request);
 

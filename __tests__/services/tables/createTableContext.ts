@@ -1,3 +1,4 @@
+import { listAllMatches } from '../../../dev/shared/listAllMatches';
 import type { Entitlement } from '../../../src/models/limits';
 import type { TableWriteContext } from '../../../src/services/tables/columnWrites';
 import type { NewTableInput } from '../../../src/services/tables/createTable';
@@ -60,7 +61,7 @@ export async function createTableContext(
         operation({ transaction, tableId, numberSymbols: NUMBER_SYMBOLS }),
       ),
     queryTitles: async (text: string) =>
-      (await queryService.listAllMatches({ text, universeId: null })).map(
+      (await listAllMatches(queryService, { text, universeId: null })).map(
         header => header.title,
       ),
   };

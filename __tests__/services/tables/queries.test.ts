@@ -1,5 +1,5 @@
+import { rebuildDerivedTables } from '../../../dev/node/rebuildDerivedTables';
 import { MILLISECONDS_PER_DAY } from '../../../src/models/dates';
-import { rebuildDerivedTables } from '../../../src/services/objects/derivedTables';
 import { setCellValue } from '../../../src/services/tables/cellValues';
 import { editColumn } from '../../../src/services/tables/columnWrites';
 import { duplicateObject } from '../../../src/services/transfer/duplicateObject';

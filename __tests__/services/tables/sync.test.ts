@@ -1,3 +1,4 @@
+import { listAllMatches } from '../../../dev/shared/listAllMatches';
 import { setCellValue } from '../../../src/services/tables/cellValues';
 import { createSyncContext } from '../../support/createSyncContext';
 
@@ -21,7 +22,7 @@ test('queries the formula result of a row that another device edited', async () 
   await syncDevices();
 
   expect(
-    await phone.queryService.listAllMatches({
+    await listAllMatches(phone.queryService, {
       text: 'SELECT record WHERE Amount = 160',
       universeId: null,
     }),

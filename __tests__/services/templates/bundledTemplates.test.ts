@@ -1,4 +1,5 @@
 import { BUNDLED_TEMPLATES } from '../../../content/templates';
+import { listAllMatches } from '../../../dev/shared/listAllMatches';
 import { buildTemplateFile } from '../../../dev/templates/buildTemplateFile';
 import { TEMPLATE_DEFINITIONS } from '../../../dev/templates/definitions';
 import { listObjectReferences } from '../../../src/models/objectReferences';
@@ -103,7 +104,7 @@ async function createTemplateContext(templateId: string) {
   const universe = await templateService.createUniverse(templateId, 'Mine');
 
   function listMatches(text: string) {
-    return queryService.listAllMatches({ text, universeId: universe.id });
+    return listAllMatches(queryService, { text, universeId: universe.id });
   }
 
   async function listTitles(text: string) {

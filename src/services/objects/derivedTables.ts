@@ -2,16 +2,11 @@ import type { SqlExecutor } from '../../database/SqlExecutor';
 import { isJsonEqual } from '../../models/json';
 import { getBodyDefinition } from '../../models/objectTypes';
 import type { DataObject, ObjectHeader } from '../../models/records';
-import { FieldCountRepository } from '../../repositories/FieldCountRepository';
 import {
   ObjectIndexRepository,
   type ReferenceEntry,
 } from '../../repositories/ObjectIndexRepository';
-import {
-  ObjectRepository,
-  type StoredObject,
-} from '../../repositories/ObjectRepository';
-import { TableIndexRepository } from '../../repositories/TableIndexRepository';
+import type { StoredObject } from '../../repositories/ObjectRepository';
 import {
   TypeCountRepository,
   type TypeCount,
@@ -25,8 +20,6 @@ import {
   buildReferenceEntries,
   buildTitleEntry,
 } from './indexEntries';
-
-const REBUILD_PAGE_SIZE = 500;
 
 export interface ObjectWrite extends StoredObject {
   /** The version that the write replaces. It may be null unless that version is live. */
@@ -196,26 +189,4 @@ export async function updateDerivedTables(
   await updateDependencies(repository, writes);
   await updateSearchTables(repository, writes, hasHeaderChanges);
   return { countDeltas, referencedIds };
-}
-
-/** Discards the derived tables and computes them again from the stored objects. */
-export async function rebuildDerivedTables(sql: SqlExecutor): Promise<void> {
-  await new ObjectIndexRepository(sql).deleteAllEntries();
-  await new TypeCountRepository(sql).deleteAllEntries();
-  await new FieldCountRepository(sql).deleteAllEntries();
-  await new TableIndexRepository(sql).deleteAllEntries();
-
-  const objectRepository = new ObjectRepository(sql);
-  let page = await objectRepository.listObjectsAfter(0, REBUILD_PAGE_SIZE);
-  while (page.length > 0) {
-    await updateDerivedTables(
-      sql,
-      page.map(stored => ({ ...stored, previous: null })),
-    );
-    const lastRowId = page[page.length - 1].rowId;
-    page = await objectRepository.listObjectsAfter(
-      lastRowId,
-      REBUILD_PAGE_SIZE,
-    );
-  }
 }

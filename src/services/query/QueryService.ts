@@ -5,12 +5,7 @@ import type { ResolvedQuery } from '../../repositories/query/resolvedQuery';
 import type { DataStore } from '../objects/DataStore';
 import { addIndexedCells } from '../tables/cellIndex';
 import { listExampleQueries, type ExampleQuery } from './exampleQueries';
-import {
-  countMatches,
-  listQueryMatches,
-  readPage,
-  type QueryCursor,
-} from './execution';
+import { countMatches, readPage, type QueryCursor } from './execution';
 import { InvalidQueryError, type QueryError } from './queryErrors';
 import { resolveQuery, type QueryRequest } from './resolver';
 import {
@@ -92,13 +87,6 @@ export class QueryService {
         error: null,
       }),
       error => ({ count: 0, typeId: null, error }),
-    );
-  }
-
-  /** Throws `InvalidQueryError`. */
-  listAllMatches(request: QueryRequest): Promise<ObjectHeader[]> {
-    return this.dataStore.runRead(sql =>
-      listQueryMatches(sql, request, this.clock.getTime()),
     );
   }
 

@@ -2,6 +2,7 @@ import type {
   FieldDefinition,
   FieldValue,
 } from '../../../../src/models/fields';
+import { listQueryMatches } from '../../../../src/services/query/execution';
 import {
   createTestContext,
   START_TIME,
@@ -18,7 +19,7 @@ export function defineField(
 
 export async function createQueryTestContext() {
   const context = await createTestContext({ entitlement: 'full' });
-  const { dataStore, objectService, queryService, universe } = context;
+  const { clock, dataStore, objectService, queryService, universe } = context;
 
   function runQuery(text: string) {
     return queryService.runQuery({ text, universeId: universe.id });
@@ -28,7 +29,9 @@ export async function createQueryTestContext() {
     text: string,
     universeId: string | null = universe.id,
   ) {
-    const headers = await queryService.listAllMatches({ text, universeId });
+    const headers = await dataStore.runRead(sql =>
+      listQueryMatches(sql, { text, universeId }, clock.getTime()),
+    );
     return headers.map(header => header.title);
   }
 
