@@ -95,7 +95,7 @@ export function ColumnQuestion({
           role="radio"
           // A text column has no question, so this row is never shown checked.
           aria-checked={false}
-          trailing={<Radio isChecked={false} />}
+          indicator={<Radio isChecked={false} />}
           onPress={() =>
             onChange({ kinds: { ...kinds, [sourceIndex]: 'text' } })
           }
