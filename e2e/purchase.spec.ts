@@ -62,3 +62,19 @@ test('explains a purchase that another account has used', async ({
     device.page.getByText('Your purchase is linked to another account'),
   ).toBeVisible();
 });
+
+test('announces a refund and returns to the free plan', async ({
+  app,
+  page,
+}) => {
+  await app.evaluate(({ services }) =>
+    services.billingService.purchaseProduct(),
+  );
+  await app.openTab('Settings');
+  await page.getByText('Full version').waitFor();
+
+  await app.evaluate(({ billing }) => billing.refundOrder());
+
+  await expect(page.getByText(/^Your purchase was refunded/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /Free plan/ })).toBeVisible();
+});
