@@ -26,9 +26,9 @@ export const shell = {
     backups_one: 'The copy has a backup of {{count, number}} universe',
     backups_other: 'The copy has backups of {{count, number}} universes',
     complete:
-      'Once it is saved, unzip it and follow “How to restore”. Trash and History aren’t in a backup.',
+      'Unzip the copy, and restore the files in its Backups folder. Trash and History aren’t in a backup.',
     incomplete:
-      'Left out as unreadable: {{names}}. Reinstalling deletes them from this device. For the others, unzip the copy and follow “How to restore”.',
+      'Left out as unreadable: {{names}}. Reinstalling deletes them from this device. For the others, unzip the copy and restore the files in its Backups folder.',
     noBackups: 'No universe could be read',
     keepApp:
       'The copy has only the raw database and your images, which Asterism can’t restore. Keep it for repair. Synced data returns when you reinstall and sign in.',
