@@ -103,6 +103,21 @@ test('appendToMarkdown names the document in its result', async () => {
   ]);
 });
 
+test.each([
+  ['New', 'Journal'],
+  ['Other', undefined],
+])('the output %j is reported as added to %s', async (text, expectedTitle) => {
+  const { createObject, runSteps } = await createAutomationContext();
+  const note = await createObject('note', 'Journal');
+
+  const result = await runSteps(
+    ['appendToMarkdown', { text: 'New', document: chooseObjects(note) }],
+    ['copyToClipboard', { text }],
+  );
+
+  expect(result.steps[0].addedTo?.title).toBe(expectedTitle);
+});
+
 test.each([0, 3])('countItems counts %i objects', async count => {
   const { createObjects, runSteps } = await createAutomationContext();
   await createObjects('task', count);

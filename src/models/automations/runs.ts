@@ -13,7 +13,7 @@ export interface StepResult {
   status: 'ok' | 'stopped' | 'failed' | 'skipped';
   /** One line, such as "Session 1 h 24 min". */
   summary: string;
-  /** The one object that the step added content to. */
+  /** The one object that the step added the run's output to. */
   addedTo?: ObjectItem;
 }
 

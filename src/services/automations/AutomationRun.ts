@@ -100,8 +100,21 @@ export class AutomationRun {
           break;
         }
       }
+      this.clearUnrelatedTargets();
     } finally {
       this.deadline.cancelTimer();
+    }
+  }
+
+  private clearUnrelatedTargets(): void {
+    const output = this.formatLastValue();
+    for (const [index, result] of this.stepResults.entries()) {
+      if (
+        result.addedTo &&
+        this.converter.formatLines(this.values[index]) !== output
+      ) {
+        result.addedTo = undefined;
+      }
     }
   }
 
