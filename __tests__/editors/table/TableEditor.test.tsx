@@ -181,3 +181,24 @@ test('asks for the options of a new select column', async () => {
 
   expect(await screen.findByLabelText('New option')).toBeOnTheScreen();
 });
+
+test("shows a formula's result while its currency code is incomplete", async () => {
+  const { user } = await renderTable({
+    columns: [
+      { label: 'Job' },
+      {
+        label: 'Fee',
+        kind: 'formula',
+        formula: '40 + 2',
+        format: { style: 'currency', currency: 'EUR' },
+      },
+    ],
+    rows: [['Logo'], ['Site']],
+  });
+  await user.press(screen.getByLabelText('Fee column, Formula'));
+  await user.press(await screen.findByRole('button', { name: 'Edit column' }));
+
+  await user.paste(await screen.findByLabelText('Currency code'), 'U');
+
+  expect(screen.getByText('Result for Logo')).toBeOnTheScreen();
+});

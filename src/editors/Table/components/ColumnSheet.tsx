@@ -82,7 +82,7 @@ export function ColumnSheet({ viewModel }: TableViewProps): ReactElement {
         )}
         {draft.kind === 'formula' && (
           <FormulaField
-            draft={draft}
+            draft={form.validDraft}
             columns={viewModel.columns}
             row={viewModel.selectedCell?.row ?? viewModel.rows.at(0)}
             onChange={formula => updateDraft({ formula })}

@@ -17,6 +17,8 @@ interface ColumnForm {
   isNew: boolean;
   /** The column with the unsaved edits. */
   draft: TableColumn;
+  /** `draft` with a valid currency. `Intl` throws on a code that is partly typed. */
+  validDraft: TableColumn;
   /** Replaces an empty label. */
   defaultLabel: string;
   errorMessage: string | undefined;
@@ -47,6 +49,10 @@ export function useColumnForm(viewModel: TableViewModel): ColumnForm {
       ? column.format.currency
       : deviceLocale.getCurrencyCode() ?? column.format.currency;
   const draft = { ...column, format: { ...column.format, currency }, ...edits };
+  const isCurrencyValid = CURRENCY_CODE_PATTERN.test(draft.format.currency);
+  const validDraft = isCurrencyValid
+    ? draft
+    : { ...draft, format: { ...draft.format, currency } };
   const defaultLabel = isNew
     ? createUniqueName(
         t('table.column.defaultName', { position: columns.length + 1 }),
@@ -55,8 +61,7 @@ export function useColumnForm(viewModel: TableViewModel): ColumnForm {
     : column.label;
 
   function submitForm(): void {
-    const { kind, formula, format } = draft;
-    const isCurrencyValid = CURRENCY_CODE_PATTERN.test(format.currency);
+    const { kind, formula, format } = validDraft;
     if (format.style === 'currency' && !isCurrencyValid) {
       setErrorMessage(t('table.format.invalidCurrency'));
       return;
@@ -67,9 +72,7 @@ export function useColumnForm(viewModel: TableViewModel): ColumnForm {
         label: draft.label.trim() || defaultLabel,
         kind,
         formula,
-        format: isCurrencyValid
-          ? format
-          : { ...format, currency: column.format.currency },
+        format,
       });
       if (isNew && kind === 'select') {
         deferAction(() => viewModel.showModal('options'));
@@ -81,6 +84,7 @@ export function useColumnForm(viewModel: TableViewModel): ColumnForm {
   return {
     isNew,
     draft,
+    validDraft,
     defaultLabel,
     errorMessage,
     isSubmitting,
