@@ -33,6 +33,15 @@ test('a typed title becomes a task', async () => {
   ).not.toBeChecked();
 });
 
+test('leaving the list adds the typed title as a task', async () => {
+  const { user, task, expectBody } = await openList();
+  await user.paste(screen.getByLabelText('Add a task'), 'Pack');
+
+  await pressButtons('Back');
+
+  await expectBody({ itemIds: [task.id, expect.any(String)] });
+});
+
 test('an existing object is added at the end', async () => {
   const { user, task, note, expectBody } = await openList();
 

@@ -13,6 +13,7 @@ import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useObjectTypes } from '../../../hooks/useObjectTypes';
 import { useServices } from '../../../hooks/useServices';
 import { MAX_TITLE_LENGTH } from '../../../models/limits';
+import { countCharacters } from '../../../models/text';
 import type { MemberSource } from '../../../services/containers/members';
 
 interface AddMemberSheetProps {
@@ -120,7 +121,7 @@ export function AddMemberSheet({
         initialValue={unsavedTitle}
         confirmLabel={t('common.add')}
         validate={title =>
-          title.length > MAX_TITLE_LENGTH
+          countCharacters(title) > MAX_TITLE_LENGTH
             ? t('storage.titleTooLong', { limit: MAX_TITLE_LENGTH })
             : undefined
         }

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { MemberSource } from '../../../services/containers/members';
 
@@ -12,6 +13,7 @@ interface TaskEntry {
 export function useTaskEntry(
   addTask: (source: MemberSource) => Promise<boolean>,
 ): TaskEntry {
+  const navigation = useNavigation();
   const [text, setText] = useState('');
   const title = text.trim();
 
@@ -25,6 +27,13 @@ export function useTaskEntry(
       setText(laterText => `${title} ${laterText}`.trimEnd());
     }
   }
+
+  // Leaving the screen must not lose a typed title.
+  const submitBeforeLeaving = useEffectEvent(submitTitle);
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => submitBeforeLeaving()),
+    [navigation],
+  );
 
   return {
     inputProps: {

@@ -90,6 +90,8 @@ export function useEditorMenuViewModel({
       session.discardDraft();
     }
     goBack();
+    // An editor can queue a last write as it closes, which must precede the deletion.
+    await session.flushDraft();
     if (session.getState().isStored) {
       await deleteObject(object);
     }
