@@ -8,7 +8,10 @@ import { useStyles } from './useStyles';
 
 interface ListRowProps
   extends ListRowContentProps,
-    Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked'> {
+    Pick<
+      PressableProps,
+      'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'
+    > {
   /** Controls sit beside the row's touch target, so screen readers reach them separately. */
   leadingControl?: ReactNode;
   trailingControl?: ReactNode;
@@ -28,6 +31,7 @@ export function ListRow({
   role,
   'aria-label': ariaLabel,
   'aria-checked': ariaChecked,
+  'aria-expanded': ariaExpanded,
   ...contentProps
 }: ListRowProps): ReactElement {
   const styles = useStyles(createStyles);
@@ -52,6 +56,7 @@ export function ListRow({
           role={role}
           aria-label={ariaLabel}
           aria-checked={ariaChecked}
+          aria-expanded={ariaExpanded}
           disabled={disabled}
           onPress={onPress}
           onLongPress={onLongPress}
