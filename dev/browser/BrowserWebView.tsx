@@ -16,6 +16,11 @@ const SYSTEM_FONT_STYLE = `<style>
 @font-face { font-family: Roboto; font-weight: 100 900; font-style: italic; src: url(${interItalicUrl}) }
 </style>`;
 
+// react-native-webview defines this object before the page's script runs.
+const BRIDGE_SCRIPT = `<script>
+window.ReactNativeWebView = { postMessage: message => window.parent.postMessage(message, '*') };
+</script>`;
+
 // A frame is transparent only while its colour scheme matches that of its page.
 const FRAME_STYLE: CSSProperties = {
   flex: 1,
@@ -32,7 +37,11 @@ export function BrowserWebView({
   onMessage,
 }: WebViewProps): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
-  const source = useMemo(() => html + SYSTEM_FONT_STYLE, [html]);
+  const source = useMemo(
+    () =>
+      html.replace('<script>', `${BRIDGE_SCRIPT}<script>`) + SYSTEM_FONT_STYLE,
+    [html],
+  );
 
   // A sandboxed page has no origin to post to, or to check its messages against.
   useImperativeHandle(

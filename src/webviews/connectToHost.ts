@@ -8,17 +8,12 @@ import {
 
 declare global {
   interface Window {
-    ReactNativeWebView?: { postMessage(message: string): void };
+    ReactNativeWebView: { postMessage(message: string): void };
   }
 }
 
 function postEnvelope(envelope: PageEnvelope<unknown>): void {
-  const json = JSON.stringify(envelope);
-  if (window.ReactNativeWebView) {
-    window.ReactNativeWebView.postMessage(json);
-  } else {
-    window.parent.postMessage(json, '*');
-  }
+  window.ReactNativeWebView.postMessage(JSON.stringify(envelope));
 }
 
 function applyTheme({ colorScheme, fontScale, variables }: PageTheme): void {
