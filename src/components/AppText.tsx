@@ -1,7 +1,8 @@
 import { useContext, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { MAX_FONT_SCALES, type ColorName, type TextVariant } from '../theme';
+import type { ColorName, TextVariant } from '../theme';
 import { FontScalingContext } from './FontScalingContext';
+import { useMaxFontScale } from './useMaxFontScale';
 import { useTheme } from './useTheme';
 
 interface AppTextProps extends TextProps {
@@ -17,10 +18,11 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const { typography, colors } = useTheme();
   const allowFontScaling = useContext(FontScalingContext);
+  const maxFontScale = useMaxFontScale(variant);
   return (
     <Text
       allowFontScaling={allowFontScaling}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontScale}
       style={[typography[variant], { color: colors[color] }, style]}
       {...textProps}
     />

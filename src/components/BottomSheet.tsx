@@ -9,6 +9,7 @@ import { ModalLayer, type ModalProps } from './ModalLayer';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { createStyles } from './styles/BottomSheet.styles';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { IsInFooterContext } from './useMaxFontScale';
 import { useStyles } from './useStyles';
 import { useSwipeToClose } from './useSwipeToClose';
 
@@ -58,7 +59,11 @@ function SheetPanel({
           <View style={heightStyle}>{children}</View>
         )}
       </HasGutterContext>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={styles.footer}>
+          <IsInFooterContext value>{footer}</IsInFooterContext>
+        </View>
+      ) : null}
     </Animated.View>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
-import { MAX_FONT_SCALES, type ColorName, type TextVariant } from '../theme';
+import type { ColorName, TextVariant } from '../theme';
 import { createStyles } from './styles/PlainInput.styles';
+import { useMaxFontScale } from './useMaxFontScale';
 import { useStyles } from './useStyles';
 import { useTheme } from './useTheme';
 
@@ -19,13 +20,14 @@ export function PlainInput({
   ...inputProps
 }: PlainInputProps): ReactElement {
   const { colors, colorScheme, typography } = useTheme();
+  const maxFontScale = useMaxFontScale(variant);
   const styles = useStyles(createStyles);
   // iOS draws a single-line input off centre when it has a line height.
   const { lineHeight, ...font } = typography[variant];
 
   return (
     <TextInput
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontScale}
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}

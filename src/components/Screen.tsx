@@ -8,6 +8,7 @@ import { HasGutterContext } from './HasGutterContext';
 import { ScreenBannerContext } from './ScreenBannerContext';
 import { createStyles } from './styles/Screen.styles';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { IsInFooterContext } from './useMaxFontScale';
 import { useSnackbarOffset } from './useSnackbarOffset';
 import { useStyles } from './useStyles';
 import { useTheme } from './useTheme';
@@ -73,7 +74,9 @@ export function Screen({
       {footer ? (
         <BottomBar>
           <View style={columnStyle}>
-            <View style={styles.footer}>{footer}</View>
+            <View style={styles.footer}>
+              <IsInFooterContext value>{footer}</IsInFooterContext>
+            </View>
           </View>
         </BottomBar>
       ) : null}

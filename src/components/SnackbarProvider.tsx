@@ -115,7 +115,11 @@ export function SnackbarProvider({
       <SnackbarOffsetContext value={adjustOffset}>
         {children}
       </SnackbarOffsetContext>
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <KeyboardAvoidingView
+        testID="snackbar-layer"
+        behavior="padding"
+        style={styles.overlay}
+      >
         <View style={[styles.anchor, { marginBottom: offset }]}>
           {/* A new key restarts the timeout. */}
           <SnackbarView

@@ -4,6 +4,7 @@ import { MAX_BAR_FONT_SCALE } from '../theme';
 import { BottomBar } from './BottomBar';
 import { IconButton, type IconAction } from './IconButton';
 import { createStyles } from './styles/Toolbar.styles';
+import { useIsTextLarge } from './useIsTextLarge';
 import { useStyles } from './useStyles';
 
 /** Fits a label of two short words at a font scale of 1. */
@@ -25,6 +26,7 @@ export function Toolbar({
   hasLabels = true,
 }: ToolbarProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   const { width, fontScale } = useWindowDimensions();
   const minCellWidth =
     MIN_EQUAL_CELL_WIDTH * Math.min(fontScale, MAX_BAR_FONT_SCALE);
@@ -39,7 +41,10 @@ export function Toolbar({
         alwaysBounceHorizontal={false}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.items}
+        contentContainerStyle={[
+          styles.items,
+          hasLabels && isTextLarge && styles.spaced,
+        ]}
       >
         {items.map(item => (
           <View key={item.label} style={hasLabels && cellStyle}>

@@ -12,5 +12,5 @@ export const createStyles = ({ colors, sizes, spacing }: Theme) =>
       gap: spacing.md,
       paddingHorizontal: spacing.gutter,
     },
-    title: { flexGrow: 1, maxWidth: '100%' },
+    title: { flexGrow: 1, flexShrink: 0, maxWidth: '100%' },
   });

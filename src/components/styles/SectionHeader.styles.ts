@@ -12,8 +12,8 @@ export const createStyles = ({ sizes, spacing }: Theme) =>
       alignItems: 'center',
       columnGap: spacing.sm,
     },
-    wrapping: { flexWrap: 'wrap' },
+    wrapping: { flexWrap: 'wrap', marginBottom: 0 },
     label: { flexGrow: 1, flexShrink: 1, marginVertical: spacing.sm },
-    detail: { maxWidth: '60%', textAlign: 'right' },
-    action: { marginRight: -spacing.md },
+    detail: { maxWidth: '60%', marginVertical: spacing.xs, textAlign: 'right' },
+    action: { marginHorizontal: -spacing.md },
   });
