@@ -54,12 +54,7 @@ function SlotContent({
             {cell.text}
           </AppText>
           {cell.detail ? (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={2}
-              style={styles.text}
-            >
+            <AppText variant="caption" numberOfLines={2} style={styles.text}>
               {cell.detail}
             </AppText>
           ) : null}
