@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useSnackbar } from '../components';
+import { getErrorMessage, useSnackbar } from '../components';
 import { FreeLimitError } from '../models/errors';
 import { entitlementPreference } from '../models/preferences';
 import { describeError } from '../store/describeError';
@@ -21,7 +20,6 @@ export type RunAction = (
 
 /** A free limit opens Upgrade. Any other failure shows in a snackbar. */
 export function useActionRunner(): RunAction {
-  const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
   const { showSnackbar } = useSnackbar();
   const navigation = useNavigation();
@@ -54,12 +52,11 @@ export function useActionRunner(): RunAction {
             resumeAfterUpgrade(onUnlock);
           }
         } else {
-          const { messageKey, messageValues } = describeError(error);
-          showSnackbar({ message: t(messageKey, messageValues) });
+          showSnackbar({ message: getErrorMessage(describeError(error)) });
         }
         return false;
       }
     },
-    [openScreen, resumeAfterUpgrade, showSnackbar, t],
+    [openScreen, resumeAfterUpgrade, showSnackbar],
   );
 }

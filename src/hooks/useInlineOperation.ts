@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../components';
 import { FreeLimitError } from '../models/errors';
 import {
   OperationCancelledError,
@@ -27,7 +27,6 @@ interface InlineOperation extends InlineOperationState {
 
 /** Runs a long operation whose progress and failure show inside the screen or sheet that started it. */
 export function useInlineOperation(): InlineOperation {
-  const { t } = useTranslation();
   const { activeOperation, runOperation } = useOperationRunner();
   const [progressLabel, setProgressLabel] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -53,8 +52,7 @@ export function useInlineOperation(): InlineOperation {
           ) {
             throw error;
           }
-          const { messageKey, messageValues } = describeError(error);
-          setErrorMessage(t(messageKey, messageValues));
+          setErrorMessage(getErrorMessage(describeError(error)));
         } finally {
           setProgressLabel(null);
         }

@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useLatestCallback } from '../components/drag/useLatestCallback';
 import { useTheme } from '../components/useTheme';
 import type { WebViewHandle, WebViewProps } from '../platform/WebView';
 import type { Theme } from '../theme';
@@ -10,6 +9,7 @@ import {
   type PageProtocol,
   type PageTheme,
 } from '../webviews/channel';
+import { useLatestCallback } from './useLatestCallback';
 
 interface WebPageHandlers<PageMessage> {
   /** Called after every load of the page, which then has no state. Send all of it here. */

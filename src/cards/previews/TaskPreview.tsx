@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, useStyles } from '../../components';
-import { isDateText } from '../../models/dates';
+import { getDateText } from '../../models/eventRange';
 import type { TextBody } from '../../models/objectTypes/textBody';
 import { createExcerpt } from '../../models/text';
 import { DuePill } from '../DuePill';
@@ -12,14 +12,13 @@ import { createStyles } from './styles/Preview.styles';
 
 export function TaskPreview({ object }: PreviewProps<TextBody>): ReactElement {
   const styles = useStyles(createStyles);
-  const { status, due } = object.fields;
+  const { status } = object.fields;
+  const due = getDateText(object.fields.due);
 
   return (
     <PreviewContent>
       <View style={styles.pills}>
-        {status !== 'done' && typeof due === 'string' && isDateText(due) && (
-          <DuePill due={due} />
-        )}
+        {status !== 'done' && due !== null && <DuePill due={due} />}
         <StatusPill value={status} />
       </View>
       <PreviewText>

@@ -7,6 +7,7 @@ type CountKey =
   | 'hierarchy.nodeCount'
   | 'keyValue.pairCount'
   | 'list.itemCount'
+  | 'score.barCount'
   | 'table.columnCount';
 
 /** A row whose summary is the object's `itemCount`, such as "9 cards". */

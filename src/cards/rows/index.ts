@@ -8,7 +8,6 @@ import { fieldValuesRow } from './fieldValuesRow';
 import { imageRow } from './imageRow';
 import { locationRow } from './locationRow';
 import type { RowDefinition } from './RowDefinition';
-import { scoreRow } from './scoreRow';
 import { taskRow } from './taskRow';
 import { timelogRow } from './timelogRow';
 
@@ -30,7 +29,7 @@ const ROW_DEFINITIONS: Record<BuiltInTypeId, RowDefinition> = {
   markdown: excerptRow,
   note: excerptRow,
   record: fieldValuesRow,
-  score: scoreRow,
+  score: createCountRow('score.barCount'),
   table: createCountRow('table.columnCount'),
   task: taskRow,
   text: excerptRow,

@@ -1,4 +1,4 @@
-import { isDateText } from '../../models/dates';
+import { getDateText } from '../../models/eventRange';
 import { TASK_STATUSES } from '../../models/objectTypes/task';
 import type { RowDefinition } from './RowDefinition';
 
@@ -7,8 +7,7 @@ export const taskRow: RowDefinition = {
     const status = TASK_STATUSES.find(value => value === fields.status);
     return status ? t(`fields.task.statuses.${status}`) : '';
   },
-  getDueDate: ({ fields: { due } }) =>
-    typeof due === 'string' && isDateText(due) ? due : null,
+  getDueDate: ({ fields }) => getDateText(fields.due),
   completion: {
     isDone: ({ fields }) => fields.status === 'done',
     setDone: (object, isDone) => ({

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { ActiveDragContext, DragControllerContext } from './contexts';
 import { isSamePosition } from './geometry';
 import { LiftedItem } from './LiftedItem';
 import type { DragVariant, DropEvent } from './types';
 import { useDragLifecycle } from './useDragLifecycle';
-import { useLatestCallback } from './useLatestCallback';
 
 interface DragAreaProps {
   /**

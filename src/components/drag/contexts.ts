@@ -2,6 +2,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 import type { View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef, SharedValue } from 'react-native-reanimated';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
 import type {
   Axis,
   DragStart,
@@ -54,15 +55,12 @@ export interface DragSource {
 
 export const ScrollViewsContext = createContext<ScrollViewRegistration[]>([]);
 export const DragControllerContext = createContext<DragController | null>(null);
+DragControllerContext.displayName = 'DragControllerContext';
 export const ActiveDragContext = createContext<ActiveDrag | null>(null);
 export const DragSourceContext = createContext<DragSource | null>(null);
 
 export function useDragController(): DragController {
-  const controller = useContext(DragControllerContext);
-  if (!controller) {
-    throw new Error('DropList and DropCell require a DragArea ancestor');
-  }
-  return controller;
+  return useRequiredContext(DragControllerContext);
 }
 
 /**

@@ -1,12 +1,12 @@
 import { useContext, useLayoutEffect, useMemo } from 'react';
 import type { View } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import {
   ScrollViewsContext,
   useDragController,
   type ZoneRegistration,
 } from './contexts';
-import { useLatestCallback } from './useLatestCallback';
 
 type DropZoneOptions = Omit<ZoneRegistration, 'ref' | 'scrollViews'>;
 

@@ -6,6 +6,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import {
   containsPoint,
   findFrameAt,
@@ -14,7 +15,6 @@ import {
   type Point,
   type Size,
 } from '../../models/geometry';
-import { useLatestCallback } from '../drag/useLatestCallback';
 import {
   findHandleAt,
   moveFrame,

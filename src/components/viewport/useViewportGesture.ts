@@ -8,8 +8,8 @@ import {
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import type { Point } from '../../models/geometry';
-import { useLatestCallback } from '../drag/useLatestCallback';
 import { confineTransform } from './confineTransform';
 import {
   followPointers,

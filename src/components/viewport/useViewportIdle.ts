@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useLatestCallback } from '../drag/useLatestCallback';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import type { ViewportController } from './useViewport';
 
 const DEBOUNCE_DELAY_MS = 150;

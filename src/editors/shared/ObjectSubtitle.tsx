@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../cards/joinDetails';
 import { AppText } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useUniverseLookup } from '../../hooks/useUniverseLookup';
 import type { DataObject } from '../../models/records';
-import { useListUniversesQuery } from '../../store/universesApi';
 
 export function ObjectSubtitle({
   object,
@@ -15,13 +15,12 @@ export function ObjectSubtitle({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
-  const { data: universes } = useListUniversesQuery();
-  const universe = universes?.find(({ id }) => id === object.universeId);
+  const findUniverse = useUniverseLookup();
 
   return (
     <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
       {joinDetails([
-        universe?.name,
+        findUniverse(object.universeId)?.name,
         detail ??
           t('editor.edited', { time: formatRelativeTime(object.updatedAt) }),
       ])}

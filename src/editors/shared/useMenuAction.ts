@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect } from 'react';
 import type { SheetAction } from '../../components/ActionSheet';
-import { useLatestCallback } from '../../components/drag/useLatestCallback';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 
 export const MenuActionContext = createContext<
   ((action: SheetAction | null) => void) | null

@@ -4,7 +4,6 @@ import type { IconAction } from '../../components';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import type { EditActions } from '../../services/editing/EditActions';
 
-/** Redo for a toolbar. Every editor also has it in the header's menu. */
 export function useRedoAction<Body>(session: EditActions<Body>): IconAction {
   const { t } = useTranslation();
   const runAction = useActionRunner();

@@ -53,7 +53,6 @@ function EditorContent({
         object={object}
         session={session}
         editorAction={editorAction}
-        canRedo={viewModel.state.canRedo}
         onOpenHistory={history.openSheet}
         onClose={viewModel.closeMenu}
       />

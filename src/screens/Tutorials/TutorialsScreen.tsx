@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatProgress } from '../../cards/tutorials/labels';
+import { formatWatchedCount } from '../../cards/tutorials/labels';
 import {
   Notice,
   QueryBoundary,
@@ -47,7 +47,7 @@ export function TutorialsScreen(): ReactElement {
             )}
             <SectionHeader
               label={t(nextTutorial ? 'tutorials.more' : 'tutorials.all')}
-              detail={formatProgress(tutorials)}
+              detail={formatWatchedCount(tutorials)}
             />
             <RowGroup inset="text">
               {otherTutorials.map(tutorial => (

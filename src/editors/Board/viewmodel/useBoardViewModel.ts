@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { QueryResult } from '../../../components';
 import type { DropEvent } from '../../../components/drag';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import {
   listLiveMembers,
   useMembers,

@@ -29,7 +29,7 @@ export interface ChecklistRowProps {
   actions: ItemActions;
 }
 
-function Row({
+function ChecklistRowView({
   item,
   position,
   focus,
@@ -102,4 +102,4 @@ function Row({
   );
 }
 
-export const ChecklistRow = memo(Row);
+export const ChecklistRow = memo(ChecklistRowView);

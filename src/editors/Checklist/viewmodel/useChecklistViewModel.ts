@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { usePlatform } from '../../../hooks/usePlatform';
 import {
   getProgress,

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
 import type { ViewportTool } from '../../../components/viewport';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { findFrameAt, type Point } from '../../../models/geometry';
 import type { Shape } from '../../../models/objectTypes/diagram';
 

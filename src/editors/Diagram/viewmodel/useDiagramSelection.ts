@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
 import type { ViewportController } from '../../../components/viewport';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { centerFrame, type Frame } from '../../../models/geometry';
 import type { Connector, Shape } from '../../../models/objectTypes/diagram';
 import { getLabelCenter } from '../../../services/diagrams/routing';

@@ -1,11 +1,11 @@
 import { useMemo, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
 import type {
   ViewportController,
   ViewportTool,
 } from '../../../components/viewport';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import type { Point } from '../../../models/geometry';
 import type { DrawingBody, Stroke } from '../../../models/objectTypes/drawing';
 import { listTouchedStrokes } from '../../../services/drawings/strokeGeometry';

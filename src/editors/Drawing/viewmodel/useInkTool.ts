@@ -5,11 +5,11 @@ import {
   type DerivedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
 import type {
   ViewportController,
   ViewportTool,
 } from '../../../components/viewport';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { getDistance, type Point } from '../../../models/geometry';
 import {
   formatPathData,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
 import { AppText, useStyles, useTheme } from '../../../components';
 import { DragArea, DragScrollView } from '../../../components/drag';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { createStyles } from '../styles/GridEditor.styles';
 import type { GridSlot } from '../viewmodel/gridSlots';
 import type { GridViewModel } from '../viewmodel/useGridViewModel';

@@ -21,7 +21,11 @@ interface NodeListProps {
   handlers: RowHandlers;
 }
 
-function List({ rows, selectedId, handlers }: NodeListProps): ReactElement {
+function NodeListView({
+  rows,
+  selectedId,
+  handlers,
+}: NodeListProps): ReactElement {
   const { sizes } = useTheme();
   const styles = useStyles(createStyles);
   const listRef = useRef<DropListHandle>(null);
@@ -71,4 +75,4 @@ function List({ rows, selectedId, handlers }: NodeListProps): ReactElement {
   );
 }
 
-export const NodeList = memo(List);
+export const NodeList = memo(NodeListView);

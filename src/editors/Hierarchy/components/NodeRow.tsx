@@ -29,7 +29,7 @@ interface NodeRowProps {
   handlers: RowHandlers;
 }
 
-function Row({
+function NodeRowView({
   row,
   isSelected,
   isLifted,
@@ -121,4 +121,4 @@ function Row({
   );
 }
 
-export const NodeRow = memo(Row);
+export const NodeRow = memo(NodeRowView);

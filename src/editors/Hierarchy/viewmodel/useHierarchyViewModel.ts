@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { QueryResult } from '../../../components';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { useMembers, type MembersById } from '../../../hooks/useMembers';
 import { listNodeIds } from '../../../models/objectTypes/hierarchy';
 import type { HierarchyBody } from '../../../models/outline';

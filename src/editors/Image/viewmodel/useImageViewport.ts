@@ -1,12 +1,12 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { withTiming } from 'react-native-reanimated';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
 import {
   useViewport,
   type ViewportController,
 } from '../../../components/viewport';
 import { confineTransform } from '../../../components/viewport/confineTransform';
 import { centerOnPoint } from '../../../components/viewport/transform';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { usePlatform } from '../../../hooks/usePlatform';
 import type { Point, Size } from '../../../models/geometry';
 

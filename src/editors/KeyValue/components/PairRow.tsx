@@ -21,7 +21,7 @@ interface PairRowProps {
   onCopy: (pair: Pair) => void;
 }
 
-function Row({
+function PairRowView({
   pair,
   isDuplicate,
   isCopied,
@@ -72,4 +72,4 @@ function Row({
   );
 }
 
-export const PairRow = memo(Row);
+export const PairRow = memo(PairRowView);

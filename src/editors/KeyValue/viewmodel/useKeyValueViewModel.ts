@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage, useSnackbar } from '../../../components';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
 import { useActionRunner } from '../../../hooks/useActionRunner';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { usePlatform } from '../../../hooks/usePlatform';
 import type { KeyValueBody, Pair } from '../../../models/objectTypes/keyValue';
 import { createExcerpt } from '../../../models/text';

@@ -1,7 +1,11 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { SegmentedControl, TextField } from '../../../components';
+import {
+  getErrorMessage,
+  SegmentedControl,
+  TextField,
+} from '../../../components';
 import { LAYOUT_TEXT_STYLES } from '../../../models/objectTypes/layout';
 import type { TextContent } from '../../../services/layouts/layoutItems';
 import { ItemFormSheet } from '../../shared/items/ItemFormSheet';
@@ -30,7 +34,7 @@ export function TextSheet({
             multiline
             label={t('layout.text')}
             value={draft.text}
-            error={error && t(error.messageKey, error.messageValues)}
+            error={error && getErrorMessage(error)}
             onChangeText={text => form.changeDraft({ text })}
           />
           <SegmentedControl

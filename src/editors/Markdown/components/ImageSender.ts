@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
+import { useStoredImageUri } from '../../../cards/images/useStoredImageUri';
 import { useActionRunner } from '../../../hooks/useActionRunner';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { useServices } from '../../../hooks/useServices';
 import { createImageDataUrl } from '../../../services/assets/imageValidation';
-import { useGetAssetUriQuery } from '../../../store/assetsApi';
 import type { HostMessage } from '../../../webviews/markdown/protocol';
 
 interface ImageSenderProps {
@@ -15,7 +15,7 @@ interface ImageSenderProps {
 export function ImageSender({ assetKey, sendMessage }: ImageSenderProps): null {
   const { assetService } = useServices();
   const runAction = useActionRunner();
-  const isStored = Boolean(useGetAssetUriQuery(assetKey).currentData);
+  const isStored = useStoredImageUri(assetKey) !== null;
 
   const sendImage = useLatestCallback(() =>
     runAction(async () => {

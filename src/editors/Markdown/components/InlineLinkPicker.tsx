@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ObjectPickerSheet } from '../../../cards/picker/ObjectPickerSheet';
-import type { LinkPickerViewModel } from '../viewmodel/useLinkPicker';
+import type { InlineLinkPickerViewModel } from '../viewmodel/useLinkPicker';
 
 interface InlineLinkPickerProps {
   objectId: string;
-  picker: LinkPickerViewModel;
+  picker: InlineLinkPickerViewModel;
 }
 
 export function InlineLinkPicker({

@@ -20,7 +20,7 @@ interface LinkPickerOptions extends EditorProps<MarkdownBody> {
   focusText: () => void;
 }
 
-export interface LinkPickerViewModel {
+export interface InlineLinkPickerViewModel {
   isVisible: boolean;
   /** The name in the text that the pick binds. Without one, the pick inserts a link at the cursor. */
   unboundTarget: string | undefined;
@@ -36,7 +36,7 @@ export function useLinkPicker({
   session,
   sendMessage,
   focusText,
-}: LinkPickerOptions): LinkPickerViewModel {
+}: LinkPickerOptions): InlineLinkPickerViewModel {
   const { t } = useTranslation();
   const { objectService } = useServices();
   const runAction = useActionRunner();

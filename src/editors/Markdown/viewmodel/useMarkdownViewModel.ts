@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Linking } from 'react-native';
 import { useSnackbar } from '../../../components';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
 import { useIsScreenFocused } from '../../../components/useIsScreenFocused';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { useWebPage, type WebPageConnection } from '../../../hooks/useWebPage';
 import type { MarkdownBody } from '../../../models/objectTypes/markdownBody';
 import {
@@ -19,7 +19,7 @@ import {
 import type { EditorProps } from '../../EditorProps';
 import { useDraftText } from './useDraftText';
 import { useFind, type FindViewModel } from './useFind';
-import { useLinkPicker, type LinkPickerViewModel } from './useLinkPicker';
+import { useLinkPicker, type InlineLinkPickerViewModel } from './useLinkPicker';
 import { usePageOptions } from './usePageOptions';
 
 export type Tool = Command | 'link';
@@ -30,7 +30,7 @@ export interface MarkdownViewModel {
   activeFormats: Format[];
   requestedAssetKeys: string[];
   find: FindViewModel;
-  linkPicker: LinkPickerViewModel;
+  linkPicker: InlineLinkPickerViewModel;
   sendMessage: (message: HostMessage) => void;
   setMode: (mode: ViewMode) => void;
   selectTool: (tool: Tool) => void;

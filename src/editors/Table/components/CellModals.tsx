@@ -4,7 +4,7 @@ import { ObjectPickerSheet } from '../../../cards/picker/ObjectPickerSheet';
 import { ActionSheet } from '../../../components';
 import type { SheetAction } from '../../../components/ActionSheet';
 import { useMoveActions } from '../../../components/drag';
-import { isDateText } from '../../../models/dates';
+import { getDateText } from '../../../models/eventRange';
 import type { FieldValue } from '../../../models/fields';
 import { omitError } from '../../../services/tables/cellValues';
 import { DateSheet } from '../../shared/fields/inputs/DateSheet';
@@ -19,7 +19,7 @@ export function CellModals({ viewModel }: TableViewProps): ReactElement {
     viewModel.rows.length,
     viewModel.moveRow,
   );
-  const value = selectedCell?.value;
+  const value = omitError(selectedCell?.value ?? null);
 
   function saveValue(nextValue: FieldValue): void {
     if (selectedCell !== null) {
@@ -80,14 +80,14 @@ export function CellModals({ viewModel }: TableViewProps): ReactElement {
       <DateSheet
         isVisible={visibleModal === 'date'}
         title={selectedColumn.label}
-        value={typeof value === 'string' && isDateText(value) ? value : null}
+        value={getDateText(value)}
         onChange={saveValue}
         onClose={closeModal}
       />
       <ImageValueSheet
         isVisible={visibleModal === 'image'}
         title={selectedColumn.label}
-        value={omitError(value ?? null)}
+        value={value}
         onChange={saveValue}
         onClose={closeModal}
       />

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, useStyles } from '../../../components';
-import { getErrorMessage } from '../../../components/getErrorMessage';
+import { AppText, getErrorMessage, useStyles } from '../../../components';
 import { useCellFormatter } from '../../../hooks/useCellFormatter';
 import { useCellReader } from '../../../hooks/useCellReader';
 import type {
@@ -12,7 +11,6 @@ import type {
 import { InvalidFormulaError } from '../../../services/formulas/formulaErrors';
 import { isErrorValue } from '../../../services/formulas/values';
 import { parseColumnFormulas } from '../../../services/tables/CellReader';
-import { describeError } from '../../../store/describeError';
 import { createStyles } from '../styles/Controls.styles';
 
 const EMPTY_ROW: RowContent = { title: '', fields: {} };
@@ -50,7 +48,7 @@ export function FormulaResult({
       <View aria-live="polite" style={[styles.result, styles.invalidResult]}>
         <AppText variant="secondary" color="error" style={styles.fill}>
           {formula instanceof InvalidFormulaError
-            ? getErrorMessage(describeError(formula))
+            ? getErrorMessage(formula)
             : t(`table.formula.explanations.${result.error}`)}
         </AppText>
       </View>

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Icon, Touchable, useStyles } from '../../../components';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { TITLE_COLUMN_ID } from '../../../models/objectTypes/table';
 import { createStyles } from '../styles/Grid.styles';
 import type { ColumnFrame } from '../viewmodel/gridLayout';

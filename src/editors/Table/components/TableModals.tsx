@@ -5,7 +5,7 @@ import { ColumnModals } from './ColumnModals';
 import { FilterSheet } from './FilterSheet';
 import { SortSheet } from './SortSheet';
 
-function Modals({ viewModel }: TableViewProps): ReactElement {
+function TableModalsView({ viewModel }: TableViewProps): ReactElement {
   return (
     <>
       <CellModals viewModel={viewModel} />
@@ -18,7 +18,7 @@ function Modals({ viewModel }: TableViewProps): ReactElement {
 
 /** Does not render while every modal stays closed. */
 export const TableModals = memo(
-  Modals,
+  TableModalsView,
   (previous, next) =>
     previous.viewModel.visibleModal === null &&
     next.viewModel.visibleModal === null,

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Toolbar } from '../../../components';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import type { TableModal } from '../viewmodel/useTableState';
 import type { TableViewProps } from '../viewmodel/useTableViewModel';
 import { CellBar } from './CellBar';

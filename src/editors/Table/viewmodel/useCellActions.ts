@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../../components';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCellFormatter } from '../../../hooks/useCellFormatter';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { usePlatform } from '../../../hooks/usePlatform';
 import type { FieldValue } from '../../../models/fields';
 import type { ColumnKind } from '../../../models/objectTypes/table';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
 import { useDeferredAction } from '../../../components/useDeferredAction';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { SaveScheduler } from '../../../services/editing/SaveScheduler';
 import {
   formatCellText,

@@ -5,7 +5,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 
 /** Below the distance at which a scroll view takes the touch. */
 const ACTIVATION_DISTANCE = 2;

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
 import type { QueryResult } from '../../../components/QueryBoundary';
 import { useCellReader } from '../../../hooks/useCellReader';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { useServices } from '../../../hooks/useServices';
 import type { Table } from '../../../models/objectTypes/table';
 import type { ObjectHeader } from '../../../models/records';

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, SegmentedControl } from '../../../components';
 import { useFieldFormatter } from '../../../hooks/useFieldFormatter';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getLocalDay, isDateText } from '../../../models/dates';
-import { matchesFieldKind, type FieldValue } from '../../../models/fields';
+import { getLocalDay } from '../../../models/dates';
+import { matchesFieldKind } from '../../../models/fields';
 import { TASK_STATUSES } from '../../../models/objectTypes/task';
 import type { ColorName } from '../../../theme';
 import { FieldRow, type FieldRowProps } from '../../shared/fields/FieldRow';
 import { ReminderRow } from '../../shared/reminders/ReminderRow';
 
-function getDueColor(due: FieldValue, today: string): ColorName {
-  if (typeof due !== 'string' || !isDateText(due) || getLocalDay(due) > today) {
+function getDueColor(due: string | null, today: string): ColorName {
+  if (due === null || getLocalDay(due) > today) {
     return 'text';
   }
   return getLocalDay(due) === today ? 'warning' : 'error';
@@ -47,7 +47,7 @@ export function TaskFieldRow({
   due,
   ...rowProps
 }: FieldRowProps & { isDone: boolean; due: string | null }): ReactElement {
-  const { field, value } = rowProps;
+  const { field } = rowProps;
   const { t } = useTranslation();
   const { now } = useFormatters();
 
@@ -59,7 +59,7 @@ export function TaskFieldRow({
         <FieldRow
           {...rowProps}
           field={{ ...field, label: t('fields.task.due') }}
-          valueColor={isDone ? 'text' : getDueColor(value, getLocalDay(now))}
+          valueColor={isDone ? 'text' : getDueColor(due, getLocalDay(now))}
         />
       );
     case 'reminder':

@@ -27,7 +27,7 @@ interface EntryListProps {
   onToggleOrder: () => void;
 }
 
-function List({
+function EntryListView({
   entries,
   membersById,
   order,
@@ -81,4 +81,4 @@ function List({
   );
 }
 
-export const EntryList = memo(List);
+export const EntryList = memo(EntryListView);

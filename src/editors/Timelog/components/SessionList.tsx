@@ -26,7 +26,7 @@ interface SessionListProps {
   onEdit: (session: TimelogSession) => void;
 }
 
-function List({
+function SessionListView({
   sessions,
   now,
   emptyMessage,
@@ -70,4 +70,4 @@ function List({
   );
 }
 
-export const SessionList = memo(List);
+export const SessionList = memo(SessionListView);

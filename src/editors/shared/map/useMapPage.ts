@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { useWebPage, type WebPageConnection } from '../../../hooks/useWebPage';
 import type { Coordinates } from '../../../models/coordinates';
 import {

@@ -17,6 +17,7 @@ import {
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useServices } from '../../../hooks/useServices';
+import { useUniverseLookup } from '../../../hooks/useUniverseLookup';
 import { isSnoozed } from '../../../models/automations/automation';
 import type { ScreenProps } from '../../../navigation/types';
 import type {
@@ -24,7 +25,6 @@ import type {
   DraftState,
 } from '../../../services/automations/editing/AutomationDraft';
 import { useListLatestRunsQuery } from '../../../store/automationsApi';
-import { useListUniversesQuery } from '../../../store/universesApi';
 import { useAutomationDraft } from './useAutomationDraft';
 
 export interface AutomationEditorViewModel {
@@ -61,9 +61,7 @@ export function useAutomationEditorViewModel({
     draft.discardDraft();
     navigation.goBack();
   });
-  const universe = useListUniversesQuery().data?.find(
-    ({ id }) => id === content?.universeId,
-  );
+  const findUniverse = useUniverseLookup();
   const lastRun = useListLatestRunsQuery().data?.find(
     run => run.automationId === automationId,
   );
@@ -104,7 +102,7 @@ export function useAutomationEditorViewModel({
     state,
     leaveGuard,
     subtitle: joinDetails([
-      universe?.name,
+      findUniverse(content?.universeId)?.name,
       lastRun &&
         t(`automationEditor.lastRun.${lastRun.status}`, {
           time: formatRelativeTime(lastRun.startedAt),

@@ -4,8 +4,8 @@ import { ObjectPickerSheet } from '../../../cards/picker/ObjectPickerSheet';
 import { TypeTile } from '../../../cards/TypeTile';
 import { UniversePickerSheet } from '../../../cards/UniversePickerSheet';
 import { ListRow, RowGroup } from '../../../components';
+import { useUniverseLookup } from '../../../hooks/useUniverseLookup';
 import type { ObjectHeader } from '../../../models/records';
-import { useListUniversesQuery } from '../../../store/universesApi';
 
 const NEW_UNIVERSE = 'new';
 
@@ -21,7 +21,7 @@ export function TargetPicker({
   onCreate,
 }: TargetPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { data: universes } = useListUniversesQuery();
+  const findUniverse = useUniverseLookup();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   // Set while the user chooses the universe of a new calendar.
   const [newTitle, setNewTitle] = useState<string | null>(null);
@@ -37,9 +37,7 @@ export function TargetPicker({
               : t('calendarImport.chooseTarget')
           }
           titleColor={target ? 'text' : 'primaryStrong'}
-          subtitle={
-            universes?.find(({ id }) => id === target?.universeId)?.name
-          }
+          subtitle={findUniverse(target?.universeId)?.name}
           hasChevron
           onPress={() => setIsPickerVisible(true)}
         />

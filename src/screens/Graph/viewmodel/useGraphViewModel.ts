@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { useTheme, type QueryResult } from '../../../components';
-import { useLatestCallback } from '../../../components/drag/useLatestCallback';
 import {
   useViewport,
   type ViewportController,
@@ -10,6 +9,7 @@ import {
   type ModalState,
 } from '../../../editors/shared/useModalState';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import type { Point } from '../../../models/geometry';
 import type { GraphDepth, LinkGraph } from '../../../models/graph';
 import type { FullScreenParamList } from '../../../navigation/types';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { getErrorMessage } from '../../../components';
+import { useUniverseLookup } from '../../../hooks/useUniverseLookup';
 import type { UniverseSummary } from '../../../models/universes';
 import type { ImportDestination } from '../../../services/import/ImportService';
 import { validateUniverseName } from '../../../services/objects/validation';
-import { useListUniversesQuery } from '../../../store/universesApi';
 
 export const NEW_UNIVERSE_OPTION = 'new';
 
@@ -24,14 +24,14 @@ export interface DestinationForm {
 export function useDestinationForm(
   initialUniverseId: string | undefined,
 ): DestinationForm {
-  const { data: universes } = useListUniversesQuery();
+  const findUniverse = useUniverseLookup();
   const [option, selectOption] = useState(
     initialUniverseId ?? NEW_UNIVERSE_OPTION,
   );
   const [name, setName] = useState('');
   const [nameError, setNameError] = useState<string>();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const universe = universes?.find(({ id }) => id === option);
+  const universe = findUniverse(option);
 
   function changeName(newName: string): void {
     setName(newName);

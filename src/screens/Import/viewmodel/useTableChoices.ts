@@ -4,6 +4,7 @@ import { useServices } from '../../../hooks/useServices';
 import type { CsvChoices } from '../../../services/csv/CsvTable';
 import type { PlannedTable } from '../../../services/import/ImportPlan';
 import { listOpenQuestions } from '../../../services/import/planSummary';
+import { describeError } from '../../../store/describeError';
 
 interface TableChoicesOptions {
   /** Must do nothing when the plan no longer has `previous`, so that the latest change wins. */
@@ -53,7 +54,7 @@ export function useTableChoices({
       onReplace(changedTable, { ...changedTable, preview });
     } catch (error) {
       onReplace(changedTable, table);
-      onError(getErrorMessage(error));
+      onError(getErrorMessage(describeError(error)));
     } finally {
       setPendingCount(count => count - 1);
     }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../../components';
 import type { SheetAction } from '../../../components/ActionSheet';
+import { useRedoAction } from '../../../editors/shared/useRedoAction';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDeleteObject } from '../../../hooks/useDeleteObject';
@@ -17,7 +18,6 @@ export interface EditorMenuInput {
   session: EditingSession;
   /** The action that the type's editor adds with `useMenuAction`. */
   editorAction: SheetAction | null;
-  canRedo: boolean;
   onOpenHistory: () => void;
 }
 
@@ -34,7 +34,6 @@ export function useEditorMenuViewModel({
   object,
   session,
   editorAction,
-  canRedo,
   onOpenHistory,
 }: EditorMenuInput): EditorMenuViewModel {
   const { t } = useTranslation();
@@ -44,6 +43,7 @@ export function useEditorMenuViewModel({
   const { data: universes = [] } = useListUniversesQuery();
   const runAction = useActionRunner();
   const deleteObject = useDeleteObject();
+  const redoAction = useRedoAction(session);
   const [visibleSheet, setVisibleSheet] = useState<MenuSheet>(null);
   const hasOtherUniverse = universes.length > 1;
 
@@ -103,12 +103,7 @@ export function useEditorMenuViewModel({
 
   return {
     actions: [
-      {
-        icon: 'arrow-u-right-top',
-        label: t('editor.menu.redo'),
-        disabled: !canRedo,
-        onPress: () => runAction(() => session.applyUndoStep('redo')),
-      },
+      redoAction,
       {
         icon: object.isPinned ? 'pin-off-outline' : 'pin-outline',
         label: t(object.isPinned ? 'editor.menu.unpin' : 'editor.menu.pin'),

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { getErrorMessage } from '../../../components';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import {
@@ -44,7 +44,6 @@ export interface ObjectEditorViewModel {
 export function useObjectEditorViewModel(
   target: SessionTarget & { conflictId?: string },
 ): ObjectEditorViewModel {
-  const { t } = useTranslation();
   const restoreObject = useRestoreObject();
   const { goBack } = useAppNavigation();
   const { getType } = useObjectTypes();
@@ -65,7 +64,7 @@ export function useObjectEditorViewModel(
     session,
     state,
     type: state.object ? getType(state.object.typeId) : undefined,
-    errorMessage: error && t(error.messageKey, error.messageValues),
+    errorMessage: error && getErrorMessage(error),
     leaveGuard,
     isReadOnly: isUnsupported && !state.isDirty,
     history,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinDetails } from '../../../cards/joinDetails';
-import { formatLength } from '../../../cards/tutorials/labels';
+import { formatTutorialDuration } from '../../../cards/tutorials/labels';
 import { TutorialThumbnail } from '../../../cards/tutorials/TutorialThumbnail';
 import {
   AppText,
@@ -44,7 +44,10 @@ export function TutorialBanner({
             {tutorial.description}
           </AppText>
           <AppText variant="secondaryStrong" color="primaryStrong">
-            {joinDetails([t('tutorials.hint.action'), formatLength(tutorial)])}
+            {joinDetails([
+              t('tutorials.hint.action'),
+              formatTutorialDuration(tutorial),
+            ])}
           </AppText>
         </View>
       </Touchable>

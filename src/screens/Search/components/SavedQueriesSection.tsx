@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup, SectionHeader } from '../../../components';
+import { useUniverseLookup } from '../../../hooks/useUniverseLookup';
 import type { SavedQuery } from '../../../models/records';
 import { useListSavedQueriesQuery } from '../../../store/queryApi';
 import { useSavedQueryActions } from '../viewmodel/useSavedQueryActions';
-import { useUniverseLookup } from '../viewmodel/useUniverseLookup';
 import { QueryNameDialog } from './QueryNameDialog';
 import { SavedQueryRow } from './SavedQueryRow';
 

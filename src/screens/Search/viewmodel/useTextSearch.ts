@@ -1,9 +1,9 @@
 import { useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
+import { useUniverseLookup } from '../../../hooks/useUniverseLookup';
 import type { Universe } from '../../../models/records';
 import type { SearchRequest } from '../../../models/search';
 import { useRecentSearches } from './useRecentSearches';
-import { useUniverseLookup } from './useUniverseLookup';
 
 export interface TextSearch {
   request: SearchRequest;

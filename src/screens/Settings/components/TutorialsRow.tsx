@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatProgress } from '../../../cards/tutorials/labels';
+import { formatWatchedCount } from '../../../cards/tutorials/labels';
 import { ListRow } from '../../../components';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useListTutorialsQuery } from '../../../store/tutorialsApi';
@@ -14,7 +14,7 @@ export function TutorialsRow(): ReactElement {
     <ListRow
       icon="play-circle-outline"
       title={t('tutorials.title')}
-      value={tutorials && formatProgress(tutorials)}
+      value={tutorials && formatWatchedCount(tutorials)}
       hasChevron
       onPress={() => openScreen('Tutorials')}
     />

@@ -13,8 +13,8 @@ import {
   useStyles,
 } from '../../../components';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useUniverseLookup } from '../../../hooks/useUniverseLookup';
 import type { Automation } from '../../../models/automations/automation';
-import { useListUniversesQuery } from '../../../store/universesApi';
 import { createStyles } from '../styles/ShortcutsScreen.styles';
 
 interface LinkListProps {
@@ -26,7 +26,7 @@ export function LinkList({ automations, onCopy }: LinkListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { openScreen } = useAppNavigation();
-  const { data: universes = [] } = useListUniversesQuery();
+  const findUniverse = useUniverseLookup();
 
   function renderRow(automation: Automation): ReactElement {
     const name = formatAutomationName(automation.name);
@@ -35,9 +35,7 @@ export function LinkList({ automations, onCopy }: LinkListProps): ReactElement {
         key={automation.id}
         leading={<IconTile icon={TRIGGER_ICONS.shortcut} color="neutral" />}
         title={name}
-        subtitle={
-          universes.find(({ id }) => id === automation.universeId)?.name
-        }
+        subtitle={findUniverse(automation.universeId)?.name}
         trailingControl={
           <Button
             isCompact

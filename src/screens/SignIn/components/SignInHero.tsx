@@ -10,7 +10,7 @@ import {
 import { createStyles } from '../styles/SignInHero.styles';
 import { Constellation } from './Constellation';
 
-// In a lower window, the full hero would push the form's buttons out of view.
+// In a shorter window, the full hero would push the form's buttons out of view.
 const MIN_FULL_WINDOW_HEIGHT = 720;
 
 export function SignInHero(): ReactElement {

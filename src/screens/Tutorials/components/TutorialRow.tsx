@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../cards/joinDetails';
-import { formatLength } from '../../../cards/tutorials/labels';
+import { formatTutorialDuration } from '../../../cards/tutorials/labels';
 import { TutorialThumbnail } from '../../../cards/tutorials/TutorialThumbnail';
 import { Icon, ListRow } from '../../../components';
 import type { Tutorial } from '../../../models/tutorials';
@@ -22,7 +22,7 @@ export function TutorialRow({
     <ListRow
       title={title}
       subtitle={joinDetails([
-        formatLength(tutorial),
+        formatTutorialDuration(tutorial),
         watched ? t('tutorials.watched') : topic,
       ])}
       leading={<TutorialThumbnail url={thumbnailUrl} size="small" />}

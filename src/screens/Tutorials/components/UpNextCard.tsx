@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinDetails } from '../../../cards/joinDetails';
-import { formatLength } from '../../../cards/tutorials/labels';
+import { formatTutorialDuration } from '../../../cards/tutorials/labels';
 import { TutorialThumbnail } from '../../../cards/tutorials/TutorialThumbnail';
 import {
   AppText,
@@ -26,19 +26,19 @@ export function UpNextCard({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { title, description, thumbnailUrl } = tutorial;
-  const lengthLabel = formatLength(tutorial);
+  const durationLabel = formatTutorialDuration(tutorial);
 
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={joinDetails([title, lengthLabel])}
+        aria-label={joinDetails([title, durationLabel])}
         onPress={onPress}
         style={styles.picture}
       >
         <TutorialThumbnail url={thumbnailUrl} size="large">
           <View style={styles.badge}>
             <AppText variant="captionMedium" color="onStatusBanner">
-              {lengthLabel}
+              {durationLabel}
             </AppText>
           </View>
         </TutorialThumbnail>

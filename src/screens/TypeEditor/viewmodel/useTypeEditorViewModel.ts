@@ -9,9 +9,9 @@ import { useSnackbar } from '../../../components';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useServices } from '../../../hooks/useServices';
+import { useUniverseLookup } from '../../../hooks/useUniverseLookup';
 import type { CustomType } from '../../../models/records';
 import type { ScreenParamList } from '../../../navigation/types';
-import { useListUniversesQuery } from '../../../store/universesApi';
 import { useTypeDraft, type TypeDraft } from './useTypeDraft';
 
 type TypeEditorModal = 'menu' | 'delete' | 'leave' | null;
@@ -46,9 +46,7 @@ export function useTypeEditorViewModel(
   const draft = useTypeDraft(params, allTypes);
   const { details, storedType, nameError, saveError } = draft;
   const { id: typeId, universeId } = details;
-  const universe = useListUniversesQuery().data?.find(
-    ({ id }) => id === universeId,
-  );
+  const findUniverse = useUniverseLookup();
   const [isNameTouched, setIsNameTouched] = useState(false);
   const [visibleModal, showModal] = useState<TypeEditorModal>(null);
   const blockedAction = useRef<NavigationAction | null>(null);
@@ -115,7 +113,7 @@ export function useTypeEditorViewModel(
     draft,
     isNew,
     isMissing: !isNew && storedType?.deletedAt !== null,
-    objectCount: universe?.typeCounts[typeId] ?? 0,
+    objectCount: findUniverse(universeId)?.typeCounts[typeId] ?? 0,
     visibleNameError: isNameTouched ? nameError : undefined,
     visibleModal,
     showModal,

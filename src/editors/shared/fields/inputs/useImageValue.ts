@@ -2,7 +2,7 @@ import { Image, Keyboard } from 'react-native';
 import { usePickImage } from '../../../../cards/images/usePickImage';
 import { useShareImage } from '../../../../cards/images/useShareImage';
 import { useSubmission, type ModalProps } from '../../../../components';
-import { useLatestCallback } from '../../../../components/drag/useLatestCallback';
+import { useLatestCallback } from '../../../../hooks/useLatestCallback';
 import type { ImageValue } from '../../../../models/fields';
 
 interface ImageValueActions {

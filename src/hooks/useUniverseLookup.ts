@@ -1,9 +1,9 @@
-import type { Universe } from '../../../models/records';
-import { useListUniversesQuery } from '../../../store/universesApi';
+import type { UniverseSummary } from '../models/universes';
+import { useListUniversesQuery } from '../store/universesApi';
 
 type FindUniverse = (
   universeId: string | null | undefined,
-) => Universe | undefined;
+) => UniverseSummary | undefined;
 
 export function useUniverseLookup(): FindUniverse {
   const { data: universes } = useListUniversesQuery();
