@@ -14,11 +14,11 @@ async function renderTimelogList() {
 
 test("the list's month total follows a new session", async () => {
   const { createTimelog } = await renderTimelogList();
-  await findButton(/^This month.*4\sh$/);
+  await screen.findByText('4 h');
 
   await act(() => createTimelog('Site', -1, 0));
 
-  expect(await findButton(/^This month.*5\sh$/)).toBeOnTheScreen();
+  expect(await screen.findByText('5 h')).toBeOnTheScreen();
 });
 
 test("shows each timelog's share of this month", async () => {
@@ -26,7 +26,7 @@ test("shows each timelog's share of this month", async () => {
 
   await pressButtons(/^This month/);
 
-  expect(await findButton(/^Menu 75% 3\sh/)).toBeOnTheScreen();
+  expect(await findButton(/75%/)).toHaveTextContent(/Menu75%3\sh/);
 });
 
 test('says that a period has no sessions', async () => {
