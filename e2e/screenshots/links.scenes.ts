@@ -48,6 +48,8 @@ defineScene('panel and picker', async ({ app, page, captureScreen }) => {
 
   await page.getByRole('searchbox').fill('zebra');
   await captureScreen('picker-no-matches');
+  await page.getByRole('button', { name: 'New object' }).tap();
+  await captureScreen('picker-new-object');
   await page.getByRole('button', { name: 'Close' }).tap();
 
   await page.getByRole('button', { name: 'Logo handoff, child' }).tap();

@@ -52,8 +52,8 @@ export async function dragItem(
   await dropItem(touch, item.page());
 }
 
-/** Taps the buttons that open the image picker, then picks a drawn landscape. */
-export async function pickImage(page: Page, ...buttonNames: string[]) {
+/** Draws a landscape, as a file for a file chooser. */
+export async function createImageFile(page: Page) {
   const dataUrl = await page.evaluate(() => {
     const canvas = Object.assign(document.createElement('canvas'), {
       width: 600,
@@ -73,9 +73,14 @@ export async function pickImage(page: Page, ...buttonNames: string[]) {
     }
     return canvas.toDataURL();
   });
+  const buffer = Buffer.from(dataUrl.split(',')[1], 'base64');
+  return { name: 'mountain.png', mimeType: 'image/png', buffer };
+}
+
+/** Taps the buttons that open the image picker, then picks one image. */
+export async function pickImage(page: Page, ...buttonNames: string[]) {
+  const file = await createImageFile(page);
   const fileChooser = page.waitForEvent('filechooser');
   await tapButtons(page, ...buttonNames);
-  const buffer = Buffer.from(dataUrl.split(',')[1], 'base64');
-  const file = { name: 'mountain.png', mimeType: 'image/png', buffer };
   await (await fileChooser).setFiles(file);
 }
