@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import type { Platform } from '../../platform/Platform';
 import type { ErrorDescription } from '../../store/describeError';
+import { MAX_BAR_FONT_SCALE } from '../../theme';
 import { useRecoveryViewModel } from './viewmodel/useRecoveryViewModel';
 
 interface RecoveryScreenProps {
@@ -34,7 +35,11 @@ export function RecoveryScreen({
       message={copySummary.message}
     />
   ) : (
-    <AppText variant="secondary" color="textSecondary">
+    <AppText
+      variant="secondary"
+      color="textSecondary"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+    >
       {t('shell.startupError.copyHint')}
     </AppText>
   );

@@ -13,6 +13,7 @@ import {
   type GraphDepth,
   type GraphNode,
 } from '../../../models/graph';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { createStyles } from '../styles/GraphScreen.styles';
 
 interface GraphFooterProps {
@@ -35,7 +36,11 @@ export function GraphFooter({
     <BottomBar>
       <View style={styles.footer}>
         {hiddenCount > 0 && (
-          <AppText variant="secondaryMedium" style={styles.truncation}>
+          <AppText
+            variant="secondaryMedium"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.truncation}
+          >
             {t('graph.truncated', {
               shownCount: totalCount - hiddenCount,
               totalCount,
@@ -44,6 +49,7 @@ export function GraphFooter({
         )}
         <AppText
           variant="secondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           color="textSecondary"
           style={styles.counts}
         >

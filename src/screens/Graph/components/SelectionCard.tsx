@@ -13,6 +13,7 @@ import {
 import { useIsWindowNarrow } from '../../../hooks/useIsWindowNarrow';
 import { useObjectTypes } from '../../../hooks/useObjectTypes';
 import type { TitledNode } from '../../../services/graph/nodeGeometry';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { createStyles } from '../styles/GraphScreen.styles';
 
 interface SelectionCardProps {
@@ -39,10 +40,19 @@ export function SelectionCard({
         aria-live="polite"
         style={[styles.cardText, !isNarrow && styles.afterTile]}
       >
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          numberOfLines={2}
+        >
           {node.title}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          color="textSecondary"
+          numberOfLines={1}
+        >
           {joinDetails([
             universeName
               ? t('graph.typeInUniverse', { typeName, universeName })

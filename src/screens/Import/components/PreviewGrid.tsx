@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import {
   AppText,
   Icon,
@@ -19,6 +19,9 @@ import {
 import type { CsvColumn } from '../../../services/csv/CsvTable';
 import { createStyles } from '../styles/TableCard.styles';
 import type { TableChoiceProps } from './TableChoiceProps';
+
+/** Leaves part of a column visible on common phone widths, which shows that the grid scrolls. */
+const COLUMN_WIDTH = 132;
 
 const CSV_KINDS: readonly FieldKind[] = [
   'text',
@@ -89,6 +92,7 @@ export function PreviewGrid({
 }: TableChoiceProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const width = COLUMN_WIDTH * useWindowDimensions().fontScale;
   const formatCell = useCellFormatter();
   const { columns, firstRows } = table.preview;
   const [editedColumn, setEditedColumn] = useState(columns[0]);
@@ -112,7 +116,7 @@ export function PreviewGrid({
     return (
       <View
         key={column.sourceIndex}
-        style={[styles.column, !isTitle && styles.nextColumn]}
+        style={[styles.column, { width }, !isTitle && styles.nextColumn]}
       >
         <ColumnHeader
           column={column}

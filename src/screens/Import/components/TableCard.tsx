@@ -33,18 +33,20 @@ export function TableCard({
           t('fileImport.table.columnCount', { count: preview.columns.length }),
         ])}
         trailing={
-          !isExpanded && questionCount > 0 ? (
+          !isExpanded &&
+          questionCount > 0 && (
             <Pill
               tone="warning"
               label={t('fileImport.questions.count', { count: questionCount })}
             />
-          ) : (
-            <Icon
-              name={isExpanded ? 'chevron-up' : 'chevron-down'}
-              size={20}
-              color="textSecondary"
-            />
           )
+        }
+        indicator={
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
+            size={20}
+            color="textSecondary"
+          />
         }
         aria-expanded={isExpanded}
         onPress={onToggle}

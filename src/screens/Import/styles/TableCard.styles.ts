@@ -1,14 +1,11 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../../theme';
 
-/** Leaves part of a column visible on common phone widths, which shows that the grid scrolls. */
-const COLUMN_WIDTH = 132;
-
 export const createStyles = ({ colors, sizes, spacing }: Theme) =>
   StyleSheet.create({
     question: { margin: spacing.md, marginBottom: spacing.xs },
     grid: { flexGrow: 1 },
-    column: { flexGrow: 1, width: COLUMN_WIDTH },
+    column: { flexGrow: 1 },
     nextColumn: { borderLeftWidth: sizes.hairline, borderColor: colors.border },
     header: {
       minHeight: sizes.row,

@@ -41,23 +41,12 @@ function VersionTile({ row }: Pick<VersionRowProps, 'row'>): ReactElement {
   );
 }
 
-function VersionBadge({
-  row,
-  isExpanded,
-}: Pick<VersionRowProps, 'row' | 'isExpanded'>): ReactElement {
+function VersionBadge({ row }: Pick<VersionRowProps, 'row'>): ReactElement {
   const { t } = useTranslation();
-  if (row.isCurrent) {
-    return <Pill label={t('history.current')} tone="success" />;
-  }
-  if (row.conflict) {
-    return <Pill label={t('conflicts.label')} tone="warning" />;
-  }
-  return (
-    <Icon
-      name={isExpanded ? 'chevron-up' : 'chevron-down'}
-      size={20}
-      color="iconMuted"
-    />
+  return row.isCurrent ? (
+    <Pill label={t('history.current')} tone="success" />
+  ) : (
+    <Pill label={t('conflicts.label')} tone="warning" />
   );
 }
 
@@ -68,6 +57,7 @@ export function VersionRow({
   children,
 }: VersionRowProps): ReactElement {
   const styles = useStyles(createStyles);
+  const hasBadge = row.isCurrent || Boolean(row.conflict);
 
   return (
     <View style={isExpanded && styles.expandedRow}>
@@ -75,7 +65,16 @@ export function VersionRow({
         title={row.timeLabel}
         subtitle={row.summary}
         leading={<VersionTile row={row} />}
-        trailing={<VersionBadge row={row} isExpanded={isExpanded} />}
+        trailing={hasBadge && <VersionBadge row={row} />}
+        indicator={
+          !hasBadge && (
+            <Icon
+              name={isExpanded ? 'chevron-up' : 'chevron-down'}
+              size={20}
+              color="iconMuted"
+            />
+          )
+        }
         onPress={row.isCurrent ? undefined : onToggle}
       />
       {isExpanded && <View style={styles.details}>{children}</View>}

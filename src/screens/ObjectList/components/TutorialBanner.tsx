@@ -9,6 +9,7 @@ import {
   Icon,
   IconButton,
   Touchable,
+  useIsTextLarge,
   useStyles,
 } from '../../../components';
 import { createStyles } from '../styles/TutorialBanner.styles';
@@ -25,15 +26,18 @@ export function TutorialBanner({
 }: TutorialBannerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={styles.banner}>
       <Touchable onPress={playTutorial} style={styles.body}>
-        <TutorialThumbnail url={tutorial.thumbnailUrl} size="small">
-          <View style={styles.playBadge}>
-            <Icon name="play" size={20} color="onBrand" />
-          </View>
-        </TutorialThumbnail>
+        {!isTextLarge && (
+          <TutorialThumbnail url={tutorial.thumbnailUrl} size="small">
+            <View style={styles.playBadge}>
+              <Icon name="play" size={20} color="onBrand" />
+            </View>
+          </TutorialThumbnail>
+        )}
         <View style={styles.labels}>
           <AppText variant="secondaryStrong" style={styles.title}>
             {t('tutorials.hint.title', {

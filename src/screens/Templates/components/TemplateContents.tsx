@@ -1,20 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useTriggerDescription } from '../../../cards/automations/useTriggerDescription';
 import { ObjectCard } from '../../../cards/ObjectCard';
-import {
-  Button,
-  ListRow,
-  RowGroup,
-  SectionHeader,
-  useStyles,
-} from '../../../components';
+import { Button, ListRow, RowGroup, SectionHeader } from '../../../components';
 import type { Automation } from '../../../models/automations/automation';
 import type { TemplatePayload } from '../../../models/templates';
-import { createStyles } from '../styles/TemplateContents.styles';
 import { CardGrid } from './CardGrid';
 
 const INITIAL_CARD_COUNT = 6;
+/** In points, at the default text size. */
+const CARD_HEIGHT = 148;
 
 function AutomationSummary({
   automation,
@@ -31,7 +27,7 @@ export function TemplateContents({
   payload: TemplatePayload;
 }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
+  const height = CARD_HEIGHT * useWindowDimensions().fontScale;
   const [cardCount, setCardCount] = useState(INITIAL_CARD_COUNT);
   // A row or an event shows on the card of its table or calendar.
   const objects = payload.objects.filter(
@@ -46,9 +42,7 @@ export function TemplateContents({
       />
       <CardGrid
         items={objects.slice(0, cardCount)}
-        renderItem={object => (
-          <ObjectCard object={object} style={styles.card} />
-        )}
+        renderItem={object => <ObjectCard object={object} style={{ height }} />}
       />
       {cardCount < objects.length && (
         <Button

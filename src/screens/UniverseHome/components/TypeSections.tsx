@@ -11,6 +11,7 @@ import {
 } from '../../../components';
 import type { ObjectTypeInfo } from '../../../hooks/useObjectTypes';
 import type { UniverseSummary } from '../../../models/universes';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { createStyles } from '../styles/TypeSections.styles';
 import { useVisibleTypes } from '../viewmodel/useVisibleTypes';
 import { CardGrid } from './CardGrid';
@@ -56,7 +57,7 @@ export function TypeSections({
               aria-hidden
               variant="secondary"
               color="textSecondary"
-              style={styles.switchLabel}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {t('universes.home.hideUnusedTypes')}
             </AppText>

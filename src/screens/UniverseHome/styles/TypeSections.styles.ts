@@ -3,7 +3,6 @@ import type { Theme } from '../../../theme';
 
 export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
   StyleSheet.create({
-    switchLabel: { maxWidth: '50%', textAlign: 'right' },
     newType: {
       flexGrow: 1,
       minHeight: sizes.row,
