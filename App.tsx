@@ -11,7 +11,7 @@ import { AppProviders } from './src/navigation/AppProviders';
 import { CalendarImportScheduler } from './src/navigation/CalendarImportScheduler';
 import { PurchaseMonitor } from './src/navigation/PurchaseMonitor';
 import { CatalogueScheduler } from './src/navigation/CatalogueScheduler';
-import { PurgeScheduler } from './src/navigation/PurgeScheduler';
+import { MaintenanceScheduler } from './src/navigation/MaintenanceScheduler';
 import { ReminderScheduler } from './src/navigation/ReminderScheduler';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { SyncScheduler } from './src/navigation/SyncScheduler';
@@ -40,7 +40,7 @@ function AppContent({ platform, loadServices }: AppProps): ReactElement {
       >
         <RootNavigator />
         <PurchaseMonitor />
-        <PurgeScheduler />
+        <MaintenanceScheduler />
         <ReminderScheduler />
         <CalendarImportScheduler />
         <CatalogueScheduler />

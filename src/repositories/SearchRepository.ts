@@ -1,6 +1,10 @@
 import { createLimitClause } from '../database/SqlExecutor';
 import type { ObjectHeader } from '../models/records';
-import type { MatchKind } from '../models/search';
+import {
+  MATCH_KINDS,
+  type MatchKind,
+  type SearchCursor,
+} from '../models/search';
 import {
   OBJECT_HEADER_COLUMNS,
   parseObjectHeaderRow,
@@ -32,37 +36,60 @@ interface TypeMatchCount {
   matchCount: number;
 }
 
-interface MatchStatement {
-  /** Ends with two more parameters: the exclusive maximum row id and the limit. */
-  sql: string;
-  parameters: string[];
-}
+type MatchRow = ObjectHeaderRow & {
+  match_kind: MatchKind;
+  body: string | null;
+};
 
 // The largest 32-bit integer, which every platform's driver binds exactly.
 const MAX_ROW_ID = 2 ** 31 - 1;
 
-// `objects_by_title` leads with universe and type, so `type_counts` supplies each pair.
-const EXACT_TITLE_SQL = `SELECT ${OBJECT_HEADER_COLUMNS}
-  FROM type_counts CROSS JOIN objects INDEXED BY objects_by_title
-  WHERE objects.universe_id = type_counts.universe_id AND objects.deleted_at IS NULL
-    AND objects.type_id = type_counts.type_id AND objects.title_sort_key = ?
-    AND ? IN ('', type_counts.universe_id) AND ? IN ('', type_counts.type_id)
-    AND objects.row_id < ?
-  ORDER BY objects.row_id DESC ${createLimitClause()}`;
+// The numbered parameters of a search statement.
+const TITLE_KEY = '?1';
+const UNIVERSE_ID = '?2';
+const TYPE_ID = '?3';
+const EXPRESSION = '?4';
+const CURSOR_ROW_ID = '?5';
+const LIMIT_CLAUSE = createLimitClause('?6');
 
-const TITLE_SQL = `SELECT ${OBJECT_HEADER_COLUMNS}
-  FROM title_search CROSS JOIN objects ON objects.row_id = title_search.docid
-  WHERE title_search MATCH ? AND objects.title_sort_key != ?
-    AND title_search.docid < CAST(? AS INTEGER)
-  ORDER BY title_search.docid DESC ${createLimitClause()}`;
+const SELECT_ROW_IDS: Record<MatchKind, string> = {
+  // `objects_by_title` leads with universe and type, so `type_counts` supplies each pair.
+  exactTitle: `SELECT row_id FROM type_counts CROSS JOIN objects INDEXED BY objects_by_title
+    WHERE objects.universe_id = type_counts.universe_id AND deleted_at IS NULL
+      AND objects.type_id = type_counts.type_id AND title_sort_key = ${TITLE_KEY}
+      AND ${UNIVERSE_ID} IN ('', type_counts.universe_id) AND ${TYPE_ID} IN ('', type_counts.type_id)`,
+  title: `SELECT docid AS row_id FROM title_search CROSS JOIN objects ON objects.row_id = docid
+    WHERE title_search MATCH ${EXPRESSION} AND title_sort_key != ${TITLE_KEY}`,
+  content: `SELECT docid AS row_id FROM body_search WHERE body_search MATCH ${EXPRESSION}
+    AND docid NOT IN (SELECT docid FROM title_search WHERE title_search MATCH ${EXPRESSION})`,
+};
 
-const CONTENT_SQL = `SELECT ${OBJECT_HEADER_COLUMNS}, object_bodies.body
-  FROM body_search CROSS JOIN objects ON objects.row_id = body_search.docid
-    CROSS JOIN object_bodies ON object_bodies.object_row_id = objects.row_id
-  WHERE body_search MATCH ?
-    AND body_search.docid NOT IN (SELECT docid FROM title_search WHERE title_search MATCH ?)
-    AND body_search.docid < CAST(? AS INTEGER)
-  ORDER BY body_search.docid DESC ${createLimitClause()}`;
+/** SQLite runs the operands of UNION ALL in order, and skips the rest once it reaches the limit. */
+function buildSearchSql(firstKind: MatchKind): string {
+  const selects = MATCH_KINDS.slice(MATCH_KINDS.indexOf(firstKind)).map(
+    kind => `SELECT * FROM (
+      SELECT row_id, '${kind}' AS match_kind FROM (${SELECT_ROW_IDS[kind]})
+      ${
+        kind === firstKind
+          ? `WHERE row_id < CAST(${CURSOR_ROW_ID} AS INTEGER)`
+          : ''
+      }
+      ORDER BY row_id DESC ${LIMIT_CLAUSE})`,
+  );
+  return `SELECT ${OBJECT_HEADER_COLUMNS}, match_kind, CASE match_kind WHEN 'content' THEN (
+      SELECT body FROM object_bodies WHERE object_row_id = objects.row_id) END AS body
+    FROM (${selects.join(' UNION ALL ')} ${LIMIT_CLAUSE}) AS matches
+    CROSS JOIN objects ON objects.row_id = matches.row_id`;
+}
+
+const SEARCH_SQL_BY_FIRST_KIND = Object.fromEntries(
+  MATCH_KINDS.map(kind => [kind, buildSearchSql(kind)]),
+);
+
+const START_CURSOR: SearchCursor = {
+  matchKind: 'exactTitle',
+  rowId: MAX_ROW_ID,
+};
 
 /** Without search tokens the expression is empty, which matches nothing. */
 function buildMatchExpression(terms: SearchTerms): string {
@@ -72,43 +99,24 @@ function buildMatchExpression(terms: SearchTerms): string {
     : [...prefixes, ...terms.filterTokens].join(' ');
 }
 
-function buildMatchStatement(
-  matchKind: MatchKind,
-  terms: SearchTerms,
-): MatchStatement {
-  const { titleKey, universeId = '', typeId = '' } = terms;
-  const expression = buildMatchExpression(terms);
-  switch (matchKind) {
-    case 'exactTitle':
-      return {
-        sql: EXACT_TITLE_SQL,
-        parameters: [titleKey, universeId, typeId],
-      };
-    case 'title':
-      return { sql: TITLE_SQL, parameters: [expression, titleKey] };
-    case 'content':
-      return { sql: CONTENT_SQL, parameters: [expression, expression] };
-  }
-}
-
 export class SearchRepository extends Repository {
-  /** Lists newest first. An object appears under one `matchKind` only. */
+  /** Lists the matches after `cursor` in ranking order. An object appears under one `matchKind` only. */
   async listMatches(
-    matchKind: MatchKind,
     terms: SearchTerms,
-    beforeRowId: number | null,
+    cursor: SearchCursor | null,
     limit: number,
   ): Promise<SearchMatch[]> {
-    const { sql, parameters } = buildMatchStatement(matchKind, terms);
-    const rows = await this.sql.selectRows<ObjectHeaderRow & { body?: string }>(
-      sql,
-      [...parameters, beforeRowId ?? MAX_ROW_ID, limit],
+    const { titleKey, universeId = '', typeId = '' } = terms;
+    const { matchKind, rowId } = cursor ?? START_CURSOR;
+    const rows = await this.sql.selectRows<MatchRow>(
+      SEARCH_SQL_BY_FIRST_KIND[matchKind],
+      [titleKey, universeId, typeId, buildMatchExpression(terms), rowId, limit],
     );
     return rows.map(row => ({
       rowId: row.row_id,
-      matchKind,
+      matchKind: row.match_kind,
       header: parseObjectHeaderRow(row),
-      body: row.body === undefined ? null : JSON.parse(row.body),
+      body: row.body === null ? null : JSON.parse(row.body),
     }));
   }
 

@@ -20,6 +20,8 @@ test.each([
   ['ﬁrst ﬂoor plan', 'floor plan', ['ﬂoor', 'plan']],
   ['İİİ İzmir', 'izm', ['İzm']],
   ['🎉🎉 party', 'party', ['party']],
+  ['❤️party', 'party', ['party']],
+  ['किताब ताज', 'ता', ['ता']],
   ['party🎉', '🎉', ['🎉']],
   ['开会前的预算会议', '算会', ['算会']],
   ['明天预算会议', '会议 预算', ['预算会议']],

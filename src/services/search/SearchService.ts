@@ -1,6 +1,5 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import {
-  MATCH_KINDS,
   type MatchCounts,
   type SearchCursor,
   type SearchPage,
@@ -13,6 +12,10 @@ import {
   type SearchMatch,
   type SearchTerms,
 } from '../../repositories/SearchRepository';
+import {
+  SEARCH_TABLES,
+  SearchSegmentRepository,
+} from '../../repositories/SearchSegmentRepository';
 import { TypeCountRepository } from '../../repositories/TypeCountRepository';
 import type { DataStore } from '../objects/DataStore';
 import { findMatchRanges } from './matchRanges';
@@ -45,29 +48,6 @@ function createSearchResult(
         ? createContentSnippet(header, body, searchTokens)
         : createSummarySnippet(header, searchTokens),
   };
-}
-
-async function listRankedMatches(
-  sql: SqlExecutor,
-  terms: SearchTerms,
-  cursor: SearchCursor | null,
-  limit: number,
-): Promise<SearchMatch[]> {
-  const firstKindIndex = cursor ? MATCH_KINDS.indexOf(cursor.matchKind) : 0;
-  const matches: SearchMatch[] = [];
-  for (const matchKind of MATCH_KINDS.slice(firstKindIndex)) {
-    const kindMatches = await new SearchRepository(sql).listMatches(
-      matchKind,
-      terms,
-      matchKind === cursor?.matchKind ? cursor.rowId : null,
-      limit - matches.length,
-    );
-    matches.push(...kindMatches);
-    if (matches.length === limit) {
-      break;
-    }
-  }
-  return matches;
 }
 
 async function listUsedTypeIds(
@@ -103,7 +83,7 @@ export class SearchService {
     }
     // One match beyond the page shows whether another page follows.
     const matches = await this.dataStore.runRead(sql =>
-      listRankedMatches(sql, terms, cursor, pageSize + 1),
+      new SearchRepository(sql).listMatches(terms, cursor, pageSize + 1),
     );
     const results = matches
       .slice(0, pageSize)
@@ -132,5 +112,17 @@ export class SearchService {
         types: typeIds.map(typeId => ({ typeId, matchCount: null })),
       };
     });
+  }
+
+  /** Makes searches faster. Each step is a short transaction, so other operations run in between. */
+  async mergeIndexSegments(): Promise<void> {
+    for (const table of SEARCH_TABLES) {
+      let hasMerged = true;
+      while (hasMerged) {
+        hasMerged = await this.dataStore.runWrite(({ sql }) =>
+          new SearchSegmentRepository(sql).runMergeStep(table),
+        );
+      }
+    }
   }
 }

@@ -1,6 +1,6 @@
 import type { TextRange } from '../../models/search';
 import { foldText } from '../../models/text';
-import { listTokenOccurrences } from './tokenizer';
+import { listTokenOffsets } from './tokenizer';
 
 // Folding replaces each of these characters by exactly one, so it moves no offset.
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
@@ -23,19 +23,15 @@ function findFoldedRanges(
   searchTokens: readonly string[],
 ): TextRange[] {
   const foldedText = foldText(text);
-  const candidates = searchTokens.filter(token => foldedText.includes(token));
-  if (candidates.length === 0) {
-    return [];
-  }
   const ranges: TextRange[] = [];
-  for (const { token, offset } of listTokenOccurrences(foldedText)) {
-    for (const prefix of candidates) {
-      if (token.startsWith(prefix)) {
-        ranges.push({ start: offset, end: offset + prefix.length });
-      }
+  for (const token of searchTokens) {
+    for (const start of listTokenOffsets(foldedText, token)) {
+      ranges.push({ start, end: start + token.length });
     }
   }
-  return mergeSortedRanges(ranges);
+  return mergeSortedRanges(
+    ranges.sort((left, right) => left.start - right.start),
+  );
 }
 
 function getFoldedOffset(text: string, offset: number): number {

@@ -14,16 +14,17 @@ const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*|\p{So}/gu;
 // Equivalent for folded ASCII text, and faster.
 const ASCII_WORD_PATTERN = /[a-z0-9]+/g;
 
+// Matches at a word character where an indexed token starts.
+const TOKEN_START_PATTERN = new RegExp(
+  `[${UNSPACED_RANGES}\\p{So}]|(?<=[${UNSPACED_RANGES}])|(?<![\\p{L}\\p{N}]\\p{M}*)`,
+  'uy',
+);
+
 // Punctuation, so no word starts with it. SQLite's tokenizer retains non-ASCII characters.
 const FILTER_TOKEN_PREFIX = '§';
 
 // SQLite rejects a MATCH expression with thousands of terms.
 const MAX_SEARCH_TOKEN_COUNT = 500;
-
-interface TokenOccurrence {
-  token: string;
-  offset: number;
-}
 
 /** Each character starts one token, so any substring of the run matches by prefix. */
 function splitIndexedRun(run: string): string[] {
@@ -62,14 +63,21 @@ export function tokenizeSearchText(text: string): string[] {
   return Array.from(tokens).slice(0, MAX_SEARCH_TOKEN_COUNT);
 }
 
-/** Returns the indexed tokens of `foldedText` with their offsets in it. */
-export function listTokenOccurrences(foldedText: string): TokenOccurrence[] {
-  let minOffset = 0;
-  return splitFoldedText(foldedText, splitIndexedRun).map(token => {
-    const offset = foldedText.indexOf(token, minOffset);
-    minOffset = offset + (UNSPACED_PATTERN.test(token) ? 1 : token.length);
-    return { token, offset };
-  });
+/** Returns the offsets in `foldedText` of the indexed tokens that start with `searchToken`. */
+export function listTokenOffsets(
+  foldedText: string,
+  searchToken: string,
+): number[] {
+  const offsets: number[] = [];
+  let offset = foldedText.indexOf(searchToken);
+  while (offset !== -1) {
+    TOKEN_START_PATTERN.lastIndex = offset;
+    if (TOKEN_START_PATTERN.test(foldedText)) {
+      offsets.push(offset);
+    }
+    offset = foldedText.indexOf(searchToken, offset + 1);
+  }
+  return offsets;
 }
 
 /** An object's universe and type are indexed as tokens, so filtering reads no object rows. */

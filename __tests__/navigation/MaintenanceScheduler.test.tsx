@@ -1,17 +1,19 @@
 import { render } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { ServicesContext } from '../../src/hooks/useServices';
-import { PurgeScheduler } from '../../src/navigation/PurgeScheduler';
+import { MaintenanceScheduler } from '../../src/navigation/MaintenanceScheduler';
+import { countSearchSegments } from '../support/countSearchSegments';
 import { createTrashContext } from '../support/createTrashContext';
 
 async function startAppAfterDays(dayCount: number) {
   const context = await createTrashContext();
+  await context.createObject('note', 'Plan');
   await context.createDeletedObject('note', 'Draft');
   context.advanceDays(dayCount);
   jest.useFakeTimers();
   render(
     <ServicesContext value={context.services}>
-      <PurgeScheduler />
+      <MaintenanceScheduler />
     </ServicesContext>,
   );
   await jest.runAllTimersAsync();
@@ -35,4 +37,23 @@ test('purges when the app returns to the foreground', async () => {
   await jest.runAllTimersAsync();
 
   expect(await context.listTrashTitles()).toEqual([]);
+});
+
+test('merges the search index after start-up', async () => {
+  const context = await startAppAfterDays(0);
+
+  expect(await countSearchSegments(context, 'body_search')).toBe(1);
+});
+
+test('merges the search index after a large commit', async () => {
+  const context = await startAppAfterDays(0);
+  const mergeIndexSegments = jest.spyOn(
+    context.searchService,
+    'mergeIndexSegments',
+  );
+
+  await context.createObjects('note', 100);
+  await jest.runAllTimersAsync();
+
+  expect(mergeIndexSegments).toHaveBeenCalledTimes(1);
 });
