@@ -1,5 +1,4 @@
-import type { Relation, RelationDirection } from './links';
-import type { ObjectHeader } from './records';
+import type { RelatedObject, Relation, RelationDirection } from './links';
 
 export const GRAPH_DEPTHS = [1, 2] as const;
 
@@ -8,7 +7,7 @@ export type RelationCounts = Record<RelationDirection, number>;
 
 export interface GraphNode {
   id: string;
-  object: ObjectHeader;
+  object: RelatedObject;
   /** Null in the centre's universe. */
   universeName: string | null;
   /** The node through which this one was reached. Null for the centre. */

@@ -23,6 +23,12 @@ const LINK_ID_NAMESPACE = parseUuid('6f1c2a54-8d3b-4e07-9a61-52c7be0d94f3');
 /** Seen from one object: its links are outgoing, and its backlinks are incoming. */
 export type RelationDirection = 'outgoing' | 'incoming';
 
+/** The attributes that a list of relations or a graph shows of an object. */
+export type RelatedObject = Pick<
+  ObjectHeader,
+  'id' | 'title' | 'typeId' | 'universeId' | 'containerId'
+>;
+
 /** A link or a mention between one object and another live object. */
 export interface Relation {
   /** Unique among one object's relations in one direction. It is not a link's id. */
@@ -33,7 +39,7 @@ export interface Relation {
   /** The link's kind or the field's key. Empty for the other origins. */
   name: string;
   /** The object at the other end. */
-  object: ObjectHeader;
+  object: RelatedObject;
   /** Null until the universe of `object` has synced. */
   universeName: string | null;
 }

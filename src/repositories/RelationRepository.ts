@@ -1,20 +1,23 @@
 import { createLimitClause, createPlaceholders } from '../database/SqlExecutor';
 import type { RelationCounts } from '../models/graph';
 import type { Relation, RelationDirection } from '../models/links';
-import {
-  OBJECT_HEADER_COLUMNS,
-  parseObjectHeaderRow,
-  type ObjectHeaderRow,
-} from './objectRows';
 import { Repository } from './Repository';
 
-type RelationRow = ObjectHeaderRow & {
+interface RelationRow {
+  id: string;
+  title: string;
+  type_id: string;
+  universe_id: string;
+  container_id: string | null;
   origin: Relation['origin'];
   name: string;
   universe_name: string | null;
+}
+
+interface SubjectRelationRow extends RelationRow {
   subject_id: string;
   direction: RelationDirection;
-};
+}
 
 /** A relation as the object with `subjectId` lists it. */
 export interface SubjectRelation extends Relation {
@@ -59,26 +62,44 @@ export function buildLiveRelationsSource(
     CROSS JOIN objects ON objects.row_id = relations.other_row_id AND objects.deleted_at IS NULL`;
 }
 
+const RELATION_COLUMNS = `objects.id, objects.title, objects.type_id, objects.universe_id,
+  objects.container_id, relations.origin AS origin, relations.name AS name,
+  universes.name AS universe_name`;
+
 /** Orders links before mentions, and each by the other object's title. */
-function buildOrderedSelect(
+function buildOrderedSource(
   direction: RelationDirection,
   objectIdSql: string,
 ): string {
-  return `SELECT ${OBJECT_HEADER_COLUMNS}, relations.origin AS origin, relations.name AS name,
-      universes.name AS universe_name, objects.title_sort_key,
-      ${objectIdSql} AS subject_id, '${direction}' AS direction
-    FROM ${buildLiveRelationsSource(direction, objectIdSql)}
+  return `${buildLiveRelationsSource(direction, objectIdSql)}
     LEFT JOIN universes ON universes.id = objects.universe_id
     ORDER BY relations.origin != 'link', objects.title_sort_key, objects.row_id, relations.name`;
 }
 
-function parseRelationRow(row: RelationRow): Relation {
+const PAGE_SQL_BY_DIRECTION = Object.fromEntries(
+  DIRECTIONS.map(direction => [
+    direction,
+    `SELECT ${RELATION_COLUMNS} FROM ${buildOrderedSource(direction, '?1')}
+     ${createLimitClause('?2')} OFFSET ?3`,
+  ]),
+);
+
+function parseRelationRow(
+  row: RelationRow,
+  direction: RelationDirection,
+): Relation {
   return {
     id: `${row.id}/${row.origin}/${row.name}`,
-    direction: row.direction,
+    direction,
     origin: row.origin,
     name: row.name,
-    object: parseObjectHeaderRow(row),
+    object: {
+      id: row.id,
+      title: row.title,
+      typeId: row.type_id,
+      universeId: row.universe_id,
+      containerId: row.container_id,
+    },
     universeName: row.universe_name,
   };
 }
@@ -92,12 +113,10 @@ export class RelationRepository extends Repository {
     offset: number,
   ): Promise<Relation[]> {
     const rows = await this.sql.selectRows<RelationRow>(
-      `${buildOrderedSelect(direction, '?1')} ${createLimitClause(
-        '?2',
-      )} OFFSET ?3`,
+      PAGE_SQL_BY_DIRECTION[direction],
       [objectId, limit, offset],
     );
-    return rows.map(parseRelationRow);
+    return rows.map(row => parseRelationRow(row, direction));
   }
 
   /**
@@ -113,17 +132,21 @@ export class RelationRepository extends Repository {
     }
     const selects = objectIds.flatMap((_, index) =>
       DIRECTIONS.map(direction => {
-        const select = buildOrderedSelect(direction, `?${index + 2}`);
-        return `SELECT * FROM (${select} ${createLimitClause('?1')})`;
+        const objectIdSql = `?${index + 2}`;
+        return `SELECT * FROM (
+          SELECT ${RELATION_COLUMNS}, objects.title_sort_key, objects.row_id,
+            ${objectIdSql} AS subject_id, '${direction}' AS direction
+          FROM ${buildOrderedSource(direction, objectIdSql)}
+          ${createLimitClause('?1')})`;
       }),
     );
-    const rows = await this.sql.selectRows<RelationRow>(
+    const rows = await this.sql.selectRows<SubjectRelationRow>(
       `SELECT * FROM (${selects.join(' UNION ALL ')})
        ORDER BY origin != 'link', title_sort_key, row_id, name, direction DESC, subject_id`,
       [limit, ...objectIds],
     );
     return rows.map(row => ({
-      ...parseRelationRow(row),
+      ...parseRelationRow(row, row.direction),
       subjectId: row.subject_id,
     }));
   }

@@ -4,8 +4,7 @@ import type {
   LinkGraph,
   RelationCounts,
 } from '../../models/graph';
-import type { Relation } from '../../models/links';
-import type { ObjectHeader } from '../../models/records';
+import type { RelatedObject, Relation } from '../../models/links';
 import type { SubjectRelation } from '../../repositories/RelationRepository';
 
 /** Takes one relation from each object and direction in turn, so that a hub does not use up the limit. */
@@ -24,7 +23,7 @@ function interleaveRelations(relations: SubjectRelation[]): SubjectRelation[] {
 
 /** Collects a graph one step at a time. */
 export class GraphBuilder {
-  private readonly center: ObjectHeader;
+  private readonly center: RelatedObject;
   private readonly nodes = new Map<
     string,
     Omit<GraphNode, 'relationCounts' | 'hiddenCount'>
@@ -32,7 +31,7 @@ export class GraphBuilder {
   private readonly edges = new Map<string, GraphEdge>();
   private readonly expandedIds = new Set<string>();
 
-  constructor(center: ObjectHeader) {
+  constructor(center: RelatedObject) {
     this.center = center;
     this.addNode({ object: center, universeName: null }, null);
   }

@@ -1,11 +1,9 @@
-import type { Link, ObjectHeader } from '../../../models/records';
+import type { RelatedObject } from '../../../models/links';
+import type { Link } from '../../../models/records';
 import type { NewObjectParams } from '../../../navigation/types';
 
 /** The object whose relations are shown. It may not be stored yet. */
-export type PanelObject = Pick<
-  ObjectHeader,
-  'id' | 'title' | 'typeId' | 'universeId' | 'containerId'
->;
+export type PanelObject = RelatedObject;
 
 export interface LinksPanelProps {
   object: PanelObject;
