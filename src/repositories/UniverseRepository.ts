@@ -8,30 +8,37 @@ import {
 
 type UniverseRow = BaseRow & { name: string; hide_unused_types: number };
 
+// A deleted universe stays visible while another device's edit leaves a live object in it.
+const VISIBLE_UNIVERSE_CLAUSES = `WHERE deleted_at IS NULL
+    OR EXISTS (SELECT 1 FROM type_counts WHERE universe_id = universes.id)
+  ORDER BY created_at, id`;
+
+const SELECT_WITH_UPDATE_TIMES = `SELECT *, max(updated_at, coalesce(
+    (SELECT max(objects.updated_at) FROM objects INDEXED BY objects_recent
+     WHERE objects.universe_id = universes.id AND objects.deleted_at IS NULL), 0)) AS last_updated_at
+  FROM universes ${VISIBLE_UNIVERSE_CLAUSES}`;
+
 export class UniverseRepository extends RecordRepository<
   Universe,
   UniverseRow
 > {
   protected readonly tableName = 'universes';
 
-  /** A deleted universe stays visible while another device's edit leaves a live object in it. */
   listVisibleUniverses(): Promise<Universe[]> {
-    return this.selectRecords(
-      `WHERE deleted_at IS NULL
-         OR EXISTS (SELECT 1 FROM type_counts WHERE universe_id = universes.id)
-       ORDER BY created_at, id`,
-    );
+    return this.selectRecords(VISIBLE_UNIVERSE_CLAUSES);
   }
 
-  /** Returns, by universe id, the latest `updatedAt` of the universe and its live objects. */
-  async getLastUpdateTimes(): Promise<Record<string, number>> {
-    const rows = await this.sql.selectRows<{ id: string; time: number }>(
-      `SELECT id, max(updated_at, coalesce(
-         (SELECT max(objects.updated_at) FROM objects INDEXED BY objects_recent
-          WHERE objects.universe_id = universes.id AND objects.deleted_at IS NULL), 0)) AS time
-       FROM universes`,
-    );
-    return Object.fromEntries(rows.map(row => [row.id, row.time]));
+  /** `lastUpdatedAt` is the latest `updatedAt` of a visible universe and its live objects. */
+  async listWithUpdateTimes(): Promise<
+    { universe: Universe; lastUpdatedAt: number }[]
+  > {
+    const rows = await this.sql.selectRows<
+      UniverseRow & { last_updated_at: number }
+    >(SELECT_WITH_UPDATE_TIMES);
+    return rows.map(row => ({
+      universe: this.parseRow(row),
+      lastUpdatedAt: row.last_updated_at,
+    }));
   }
 
   protected parseRow(row: UniverseRow): Universe {

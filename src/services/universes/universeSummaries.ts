@@ -9,12 +9,10 @@ const RECENT_OBJECT_COUNT = 3;
 export async function listUniverseSummaries(
   sql: SqlExecutor,
 ): Promise<UniverseSummary[]> {
-  const repository = new UniverseRepository(sql);
-  const universes = await repository.listVisibleUniverses();
-  const updateTimes = await repository.getLastUpdateTimes();
+  const universes = await new UniverseRepository(sql).listWithUpdateTimes();
   const allCounts = await new TypeCountRepository(sql).listCounts();
 
-  return universes.map(universe => {
+  return universes.map(({ universe, lastUpdatedAt }) => {
     const counts = allCounts.filter(count => count.universeId === universe.id);
     return {
       ...universe,
@@ -22,7 +20,7 @@ export async function listUniverseSummaries(
       typeCounts: Object.fromEntries(
         counts.map(count => [count.typeId, count.objectCount]),
       ),
-      lastUpdatedAt: updateTimes[universe.id],
+      lastUpdatedAt,
     };
   });
 }
