@@ -27,6 +27,17 @@ const SCENARIOS: Record<string, Scenario> = {
     await app.openScreen('Search');
     await app.user.paste(await screen.findByRole('searchbox'), 'object');
   },
+  'saved queries': async ({ savedQueryService, universe }, taskIds) => {
+    for (const index of taskIds.keys()) {
+      await savedQueryService.createSavedQuery({
+        universeId: universe.id,
+        name: `Object ${index}`,
+        text: `SELECT task WHERE status = 'done' OR title CONTAINS ${index}`,
+        scope: 'universe',
+      });
+    }
+    return async app => app.openScreen('Search');
+  },
   Trash: async ({ trashService }, taskIds) => {
     await trashService.deleteObjects(taskIds);
     return async app => app.openScreen('Trash');

@@ -1,6 +1,8 @@
 import type { SavedQuery } from '../models/records';
 import type { QueryCursor } from '../services/query/execution';
+import type { QueryCount } from '../services/query/QueryService';
 import type { QueryRequest } from '../services/query/resolver';
+import { createQueryRequest } from '../services/query/SavedQueryService';
 import type { SuggestionRequest } from '../services/query/suggestions';
 import { api } from './api';
 import { definePagedQuery, defineQuery } from './defineQuery';
@@ -17,6 +19,7 @@ function getQueryTags(): Tag[] {
 
 export const {
   useCountQueryResultsQuery,
+  useCountSavedQueryResultsQuery,
   useListExampleQueriesQuery,
   useListQueryResultsInfiniteQuery,
   useListQuerySuggestionsQuery,
@@ -47,6 +50,21 @@ export const {
       read: ({ queryService }, universeId: string | null) =>
         queryService.listExampleQueries(universeId),
       getTags: getQueryTags,
+      canPause: true,
+    }),
+    countSavedQueryResults: defineQuery<
+      Partial<Record<SavedQuery['id'], QueryCount>>
+    >(build, {
+      async read({ queryService, savedQueryService }) {
+        const savedQueries = await savedQueryService.listSavedQueries();
+        const counts = await queryService.listResultCounts(
+          savedQueries.map(createQueryRequest),
+        );
+        return Object.fromEntries(
+          savedQueries.map(({ id }, index) => [id, counts[index]]),
+        );
+      },
+      getTags: () => [...getQueryTags(), tags.recordKind('savedQuery')],
       canPause: true,
     }),
     listSavedQueries: defineQuery<SavedQuery[]>(build, {

@@ -49,7 +49,7 @@ function createBalancedCondition(depth: number): string {
   return `${operand}AND ${operand}OR ${operand}AND ${operand}`;
 }
 
-test.each([
+const LARGEST_CONDITIONS = [
   ['the most OR terms', createLongestCondition(() => 'a=2 OR ')],
   [
     'the most AND terms on the sort field',
@@ -68,14 +68,32 @@ test.each([
     '32 levels around a balanced tree',
     nestCondition(createBalancedCondition(3), 29),
   ],
-])('runs a query with %s', async (_shape, condition) => {
-  const { listFirstTitles } = await createMixedContext();
+];
 
-  const titles = await listFirstTitles(
-    `SELECT * WHERE ${condition} ORDER BY b`,
+test.each(LARGEST_CONDITIONS)(
+  'runs a query with %s',
+  async (_shape, condition) => {
+    const { listFirstTitles } = await createMixedContext();
+
+    const titles = await listFirstTitles(
+      `SELECT * WHERE ${condition} ORDER BY b`,
+    );
+
+    expect(titles).toEqual(['Match', 'Match']);
+  },
+);
+
+test('counts the results of the largest queries together', async () => {
+  const { queryService } = await createMixedContext();
+
+  const totals = await queryService.listResultCounts(
+    LARGEST_CONDITIONS.map(([, condition]) => ({
+      text: `SELECT * WHERE ${condition}`,
+      universeId: null,
+    })),
   );
 
-  expect(titles).toEqual(['Match', 'Match']);
+  expect(totals.map(total => total.count)).toEqual([1, 1, 1, 1, 1, 1]);
 });
 
 test('accepts 4,000 characters, counting an emoji once', async () => {

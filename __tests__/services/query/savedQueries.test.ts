@@ -79,3 +79,27 @@ test('rejects text with a syntax error', async () => {
 
   await expect(result).rejects.toThrow(InvalidQueryError);
 });
+
+test('counts several queries in their order, also after an invalid one', async () => {
+  const { createObject, queryService } = await createTestContext();
+  await createObject('task', 'Open', { fields: { status: 'open' } });
+  await createObject('task', 'Done', { fields: { status: 'done' } });
+  await createObject('note', 'Plan');
+  const texts = [
+    "SELECT task WHERE status = 'done'",
+    'SELECT invoice',
+    'SELECT *',
+    "SELECT * WHERE title != 'Plan'",
+  ];
+
+  const totals = await queryService.listResultCounts(
+    texts.map(text => ({ text, universeId: null })),
+  );
+
+  expect(totals).toMatchObject([
+    { count: 1, typeId: 'task', error: null },
+    { count: 0, error: { messageKey: 'query.errors.unknownType' } },
+    { count: 3, typeId: null, error: null },
+    { count: 2, typeId: null, error: null },
+  ]);
+});

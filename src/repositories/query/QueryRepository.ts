@@ -15,15 +15,29 @@ import {
   type SqlContext,
 } from './fieldSql';
 import { compilePartition, compileSortBounds } from './partitionSql';
-import type {
-  Comparison,
-  Partition,
-  QueryPlan,
-  QueryScope,
-  ResolvedQuery,
-  SortPosition,
+import {
+  listFilterFields,
+  TITLE_FIELD,
+  type Comparison,
+  type Partition,
+  type QueryPlan,
+  type QueryScope,
+  type ResolvedField,
+  type ResolvedQuery,
+  type SortPosition,
 } from './resolvedQuery';
 import { SqlParameters } from './SqlParameters';
+
+export interface CandidateProbe {
+  scope: QueryScope;
+  comparison: Comparison;
+  maxCount: number;
+}
+
+export interface PlannedQuery {
+  query: ResolvedQuery;
+  plan: QueryPlan;
+}
 
 export interface PartitionRange {
   partition: Partition;
@@ -40,16 +54,25 @@ export interface QueryMatch {
 
 type MatchRow = ObjectHeaderRow & { sort_value: string | number };
 
-function createContext(scope: QueryScope, plan?: QueryPlan): SqlContext {
+// Bounds SQLite's memory for one statement. It holds about 50 typical queries.
+const BATCH_SQL_LENGTH = 50_000;
+// SQLite's limit for UNION ALL.
+const MAX_COMPOUND_TERMS = 500;
+
+function createContext(
+  scope: QueryScope,
+  parameters: SqlParameters,
+  plan?: QueryPlan,
+): SqlContext {
   const rowIdColumn =
     plan?.index === 'sort' ? 'sort.object_row_id' : 'objects.row_id';
-  return { parameters: new SqlParameters(), scope, rowIdColumn };
+  return { parameters, scope, rowIdColumn };
 }
 
 /** CROSS JOIN fixes the loop order, and NOT INDEXED leaves only the lookup by row id. */
 function compileTables(
-  query: ResolvedQuery,
   plan: QueryPlan,
+  fields: readonly ResolvedField[],
   sortJoin = '',
 ): string {
   switch (plan.index) {
@@ -58,7 +81,7 @@ function compileTables(
     case 'filter':
       return `objects NOT INDEXED ${sortJoin}`;
     case 'scope':
-      return `objects INDEXED BY ${getScopeIndex(query.sortField)} ${sortJoin}`;
+      return `objects INDEXED BY ${getScopeIndex(fields)} ${sortJoin}`;
   }
 }
 
@@ -78,42 +101,35 @@ function compileFilter(
 
 /** Runs queries whose scope has at least one object. */
 export class QueryRepository extends Repository {
-  /** Counts the index entries of each comparison, up to `maxCount`, in one statement. */
+  /** Counts the index entries of each comparison, up to its `maxCount`. */
   async countCandidates(
-    scope: QueryScope,
-    comparisons: readonly Comparison[],
-    maxCount: number,
+    probes: readonly CandidateProbe[],
   ): Promise<Map<Comparison, number>> {
-    if (comparisons.length === 0) {
-      return new Map();
-    }
-    const context = createContext(scope);
-    const limit = createLimitClause(context.parameters.bindValue(maxCount));
-    const columns = comparisons.map((comparison, index) => {
-      const candidates = compileCandidates(context, [comparison]);
-      return `(SELECT count(*) FROM (${candidates} ${limit})) AS count_${index}`;
+    const counts = await this.countRows(probes, (probe, parameters) => {
+      const context = createContext(probe.scope, parameters);
+      const limit = createLimitClause(parameters.bindValue(probe.maxCount));
+      return `(${compileCandidates(context, [probe.comparison])} ${limit})`;
     });
-    const [row] = await this.sql.selectRows<Record<string, number>>(
-      `SELECT ${columns.join(', ')}`,
-      context.parameters.listValues(),
-    );
     return new Map(
-      comparisons.map((comparison, index) => [
-        comparison,
-        row[`count_${index}`],
-      ]),
+      probes.map(({ comparison }, index) => [comparison, counts[index]]),
     );
   }
 
-  /** `plan` must read the filter's or the scope's index. */
-  async countMatches(query: ResolvedQuery, plan: QueryPlan): Promise<number> {
-    const context = createContext(query.scope);
-    const [row] = await this.sql.selectRows<{ match_count: number }>(
-      `SELECT count(*) AS match_count FROM ${compileTables(query, plan)}
-       WHERE ${compileFilter(context, query, plan)}`,
-      context.parameters.listValues(),
+  /** Each plan must read the filter's or the scope's index. */
+  async countMatches(
+    plannedQueries: readonly PlannedQuery[],
+  ): Promise<Map<ResolvedQuery, number>> {
+    const counts = await this.countRows(
+      plannedQueries,
+      ({ query, plan }, parameters) => {
+        const context = createContext(query.scope, parameters);
+        const tables = compileTables(plan, listFilterFields(query));
+        return `${tables} WHERE ${compileFilter(context, query, plan)}`;
+      },
     );
-    return row.match_count;
+    return new Map(
+      plannedQueries.map(({ query }, index) => [query, counts[index]]),
+    );
   }
 
   async listMatches(
@@ -122,7 +138,7 @@ export class QueryRepository extends Repository {
     { partition, position, rowCount }: PartitionRange,
   ): Promise<QueryMatch[]> {
     const { condition, sortField } = query;
-    const context = createContext(query.scope, plan);
+    const context = createContext(query.scope, new SqlParameters(), plan);
     const { parameters, rowIdColumn } = context;
     const { membership, sortValue, sortJoin } = compilePartition(
       context,
@@ -147,10 +163,17 @@ export class QueryRepository extends Repository {
       );
     }
 
+    // The objects without a value sort by title.
+    const orderField =
+      partition === 'empty' && sortField.source !== 'column'
+        ? TITLE_FIELD
+        : sortField;
+    const fields = [orderField, ...listFilterFields(query)];
+
     // The parentheses keep the two AND chains from adding up to SQLite's depth limit of 1,000.
     const rows = await this.sql.selectRows<MatchRow>(
       `SELECT ${OBJECT_HEADER_COLUMNS}, ${sortValue} AS sort_value
-       FROM ${compileTables(query, plan, sortJoin)}
+       FROM ${compileTables(plan, fields, sortJoin)}
        WHERE ${compileFilter(context, query, plan)} AND (${joinWithAnd(terms)})
        ORDER BY sort_value ${direction}, ${rowIdColumn} ${direction}
        ${createLimitClause(parameters.bindValue(rowCount))}`,
@@ -161,5 +184,35 @@ export class QueryRepository extends Repository {
       partition,
       position: { sortValue: row.sort_value, rowId: row.row_id },
     }));
+  }
+
+  /** Runs many counts in one statement. `compileSource` returns an item's SQL after FROM. */
+  private async countRows<Item>(
+    items: readonly Item[],
+    compileSource: (item: Item, parameters: SqlParameters) => string,
+  ): Promise<number[]> {
+    const counts: number[] = [];
+    while (counts.length < items.length) {
+      const parameters = new SqlParameters();
+      const selects: string[] = [];
+      let sqlLength = 0;
+      for (const item of items.slice(counts.length)) {
+        const source = compileSource(item, parameters);
+        selects.push(`SELECT count(*) AS total FROM ${source}`);
+        sqlLength += source.length;
+        if (
+          sqlLength > BATCH_SQL_LENGTH ||
+          selects.length === MAX_COMPOUND_TERMS
+        ) {
+          break;
+        }
+      }
+      const rows = await this.sql.selectRows<{ total: number }>(
+        selects.join(' UNION ALL '),
+        parameters.listValues(),
+      );
+      counts.push(...rows.map(row => row.total));
+    }
+    return counts;
   }
 }

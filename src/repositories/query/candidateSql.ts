@@ -25,7 +25,7 @@ function compileSelects(
   if (field.source === 'column') {
     const columnTerm = compileColumnTests(context, field, [test]);
     return [
-      `SELECT objects.row_id FROM objects INDEXED BY ${getScopeIndex(field)}
+      `SELECT objects.row_id FROM objects INDEXED BY ${getScopeIndex([field])}
        WHERE ${compileScope(context)} AND ${columnTerm}`,
     ];
   }

@@ -125,7 +125,11 @@ export function compileOwnElements(
   return joinWithAnd(terms);
 }
 
-/** Names the index that reads the scope, in the order of `field` if one does. */
-export function getScopeIndex(field: ResolvedField): string {
-  return INDEX_BY_COLUMN[field.source === 'column' ? field.label : 'title'];
+/**
+ * Names the index that reads the scope in the order of the first column among `fields`.
+ * Without one it reads in order of creation, where successive objects share database pages.
+ */
+export function getScopeIndex(fields: readonly ResolvedField[]): string {
+  const column = fields.find(field => field.source === 'column');
+  return INDEX_BY_COLUMN[column?.label ?? 'createdAt'];
 }

@@ -92,6 +92,12 @@ export interface SortPosition {
   rowId: number;
 }
 
+export const TITLE_FIELD: ColumnField = {
+  source: 'column',
+  label: 'title',
+  kinds: ['text'],
+};
+
 export function listComparisons(condition: Condition | null): Comparison[] {
   if (condition === null) {
     return [];
@@ -99,6 +105,10 @@ export function listComparisons(condition: Condition | null): Comparison[] {
   return condition.kind === 'comparison'
     ? [condition]
     : condition.operands.flatMap(listComparisons);
+}
+
+export function listFilterFields(query: ResolvedQuery): ResolvedField[] {
+  return listComparisons(query.condition).map(({ field }) => field);
 }
 
 export function hasSingleKey(field: UserField): boolean {

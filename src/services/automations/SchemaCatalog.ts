@@ -19,6 +19,7 @@ import {
   TableIndexRepository,
   type TableIndex,
 } from '../../repositories/TableIndexRepository';
+import { CatalogReader } from '../query/CatalogReader';
 import {
   loadTypeCatalog,
   type CatalogType,
@@ -122,7 +123,7 @@ export async function loadSchemaCatalog(
   sql: SqlExecutor,
 ): Promise<SchemaCatalog> {
   return new SchemaCatalog(
-    await loadTypeCatalog(sql, null),
+    await loadTypeCatalog(new CatalogReader(sql), null),
     await new TableIndexRepository(sql).listInUniverse(null),
   );
 }

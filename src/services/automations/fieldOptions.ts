@@ -14,6 +14,7 @@ import {
   type FieldShape,
 } from '../../repositories/FieldCountRepository';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
+import { CatalogReader } from '../query/CatalogReader';
 import { loadTypeCatalog, type CatalogType } from '../query/TypeCatalog';
 import {
   loadSchemaCatalog,
@@ -70,7 +71,10 @@ async function listCandidateTypes(
   if (typeIds) {
     return typeCatalog.types.filter(({ id }) => typeIds.includes(id));
   }
-  const localCatalog = await loadTypeCatalog(sql, universeId);
+  const localCatalog = await loadTypeCatalog(
+    new CatalogReader(sql),
+    universeId,
+  );
   const namedTypes = [localCatalog, typeCatalog]
     .map(catalog => (typeName ? catalog.findTypes(typeName) : []))
     .find(types => types.length > 0);

@@ -1,20 +1,17 @@
-import type { SqlExecutor } from '../../database/SqlExecutor';
 import { isGeneratedFieldKey, type FieldDefinition } from '../../models/fields';
 import { INDEXED_VALUE_KINDS } from '../../models/indexedValues';
 import { convertToField, ROW_TYPE_ID } from '../../models/objectTypes/table';
 import { foldText } from '../../models/text';
+import type { FieldShape } from '../../repositories/FieldCountRepository';
 import {
-  FieldCountRepository,
-  type FieldShape,
-} from '../../repositories/FieldCountRepository';
-import type {
-  ColumnField,
-  QueryScope,
-  ResolvedField,
-  UserField,
+  TITLE_FIELD,
+  type ColumnField,
+  type QueryScope,
+  type ResolvedField,
+  type UserField,
 } from '../../repositories/query/resolvedQuery';
-import { TableIndexRepository } from '../../repositories/TableIndexRepository';
 import { getCellKey } from '../tables/cellIndex';
+import type { CatalogReader } from './CatalogReader';
 import { formatName, isQuotedName, quoteName, type Token } from './tokenizer';
 import type { CatalogType } from './TypeCatalog';
 
@@ -27,11 +24,6 @@ interface FieldEntry {
   shapes: FieldShape[];
 }
 
-export const TITLE_FIELD: ColumnField = {
-  source: 'column',
-  label: 'title',
-  kinds: ['text'],
-};
 export const TYPE_FIELD: ColumnField = {
   source: 'column',
   label: 'type',
@@ -153,12 +145,10 @@ export class FieldCatalog {
 }
 
 async function listColumnEntries(
-  sql: SqlExecutor,
+  reader: CatalogReader,
   universeId: string | null,
 ): Promise<FieldEntry[]> {
-  const indexes = await new TableIndexRepository(sql).listInUniverse(
-    universeId,
-  );
+  const indexes = await reader.listTableIndexes(universeId);
   return indexes.flatMap(({ columns, shapesByKey }) =>
     columns.map(column => ({
       typeId: ROW_TYPE_ID,
@@ -171,7 +161,7 @@ async function listColumnEntries(
 
 /** Joins the definitions of `types` with the keys in use. A key without a definition is an extra field. */
 export async function loadFieldCatalog(
-  sql: SqlExecutor,
+  reader: CatalogReader,
   types: readonly CatalogType[],
   scope: QueryScope,
   scopeUniverseId: string | null,
@@ -195,16 +185,14 @@ export async function loadFieldCatalog(
       getEntry(type.id, definition.key).definition = definition;
     }
   }
-  const counts = await new FieldCountRepository(sql).listCounts(
-    scope.types.map(type => type.id),
-  );
+  const counts = await reader.listFieldCounts(scope.types.map(type => type.id));
   for (const { universeId, typeId, fieldKey, shape } of counts) {
     if (scope.universeIds.includes(universeId)) {
       getEntry(typeId, fieldKey).shapes.push(shape);
     }
   }
   const columnEntries = types.some(type => type.id === ROW_TYPE_ID)
-    ? await listColumnEntries(sql, scopeUniverseId)
+    ? await listColumnEntries(reader, scopeUniverseId)
     : [];
   return new FieldCatalog([...entries.values(), ...columnEntries]);
 }

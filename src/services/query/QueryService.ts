@@ -1,9 +1,9 @@
-import type { SqlExecutor } from '../../database/SqlExecutor';
 import type { ObjectHeader } from '../../models/records';
 import type { Clock } from '../../platform/Clock';
 import type { ResolvedQuery } from '../../repositories/query/resolvedQuery';
 import type { DataStore } from '../objects/DataStore';
 import { addIndexedCells } from '../tables/cellIndex';
+import { CatalogReader } from './CatalogReader';
 import { listExampleQueries, type ExampleQuery } from './exampleQueries';
 import { countMatches, readPage, type QueryCursor } from './execution';
 import { InvalidQueryError, type QueryError } from './queryErrors';
@@ -38,6 +38,10 @@ export interface QueryCount {
   error: QueryError | null;
 }
 
+type Resolution =
+  | { query: ResolvedQuery; error: null }
+  | { query: null; error: QueryError };
+
 const DEFAULT_PAGE_SIZE = 50;
 
 export class QueryService {
@@ -54,40 +58,57 @@ export class QueryService {
     cursor: QueryCursor | null = null,
     pageSize = DEFAULT_PAGE_SIZE,
   ): Promise<QueryPage> {
-    return this.readQuery<QueryPage>(
-      request,
-      async (sql, query) => {
-        const { headers, nextCursor } = await readPage(
-          sql,
-          query,
-          cursor,
-          pageSize,
-        );
-        const fields = listMentionedFields(query);
-        const sources = await addIndexedCells(sql, headers);
-        const rows = headers.map((header, index) => ({
-          header,
-          fields: fields.flatMap(
-            field => readResultField(sources[index], field) ?? [],
-          ),
-        }));
-        return { rows, nextCursor, error: null };
-      },
-      error => ({ rows: [], nextCursor: null, error }),
-    );
+    return this.dataStore.runRead(async sql => {
+      const { query, error } = await this.resolveRequest(
+        new CatalogReader(sql),
+        request,
+      );
+      if (query === null) {
+        return { rows: [], nextCursor: null, error };
+      }
+      const { headers, nextCursor } = await readPage(
+        sql,
+        query,
+        cursor,
+        pageSize,
+      );
+      const fields = listMentionedFields(query);
+      const sources = await addIndexedCells(sql, headers);
+      const rows = headers.map((header, index) => ({
+        header,
+        fields: fields.flatMap(
+          field => readResultField(sources[index], field) ?? [],
+        ),
+      }));
+      return { rows, nextCursor, error };
+    });
   }
 
   /** Visits every match, so it is slower than a page. */
-  countResults(request: QueryRequest): Promise<QueryCount> {
-    return this.readQuery<QueryCount>(
-      request,
-      async (sql, query) => ({
-        count: await countMatches(sql, query),
-        typeId: query.typeId,
-        error: null,
-      }),
-      error => ({ count: 0, typeId: null, error }),
-    );
+  async countResults(request: QueryRequest): Promise<QueryCount> {
+    const [count] = await this.listResultCounts([request]);
+    return count;
+  }
+
+  /** Counts `requests` together, in the statements that one of them would take. */
+  listResultCounts(requests: readonly QueryRequest[]): Promise<QueryCount[]> {
+    return this.dataStore.runRead(async sql => {
+      const reader = new CatalogReader(sql);
+      if (requests.length > 1) {
+        await reader.preloadFieldCounts();
+      }
+      const resolutions: Resolution[] = [];
+      for (const request of requests) {
+        resolutions.push(await this.resolveRequest(reader, request));
+      }
+      const queries = resolutions.flatMap(({ query }) => query ?? []);
+      const counts = await countMatches(sql, queries);
+      return resolutions.map(({ query, error }) => ({
+        count: query === null ? 0 : counts[queries.indexOf(query)],
+        typeId: query?.typeId ?? null,
+        error,
+      }));
+    });
   }
 
   listSuggestions(request: SuggestionRequest): Promise<QuerySuggestion[]> {
@@ -100,18 +121,16 @@ export class QueryService {
     );
   }
 
-  private async readQuery<Result>(
+  private async resolveRequest(
+    reader: CatalogReader,
     request: QueryRequest,
-    readResult: (sql: SqlExecutor, query: ResolvedQuery) => Promise<Result>,
-    createErrorResult: (error: QueryError) => Result,
-  ): Promise<Result> {
+  ): Promise<Resolution> {
     try {
-      return await this.dataStore.runRead(async sql =>
-        readResult(sql, await resolveQuery(sql, request, this.clock.getTime())),
-      );
+      const query = await resolveQuery(reader, request, this.clock.getTime());
+      return { query, error: null };
     } catch (error) {
       if (error instanceof InvalidQueryError) {
-        return createErrorResult(error.queryError);
+        return { query: null, error: error.queryError };
       }
       throw error;
     }

@@ -1,14 +1,10 @@
-import type { SqlExecutor } from '../../database/SqlExecutor';
 import { indexById } from '../../models/arrays';
 import type { FieldDefinition } from '../../models/fields';
 import { BUILT_IN_TYPE_IDS, BUILT_IN_TYPES } from '../../models/objectTypes';
 import { foldText } from '../../models/text';
-import { CustomTypeRepository } from '../../repositories/CustomTypeRepository';
 import type { QueryScope } from '../../repositories/query/resolvedQuery';
-import {
-  TypeCountRepository,
-  type TypeCount,
-} from '../../repositories/TypeCountRepository';
+import type { TypeCount } from '../../repositories/TypeCountRepository';
+import type { CatalogReader } from './CatalogReader';
 
 export interface CatalogType {
   id: string;
@@ -67,17 +63,17 @@ export class TypeCatalog {
 }
 
 export async function loadTypeCatalog(
-  sql: SqlExecutor,
+  reader: CatalogReader,
   universeId: string | null,
 ): Promise<TypeCatalog> {
   function isInUniverse(record: { universeId: string }): boolean {
     return universeId === null || record.universeId === universeId;
   }
 
-  const allCounts = await new TypeCountRepository(sql).listCounts();
+  const allCounts = await reader.listTypeCounts();
   const counts = allCounts.filter(isInUniverse);
   const usedTypeIds = new Set(counts.map(count => count.typeId));
-  const allCustomTypes = await new CustomTypeRepository(sql).listAllTypes();
+  const allCustomTypes = await reader.listCustomTypes();
   const customTypes = allCustomTypes.filter(
     type =>
       usedTypeIds.has(type.id) ||

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import { getLocalDay } from '../../models/dates';
 import { foldText } from '../../models/text';
-import { refreshCellIndexes } from '../tables/cellIndex';
+import { CatalogReader } from './CatalogReader';
 import { loadFieldCatalog } from './FieldCatalog';
 import { quoteName } from './tokenizer';
 import { loadTypeCatalog } from './TypeCatalog';
@@ -46,10 +46,11 @@ export async function listExampleQueries(
   universeId: string | null,
   currentTime: number,
 ): Promise<ExampleQuery[]> {
-  const typeCatalog = await loadTypeCatalog(sql, universeId);
-  await refreshCellIndexes(sql, getLocalDay(currentTime));
+  const reader = new CatalogReader(sql);
+  const typeCatalog = await loadTypeCatalog(reader, universeId);
+  await reader.refreshTableIndexes(getLocalDay(currentTime));
   const fieldCatalog = await loadFieldCatalog(
-    sql,
+    reader,
     typeCatalog.types,
     typeCatalog.createScope(null),
     universeId,

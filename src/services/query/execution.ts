@@ -11,7 +11,8 @@ import type {
   ResolvedQuery,
   SortPosition,
 } from '../../repositories/query/resolvedQuery';
-import { choosePlan } from './planner';
+import { CatalogReader } from './CatalogReader';
+import { planQueries } from './planner';
 import { resolveQuery, type QueryRequest } from './resolver';
 
 export interface QueryCursor {
@@ -77,11 +78,14 @@ function mergeDateMatches(
     .map(({ match }) => match);
 }
 
-/** The sort index has no entry for an object without a value. */
-function getPartitionPlan(plan: QueryPlan, partition: Partition): QueryPlan {
-  return plan.index === 'sort' && partition === 'empty'
-    ? { index: 'scope' }
-    : plan;
+/** The sort index has no entry for an object without a value, whereas a column's index has them in one range. */
+function getEmptyPartitionPlan(
+  { sortField }: ResolvedQuery,
+  plan: QueryPlan,
+): QueryPlan {
+  const hasColumnIndex =
+    sortField.source === 'column' && sortField.label !== 'type';
+  return plan.index === 'sort' || hasColumnIndex ? { index: 'scope' } : plan;
 }
 
 /** Returns the next `rowCount` matches after `cursor`. */
@@ -96,8 +100,10 @@ async function readMatches(
   for (const section of listRemainingSections(query, cursor)) {
     let sectionMatches: QueryMatch[] = [];
     for (const partition of section) {
+      const partitionPlan =
+        partition === 'empty' ? getEmptyPartitionPlan(query, plan) : plan;
       sectionMatches = sectionMatches.concat(
-        await repository.listMatches(query, getPartitionPlan(plan, partition), {
+        await repository.listMatches(query, partitionPlan, {
           partition,
           position: cursor.positions[partition],
           rowCount: rowCount - matches.length,
@@ -138,7 +144,7 @@ export async function readPage(
   }
   const cursor = previousCursor ?? START_CURSOR;
   const repository = new QueryRepository(sql);
-  const plan = await choosePlan(repository, query, pageSize);
+  const [{ plan }] = await planQueries(repository, [{ query, pageSize }]);
   // One row more than the page shows whether another page follows.
   const rowCount = Math.min(pageSize + 1, query.limit - cursor.returnedCount);
   const matches = await readMatches(repository, query, plan, cursor, rowCount);
@@ -150,17 +156,21 @@ export async function readPage(
   };
 }
 
+/** The queries share the statement that plans them, and the one that counts. */
 export async function countMatches(
   sql: SqlExecutor,
-  query: ResolvedQuery,
-): Promise<number> {
-  const { objectCount } = query.scope;
-  if (query.condition === null || objectCount === 0) {
-    return Math.min(objectCount, query.limit);
-  }
+  queries: readonly ResolvedQuery[],
+): Promise<number[]> {
   const repository = new QueryRepository(sql);
-  const plan = await choosePlan(repository, query, objectCount);
-  return Math.min(await repository.countMatches(query, plan), query.limit);
+  const requests = queries
+    .filter(query => query.condition !== null && query.scope.objectCount > 0)
+    .map(query => ({ query, pageSize: query.scope.objectCount }));
+  const counts = await repository.countMatches(
+    await planQueries(repository, requests),
+  );
+  return queries.map(query =>
+    Math.min(counts.get(query) ?? query.scope.objectCount, query.limit),
+  );
 }
 
 /** Returns every match in order, inside the caller's read or transaction. Throws `InvalidQueryError`. */
@@ -169,7 +179,11 @@ export async function listQueryMatches(
   request: QueryRequest,
   currentTime: number,
 ): Promise<ObjectHeader[]> {
-  const query = await resolveQuery(sql, request, currentTime);
+  const query = await resolveQuery(
+    new CatalogReader(sql),
+    request,
+    currentTime,
+  );
   const pageSize = Math.min(query.scope.objectCount, query.limit);
   const page = await readPage(sql, query, null, pageSize);
   return page.headers;

@@ -1,4 +1,8 @@
-import type { QueryRepository } from '../../repositories/query/QueryRepository';
+import type {
+  CandidateProbe,
+  PlannedQuery,
+  QueryRepository,
+} from '../../repositories/query/QueryRepository';
 import {
   hasSingleKey,
   listComparisons,
@@ -8,6 +12,11 @@ import {
   type ResolvedField,
   type ResolvedQuery,
 } from '../../repositories/query/resolvedQuery';
+
+interface PlanRequest {
+  query: ResolvedQuery;
+  pageSize: number;
+}
 
 /** Comparisons of which every match satisfies at least one. */
 interface CandidateSource {
@@ -77,28 +86,44 @@ function getBreakEvenCount(pageSize: number, objectCount: number): number {
   return Math.ceil(Math.sqrt((pageSize * objectCount) / 4));
 }
 
-/** Chooses the index that finds the first `pageSize` matches soonest. */
-export async function choosePlan(
-  repository: QueryRepository,
-  { scope, condition, sortField }: ResolvedQuery,
-  pageSize: number,
-): Promise<QueryPlan> {
-  if (condition !== null && !isSortColumnFilter(condition, sortField)) {
-    const maxCount = getBreakEvenCount(pageSize, scope.objectCount);
-    // An index lists the objects that have a value, not those that lack it.
-    const indexedComparisons = listComparisons(condition)
-      .filter(comparison => !comparison.isNegated)
-      .slice(0, MAX_COUNTED_COMPARISONS);
-    const counts = await repository.countCandidates(
-      scope,
-      indexedComparisons,
-      maxCount,
-    );
+function listProbes({ query, pageSize }: PlanRequest): CandidateProbe[] {
+  const { scope, condition, sortField } = query;
+  if (condition === null || isSortColumnFilter(condition, sortField)) {
+    return [];
+  }
+  const maxCount = getBreakEvenCount(pageSize, scope.objectCount);
+  // An index lists the objects that have a value, not those that lack it.
+  return listComparisons(condition)
+    .filter(comparison => !comparison.isNegated)
+    .slice(0, MAX_COUNTED_COMPARISONS)
+    .map(comparison => ({ scope, comparison, maxCount }));
+}
+
+function choosePlan(
+  { query, pageSize }: PlanRequest,
+  counts: ReadonlyMap<Comparison, number>,
+): QueryPlan {
+  const { scope, condition, sortField } = query;
+  if (condition !== null) {
     const source = findSmallestSource(condition, counts);
-    if (source.candidateCount < maxCount) {
+    if (
+      source.candidateCount < getBreakEvenCount(pageSize, scope.objectCount)
+    ) {
       return { index: 'filter', comparisons: source.comparisons };
     }
   }
   const isLargeScope = scope.objectCount > pageSize * MAX_SORTED_PAGE_COUNT;
   return { index: isLargeScope && hasSortIndex(sortField) ? 'sort' : 'scope' };
+}
+
+/** Chooses for each query the index that finds its first `pageSize` matches soonest. */
+export async function planQueries(
+  repository: QueryRepository,
+  requests: readonly PlanRequest[],
+): Promise<PlannedQuery[]> {
+  const counts = await repository.countCandidates(requests.flatMap(listProbes));
+  return requests.map(request => ({
+    query: request.query,
+    plan: choosePlan(request, counts),
+  }));
 }

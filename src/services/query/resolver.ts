@@ -1,19 +1,18 @@
-import type { SqlExecutor } from '../../database/SqlExecutor';
 import { addDays, getLocalDay } from '../../models/dates';
 import { ROW_TYPE_ID } from '../../models/objectTypes/table';
 import { createExcerpt } from '../../models/text';
-import type {
-  Comparison,
-  Condition,
-  ResolvedField,
-  ResolvedQuery,
-  ValueOperator,
-  ValueTest,
+import {
+  TITLE_FIELD,
+  type Comparison,
+  type Condition,
+  type ResolvedField,
+  type ResolvedQuery,
+  type ValueOperator,
+  type ValueTest,
 } from '../../repositories/query/resolvedQuery';
-import { refreshCellIndexes } from '../tables/cellIndex';
+import type { CatalogReader } from './CatalogReader';
 import {
   loadFieldCatalog,
-  TITLE_FIELD,
   TYPE_FIELD,
   type FieldCatalog,
 } from './FieldCatalog';
@@ -194,19 +193,19 @@ function resolveCondition(
 
 /** Parses the text and looks up its names. Throws `InvalidQueryError`. */
 export async function resolveQuery(
-  sql: SqlExecutor,
+  reader: CatalogReader,
   { text, universeId }: QueryRequest,
   currentTime: number,
 ): Promise<ResolvedQuery> {
   const { type, condition, order, limit } = parseQuery(text);
-  const typeCatalog = await loadTypeCatalog(sql, universeId);
+  const typeCatalog = await loadTypeCatalog(reader, universeId);
   const types = type && resolveTypes(text, typeCatalog, type);
   const scope = typeCatalog.createScope(types);
   if (scope.types.some(({ id }) => id === ROW_TYPE_ID)) {
-    await refreshCellIndexes(sql, getLocalDay(currentTime));
+    await reader.refreshTableIndexes(getLocalDay(currentTime));
   }
   const fieldCatalog = await loadFieldCatalog(
-    sql,
+    reader,
     types ?? typeCatalog.types,
     scope,
     universeId,

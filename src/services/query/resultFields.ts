@@ -5,7 +5,7 @@ import {
 } from '../../models/fields';
 import type { ObjectHeader } from '../../models/records';
 import {
-  listComparisons,
+  listFilterFields,
   type ResolvedField,
   type ResolvedQuery,
   type UserField,
@@ -58,8 +58,5 @@ export function readResultField(
 }
 
 export function listMentionedFields(query: ResolvedQuery): ResolvedField[] {
-  const filterFields = listComparisons(query.condition).map(
-    ({ field }) => field,
-  );
-  return Array.from(new Set([...filterFields, query.sortField]));
+  return Array.from(new Set([...listFilterFields(query), query.sortField]));
 }

@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '../../database/SqlExecutor';
 import { MAX_EXPRESSION_LENGTH } from '../../models/limits';
 import { countCharacters, foldText } from '../../models/text';
+import { CatalogReader } from './CatalogReader';
 import { getExpectation } from './expectations';
 import { loadFieldCatalog } from './FieldCatalog';
 import type { QueryRequest } from './resolver';
@@ -39,7 +40,8 @@ async function listLabels(
   if (expectation.kind === 'symbol') {
     return expectation.symbols;
   }
-  const typeCatalog = await loadTypeCatalog(sql, universeId);
+  const reader = new CatalogReader(sql);
+  const typeCatalog = await loadTypeCatalog(reader, universeId);
   if (expectation.kind === 'type') {
     return ['*', ...typeCatalog.listNames().map(formatName)];
   }
@@ -47,7 +49,7 @@ async function listLabels(
   const types = typeToken ? typeCatalog.findTypes(typeToken.value) : null;
   const scope = typeCatalog.createScope(types);
   const fieldCatalog = await loadFieldCatalog(
-    sql,
+    reader,
     types ?? typeCatalog.types,
     scope,
     universeId,

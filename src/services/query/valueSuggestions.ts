@@ -7,14 +7,15 @@ import {
 import { getIndexedValueKind, isDecimalText } from '../../models/indexedValues';
 import type { ObjectHeader } from '../../models/records';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
-import type {
-  QueryScope,
-  ResolvedField,
-  ResolvedQuery,
+import {
+  TITLE_FIELD,
+  type QueryScope,
+  type ResolvedField,
+  type ResolvedQuery,
 } from '../../repositories/query/resolvedQuery';
 import { addIndexedCells } from '../tables/cellIndex';
 import { readPage } from './execution';
-import { TITLE_FIELD, TYPE_FIELD, UPDATED_AT_FIELD } from './FieldCatalog';
+import { TYPE_FIELD, UPDATED_AT_FIELD } from './FieldCatalog';
 import { readResultField } from './resultFields';
 import { quoteString } from './tokenizer';
 import type { TypeCatalog } from './TypeCatalog';

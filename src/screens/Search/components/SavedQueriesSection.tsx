@@ -1,9 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup, SectionHeader } from '../../../components';
 import { useUniverseLookup } from '../../../hooks/useUniverseLookup';
 import type { SavedQuery } from '../../../models/records';
-import { useListSavedQueriesQuery } from '../../../store/queryApi';
+import {
+  useCountSavedQueryResultsQuery,
+  useListSavedQueriesQuery,
+} from '../../../store/queryApi';
 import { useSavedQueryActions } from '../viewmodel/useSavedQueryActions';
 import { QueryNameDialog } from './QueryNameDialog';
 import { SavedQueryRow } from './SavedQueryRow';
@@ -17,6 +21,11 @@ export function SavedQueriesSection({
 }: SavedQueriesSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const { data: savedQueries = [] } = useListSavedQueriesQuery();
+  // Counting visits every match, and would otherwise repeat after each edit on another screen.
+  const isFocused = useIsFocused();
+  const { data: totalsById } = useCountSavedQueryResultsQuery(undefined, {
+    skip: !isFocused || savedQueries.length === 0,
+  });
   const { renameQuery, deleteQuery } = useSavedQueryActions();
   const findUniverse = useUniverseLookup();
   const [isEditing, setIsEditing] = useState(false);
@@ -48,6 +57,7 @@ export function SavedQueriesSection({
           <SavedQueryRow
             key={savedQuery.id}
             savedQuery={savedQuery}
+            total={totalsById?.[savedQuery.id]}
             scopeName={getScopeName(savedQuery)}
             isEditing={isEditing}
             onPress={() => onOpen(savedQuery)}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../cards/joinDetails';
@@ -12,11 +11,12 @@ import {
 } from '../../../components';
 import type { SavedQuery } from '../../../models/records';
 import { createExcerpt } from '../../../models/text';
-import { createQueryRequest } from '../../../services/query/SavedQueryService';
-import { useCountQueryResultsQuery } from '../../../store/queryApi';
+import type { QueryCount } from '../../../services/query/QueryService';
 
 interface SavedQueryRowProps {
   savedQuery: SavedQuery;
+  /** Undefined while counting. */
+  total: QueryCount | undefined;
   scopeName: string | undefined;
   isEditing: boolean;
   onPress: () => void;
@@ -27,6 +27,7 @@ interface SavedQueryRowProps {
 
 export function SavedQueryRow({
   savedQuery,
+  total,
   scopeName,
   isEditing,
   onRename,
@@ -35,12 +36,6 @@ export function SavedQueryRow({
 }: SavedQueryRowProps): ReactElement {
   const { t } = useTranslation();
   const { name, text } = savedQuery;
-  // Counting visits every match, and would otherwise repeat after each edit on another screen.
-  const isFocused = useIsFocused();
-  const { data: total } = useCountQueryResultsQuery(
-    createQueryRequest(savedQuery),
-    { skip: !isFocused },
-  );
   const status = total?.error ? (
     <Pill tone="warning" label={t('search.saved.invalid')} />
   ) : (
