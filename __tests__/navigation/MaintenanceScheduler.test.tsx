@@ -6,7 +6,7 @@ import { countSearchSegments } from '../support/countSearchSegments';
 import { createTrashContext } from '../support/createTrashContext';
 
 async function startAppAfterDays(dayCount: number) {
-  const context = await createTrashContext();
+  const context = await createTrashContext({ entitlement: 'full' });
   await context.createObject('note', 'Plan');
   await context.createDeletedObject('note', 'Draft');
   context.advanceDays(dayCount);

@@ -10,26 +10,37 @@ import { listFieldTexts } from './searchableText';
 const LEADING_CHARACTER_COUNT = 24;
 const ELLIPSIS = '…';
 
-/** Returns `line` from a word boundary shortly before `matchOffset`. */
-function cropLine(line: string, matchOffset: number): string {
+/** `prefix` is not searched: ranges take far longer to find in text with a non-ASCII character. */
+function createTextSnippet(
+  fieldKey: string | null,
+  text: string,
+  searchTokens: readonly string[],
+  prefix = '',
+): Snippet {
+  const ranges = findMatchRanges(text, searchTokens).map(({ start, end }) => ({
+    start: prefix.length + start,
+    end: prefix.length + end,
+  }));
+  return { kind: 'text', fieldKey, text: prefix + text, ranges };
+}
+
+/** Shows `line` from a word boundary shortly before `matchOffset`. */
+function createLineSnippet(
+  fieldKey: string | null,
+  line: string,
+  matchOffset: number,
+  searchTokens: readonly string[],
+): Snippet {
   const leadingCharacters = Array.from(line.slice(0, matchOffset).trimStart());
   if (leadingCharacters.length <= LEADING_CHARACTER_COUNT) {
-    return createExcerpt(line);
+    return createTextSnippet(fieldKey, createExcerpt(line), searchTokens);
   }
   const leadingText = leadingCharacters
     .slice(-LEADING_CHARACTER_COUNT)
     .join('')
     .replace(/^\S*\s+/, '');
-  return ELLIPSIS + createExcerpt(leadingText + line.slice(matchOffset));
-}
-
-function createTextSnippet(
-  fieldKey: string | null,
-  text: string,
-  searchTokens: readonly string[],
-): Snippet {
-  const ranges = findMatchRanges(text, searchTokens);
-  return { kind: 'text', fieldKey, text, ranges };
+  const excerpt = createExcerpt(leadingText + line.slice(matchOffset));
+  return createTextSnippet(fieldKey, excerpt, searchTokens, ELLIPSIS);
 }
 
 /** Shows the start of the body, for an object that matches by its title. */
@@ -62,7 +73,7 @@ export function createContentSnippet(
     if (offset !== null) {
       return fieldKey !== null && isCalendarDay(text)
         ? { kind: 'day', fieldKey, day: text }
-        : createTextSnippet(fieldKey, cropLine(text, offset), searchTokens);
+        : createLineSnippet(fieldKey, text, offset, searchTokens);
     }
   }
   return null;
