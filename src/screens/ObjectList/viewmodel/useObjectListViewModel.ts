@@ -47,10 +47,16 @@ export function useObjectListViewModel(
   const openNewObject = useOpenNewObject();
   const runAction = useActionRunner();
   const type = useObjectTypes().getType(typeId);
-  const { data: universes } = useListUniversesQuery();
-  const universe = universes?.find(({ id }) => id === universeId);
-  const universeName = universe?.name ?? '';
-  const count = universe?.typeCounts[typeId] ?? 0;
+  // Each autosave in an editor refreshes the universes, which must not render the rows beneath it.
+  const { universeName, count } = useListUniversesQuery(undefined, {
+    selectFromResult({ data: universes }) {
+      const universe = universes?.find(({ id }) => id === universeId);
+      return {
+        universeName: universe?.name ?? '',
+        count: universe?.typeCounts[typeId] ?? 0,
+      };
+    },
+  });
   const isCustomType = type.group === 'custom';
   const hint = useTutorialHint(typeId);
   const menu = useObjectMenu(universeName);
