@@ -45,14 +45,15 @@ test('merges the search index after start-up', async () => {
   expect(await countSearchSegments(context, 'body_search')).toBe(1);
 });
 
-test('merges the search index after a large commit', async () => {
+test('merges the search index after 100 object writes', async () => {
   const context = await startAppAfterDays(0);
   const mergeIndexSegments = jest.spyOn(
     context.searchService,
     'mergeIndexSegments',
   );
 
-  await context.createObjects('note', 100);
+  await context.createObjects('note', 50);
+  await context.createObjects('task', 50);
   await jest.runAllTimersAsync();
 
   expect(mergeIndexSegments).toHaveBeenCalledTimes(1);

@@ -5,8 +5,8 @@ import {
 } from '../hooks/useForegroundEffect';
 import { useServices } from '../hooks/useServices';
 
-// SQLite would otherwise merge the large index segments of such a commit during a later save.
-const LARGE_COMMIT_OBJECT_COUNT = 100;
+// SQLite would otherwise merge a large part of the index at once, during a save.
+const OBJECT_WRITES_PER_MERGE = 100;
 
 function logFailure(error: unknown): void {
   console.warn('Maintenance failed; it runs again on foreground', error);
@@ -14,7 +14,7 @@ function logFailure(error: unknown): void {
 
 /**
  * Purges expired data after start-up, and whenever the app returns to the foreground.
- * Merges the search index after each purge, and after a series of large commits.
+ * Merges the search index after each purge, and in the next pause after many writes.
  */
 export function MaintenanceScheduler(): null {
   const { dataStore, searchService, trashService } = useServices();
@@ -30,13 +30,18 @@ export function MaintenanceScheduler(): null {
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
+    let writeCount = 0;
+
+    function startMerge(): void {
+      writeCount = 0;
+      searchService.mergeIndexSegments().catch(logFailure);
+    }
+
     const unsubscribe = dataStore.subscribeToChanges(({ objectIds }) => {
-      if (objectIds.size >= LARGE_COMMIT_OBJECT_COUNT) {
+      writeCount += objectIds.size;
+      if (writeCount >= OBJECT_WRITES_PER_MERGE) {
         clearTimeout(timer);
-        timer = setTimeout(
-          () => searchService.mergeIndexSegments().catch(logFailure),
-          DEFERRED_WORK_DELAY_MS,
-        );
+        timer = setTimeout(startMerge, DEFERRED_WORK_DELAY_MS);
       }
     });
     return () => {

@@ -42,9 +42,9 @@ const OBJECT_TABLES = [
   'body_dependencies',
 ];
 
-const SEARCH_TABLES = ['title_search', 'body_search'] as const;
+export const SEARCH_TABLES = ['title_search', 'body_search'] as const;
 
-type SearchTable = (typeof SEARCH_TABLES)[number];
+export type SearchTable = (typeof SEARCH_TABLES)[number];
 
 /** Writes the derived tables that have rows per object. */
 export class ObjectIndexRepository extends Repository {

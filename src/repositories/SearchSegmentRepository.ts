@@ -1,8 +1,5 @@
+import type { SearchTable } from './ObjectIndexRepository';
 import { Repository } from './Repository';
-
-export const SEARCH_TABLES = ['title_search', 'body_search'] as const;
-
-type SearchTable = (typeof SEARCH_TABLES)[number];
 
 const BLOCKS_PER_STEP = 100;
 const MIN_SEGMENT_COUNT = 2;

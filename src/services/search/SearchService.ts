@@ -7,15 +7,13 @@ import {
   type SearchResult,
 } from '../../models/search';
 import { foldText } from '../../models/text';
+import { SEARCH_TABLES } from '../../repositories/ObjectIndexRepository';
 import {
   SearchRepository,
   type SearchMatch,
   type SearchTerms,
 } from '../../repositories/SearchRepository';
-import {
-  SEARCH_TABLES,
-  SearchSegmentRepository,
-} from '../../repositories/SearchSegmentRepository';
+import { SearchSegmentRepository } from '../../repositories/SearchSegmentRepository';
 import { TypeCountRepository } from '../../repositories/TypeCountRepository';
 import type { DataStore } from '../objects/DataStore';
 import { findMatchRanges } from './matchRanges';
