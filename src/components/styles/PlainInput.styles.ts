@@ -2,5 +2,5 @@ import { StyleSheet } from 'react-native';
 
 export const createStyles = () =>
   StyleSheet.create({
-    input: { minWidth: 0, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+    input: { minWidth: 0, padding: 0 },
   });

@@ -25,7 +25,7 @@ export const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
       borderRadius: radius.full,
     },
     titleAbove: { justifyContent: 'flex-end' },
-    text: { textAlign: 'center', userSelect: 'none' },
+    text: { textAlign: 'center' },
     badge: {
       position: 'absolute',
       width: MAX_BADGE_WIDTH,
