@@ -104,4 +104,5 @@ class AppleVerifier:
             transaction.original_transaction_id,
             "paid" if transaction.revocation_date is None else "failed",
             transaction.get_price(),
+            transaction.signed_date,
         )

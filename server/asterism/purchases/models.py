@@ -24,6 +24,8 @@ class Purchase(Base):
     # Apple's originalTransactionId, or Google's purchase token.
     transaction_id: Mapped[str]
     status: Mapped[PurchaseStatus] = mapped_column(Text)
+    # When Apple signed the receipt that set `status`. Null for Google, which signs no receipt.
+    signed_at: Mapped[datetime | None]
     # In whole units of the ISO 4217 `currency`. Both are null until the store reports a price.
     amount: Mapped[Decimal | None]
     currency: Mapped[str | None]

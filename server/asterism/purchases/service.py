@@ -20,7 +20,6 @@ from asterism.purchases.verification import (
 from asterism.settings import Settings
 from asterism.users.service import lock_user
 
-# A status only advances, so a receipt that was signed before a refund cannot undo the refund.
 STATUS_ORDER: list[PurchaseStatus] = ["pending", "paid", "failed"]
 
 
@@ -60,13 +59,21 @@ def get_or_create_purchase(
     return purchase
 
 
+def has_newer_status(verified: VerifiedPurchase, purchase: Purchase) -> bool:
+    """A receipt from before a refund cannot undo it. Apple signs a later one to reverse it."""
+    if verified.signed_at and purchase.signed_at and verified.signed_at != purchase.signed_at:
+        return verified.signed_at > purchase.signed_at
+    return STATUS_ORDER.index(verified.status) > STATUS_ORDER.index(purchase.status)
+
+
 def record_purchase(
     session: Session, user_id: UUID, store: Store, verified: VerifiedPurchase
 ) -> PurchaseResponse:
     user = lock_user(session, user_id)
     purchase = get_or_create_purchase(session, user_id, store, verified.transaction_id)
-    if STATUS_ORDER.index(verified.status) > STATUS_ORDER.index(purchase.status):
+    if has_newer_status(verified, purchase):
         purchase.status = verified.status
+        purchase.signed_at = verified.signed_at
     if verified.price:
         purchase.amount = verified.price.amount
         purchase.currency = verified.price.currency

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from datetime import datetime
 from decimal import Decimal
 from http import HTTPStatus
 from typing import Annotated, Protocol
@@ -27,6 +28,7 @@ class VerifiedPurchase:
     transaction_id: str
     status: PurchaseStatus
     price: Price | None
+    signed_at: datetime | None = None
 
 
 class InvalidReceiptError(ApiError):

@@ -7,6 +7,7 @@ from tests.support.app_store import TRANSACTION, UNRELATED_OID, Signer, create_l
 from tests.support.devices import get_error
 
 INVALID_RECEIPT = (422, "invalid_receipt")
+REFUND_TIME = 1_710_000_000_000
 
 
 def test_accepts_a_transaction_signed_under_the_root(device, app_store):
@@ -91,9 +92,29 @@ def test_accepts_a_sandbox_transaction_when_configured(device, app_store):
     assert device.get_entitlement() == "full"
 
 
-def test_ignores_a_receipt_from_before_a_known_refund(device, app_store):
-    device.post_purchase("apple", app_store.sign_transaction(revocationDate=1_700_000_000_000))
+def post_refund(device, app_store):
+    receipt = app_store.sign_transaction(signedDate=REFUND_TIME, revocationDate=REFUND_TIME)
+    return device.post_purchase("apple", receipt).raise_for_status()
 
-    response = device.post_purchase("apple", app_store.sign_transaction())
+
+def test_revokes_the_unlock_after_a_refund(device, app_store):
+    device.post_purchase("apple", app_store.sign_transaction())
+
+    assert post_refund(device, app_store).json() == {"status": "failed", "entitlement": "free"}
+
+
+@pytest.mark.parametrize("signed_date", [REFUND_TIME - 1, REFUND_TIME])
+def test_ignores_a_receipt_from_before_a_known_refund(device, app_store, signed_date):
+    post_refund(device, app_store)
+
+    response = device.post_purchase("apple", app_store.sign_transaction(signedDate=signed_date))
 
     assert response.json() == {"status": "failed", "entitlement": "free"}
+
+
+def test_unlocks_again_after_a_reversed_refund(device, app_store):
+    post_refund(device, app_store)
+
+    response = device.post_purchase("apple", app_store.sign_transaction(signedDate=REFUND_TIME + 1))
+
+    assert response.json() == {"status": "paid", "entitlement": "full"}
