@@ -65,6 +65,17 @@ def test_responds_with_503_when_a_lock_is_not_released(app, device, connection, 
     assert get_error(response) == (503, "database_unavailable")
 
 
+def test_serves_a_pull_while_a_push_holds_the_lock(device, connection):
+    record = create_record()
+    device.push_records(record)
+
+    with connection.transaction():
+        connection.execute("SELECT 1 FROM users FOR UPDATE")
+        records = device.pull_records()
+
+    assert records == [record]
+
+
 def test_omits_parameter_values_from_a_database_error(client):
     parameters = {"value": "private text"}
 

@@ -182,7 +182,4 @@ def test_stops_reading_a_chunked_json_body_after_16_mb(device):
     ],
 )
 def test_rejects_a_record_with_an_oversized_collection(device, name, value):
-    response = device.post_sync([create_record(**{name: value})])
-
-    assert response.status_code == 422
-    assert response.json()["message"].startswith(f"body.records.0.{name}")
+    assert_invalid(post_record(device, **{name: value}), f"body.records.0.{name}")

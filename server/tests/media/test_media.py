@@ -43,10 +43,13 @@ def test_delivers_an_image_of_20_mb_to_another_device(device, second_device):
 def test_serves_the_media_type_of_the_content(device, content, expected_media_type):
     device.upload_asset(content)
 
-    headers = device.download_asset().headers
+    assert device.download_asset().headers["Content-Type"] == expected_media_type
 
-    assert headers["Content-Type"] == expected_media_type
-    assert headers["X-Content-Type-Options"] == "nosniff"
+
+def test_disables_content_sniffing(device):
+    device.upload_asset()
+
+    assert device.download_asset().headers["X-Content-Type-Options"] == "nosniff"
 
 
 @pytest.mark.parametrize("content", [b"", b"<svg></svg>", b"<!doctype html>", b"%PDF-1.7"])
