@@ -47,10 +47,5 @@ export async function createAutomationContext(
     createAutomation,
     runSteps,
     readObject: ({ id }: { id: string }) => objectService.findObject(id),
-    deleteObject: ({ id }: { id: string }) =>
-      objectService.updateObject(id, object => ({
-        ...object,
-        deletedAt: context.clock.getTime(),
-      })),
   };
 }

@@ -55,6 +55,15 @@ export async function createTestDevice(server: MemoryServer) {
   return device;
 }
 
+/** A signed-in device on a new server, with no calls recorded in `httpAdapter`. */
+export async function createSignedInDevice() {
+  const server = new MemoryServer();
+  const device = await createTestDevice(server);
+  await device.signIn();
+  device.httpAdapter.mockClear();
+  return { ...device, server, account: server.getOrCreateAccount(EMAIL) };
+}
+
 /** Two synced devices of one account, which holds the universe "Studio" and the note "Draft". */
 export async function createSyncContext() {
   const server = new MemoryServer();

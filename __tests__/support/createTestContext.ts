@@ -99,7 +99,15 @@ export async function createTestContext(options: TestContextOptions = {}) {
     );
   }
 
-  return { ...context, universe, createObject, createObjects };
+  /** Sets `deletedAt` on this object only. */
+  function deleteObject(objectId: string) {
+    return context.objectService.updateObject(objectId, object => ({
+      ...object,
+      deletedAt: context.clock.getTime(),
+    }));
+  }
+
+  return { ...context, universe, createObject, createObjects, deleteObject };
 }
 
 export type TestContext = Awaited<ReturnType<typeof createTestContext>>;

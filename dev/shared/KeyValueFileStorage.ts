@@ -1,3 +1,4 @@
+import { concatenateBytes } from '../../src/models/bytes';
 import {
   FileNotFoundError,
   validateFilePath,
@@ -41,10 +42,7 @@ export class KeyValueFileStorage implements FileStorage {
 
   async appendFile(path: FilePath, bytes: Uint8Array): Promise<void> {
     const storedBytes = (await this.findBytes(path)) ?? new Uint8Array();
-    const combinedBytes = new Uint8Array(storedBytes.length + bytes.length);
-    combinedBytes.set(storedBytes);
-    combinedBytes.set(bytes, storedBytes.length);
-    await this.store.set(path, combinedBytes);
+    await this.store.set(path, concatenateBytes([storedBytes, bytes]));
   }
 
   async moveFile(sourcePath: FilePath, targetPath: FilePath): Promise<void> {

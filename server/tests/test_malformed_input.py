@@ -81,9 +81,21 @@ def test_rejects_a_page_with_more_than_4_mb_of_payload(device):
 
 
 @pytest.mark.parametrize("path", ["/auth/request", "/auth/verify", "/sync"])
-def test_rejects_a_body_that_is_not_the_expected_json(device, path):
-    for content in [b"", b"{", b"{}", b"null", b"[]", b'"\xff"', b"[" * 100_000, b"9" * 5000]:
-        assert_invalid(device.send_request("POST", path, JSON_HEADERS, content=content), "body")
+@pytest.mark.parametrize(
+    "content",
+    [
+        b"",
+        b"{",
+        b"{}",
+        b"null",
+        b"[]",
+        pytest.param(b'"\xff"', id="invalid UTF-8"),
+        pytest.param(b"[" * 100_000, id="deep nesting"),
+        pytest.param(b"9" * 5000, id="long integer"),
+    ],
+)
+def test_rejects_a_body_that_is_not_the_expected_json(device, path, content):
+    assert_invalid(device.send_request("POST", path, JSON_HEADERS, content=content), "body")
 
 
 @pytest.mark.parametrize(

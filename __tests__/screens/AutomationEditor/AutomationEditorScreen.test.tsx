@@ -51,7 +51,7 @@ test('marks a step when its object is deleted', async () => {
     ['startTimelog', { timelog: chooseObjects(timelog) }],
   ]);
 
-  await act(() => context.deleteObject(timelog));
+  await act(() => context.deleteObject(timelog.id));
 
   expect(
     await screen.findByText(/“Timelog” has been deleted/),

@@ -53,7 +53,8 @@ describe.each([
 test('getLinkedObjects fails on a deleted object', async () => {
   const { createObject, deleteObject, runSteps } =
     await createAutomationContext();
-  const task = await deleteObject(await createObject('task', 'Glaze'));
+  const task = await createObject('task', 'Glaze');
+  await deleteObject(task.id);
 
   const result = await runSteps([
     'getLinkedObjects',

@@ -148,7 +148,7 @@ describe('timeline steps', () => {
   test('getTimelineObjects omits deleted objects', async () => {
     const { deleteObject, runSteps, tasks, timeline } =
       await createTimelineContext();
-    await deleteObject(tasks[0]);
+    await deleteObject(tasks[0].id);
 
     const result = await runSteps(['getTimelineObjects', { timeline }]);
 

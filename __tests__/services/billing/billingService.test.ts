@@ -165,18 +165,27 @@ describe('the account', () => {
     expect(buyer.httpAdapter).not.toHaveBeenCalled();
   });
 
-  test('refuses the receipt of the previous account on the device', async () => {
+  async function switchAccountAfterPurchase() {
     const buyer = await createBuyer();
     await buyer.signIn();
     await buyer.completePurchase();
-
     await buyer.signIn('other@example.com');
     await buyer.accountService.confirmAccountSwitch();
     await runBackgroundTasks();
+    return buyer;
+  }
+
+  test('refuses the receipt of the previous account on the device', async () => {
+    const buyer = await switchAccountAfterPurchase();
 
     expect((await buyer.getPurchase())?.submission?.result).toBe(
       'usedByOtherAccount',
     );
+  });
+
+  test('keeps the device unlocked after an account switch', async () => {
+    const buyer = await switchAccountAfterPurchase();
+
     expect(await buyer.getEntitlement()).toBe('full');
   });
 });

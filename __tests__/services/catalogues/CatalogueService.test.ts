@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MemoryServer } from '../../../dev/memoryServer/MemoryServer';
-import { createTestDevice } from '../../support/createSyncContext';
+import { createSignedInDevice, createTestDevice } from '../../support/createSyncContext';
 
 const BUNDLED_ENTRY = { id: 'boards', title: 'Bundled' };
 const SERVER_ENTRY = { id: 'maps', title: 'From the server' };
@@ -11,11 +11,8 @@ const catalogue = {
   loadBundledEntries: () => [BUNDLED_ENTRY],
 };
 
-async function createSignedInDevice() {
-  const server = new MemoryServer();
-  const device = await createTestDevice(server);
-  await device.signIn();
-  device.httpAdapter.mockClear();
+async function createCatalogueContext() {
+  const device = await createSignedInDevice();
 
   /** Refreshes both catalogues from a server that answers with `data`. */
   async function refreshWith(data: unknown) {
@@ -27,7 +24,7 @@ async function createSignedInDevice() {
   }
 
   return {
-    server,
+    server: device.server,
     device,
     refreshWith,
     listEntries: () => device.catalogueService.listEntries(catalogue),
@@ -45,7 +42,7 @@ test('makes no request while signed out', async () => {
 });
 
 test('requests each catalogue once within six hours', async () => {
-  const { device, listRequestUrls } = await createSignedInDevice();
+  const { device, listRequestUrls } = await createCatalogueContext();
   await device.catalogueService.refreshCatalogues();
   device.clock.advanceTime(6 * 3_600_000 - 1);
 
@@ -55,7 +52,7 @@ test('requests each catalogue once within six hours', async () => {
 });
 
 test('keeps the server’s entries across a restart', async () => {
-  const { device, refreshWith, listEntries } = await createSignedInDevice();
+  const { device, refreshWith, listEntries } = await createCatalogueContext();
   await refreshWith({ entries: [SERVER_ENTRY] });
 
   await device.restartApp();
@@ -64,7 +61,7 @@ test('keeps the server’s entries across a restart', async () => {
 });
 
 test('prefers the server’s version of a bundled entry', async () => {
-  const { refreshWith, listEntries } = await createSignedInDevice();
+  const { refreshWith, listEntries } = await createCatalogueContext();
 
   await refreshWith({ entries: [{ id: 'boards', title: 'Updated' }] });
 
@@ -72,7 +69,7 @@ test('prefers the server’s version of a bundled entry', async () => {
 });
 
 test('ignores only the invalid entries', async () => {
-  const { refreshWith, listEntries } = await createSignedInDevice();
+  const { refreshWith, listEntries } = await createCatalogueContext();
 
   await refreshWith({ entries: [null, { id: 'boards' }, SERVER_ENTRY] });
 
@@ -87,7 +84,7 @@ test.each([
     { entries: [{ id: 'maps', title: 'x'.repeat(600_000) }] },
   ],
 ])('lists the bundled entries after %s', async (_name, body) => {
-  const { refreshWith, listEntries } = await createSignedInDevice();
+  const { refreshWith, listEntries } = await createCatalogueContext();
 
   await refreshWith(body);
 
@@ -96,7 +93,7 @@ test.each([
 
 test('keeps the cache when the server fails', async () => {
   const { server, device, refreshWith, listEntries } =
-    await createSignedInDevice();
+    await createCatalogueContext();
   await refreshWith({ entries: [SERVER_ENTRY] });
   device.clock.advanceTime(6 * 3_600_000);
   server.setSwitches({ refusalStatus: 500 });
@@ -107,7 +104,7 @@ test('keeps the cache when the server fails', async () => {
 });
 
 test('returns to the bundled entries after sign-out', async () => {
-  const { device, refreshWith, listEntries } = await createSignedInDevice();
+  const { device, refreshWith, listEntries } = await createCatalogueContext();
   await refreshWith({ entries: [SERVER_ENTRY] });
   await device.accountService.signOut();
 

@@ -158,7 +158,6 @@ describe.each(['America/Denver', 'Pacific/Auckland', 'Europe/Amsterdam'])(
   'in %s',
   timeZone => {
     beforeEach(() => setTimeZone(timeZone));
-    afterEach(() => setTimeZone('UTC'));
 
     test.each([
       ['DAYS("2027-07-01", [Due date])', 122],

@@ -7,18 +7,11 @@ import { createTestContext } from '../../support/createTestContext';
 /** A test context with the tasks "A", "B" and "C". */
 export async function createLinkTestContext() {
   const context = await createTestContext({ entitlement: 'full' });
-  const { clock, createObject, dataStore, linkService, objectService } =
+  const { clock, createObject, dataStore, linkService } =
     context;
   const taskA = await createObject('task', 'A');
   const taskB = await createObject('task', 'B');
   const taskC = await createObject('task', 'C');
-
-  function deleteObject(objectId: string) {
-    return objectService.updateObject(objectId, object => ({
-      ...object,
-      deletedAt: clock.getTime(),
-    }));
-  }
 
   /** Resolves to the number of dropped dependencies. */
   function restoreObjects(objects: DataObject[]) {
@@ -69,7 +62,6 @@ export async function createLinkTestContext() {
     taskA,
     taskB,
     taskC,
-    deleteObject,
     restoreObjects,
     storeLinks,
     listRelations,

@@ -1,8 +1,8 @@
+import { RandomSource } from '../../../bench/dataset/RandomSource';
 import { QueryRepository } from '../../../src/repositories/query/QueryRepository';
 import { listQueryMatches } from '../../../src/services/query/execution';
 import { tokenizeQuery } from '../../../src/services/query/tokenizer';
 import { setTimeZone } from '../../support/setTimeZone';
-import { createRandom, type Random } from './support/createRandom';
 import { evaluateQuery } from './support/evaluateQuery';
 import { createRandomData } from './support/randomData';
 import { createRandomQuery, formatQuery } from './support/randomQuery';
@@ -20,29 +20,29 @@ const FRAGMENTS = [
 ];
 
 /** Returns a valid query with a few spans replaced. */
-function createDamagedText(random: Random) {
+function createDamagedText(random: RandomSource) {
   let text = formatQuery(createRandomQuery(random, []));
-  for (const fragment of random.createList(3, () =>
-    random.pickItem(FRAGMENTS),
+  for (const fragment of random.generateList(3, () =>
+    random.pickElement(FRAGMENTS),
   )) {
-    const start = random.pickInteger(text.length + 1);
+    const start = random.generateInteger(0, text.length);
     text =
       text.slice(0, start) +
       fragment +
-      text.slice(start + random.pickItem([0, 0, 1, 5, 500]));
+      text.slice(start + random.pickElement([0, 0, 1, 5, 500]));
   }
   return text;
 }
 
 /** The page size decides the plan, so varying it also switches plans between pages. */
-async function listPagedIds(queryService, request, random: Random) {
+async function listPagedIds(queryService, request, random: RandomSource) {
   const ids = [];
   let cursor = null;
   do {
     const page = await queryService.runQuery(
       request,
       cursor,
-      random.pickItem([1, 3, 5, 40, 100]),
+      random.pickElement([1, 3, 5, 40, 100]),
     );
     ids.push(...page.rows.map(row => row.header.id));
     cursor = page.nextCursor;
@@ -61,7 +61,7 @@ test.each([
   'every plan agrees with the in-memory evaluator (seed %i, %s)',
   async (seed, timeZone) => {
     setTimeZone(timeZone);
-    const random = createRandom(seed);
+    const random = new RandomSource(seed);
     const { context, data } = await createRandomData(random);
     const { clock, dataStore, queryService } = context;
     const listMatches = jest.spyOn(QueryRepository.prototype, 'listMatches');
@@ -98,7 +98,7 @@ test.each([
 );
 
 test('any text gives results or an error with a position inside it', async () => {
-  const random = createRandom(3);
+  const random = new RandomSource(3);
   const { context } = await createRandomData(random);
 
   for (let index = 0; index < TEXT_COUNT; index += 1) {
@@ -113,12 +113,12 @@ test('any text gives results or an error with a position inside it', async () =>
 });
 
 test('suggestions for any text edit a span that touches the cursor', async () => {
-  const random = createRandom(4);
+  const random = new RandomSource(4);
   const { context } = await createRandomData(random);
 
   for (let index = 0; index < TEXT_COUNT; index += 1) {
     const text = createDamagedText(random);
-    const cursorOffset = random.pickInteger(text.length + 1);
+    const cursorOffset = random.generateInteger(0, text.length);
 
     const suggestions = await context.queryService.listSuggestions({
       text,
@@ -135,7 +135,7 @@ test('suggestions for any text edit a span that touches the cursor', async () =>
 });
 
 test('the tokens of any text cover all of it except white space', () => {
-  const random = createRandom(5);
+  const random = new RandomSource(5);
 
   for (let index = 0; index < TEXT_COUNT; index += 1) {
     const text = createDamagedText(random);

@@ -1,17 +1,18 @@
+import { MILLISECONDS_PER_HOUR } from '../../../src/models/durations';
 import { createMonthPeriod } from '../../../src/services/timelogs/periods';
 import {
   computeCombinedTotals,
   listTimelogTotals,
 } from '../../../src/services/timelogs/periodTotals';
 import { START_TIME, type TestContext } from '../../support/createTestContext';
-import { createTimelogContext, HOUR_MS } from './createTimelogContext';
+import { createTimelogContext } from './createTimelogContext';
 
 const MARCH = createMonthPeriod('2027-03-05');
 
 async function sumMarchHours({ timelogService, universe }: TestContext) {
   const timelogs = await timelogService.listTimelogs(universe.id);
   return (
-    computeCombinedTotals(timelogs, MARCH, START_TIME).durationMs / HOUR_MS
+    computeCombinedTotals(timelogs, MARCH, START_TIME).durationMs / MILLISECONDS_PER_HOUR
   );
 }
 
@@ -54,7 +55,7 @@ test('lists the timelogs with time in the period, longest first', async () => {
   const timelogs = await timelogService.listTimelogs(universe.id);
 
   expect(listTimelogTotals(timelogs, MARCH, START_TIME)).toMatchObject([
-    { title: 'Menu', durationMs: 3 * HOUR_MS },
-    { title: 'Logo', durationMs: HOUR_MS },
+    { title: 'Menu', durationMs: 3 * MILLISECONDS_PER_HOUR },
+    { title: 'Logo', durationMs: MILLISECONDS_PER_HOUR },
   ]);
 });

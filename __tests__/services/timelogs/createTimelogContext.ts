@@ -1,6 +1,5 @@
+import { MILLISECONDS_PER_HOUR } from '../../../src/models/durations';
 import { createTestContext, START_TIME } from '../../support/createTestContext';
-
-export const HOUR_MS = 3_600_000;
 
 /** A test context on 5 March, with 1 h in "Logo", 3 h in "Menu", and 2 h in "Archive" in February. */
 export async function createTimelogContext() {
@@ -8,9 +7,9 @@ export async function createTimelogContext() {
 
   /** The hours are relative to the clock. Without `endHour`, the session is open. */
   function createTimelog(title: string, startHour: number, endHour?: number) {
-    const start = START_TIME + startHour * HOUR_MS;
+    const start = START_TIME + startHour * MILLISECONDS_PER_HOUR;
     const end =
-      endHour === undefined ? undefined : START_TIME + endHour * HOUR_MS;
+      endHour === undefined ? undefined : START_TIME + endHour * MILLISECONDS_PER_HOUR;
     return context.createObject('timelog', title, {
       body: { sessions: [{ id: 'session', start, end }] },
     });

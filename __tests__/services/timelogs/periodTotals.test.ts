@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_HOUR } from '../../../src/models/durations';
 import {
   createPeriod,
   setPeriodBound,
@@ -6,7 +7,6 @@ import {
 import { computePeriodTotals } from '../../../src/services/timelogs/periodTotals';
 import { setTimeZone } from '../../support/setTimeZone';
 
-const HOUR_MS = 3_600_000;
 const MONDAY = 1;
 
 /** `start` and `end` are local times. */
@@ -36,7 +36,7 @@ describe.each(['America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland'])(
         '2027-05-14',
       );
 
-      expect(buckets.map(bucket => bucket.durationMs / HOUR_MS)).toEqual([
+      expect(buckets.map(bucket => bucket.durationMs / MILLISECONDS_PER_HOUR)).toEqual([
         0, 1, 2, 0,
       ]);
     });
@@ -51,7 +51,7 @@ describe.each(['America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland'])(
         '2027-05-31',
       );
 
-      expect(durationMs / HOUR_MS).toBe(0.5);
+      expect(durationMs / MILLISECONDS_PER_HOUR).toBe(0.5);
     });
   },
 );
@@ -73,7 +73,7 @@ describe.each([
       day,
     );
 
-    expect(durationMs / HOUR_MS).toBe(sessionHours);
+    expect(durationMs / MILLISECONDS_PER_HOUR).toBe(sessionHours);
   });
 
   test(`the chart has ${dayHours} hours`, () => {
@@ -92,7 +92,7 @@ test('an open session counts until now', () => {
     Date.parse('2027-03-05T03:00'),
   );
 
-  expect(durationMs / HOUR_MS).toBe(3);
+  expect(durationMs / MILLISECONDS_PER_HOUR).toBe(3);
 });
 
 test('the daily average leaves out the days after today', () => {
@@ -103,7 +103,7 @@ test('the daily average leaves out the days after today', () => {
     '2027-03-07',
   );
 
-  expect(dailyAverageMs / HOUR_MS).toBe(3);
+  expect(dailyAverageMs / MILLISECONDS_PER_HOUR).toBe(3);
 });
 
 test.each([

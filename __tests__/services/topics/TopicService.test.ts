@@ -1,13 +1,4 @@
-import { MemoryServer } from '../../../dev/memoryServer/MemoryServer';
-import { createTestDevice, EMAIL } from '../../support/createSyncContext';
-
-async function createSignedInDevice() {
-  const server = new MemoryServer();
-  const device = await createTestDevice(server);
-  await device.signIn();
-  device.httpAdapter.mockClear();
-  return { ...device, server, account: server.getOrCreateAccount(EMAIL) };
-}
+import { createSignedInDevice } from '../../support/createSyncContext';
 
 test('treats names that look the same as one topic', async () => {
   const { topicService } = await createSignedInDevice();

@@ -39,12 +39,19 @@ test('ignores the link of another installation', async () => {
   expect(await resolveUrl(url)).toBeNull();
 });
 
-test('accepts only new links after a reset', async () => {
-  const { id, url, resolveUrl, shortcutService } = await createShortcut();
+test('refuses a link from before a reset', async () => {
+  const { url, resolveUrl, shortcutService } = await createShortcut();
 
   await shortcutService.resetSecret();
 
   expect(await resolveUrl(url)).toBeNull();
+});
+
+test('accepts a link from after a reset', async () => {
+  const { id, resolveUrl, shortcutService } = await createShortcut();
+
+  await shortcutService.resetSecret();
+
   expect(await resolveUrl(await shortcutService.createLink(id))).toMatchObject({
     id,
   });

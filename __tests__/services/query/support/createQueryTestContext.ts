@@ -5,7 +5,6 @@ import type {
 import { listQueryMatches } from '../../../../src/services/query/execution';
 import {
   createTestContext,
-  START_TIME,
 } from '../../../support/createTestContext';
 
 export function defineField(
@@ -19,7 +18,7 @@ export function defineField(
 
 export async function createQueryTestContext() {
   const context = await createTestContext({ entitlement: 'full' });
-  const { clock, dataStore, objectService, queryService, universe } = context;
+  const { clock, dataStore, queryService, universe } = context;
 
   function runQuery(text: string) {
     return queryService.runQuery({ text, universeId: universe.id });
@@ -81,13 +80,6 @@ export async function createQueryTestContext() {
     });
   }
 
-  function deleteObject(objectId: string) {
-    return objectService.updateObject(objectId, object => ({
-      ...object,
-      deletedAt: START_TIME,
-    }));
-  }
-
   return {
     ...context,
     runQuery,
@@ -95,6 +87,5 @@ export async function createQueryTestContext() {
     createRecords,
     createCustomType,
     createLink,
-    deleteObject,
   };
 }

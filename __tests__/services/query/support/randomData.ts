@@ -1,7 +1,7 @@
+import type { RandomSource } from '../../../../bench/dataset/RandomSource';
 import { buildObject } from '../../../../src/services/objects/recordFactory';
 import { START_TIME } from '../../../support/createTestContext';
 import { createQueryTestContext, defineField } from './createQueryTestContext';
-import type { Random } from './createRandom';
 
 const OBJECT_COUNT = 240;
 const LINK_COUNT = 60;
@@ -34,35 +34,33 @@ export const INSTANTS = [
   '2027-03-15T06:00:00.000Z',
 ];
 
-function createFields(random: Random, objectIds: string[]) {
-  const { pickItem, createList } = random;
+function createFields(random: RandomSource, objectIds: string[]) {
 
   function createScalar() {
-    return pickItem([
-      pickItem(TEXTS),
-      pickItem([...NUMBERS, ...DECIMAL_TEXTS]),
-      pickItem([...DAYS, ...INSTANTS]),
-      pickItem([true, false, { assetKey: 'cover' }]),
-      { objectId: pickItem(objectIds.slice(0, 20)) },
+    return random.pickElement([
+      random.pickElement(TEXTS),
+      random.pickElement([...NUMBERS, ...DECIMAL_TEXTS]),
+      random.pickElement([...DAYS, ...INSTANTS]),
+      random.pickElement([true, false, { assetKey: 'cover' }]),
+      { objectId: random.pickElement(objectIds.slice(0, 20)) },
     ]);
   }
 
   const fields = {
-    size: pickItem([...NUMBERS, ...DECIMAL_TEXTS, 'tbc', null]),
-    due: pickItem([...DAYS, ...INSTANTS, 'tbc', '']),
-    tags: createList(3, () => pickItem([...TEXTS, ...NUMBERS])),
-    mixed: pickItem([createScalar(), createList(3, createScalar)]),
+    size: random.pickElement([...NUMBERS, ...DECIMAL_TEXTS, 'tbc', null]),
+    due: random.pickElement([...DAYS, ...INSTANTS, 'tbc', '']),
+    tags: random.generateList(3, () => random.pickElement([...TEXTS, ...NUMBERS])),
+    mixed: random.pickElement([createScalar(), random.generateList(3, createScalar)]),
     first: createScalar(),
-    second: pickItem(NUMBERS),
+    second: random.pickElement(NUMBERS),
   };
   return Object.fromEntries(
-    Object.entries(fields).filter(() => random.pickInteger(5) > 0),
+    Object.entries(fields).filter(() => random.generateInteger(0, 4) > 0),
   );
 }
 
 /** Stores random objects and links in two universes, and returns them in creation order. */
-export async function createRandomData(random: Random) {
-  const { pickInteger, pickItem } = random;
+export async function createRandomData(random: RandomSource) {
   const context = await createQueryTestContext();
   const universeIds = [
     context.universe.id,
@@ -83,7 +81,7 @@ export async function createRandomData(random: Random) {
   ];
 
   function pickDeletionTime() {
-    return pickInteger(8) === 0 ? START_TIME : null;
+    return random.generateInteger(0, 7) === 0 ? START_TIME : null;
   }
 
   const objects = await context.dataStore.runWrite(transaction => {
@@ -92,19 +90,19 @@ export async function createRandomData(random: Random) {
     );
     return transaction.saveObjects(
       ids.map(id => {
-        const { universeId, id: customTypeId } = pickItem(customTypes);
+        const { universeId, id: customTypeId } = random.pickElement(customTypes);
         return buildObject(
           {
             id,
-            createdAt: Date.parse(pickItem(INSTANTS)),
+            createdAt: Date.parse(random.pickElement(INSTANTS)),
             updatedAt: START_TIME,
             deletedAt: pickDeletionTime(),
           },
           {
             universeId,
-            typeId: pickItem(['record', 'task', customTypeId]),
-            containerId: pickItem([null, pickItem(ids.slice(0, 20))]),
-            title: pickItem([...TEXTS, '420', DAYS[0]]),
+            typeId: random.pickElement(['record', 'task', customTypeId]),
+            containerId: random.pickElement([null, random.pickElement(ids.slice(0, 20))]),
+            title: random.pickElement([...TEXTS, '420', DAYS[0]]),
             fields: createFields(random, ids),
           },
         );
@@ -114,7 +112,7 @@ export async function createRandomData(random: Random) {
 
   const links = [];
   for (const [index, source] of objects.slice(0, LINK_COUNT).entries()) {
-    const target = objects[index + 1 + pickInteger(20)];
+    const target = objects[index + random.generateInteger(1, 20)];
     links.push(
       await context.createLink(source.id, target.id, pickDeletionTime()),
     );

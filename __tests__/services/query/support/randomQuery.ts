@@ -1,4 +1,4 @@
-import type { Random } from './createRandom';
+import type { RandomSource } from '../../../../bench/dataset/RandomSource';
 import { DAYS, DECIMAL_TEXTS, INSTANTS, NUMBERS, TEXTS } from './randomData';
 
 const OPERATORS = ['=', '=', '=', '!=', '<', '>', '<=', '>=', 'CONTAINS'];
@@ -29,34 +29,32 @@ const LITERALS_BY_FIELD = {
   table: TEXTS,
 };
 
-function createCondition(random: Random, fields: string[], depth: number) {
-  const { pickInteger, pickItem } = random;
-  if (depth === 0 || pickInteger(2) === 0) {
-    const field = pickItem(fields);
-    const literal = pickItem(LITERALS_BY_FIELD[field] ?? ANY_LITERALS);
-    return { field, operator: pickItem(OPERATORS), literal };
+function createCondition(random: RandomSource, fields: string[], depth: number) {
+  if (depth === 0 || random.generateInteger(0, 1) === 0) {
+    const field = random.pickElement(fields);
+    const literal = random.pickElement(LITERALS_BY_FIELD[field] ?? ANY_LITERALS);
+    return { field, operator: random.pickElement(OPERATORS), literal };
   }
-  const operands = Array.from({ length: 2 + pickInteger(2) }, () =>
+  const operands = Array.from({ length: random.generateInteger(2, 3) }, () =>
     createCondition(random, fields, depth - 1),
   );
-  return { operator: pickItem(['AND', 'OR']), operands };
+  return { operator: random.pickElement(['AND', 'OR']), operands };
 }
 
-export function createRandomQuery(random: Random, universeIds: string[]) {
-  const { pickInteger, pickItem } = random;
-  const type = pickItem(['*', '*', 'record', 'film']);
+export function createRandomQuery(random: RandomSource, universeIds: string[]) {
+  const type = random.pickElement(['*', '*', 'record', 'film']);
   const customFields = type === 'record' ? [] : ['Score', 'Lead actor'];
   const fields = [...Object.keys(LITERALS_BY_FIELD), ...customFields];
-  const sortField = pickItem(pickItem([fields, ['size', 'due', 'tags']]));
-  const filterFields = [sortField, pickItem(fields), pickItem(fields)];
+  const sortField = random.pickElement(random.pickElement([fields, ['size', 'due', 'tags']]));
+  const filterFields = [sortField, random.pickElement(fields), random.pickElement(fields)];
   return {
-    universeId: pickItem([null, ...universeIds]),
+    universeId: random.pickElement([null, ...universeIds]),
     type,
     condition:
-      pickInteger(10) === 0 ? null : createCondition(random, filterFields, 2),
+      random.generateInteger(0, 9) === 0 ? null : createCondition(random, filterFields, 2),
     sortField,
-    direction: pickItem(['ASC', 'DESC']),
-    limit: pickItem([null, null, pickInteger(30)]),
+    direction: random.pickElement(['ASC', 'DESC']),
+    limit: random.pickElement([null, null, random.generateInteger(0, 29)]),
   };
 }
 
