@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { MemoryServer } from '../../../dev/memoryServer/MemoryServer';
-import { createSignedInDevice, createTestDevice } from '../../support/createSyncContext';
+import {
+  createSignedInDevice,
+  createTestDevice,
+} from '../../support/createSyncContext';
 
 const BUNDLED_ENTRY = { id: 'boards', title: 'Bundled' };
 const SERVER_ENTRY = { id: 'maps', title: 'From the server' };

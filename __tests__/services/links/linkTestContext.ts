@@ -7,8 +7,7 @@ import { createTestContext } from '../../support/createTestContext';
 /** A test context with the tasks "A", "B" and "C". */
 export async function createLinkTestContext() {
   const context = await createTestContext({ entitlement: 'full' });
-  const { clock, createObject, dataStore, linkService } =
-    context;
+  const { clock, createObject, dataStore, linkService } = context;
   const taskA = await createObject('task', 'A');
   const taskB = await createObject('task', 'B');
   const taskC = await createObject('task', 'C');

@@ -12,7 +12,8 @@ const MARCH = createMonthPeriod('2027-03-05');
 async function sumMarchHours({ timelogService, universe }: TestContext) {
   const timelogs = await timelogService.listTimelogs(universe.id);
   return (
-    computeCombinedTotals(timelogs, MARCH, START_TIME).durationMs / MILLISECONDS_PER_HOUR
+    computeCombinedTotals(timelogs, MARCH, START_TIME).durationMs /
+    MILLISECONDS_PER_HOUR
   );
 }
 

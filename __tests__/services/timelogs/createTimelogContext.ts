@@ -9,7 +9,9 @@ export async function createTimelogContext() {
   function createTimelog(title: string, startHour: number, endHour?: number) {
     const start = START_TIME + startHour * MILLISECONDS_PER_HOUR;
     const end =
-      endHour === undefined ? undefined : START_TIME + endHour * MILLISECONDS_PER_HOUR;
+      endHour === undefined
+        ? undefined
+        : START_TIME + endHour * MILLISECONDS_PER_HOUR;
     return context.createObject('timelog', title, {
       body: { sessions: [{ id: 'session', start, end }] },
     });

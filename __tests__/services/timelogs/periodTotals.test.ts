@@ -36,9 +36,9 @@ describe.each(['America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland'])(
         '2027-05-14',
       );
 
-      expect(buckets.map(bucket => bucket.durationMs / MILLISECONDS_PER_HOUR)).toEqual([
-        0, 1, 2, 0,
-      ]);
+      expect(
+        buckets.map(bucket => bucket.durationMs / MILLISECONDS_PER_HOUR),
+      ).toEqual([0, 1, 2, 0]);
     });
 
     test('a month counts only its own part of a session', () => {

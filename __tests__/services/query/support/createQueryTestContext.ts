@@ -3,9 +3,7 @@ import type {
   FieldValue,
 } from '../../../../src/models/fields';
 import { listQueryMatches } from '../../../../src/services/query/execution';
-import {
-  createTestContext,
-} from '../../../support/createTestContext';
+import { createTestContext } from '../../../support/createTestContext';
 
 export function defineField(
   key: string,

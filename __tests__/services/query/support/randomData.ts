@@ -35,7 +35,6 @@ export const INSTANTS = [
 ];
 
 function createFields(random: RandomSource, objectIds: string[]) {
-
   function createScalar() {
     return random.pickElement([
       random.pickElement(TEXTS),
@@ -49,8 +48,13 @@ function createFields(random: RandomSource, objectIds: string[]) {
   const fields = {
     size: random.pickElement([...NUMBERS, ...DECIMAL_TEXTS, 'tbc', null]),
     due: random.pickElement([...DAYS, ...INSTANTS, 'tbc', '']),
-    tags: random.generateList(3, () => random.pickElement([...TEXTS, ...NUMBERS])),
-    mixed: random.pickElement([createScalar(), random.generateList(3, createScalar)]),
+    tags: random.generateList(3, () =>
+      random.pickElement([...TEXTS, ...NUMBERS]),
+    ),
+    mixed: random.pickElement([
+      createScalar(),
+      random.generateList(3, createScalar),
+    ]),
     first: createScalar(),
     second: random.pickElement(NUMBERS),
   };
@@ -90,7 +94,8 @@ export async function createRandomData(random: RandomSource) {
     );
     return transaction.saveObjects(
       ids.map(id => {
-        const { universeId, id: customTypeId } = random.pickElement(customTypes);
+        const { universeId, id: customTypeId } =
+          random.pickElement(customTypes);
         return buildObject(
           {
             id,
@@ -101,7 +106,10 @@ export async function createRandomData(random: RandomSource) {
           {
             universeId,
             typeId: random.pickElement(['record', 'task', customTypeId]),
-            containerId: random.pickElement([null, random.pickElement(ids.slice(0, 20))]),
+            containerId: random.pickElement([
+              null,
+              random.pickElement(ids.slice(0, 20)),
+            ]),
             title: random.pickElement([...TEXTS, '420', DAYS[0]]),
             fields: createFields(random, ids),
           },

@@ -29,10 +29,16 @@ const LITERALS_BY_FIELD = {
   table: TEXTS,
 };
 
-function createCondition(random: RandomSource, fields: string[], depth: number) {
+function createCondition(
+  random: RandomSource,
+  fields: string[],
+  depth: number,
+) {
   if (depth === 0 || random.generateInteger(0, 1) === 0) {
     const field = random.pickElement(fields);
-    const literal = random.pickElement(LITERALS_BY_FIELD[field] ?? ANY_LITERALS);
+    const literal = random.pickElement(
+      LITERALS_BY_FIELD[field] ?? ANY_LITERALS,
+    );
     return { field, operator: random.pickElement(OPERATORS), literal };
   }
   const operands = Array.from({ length: random.generateInteger(2, 3) }, () =>
@@ -45,13 +51,21 @@ export function createRandomQuery(random: RandomSource, universeIds: string[]) {
   const type = random.pickElement(['*', '*', 'record', 'film']);
   const customFields = type === 'record' ? [] : ['Score', 'Lead actor'];
   const fields = [...Object.keys(LITERALS_BY_FIELD), ...customFields];
-  const sortField = random.pickElement(random.pickElement([fields, ['size', 'due', 'tags']]));
-  const filterFields = [sortField, random.pickElement(fields), random.pickElement(fields)];
+  const sortField = random.pickElement(
+    random.pickElement([fields, ['size', 'due', 'tags']]),
+  );
+  const filterFields = [
+    sortField,
+    random.pickElement(fields),
+    random.pickElement(fields),
+  ];
   return {
     universeId: random.pickElement([null, ...universeIds]),
     type,
     condition:
-      random.generateInteger(0, 9) === 0 ? null : createCondition(random, filterFields, 2),
+      random.generateInteger(0, 9) === 0
+        ? null
+        : createCondition(random, filterFields, 2),
     sortField,
     direction: random.pickElement(['ASC', 'DESC']),
     limit: random.pickElement([null, null, random.generateInteger(0, 29)]),
