@@ -44,10 +44,13 @@ export function useColumnForm(viewModel: TableViewModel): ColumnForm {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isNew = viewModel.visibleModal === 'newColumn';
   const column = isNew ? NEW_COLUMN : selectedColumn;
+  const currencyColumn = [column, ...columns].find(
+    ({ format }) => format.style === 'currency',
+  );
   const currency =
-    column.format.style === 'currency'
-      ? column.format.currency
-      : deviceLocale.getCurrencyCode() ?? column.format.currency;
+    currencyColumn?.format.currency ??
+    deviceLocale.getCurrencyCode() ??
+    column.format.currency;
   const draft = { ...column, format: { ...column.format, currency }, ...edits };
   const isCurrencyValid = CURRENCY_CODE_PATTERN.test(draft.format.currency);
   const validDraft = isCurrencyValid
