@@ -69,3 +69,11 @@ test('Edit shows the buttons that remove items', async () => {
 
   await expectBody({ itemIds: [] });
 });
+
+test('a removed item is announced in a snackbar', async () => {
+  await openList();
+
+  await pressButtons('Edit', 'Remove Buy tickets from list');
+
+  expect(await screen.findByText('Removed from list')).toBeOnTheScreen();
+});

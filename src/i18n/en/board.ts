@@ -5,6 +5,7 @@ export const board = {
   cardCount_one: '{{count, number}} card',
   cardCount_other: '{{count, number}} cards',
   column: 'Column',
+  columnDeleted: 'Column deleted',
   columnName: 'Column name',
   defaultColumns: { open: 'To do', doing: 'Doing', done: 'Done' },
   deleteColumn: 'Delete column',
@@ -29,6 +30,7 @@ export const board = {
   moveLeft: 'Move left',
   moveRight: 'Move right',
   removeCard: 'Remove from board',
+  removed: 'Removed from board',
   renameColumn: 'Rename column',
   status: {
     title: 'Sets status',

@@ -19,6 +19,7 @@ export const grid = {
   object: 'Object',
   position: 'Row {{row}}, column {{col}}',
   previousField: 'Previous field',
+  removed: 'Removed from grid',
   replaceImage: 'Replace image',
   useFieldsForType: 'Use for every {{name}} card',
   row: {
@@ -28,6 +29,7 @@ export const grid = {
     insertBefore: 'Insert row above',
     insertAfter: 'Insert row below',
     delete: 'Delete row',
+    deleted: 'Row deleted',
     limit: 'A grid can have up to {{limit}} rows.',
   },
   col: {
@@ -37,6 +39,7 @@ export const grid = {
     insertBefore: 'Insert column left',
     insertAfter: 'Insert column right',
     delete: 'Delete column',
+    deleted: 'Column deleted',
     limit: 'A grid can have up to {{limit}} columns.',
   },
   deleteDescription: 'Its objects are kept',

@@ -7,4 +7,5 @@ export const list = {
   itemCount_other: '{{count, number}} items',
   doneCount: '{{doneCount, number}} done',
   remove: 'Remove {{title}} from list',
+  removed: 'Removed from list',
 } as const;

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { QueryResult } from '../../../components';
 import type { DropEvent } from '../../../components/drag';
 import { useActionRunner } from '../../../hooks/useActionRunner';
@@ -32,6 +33,7 @@ import { findPreviousId } from '../../../services/containers/memberIds';
 import type { MemberSource } from '../../../services/containers/members';
 import type { EditorProps } from '../../EditorProps';
 import { useDropAutomations } from '../../shared/automations/useDropAutomations';
+import { useUndoableUpdate } from '../../shared/items/useUndoableUpdate';
 import { useMemberPaging } from '../../shared/members/useMemberPaging';
 import { useModalState, type ModalState } from '../../shared/useModalState';
 import { useColumnActions, type ColumnActions } from './useColumnActions';
@@ -87,8 +89,10 @@ export function useBoardViewModel({
   object: { id: boardId, body },
   session,
 }: EditorProps<BoardBody>): BoardViewModel {
+  const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
   const runAction = useActionRunner();
+  const updateWithUndo = useUndoableUpdate(session);
   const { formatDropHint, runDropAutomations } = useDropAutomations();
   const today = getLocalDay(useFormatters().now);
   const modals = useModalState<BoardModal>();
@@ -199,7 +203,10 @@ export function useBoardViewModel({
     moveCard,
     dropCard,
     removeCard: cardId =>
-      session.updateBody(current => removeCards(current, [cardId])),
+      updateWithUndo(
+        current => removeCards(current, [cardId]),
+        t('board.removed'),
+      ),
     openCard,
     openCardMenu,
   };

@@ -12,6 +12,7 @@ import {
   updateColumn,
 } from '../../../services/boards/boardColumns';
 import type { EditActions } from '../../../services/editing/EditActions';
+import { useUndoableUpdate } from '../../shared/items/useUndoableUpdate';
 
 export interface ColumnActions {
   /** Returns the new column's id. */
@@ -29,6 +30,7 @@ export function useColumnActions(
 ): ColumnActions {
   const { t } = useTranslation();
   const { idGenerator } = usePlatform();
+  const updateWithUndo = useUndoableUpdate(session);
 
   return {
     addColumn: name => {
@@ -51,6 +53,9 @@ export function useColumnActions(
     moveColumn: (columnId, offset) =>
       session.updateBody(body => moveColumn(body, columnId, offset)),
     deleteColumn: columnId =>
-      session.updateBody(body => deleteColumn(body, columnId, isLiveCard)),
+      updateWithUndo(
+        body => deleteColumn(body, columnId, isLiveCard),
+        t('board.columnDeleted'),
+      ),
   };
 }

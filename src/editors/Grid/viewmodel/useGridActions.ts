@@ -27,6 +27,7 @@ import {
 import { getAddress } from '../../../services/grids/trackIds';
 import type { EditorProps } from '../../EditorProps';
 import { useDropAutomations } from '../../shared/automations/useDropAutomations';
+import { useUndoableUpdate } from '../../shared/items/useUndoableUpdate';
 import { useAddMembers } from '../../shared/members/useAddMembers';
 import type { GridSlot } from './gridSlots';
 
@@ -55,6 +56,7 @@ export function useGridActions(props: EditorProps<GridBody>): GridActions {
   const { showSnackbar } = useSnackbar();
   const { pickImage, pickImages, accessDialog } = usePickImage();
   const addMembers = useAddMembers(props);
+  const updateWithUndo = useUndoableUpdate(session);
   const { formatDropHint, runDropAutomations } = useDropAutomations();
 
   function updateGrid(applyUpdate: (body: GridBody) => GridBody): void {
@@ -129,7 +131,11 @@ export function useGridActions(props: EditorProps<GridBody>): GridActions {
     moveCell: moveCellAndRunAutomations,
     getDropTrigger,
     getDropHint: position => formatDropHint(getDropTrigger(position)),
-    removeCell: cellId => updateGrid(body => removeCell(body, cellId)),
+    removeCell: cellId =>
+      updateWithUndo(
+        body => removeCell(normalizeGrid(body), cellId),
+        t('grid.removed'),
+      ),
     setFieldKeys: (objectIds, fieldKeys) =>
       updateGrid(body => setCardFieldKeys(body, objectIds, fieldKeys)),
     insertTrack: (axis, index) => {
@@ -142,6 +148,9 @@ export function useGridActions(props: EditorProps<GridBody>): GridActions {
       }
     },
     deleteTrack: (axis, index) =>
-      updateGrid(body => deleteTrack(body, axis, index)),
+      updateWithUndo(
+        body => deleteTrack(normalizeGrid(body), axis, index),
+        t(`grid.${axis}.deleted`),
+      ),
   };
 }

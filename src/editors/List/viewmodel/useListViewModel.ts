@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { getRowDefinition, isObjectDone } from '../../../cards/rows';
 import type { QueryResult } from '../../../components';
 import { useActionRunner } from '../../../hooks/useActionRunner';
@@ -18,6 +19,7 @@ import {
 } from '../../../services/containers/memberIds';
 import type { MemberSource } from '../../../services/containers/members';
 import type { EditorProps } from '../../EditorProps';
+import { useUndoableUpdate } from '../../shared/items/useUndoableUpdate';
 import { useAddMembers } from '../../shared/members/useAddMembers';
 import { useMemberPaging } from '../../shared/members/useMemberPaging';
 
@@ -41,9 +43,11 @@ export interface ListViewModel {
 
 export function useListViewModel(props: EditorProps<ListBody>): ListViewModel {
   const { object, session } = props;
+  const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
   const runAction = useActionRunner();
   const addMembers = useAddMembers(props);
+  const updateWithUndo = useUndoableUpdate(session);
   const [isEditing, setIsEditing] = useState(false);
   const query = useMembers(object.body.itemIds);
   const items = listLiveMembers(object.body.itemIds, query.data);
@@ -88,9 +92,10 @@ export function useListViewModel(props: EditorProps<ListBody>): ListViewModel {
       })),
     moveItem,
     removeItem: itemId =>
-      session.updateBody(({ itemIds }) => ({
-        itemIds: removeMemberIds(itemIds, [itemId]),
-      })),
+      updateWithUndo(
+        ({ itemIds }) => ({ itemIds: removeMemberIds(itemIds, [itemId]) }),
+        t('list.removed'),
+      ),
     openItem: objectId => openScreen('ObjectEditor', { objectId }),
     setItemDone,
   };
