@@ -218,9 +218,7 @@ test('punctuation stays on the line of the link before it', async ({ app }) => {
   const paragraphs = Array.from(
     { length: 16 },
     (_, index) =>
-      `Take the textures fr${'i'.repeat(
-        index,
-      )}om the latest [[Kiln moodboard]]…`,
+      `Take the textures fr${'i'.repeat(index)}om the [[Kiln moodboard]].`,
   );
   const note = await NoteDriver.openNote(app, paragraphs.join('\n'));
   await note.frame.getByRole('link').nth(15).waitFor();

@@ -39,11 +39,9 @@ body .cm-editor .cm-line {
   );
 }
 
-.unbroken {
-  white-space: pre;
-}
-.unbroken .chip {
-  white-space: break-spaces;
+/* CodeMirror's cursor anchor is an image, and a line may break beside any image. */
+body .unbroken .chip + .cm-widgetBuffer {
+  display: none;
 }
 
 .token-emphasis {
