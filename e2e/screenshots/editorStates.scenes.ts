@@ -58,7 +58,10 @@ async function suspendContentReads(app: AppDriver) {
     calendarService.listEvents = () => result;
     objectListService.listItemsByIds = () => result;
     objectListService.listObjectsByIds = () => result;
-    tableService.readTable = () => result;
+    // A table's row cache reads through the service's store.
+    const dataStore = Object.create(services.dataStore);
+    dataStore.runRead = () => result;
+    Object.assign(tableService, { dataStore });
   });
   return () =>
     app.page.evaluate(() => window.dispatchEvent(new Event('rejectreads')));
