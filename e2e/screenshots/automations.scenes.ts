@@ -127,3 +127,24 @@ defineScene('menus and pickers', async ({ app, page, captureScreen }) => {
   await page.getByText(/^Running/).waitFor();
   await captureScreen('running', { isAnimated: true });
 });
+
+defineScene('deleted automation', async ({ app, page, captureScreen }) => {
+  const { id } = await app.evaluate(
+    ({ services }, universeId) =>
+      services.automationService.createAutomation({
+        universeId,
+        name: 'Start work',
+        trigger: { kind: 'manual' },
+        steps: [],
+      }),
+    await seedUniverse(app, 'Studio', 0),
+  );
+  await new AutomationDriver(app).openAutomation('Start work');
+  await app.evaluate(
+    ({ services }, automationId) =>
+      services.automationService.deleteAutomation(automationId),
+    id,
+  );
+  await page.getByText('This automation was deleted').waitFor();
+  await captureScreen('deleted');
+});

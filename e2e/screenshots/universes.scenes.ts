@@ -26,6 +26,13 @@ defineScene('list', async ({ app, page, touch, captureScreen }) => {
   await page.getByRole('button', { name: 'Delete' }).tap();
   await page.getByRole('textbox').fill('Studio');
   await captureScreen('delete');
+  await page.getByRole('button', { name: 'Delete' }).tap();
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await captureScreen('deleted');
+  await touch.longPress(page.getByRole('button', { name: 'Japan trip' }));
+  await page.getByRole('button', { name: 'Rename' }).tap();
+  await page.getByRole('textbox').waitFor();
+  await captureScreen('rename');
 });
 
 defineScene('home', async ({ app, page, captureScreen }) => {

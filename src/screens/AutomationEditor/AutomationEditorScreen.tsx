@@ -58,6 +58,7 @@ export function AutomationEditorScreen(
           color="neutral"
           title={t('automationEditor.deleted')}
           action={{
+            icon: 'restore',
             label: t('editor.deleted.restore'),
             onPress: viewModel.restoreAutomation,
           }}

@@ -22,6 +22,8 @@ import { useUpgradeViewModel } from './viewmodel/useUpgradeViewModel';
 
 /** With larger text the purchase panel could fill a small screen, so it scrolls with the content. */
 const MAX_FOOTER_FONT_SCALE = 1.3;
+/** Breaks the message into two even lines at the default text size. */
+const MAX_MESSAGE_WIDTH = 260;
 
 export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +31,8 @@ export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>): ReactElement {
   const { universesQuery, initialEntitlement, goBack } = useUpgradeViewModel();
   const isFreePlan = initialEntitlement === 'free';
   const hasFullVersion = initialEntitlement === 'full';
-  const hasFooter = useWindowDimensions().fontScale <= MAX_FOOTER_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
+  const hasFooter = fontScale <= MAX_FOOTER_FONT_SCALE;
   const violation = route.params?.violation;
 
   return (
@@ -44,7 +47,10 @@ export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>): ReactElement {
         <AppText role="heading" variant="number" style={styles.title}>
           {t('upgrade.title')}
         </AppText>
-        <AppText color="textSecondary" style={styles.message}>
+        <AppText
+          color="textSecondary"
+          style={[styles.message, { maxWidth: MAX_MESSAGE_WIDTH * fontScale }]}
+        >
           {hasFullVersion
             ? t('upgrade.fullVersion')
             : t('upgrade.freePlan', {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Notice, ScreenHeader, useStyles } from '../../../components';
 import type { IconAction } from '../../../components/IconButton';
 import { createStyles } from '../styles/EditorHeader.styles';
@@ -37,34 +38,38 @@ export function EditorHeader({
         actions={isEditable ? actions : []}
         onBack={viewModel.goBack}
       />
-      {isEditable && errorMessage !== undefined && (
-        <Notice
-          tone="error"
-          title={t(state.isDirty ? 'editor.saveFailed' : 'common.refreshError')}
-          message={errorMessage}
-          action={{
-            label: t('common.retry'),
-            onPress: viewModel.retryOperation,
-          }}
-          style={styles.notice}
-        />
-      )}
-      {isEditable && unseenConflict && (
-        <Notice
-          tone="warning"
-          title={t(
-            unseenConflict.isFromThisDevice
-              ? 'conflicts.notice.thisDevice'
-              : 'conflicts.notice.otherDevice',
-          )}
-          message={t('conflicts.notice.message')}
-          action={{
-            label: t('conflicts.notice.compare'),
-            onPress: () => openConflict(unseenConflict.id),
-          }}
-          style={styles.notice}
-        />
-      )}
+      <View style={styles.notices}>
+        {isEditable && errorMessage !== undefined && (
+          <Notice
+            tone="error"
+            title={t(
+              state.isDirty ? 'editor.saveFailed' : 'common.refreshError',
+            )}
+            message={errorMessage}
+            action={{
+              label: t('common.retry'),
+              onPress: viewModel.retryOperation,
+            }}
+            style={styles.notice}
+          />
+        )}
+        {isEditable && unseenConflict && (
+          <Notice
+            tone="warning"
+            title={t(
+              unseenConflict.isFromThisDevice
+                ? 'conflicts.notice.thisDevice'
+                : 'conflicts.notice.otherDevice',
+            )}
+            message={t('conflicts.notice.message')}
+            action={{
+              label: t('conflicts.notice.compare'),
+              onPress: () => openConflict(unseenConflict.id),
+            }}
+            style={styles.notice}
+          />
+        )}
+      </View>
     </>
   );
 }

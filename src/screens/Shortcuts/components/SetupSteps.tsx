@@ -34,7 +34,11 @@ export function SetupSteps(): ReactElement {
       {STEP_KEYS.map((key, index) => (
         <View key={key} accessible style={styles.step}>
           <View style={styles.stepNumber}>
-            <AppText variant="captionMedium" color="primaryStrong">
+            <AppText
+              variant="captionMedium"
+              color="primaryStrong"
+              allowFontScaling={false}
+            >
               {t('common.number', { value: index + 1 })}
             </AppText>
           </View>

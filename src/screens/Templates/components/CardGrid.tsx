@@ -22,13 +22,15 @@ export function CardGrid<Item extends { id: string }>({
     width / (MIN_COLUMN_WIDTH * Math.max(1, fontScale)),
   );
   const columnCount = Math.max(1, Math.min(fittingCount, MAX_COLUMN_COUNT));
+  // Rounded down, so that floating-point error cannot wrap the last column.
+  const widthPercentage = Math.floor(10_000 / columnCount) / 100;
 
   return (
     <View style={styles.grid}>
       {items.map(item => (
         <View
           key={item.id}
-          style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
+          style={[styles.cell, { width: `${widthPercentage}%` }]}
         >
           {renderItem(item)}
         </View>

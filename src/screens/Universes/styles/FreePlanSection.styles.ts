@@ -5,6 +5,6 @@ export const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     card: { paddingTop: spacing.xs },
     header: { flexDirection: 'row', alignItems: 'center' },
-    usage: { flex: 1 },
+    usage: { flex: 1, marginVertical: spacing.sm },
     button: { marginRight: -spacing.md },
   });
