@@ -14,6 +14,11 @@ export const createStyles = ({ sizes, spacing }: Theme) =>
     },
     wrapping: { flexWrap: 'wrap', marginBottom: 0 },
     label: { flexGrow: 1, flexShrink: 1, marginVertical: spacing.sm },
-    detail: { maxWidth: '60%', marginVertical: spacing.xs, textAlign: 'right' },
+    detail: {
+      flexShrink: 0,
+      maxWidth: '60%',
+      marginVertical: spacing.xs,
+      textAlign: 'right',
+    },
     action: { marginHorizontal: -spacing.md },
   });

@@ -4,7 +4,7 @@ export const objectPicker = {
   allUniverses: 'All universes',
   count_one: '{{count, number}} object',
   count_other: '{{count, number}} objects',
-  create: '{{label}}: “{{title}}”',
+  create: '{{label}}: “{{title, abbreviated}}”',
   confirm_zero: 'Add',
   confirm_one: 'Add {{count, number}} object',
   confirm_other: 'Add {{count, number}} objects',

@@ -21,8 +21,8 @@ import {
 import { useGetLinkGraphQuery } from '../../../store/graphApi';
 import { useGraphLayout } from './useGraphLayout';
 
-/** The height that the selection card covers at the bottom of the canvas, in points. */
-const SELECTION_CARD_HEIGHT = 80;
+/** The height that a two-line selection card covers at the bottom of the canvas, in points. */
+const SELECTION_CARD_HEIGHT = 100;
 /** At these scales a title is 10 and 11 points. Two steps rarely fit on a phone, so legibility comes first. */
 const MIN_SCALE_BY_DEPTH: Record<GraphDepth, number> = { 1: 0.7, 2: 0.8 };
 

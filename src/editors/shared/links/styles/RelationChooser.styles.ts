@@ -6,5 +6,5 @@ export const createStyles = ({ spacing }: Theme) =>
     chooser: { gap: spacing.sm },
     options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
     thirdWidthOption: { flexGrow: 1, minWidth: '31%' },
-    halfWidthOption: { flexGrow: 1, minWidth: '40%' },
+    halfWidthOption: { flexGrow: 1, minWidth: '48%' },
   });
