@@ -146,3 +146,20 @@ test('reports a link that no app opens', async () => {
     await screen.findByText('No app on this device can open that link.'),
   ).toBeOnTheScreen();
 });
+
+test('Return in the title focuses a page that loads later', async () => {
+  const context = await createTestContext();
+  const { user } = await renderScreen(context, 'ObjectEditor', {
+    newObject: { universeId: context.universe.id, typeId: 'note' },
+  });
+  await user.type(await screen.findByLabelText('Title'), 'A', {
+    submitEditing: true,
+  });
+
+  const page = await connectTestPage();
+
+  expect(page.listEnvelopes().slice(-2)).toMatchObject([
+    { message: { type: 'load' } },
+    { message: { type: 'setFocus', hasFocus: true } },
+  ]);
+});

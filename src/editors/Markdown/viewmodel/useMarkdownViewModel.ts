@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Linking } from 'react-native';
 import { useSnackbar } from '../../../components';
@@ -50,6 +50,8 @@ export function useMarkdownViewModel(
   const [mode, setMode] = useState<ViewMode>('formatted');
   const [activeFormats, setActiveFormats] = useState<Format[]>([]);
   const [requestedAssetKeys, setRequestedAssetKeys] = useState<string[]>([]);
+  // Return in the title of a new note can come before the page has loaded.
+  const shouldFocusOnLoad = useRef(false);
   const options = usePageOptions(object.body, mode);
   const { connection, sendMessage, requestFocus } = useWebPage(
     markdownProtocol,
@@ -75,9 +77,14 @@ export function useMarkdownViewModel(
     setActiveFormats([]);
     setRequestedAssetKeys([]);
     find.closeFind();
+    if (shouldFocusOnLoad.current && isScreenFocused) {
+      focusText();
+    }
+    shouldFocusOnLoad.current = false;
   }
 
   function focusText(): void {
+    shouldFocusOnLoad.current = !connection.isReady;
     requestFocus();
     sendMessage({ type: 'setFocus', hasFocus: true });
   }
