@@ -94,6 +94,10 @@ defineScene(
     await device.getTextbox('Text').fill('Stoneware clay, 50 kg');
     await device.getButton('Back').tap();
     await tablet.setOffline(false);
+    await device.getButton(/Studio supplies/).tap();
+    await device.getButton('Compare versions').waitFor();
+    await captureScreen('editor-conflict');
+    await device.getButton('Back').tap();
     await app.openTab('Settings');
     await device.getButton(/Conflicts/).waitFor();
     await captureScreen('settings-conflict');
