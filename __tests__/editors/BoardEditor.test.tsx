@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { pressButtons } from '../support/buttons';
+import { chooseOption, pressButtons } from '../support/buttons';
 import { openContainer } from '../support/containers';
 import { createTestContext } from '../support/createTestContext';
 
@@ -38,7 +38,7 @@ test('an empty board offers three columns that set a status', async () => {
 });
 
 test('"Move to…" gives the task the status of its new column', async () => {
-  const { ids, chooseOption, expectStored } = await openBoard();
+  const { ids, expectStored } = await openBoard();
 
   await pressButtons('Actions for Object 2', 'Move to…');
   await chooseOption('Shipped');

@@ -1,7 +1,7 @@
 /** @jest-environment <rootDir>/__tests__/support/SkiaEnvironment.js */
 import { screen } from '@testing-library/react-native';
 import type { Stroke } from '../../src/models/objectTypes/drawing';
-import { pressButtons } from '../support/buttons';
+import { chooseOption, pressButtons } from '../support/buttons';
 import { openContainer } from '../support/containers';
 import { createTestContext } from '../support/createTestContext';
 import { createTestStroke } from '../support/createTestStroke';
@@ -19,7 +19,7 @@ async function openDrawing(strokes: Stroke[] = []) {
 }
 
 test('a stroke has the chosen colour and width', async () => {
-  const { chooseOption, expectBody } = await openDrawing();
+  const { expectBody } = await openDrawing();
   await chooseOption('Pink');
   await chooseOption('Bold');
 
@@ -29,7 +29,7 @@ test('a stroke has the chosen colour and width', async () => {
 });
 
 test('the pen and the highlighter keep separate options', async () => {
-  const { chooseOption, expectBody } = await openDrawing();
+  const { expectBody } = await openDrawing();
   await chooseOption('Blue');
 
   await pressButtons('Highlighter');

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { MemoryImagePicker } from '../../dev/node/MemoryImagePicker';
 import { MemoryShareSheet } from '../../dev/node/MemoryShareSheet';
 import type { NewObjectInput } from '../../src/services/objects/recordFactory';
+import { pressEnabledButton } from '../support/buttons';
 import { createTestContext } from '../support/createTestContext';
 import { renderScreen } from '../support/renderApp';
 import { PNG_BYTES } from '../support/sampleImage';
@@ -15,28 +16,24 @@ async function renderImage(input: Partial<NewObjectInput> = {}) {
     platform: { imagePicker, shareSheet },
   });
   const { id } = await context.createObject('image', 'Vase', input);
-  const { user } = await renderScreen(context, 'ObjectEditor', {
-    objectId: id,
-  });
-  const pressButton = async (name: string | RegExp) =>
-    user.press(await screen.findByRole('button', { name, disabled: false }));
-  return { context, imagePicker, shareSheet, pressButton };
+  await renderScreen(context, 'ObjectEditor', { objectId: id });
+  return { context, imagePicker, shareSheet };
 }
 
 test('a denied permission asks for photo access', async () => {
-  const { imagePicker, pressButton } = await renderImage();
+  const { imagePicker } = await renderImage();
   imagePicker.isAccessGranted = false;
 
-  await pressButton('Choose photo');
+  await pressEnabledButton('Choose photo');
 
   expect(await screen.findByText('Allow photo access')).toBeOnTheScreen();
 });
 
 test('a photo over 20 MB is rejected', async () => {
-  const { imagePicker, pressButton } = await renderImage();
+  const { imagePicker } = await renderImage();
   imagePicker.enqueueImage(PNG_BYTES, { size: OVERSIZED_BYTE_COUNT });
 
-  await pressButton('Choose photo');
+  await pressEnabledButton('Choose photo');
 
   expect(
     await screen.findByText(
@@ -46,14 +43,14 @@ test('a photo over 20 MB is rejected', async () => {
 });
 
 test('an image field shows the size error in its sheet', async () => {
-  const { imagePicker, pressButton } = await renderImage({
+  const { imagePicker } = await renderImage({
     fields: { Sketch: { assetKey: 'sketch' } },
   });
   imagePicker.enqueueImage(PNG_BYTES, { size: OVERSIZED_BYTE_COUNT });
-  await pressButton('1 field');
-  await pressButton(/^Sketch.*Image/);
+  await pressEnabledButton('1 field');
+  await pressEnabledButton(/^Sketch.*Image/);
 
-  await pressButton('Replace');
+  await pressEnabledButton('Replace');
 
   expect(
     await screen.findByText(
@@ -63,24 +60,24 @@ test('an image field shows the size error in its sheet', async () => {
 });
 
 test('undo restores a replaced photo', async () => {
-  const { imagePicker, pressButton } = await renderImage();
+  const { imagePicker } = await renderImage();
   imagePicker.enqueueImage(PNG_BYTES, { width: 40, height: 30 });
   imagePicker.enqueueImage(PNG_BYTES);
-  await pressButton('Choose photo');
-  await pressButton('Replace');
+  await pressEnabledButton('Choose photo');
+  await pressEnabledButton('Replace');
   await screen.findByText('1 × 1 px');
 
-  await pressButton('Undo');
+  await pressEnabledButton('Undo');
 
   expect(await screen.findByText('40 × 30 px')).toBeOnTheScreen();
 });
 
 test('shares the file under the title of its object', async () => {
-  const { imagePicker, shareSheet, pressButton } = await renderImage();
+  const { imagePicker, shareSheet } = await renderImage();
   imagePicker.enqueueImage(PNG_BYTES);
-  await pressButton('Choose photo');
+  await pressEnabledButton('Choose photo');
 
-  await pressButton('Share');
+  await pressEnabledButton('Share');
 
   await waitFor(() =>
     expect(shareSheet.sharedFiles).toMatchObject([

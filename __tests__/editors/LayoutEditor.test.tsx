@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
-import { pressButtons } from '../support/buttons';
+import { chooseOption, pressButtons } from '../support/buttons';
 import { openContainer } from '../support/containers';
 import { createTestContext } from '../support/createTestContext';
 import { PNG_BYTES } from '../support/sampleImage';
@@ -108,7 +108,7 @@ test('a new object is added as the selected card', async () => {
 });
 
 test('a text item is edited in its form', async () => {
-  const { user, chooseOption, expectBody } = await openLayout();
+  const { user, expectBody } = await openLayout();
   await tapViewport(TEXT_POINT);
 
   await pressButtons('Edit text');

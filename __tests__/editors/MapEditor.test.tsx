@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../support/buttons';
 import { connectTestPage } from '../support/connectTestPage';
 import { createTestContext } from '../support/createTestContext';
 import { renderScreen } from '../support/renderApp';
@@ -16,13 +17,10 @@ async function renderMap() {
   const { user } = await renderScreen(context, 'ObjectEditor', {
     objectId: map.id,
   });
-  const pressButton = async (name: string | RegExp) =>
-    user.press(await screen.findByRole('button', { name }));
   return {
     context,
     location,
     user,
-    pressButton,
     page: await connectTestPage(),
   };
 }
@@ -49,7 +47,7 @@ test('a pin follows a change of its location', async () => {
 });
 
 test('the pin list moves a pin without a gesture', async () => {
-  const { user, pressButton, page } = await renderMap();
+  const { user, page } = await renderMap();
   await pressButton('2 pins');
   await pressButton('Edit Nara');
   await user.paste(await screen.findByLabelText('Coordinates'), '10 S, 20 W');
@@ -63,7 +61,7 @@ test('the pin list moves a pin without a gesture', async () => {
 });
 
 test('a saved location is added as a pin', async () => {
-  const { context, user, pressButton } = await renderMap();
+  const { context, user } = await renderMap();
   await act(() =>
     context.createObject('location', 'Tokyo', {
       fields: { lat: 35.68, lon: 139.77 },
@@ -81,7 +79,7 @@ test('a saved location is added as a pin', async () => {
 });
 
 test('the snackbar restores a deleted pin', async () => {
-  const { pressButton, user, page } = await renderMap();
+  const { user, page } = await renderMap();
   await page.sendMessage({ type: 'selectPin', pinId: 'nara' });
   await pressButton('Pin actions');
   await pressButton(/Delete pin/);

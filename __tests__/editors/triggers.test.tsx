@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { Trigger } from '../../src/models/automations/automation';
+import { chooseOption, pressButton, pressControl } from '../support/buttons';
 import {
   createAutomationContext,
   TRIGGER,
@@ -17,11 +18,9 @@ async function createTriggerContext() {
       [['copyToClipboard', { text: TRIGGER }]],
       trigger,
     );
-    const { user } = await renderScreen(context, 'ObjectEditor', { objectId });
+    await renderScreen(context, 'ObjectEditor', { objectId });
     await screen.findByLabelText('Title');
-    const pressControl = async (name: string | RegExp, role = 'button') =>
-      user.press(await screen.findByRole(role, { name }));
-    return { id, pressControl };
+    return { id };
   }
 
   async function readCopiedTitle() {
@@ -53,12 +52,12 @@ async function createTriggerContext() {
 
 test('a button on an object runs with that object', async () => {
   const { task, openEditor, readCopiedTitle } = await createTriggerContext();
-  const { pressControl } = await openEditor(task.id, {
+  await openEditor(task.id, {
     kind: 'objectButton',
     objectId: task.id,
   });
 
-  await pressControl('Routine');
+  await pressButton('Routine');
 
   expect(await readCopiedTitle()).toBe('Glaze');
 });
@@ -67,12 +66,12 @@ test('a button on a type runs in a full-screen editor', async () => {
   const { createObject, openEditor, readCopiedTitle } =
     await createTriggerContext();
   const board = await createObject('board', 'Plan');
-  const { pressControl } = await openEditor(board.id, {
+  await openEditor(board.id, {
     kind: 'typeButton',
     typeId: 'board',
   });
 
-  await pressControl('Routine');
+  await pressButton('Routine');
 
   expect(await readCopiedTitle()).toBe('Plan');
 });
@@ -90,21 +89,21 @@ test('a button on a type is absent in another universe', async () => {
 
 test('"Move to…" runs the automation of the column with the card', async () => {
   const { openBoard, readCopiedTitle } = await createTriggerContext();
-  const { pressControl } = await openBoard('doing');
+  await openBoard('doing');
 
-  await pressControl('Actions for Glaze');
-  await pressControl('Move to…');
-  await pressControl('Doing', 'radio');
+  await pressButton('Actions for Glaze');
+  await pressButton('Move to…');
+  await chooseOption('Doing');
 
   expect(await readCopiedTitle()).toBe('Glaze');
 });
 
 test('reordering a column runs nothing', async () => {
   const { openBoard, runAutomation } = await createTriggerContext();
-  const { pressControl } = await openBoard('next');
+  await openBoard('next');
 
-  await pressControl('Actions for Glaze');
-  await pressControl('Move down');
+  await pressButton('Actions for Glaze');
+  await pressButton('Move down');
 
   await waitFor(() =>
     expect(
@@ -116,11 +115,11 @@ test('reordering a column runs nothing', async () => {
 
 test('the column menu detaches an automation', async () => {
   const { openBoard, automationService } = await createTriggerContext();
-  const { id, pressControl } = await openBoard('doing');
+  const { id } = await openBoard('doing');
 
-  await pressControl('Actions for Doing');
-  await pressControl(/^Run an automation on drop…/);
-  await pressControl('Run Routine on drop', 'switch');
+  await pressButton('Actions for Doing');
+  await pressButton(/^Run an automation on drop…/);
+  await pressControl('switch', 'Run Routine on drop');
 
   await screen.findByRole('switch', { checked: false });
   expect(await automationService.findAutomation(id)).toMatchObject({

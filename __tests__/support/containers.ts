@@ -12,10 +12,6 @@ export async function openContainer(
   const app = await renderScreen(context, 'ObjectEditor', { objectId });
   await screen.findByLabelText('Title');
 
-  async function chooseOption(name: string) {
-    await app.user.press(await screen.findByRole('radio', { name }));
-  }
-
   function expectStored(id: string, expected: object) {
     return waitFor(async () =>
       expect(await context.objectService.findObject(id)).toMatchObject(
@@ -27,7 +23,6 @@ export async function openContainer(
   return {
     ...app,
     context,
-    chooseOption,
     expectStored,
     expectBody: (expected: object) =>
       expectStored(objectId, { body: expected }),

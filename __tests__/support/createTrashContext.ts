@@ -1,5 +1,6 @@
 import { MILLISECONDS_PER_DAY } from '../../src/models/dates';
 import { createTestContext } from './createTestContext';
+import { storeCustomType } from './universeContent';
 
 export async function createTrashContext(
   ...options: Parameters<typeof createTestContext>
@@ -18,21 +19,11 @@ export async function createTrashContext(
     return object;
   }
 
-  async function createDeletedType(name: string) {
-    const [customType] = await context.dataStore.runWrite(transaction =>
-      transaction.saveCustomTypes([
-        {
-          ...transaction.createBaseRecord(),
-          deletedAt: transaction.currentTime,
-          universeId: context.universe.id,
-          name,
-          icon: 'briefcase-outline',
-          color: 'slate',
-          fields: [],
-        },
-      ]),
-    );
-    return customType;
+  function createDeletedType(name: string) {
+    return storeCustomType(context, {
+      name,
+      deletedAt: context.clock.getTime(),
+    });
   }
 
   function deleteUniverse() {

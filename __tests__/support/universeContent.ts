@@ -1,7 +1,12 @@
+import type { CustomType } from '../../src/models/records';
 import { readUniverseSource } from '../../src/services/universes/universeSource';
 import type { TestContext } from './createTestContext';
 
-export function createClientType({ dataStore, universe }: TestContext) {
+/** Without `overrides`, the type is named "Client" and has no fields. */
+export function storeCustomType(
+  { dataStore, universe }: TestContext,
+  overrides: Partial<CustomType> = {},
+) {
   return dataStore.runWrite(async transaction => {
     const [customType] = await transaction.saveCustomTypes([
       {
@@ -11,6 +16,7 @@ export function createClientType({ dataStore, universe }: TestContext) {
         icon: 'briefcase-outline',
         color: 'slate',
         fields: [],
+        ...overrides,
       },
     ]);
     return customType;

@@ -11,7 +11,7 @@ import {
   createAutomationContext,
   PREVIOUS,
 } from '../../support/createAutomationContext';
-import { pressButton } from '../../support/buttons';
+import { chooseOption, pressButton } from '../../support/buttons';
 import { renderScreen } from '../../support/renderApp';
 
 async function renderEditor(
@@ -32,10 +32,6 @@ async function renderEditor(
   }
 
   return { ...app, id, expectStoredSteps };
-}
-
-async function chooseOption(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
 test('marks an incomplete step', async () => {

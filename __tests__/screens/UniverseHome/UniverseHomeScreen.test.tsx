@@ -6,7 +6,7 @@ import {
 } from '../../support/createTestContext';
 import { renderScreen } from '../../support/renderApp';
 import { replaceScreen } from '../../support/replaceScreen';
-import { createClientType } from '../../support/universeContent';
+import { storeCustomType } from '../../support/universeContent';
 
 let context: TestContext;
 
@@ -48,7 +48,7 @@ test.each([
 
 test('hides only unused built-in types', async () => {
   await context.createObjects('task', 2);
-  await createClientType(context);
+  await storeCustomType(context);
   const { user } = await renderHome();
 
   await user.press(screen.getByRole('switch', { name: 'Hide unused types' }));

@@ -3,6 +3,7 @@ import {
   FakeBilling,
   type BillingResult,
 } from '../../../dev/shared/FakeBilling';
+import { pressEnabledButton } from '../../support/buttons';
 import { createTestContext } from '../../support/createTestContext';
 import { renderScreen } from '../../support/renderApp';
 
@@ -10,11 +11,7 @@ async function renderUpgrade(result: BillingResult) {
   const billing = new FakeBilling({ result, order: null });
   const context = await createTestContext({ platform: { billing } });
   const app = await renderScreen(context, 'Upgrade');
-  const pressButton = async (name: string) =>
-    app.user.press(
-      await screen.findByRole('button', { name, disabled: false }),
-    );
-  return { ...app, billing, context, pressButton };
+  return { ...app, billing, context };
 }
 
 test.each([
@@ -67,16 +64,16 @@ test.each([
   ['failed', 'The payment didn’t go through'],
   ['cancelled', 'Purchase cancelled'],
 ] as const)('explains a %s purchase', async (result, expected) => {
-  const { pressButton } = await renderUpgrade(result);
+  await renderUpgrade(result);
 
-  await pressButton('Unlock Asterism');
+  await pressEnabledButton('Unlock Asterism');
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 test('reports a pending purchase that the store declines', async () => {
-  const { billing, context, pressButton } = await renderUpgrade('pending');
-  await pressButton('Unlock Asterism');
+  const { billing, context } = await renderUpgrade('pending');
+  await pressEnabledButton('Unlock Asterism');
   await screen.findByRole('button', {
     name: 'Unlock Asterism',
     disabled: true,
@@ -92,28 +89,28 @@ test('reports a pending purchase that the store declines', async () => {
 });
 
 test('loads the price again after the store was unavailable', async () => {
-  const { billing, pressButton } = await renderUpgrade('unavailable');
+  const { billing } = await renderUpgrade('unavailable');
   await screen.findByText('The store isn’t available');
   billing.setResult('paid');
 
-  await pressButton('Retry');
+  await pressEnabledButton('Retry');
 
   expect(await screen.findByText('€24.99')).toBeOnTheScreen();
 });
 
 test('explains a restore that finds no purchase', async () => {
-  const { pressButton } = await renderUpgrade('paid');
+  await renderUpgrade('paid');
 
-  await pressButton('Restore purchase');
+  await pressEnabledButton('Restore purchase');
 
   expect(await screen.findByText('No purchase found')).toBeOnTheScreen();
 });
 
 test('closes after restoring a purchase', async () => {
-  const { billing, getCurrentRoute, pressButton } = await renderUpgrade('paid');
+  const { billing, getCurrentRoute } = await renderUpgrade('paid');
   await billing.purchase();
 
-  await pressButton('Restore purchase');
+  await pressEnabledButton('Restore purchase');
 
   await screen.findByText('Asterism is unlocked. Thank you!');
   expect(getCurrentRoute()).toMatchObject({ name: 'Universes' });

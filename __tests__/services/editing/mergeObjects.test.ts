@@ -22,7 +22,7 @@ function mergeBodies(base: unknown, preferred: unknown, other: unknown) {
 }
 
 test.each([
-  ['edits in different places', 'a b c', 'A b c', 'a b C', 'A b C'],
+  ['edits at different offsets', 'a b c', 'A b c', 'a b C', 'A b C'],
   ['an edit between two others', 'a b c', 'a B c', 'A b C', 'A B C'],
   ['two insertions at one offset', 'a', 'a b', 'a\nc', 'a b\nc'],
   ['the same insertion', 'a', 'a b', 'a b', 'a b'],

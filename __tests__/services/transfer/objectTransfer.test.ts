@@ -1,33 +1,17 @@
 import { FreeLimitError } from '../../../src/models/errors';
-import {
-  createTestContext,
-  type TestContext,
-} from '../../support/createTestContext';
+import { createTestContext } from '../../support/createTestContext';
+import { storeCustomType } from '../../support/universeContent';
 
-async function createClientType(
-  context: TestContext,
-  universeId: string,
-  fieldKey: string,
-) {
-  const [type] = await context.dataStore.runWrite(transaction =>
-    transaction.saveCustomTypes([
-      {
-        ...transaction.createBaseRecord(),
-        universeId,
-        name: 'Client',
-        icon: 'briefcase-outline',
-        color: 'slate',
-        fields: [{ key: fieldKey, label: fieldKey, kind: 'text', options: [] }],
-      },
-    ]),
-  );
-  return type;
+function createTextField(key: string) {
+  return { key, label: key, kind: 'text' as const, options: [] };
 }
 
 async function createClientContext() {
   const context = await createTestContext();
   const target = await context.createUniverse('Home');
-  const type = await createClientType(context, context.universe.id, 'contact');
+  const type = await storeCustomType(context, {
+    fields: [createTextField('contact')],
+  });
   const client = await context.createObject(type.id, 'Kiln');
   const selectClientType = () =>
     context.selectRows(
@@ -142,7 +126,10 @@ describe('moveObject', () => {
   test('numbers the copied type when a different type has its name', async () => {
     const { context, target, client, selectClientType } =
       await createClientContext();
-    await createClientType(context, target.id, 'phone');
+    await storeCustomType(context, {
+      universeId: target.id,
+      fields: [createTextField('phone')],
+    });
 
     await context.objectTransferService.moveObject(client.id, target.id);
 

@@ -7,7 +7,7 @@ import {
 } from '../../support/createTestContext';
 import {
   createCancellingOptions,
-  createClientType,
+  storeCustomType,
   createSavedQuery,
   readLiveRecords,
 } from '../../support/universeContent';
@@ -35,7 +35,7 @@ async function createExternalNote() {
 test('leaves the original unchanged', async () => {
   const [source, target] = await context.createObjects('task', 2);
   await context.linkService.createLink(source.id, target.id, 'peer');
-  await createClientType(context);
+  await storeCustomType(context);
   await createSavedQuery(context, 'SELECT task');
   const original = await readLiveRecords(context, context.universe.id);
 
@@ -45,7 +45,7 @@ test('leaves the original unchanged', async () => {
 });
 
 test('gives a custom object the copy of its type', async () => {
-  const clientType = await createClientType(context);
+  const clientType = await storeCustomType(context);
   await context.createObject(clientType.id, 'Kiln');
 
   const { objects, customTypes } = await duplicateStudio();
@@ -54,7 +54,7 @@ test('gives a custom object the copy of its type', async () => {
 });
 
 test('replaces a type id in a saved query', async () => {
-  const clientType = await createClientType(context);
+  const clientType = await storeCustomType(context);
   await createSavedQuery(context, `SELECT "${clientType.id}"`);
 
   const { savedQueries, customTypes } = await duplicateStudio();

@@ -6,7 +6,7 @@ import { entitlementPreference } from '../../../src/models/preferences';
 import { createTestContext, START_TIME } from '../../support/createTestContext';
 import {
   createCancellingOptions,
-  createClientType,
+  storeCustomType,
   createSavedQuery,
   readLiveRecords,
 } from '../../support/universeContent';
@@ -16,7 +16,7 @@ describe('deleteUniverse', () => {
   test('gives the universe and its contents one deletedAt', async () => {
     const context = await createTestContext();
     await context.createObjects('note', 2);
-    await createClientType(context);
+    await storeCustomType(context);
     await createSavedQuery(context, 'SELECT note');
 
     await context.universeService.deleteUniverse(context.universe.id);
@@ -129,7 +129,7 @@ describe('restoreUniverse', () => {
     const context = await createTestContext();
     const [source, target] = await context.createObjects('note', 2);
     await context.linkService.createLink(source.id, target.id, 'peer');
-    await createClientType(context);
+    await storeCustomType(context);
     await createSavedQuery(context, 'SELECT note');
     await context.universeService.deleteUniverse(context.universe.id);
 

@@ -4,6 +4,7 @@ import type {
 } from '../../../../src/models/fields';
 import { listQueryMatches } from '../../../../src/services/query/execution';
 import { createTestContext } from '../../../support/createTestContext';
+import { storeCustomType } from '../../../support/universeContent';
 
 export function defineField(
   key: string,
@@ -44,19 +45,7 @@ export async function createQueryTestContext() {
     fields: FieldDefinition[],
     universeId = universe.id,
   ) {
-    return dataStore.runWrite(async transaction => {
-      const [customType] = await transaction.saveCustomTypes([
-        {
-          ...transaction.createBaseRecord(),
-          universeId,
-          name,
-          icon: 'shape-outline',
-          color: 'slate',
-          fields,
-        },
-      ]);
-      return customType;
-    });
+    return storeCustomType(context, { name, fields, universeId });
   }
 
   function createLink(
