@@ -13,7 +13,7 @@ export const createStyles = ({ colors, sizes, spacing }: Theme) =>
     selected: { backgroundColor: colors.primaryTint },
     body: {
       flex: 1,
-      minWidth: '36%',
+      minWidth: '40%',
       minHeight: sizes.row,
       flexDirection: 'row',
       alignItems: 'center',
