@@ -43,10 +43,12 @@ test('the journal reproduces a committed transaction', async () => {
 
 test('lets a timer run during a long transaction', async () => {
   const handleTimeout = jest.fn();
-  const inserts = new Array(100).fill('INSERT INTO items VALUES (NULL)');
+  await executeStatements(['BEGIN']);
+  const laterTime = performance.now() + 1000;
+  jest.spyOn(performance, 'now').mockReturnValueOnce(laterTime);
   setTimeout(handleTimeout);
 
-  await executeStatements(['BEGIN', ...inserts]);
+  await executeStatements(['INSERT INTO items VALUES (1)']);
 
   expect(handleTimeout).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,5 @@
 import type { Database } from 'sql.js';
+import { yieldToEventLoop } from '../../src/models/operations';
 import type {
   SqlConnection,
   SqlRow,
@@ -6,7 +7,7 @@ import type {
 } from '../../src/platform/SqlDriver';
 import type { SqlStatement } from './browserStorage';
 
-const WRITES_PER_TASK = 100;
+const TIME_SLICE_MS = 30;
 
 /**
  * Executes statements in memory, and resolves a commit only after `saveTransaction`
@@ -16,6 +17,7 @@ const WRITES_PER_TASK = 100;
 export class JournalingSqlConnection implements SqlConnection {
   /** The writes of the open transaction, or null outside a transaction. */
   private pendingWrites: SqlStatement[] | null = null;
+  private sliceStartTime = 0;
 
   constructor(
     private readonly database: Database,
@@ -43,6 +45,7 @@ export class JournalingSqlConnection implements SqlConnection {
 
     if (keyword === 'BEGIN') {
       this.pendingWrites = [];
+      this.sliceStartTime = performance.now();
     } else if (keyword === 'COMMIT' || keyword === 'ROLLBACK') {
       this.pendingWrites = null;
     } else if (!isReadOnly(keyword, sql)) {
@@ -55,8 +58,9 @@ export class JournalingSqlConnection implements SqlConnection {
     if (this.pendingWrites) {
       this.pendingWrites.push(statement);
       // A phone's driver answers in a later task, so a long transaction shows its progress and can be cancelled.
-      if (this.pendingWrites.length % WRITES_PER_TASK === 0) {
-        await new Promise(resolve => setTimeout(resolve));
+      if (performance.now() - this.sliceStartTime >= TIME_SLICE_MS) {
+        await yieldToEventLoop();
+        this.sliceStartTime = performance.now();
       }
     } else {
       await this.saveTransaction([statement]);
