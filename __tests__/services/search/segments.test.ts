@@ -1,4 +1,5 @@
 import { countSearchSegments } from '../../support/countSearchSegments';
+import { createFillableDatabase } from '../../support/createFillableDatabase';
 import { createTestContext } from '../../support/createTestContext';
 import { searchTitles } from './searchTitles';
 
@@ -60,5 +61,31 @@ test('a write between the steps of a long merge is searchable', async () => {
     'Fourth',
     'Third',
     'Second',
+  ]);
+});
+
+test('merging ends after every object was deleted', async () => {
+  const context = await createEditedContext();
+  await context.universeService.deleteUniverse(context.universe.id);
+
+  await context.searchService.mergeIndexSegments();
+
+  expect(await countSearchSegments(context, 'body_search')).toBe(0);
+});
+
+test('merging stops on a full disk and leaves the index searchable', async () => {
+  const { disk, sqlDriver } = createFillableDatabase();
+  const context = await createTestContext({ platform: { sqlDriver } });
+  await context.createObject('task', 'Glaze tests');
+  await context.createObject('task', 'Buy glaze');
+  disk.remainingWriteCount = 1;
+
+  await expect(context.searchService.mergeIndexSegments()).rejects.toThrow(
+    /full/,
+  );
+
+  expect(await searchTitles(context, { text: 'glaze' })).toEqual([
+    'Buy glaze',
+    'Glaze tests',
   ]);
 });
