@@ -33,6 +33,11 @@ export { ListRow } from './ListRow';
 export { LoadingPlaceholder } from './LoadingPlaceholder';
 export type { ModalProps } from './ModalLayer';
 export { Notice } from './Notice';
+export {
+  OperationDialogProvider,
+  useOperationDialog,
+  type SetActiveOperation,
+} from './OperationDialogProvider';
 export { OperationProgress } from './OperationProgress';
 export { OptionSheet, type SheetOption } from './OptionSheet';
 export { Pill } from './Pill';

@@ -3,6 +3,7 @@ import { getErrorMessage } from '../components';
 import { FreeLimitError } from '../models/errors';
 import {
   OperationCancelledError,
+  type ActiveOperation,
   type OperationOptions,
   type Progress,
 } from '../models/operations';
@@ -27,7 +28,9 @@ interface InlineOperation extends InlineOperationState {
 
 /** Runs a long operation whose progress and failure show inside the screen or sheet that started it. */
 export function useInlineOperation(): InlineOperation {
-  const { activeOperation, runOperation } = useOperationRunner();
+  const [activeOperation, setActiveOperation] =
+    useState<ActiveOperation | null>(null);
+  const runOperation = useOperationRunner(setActiveOperation);
   const [progressLabel, setProgressLabel] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 

@@ -1,34 +1,26 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
+import type { SetActiveOperation } from '../components';
 import type { OperationOptions, Progress } from '../models/operations';
 import { useActionRunner } from './useActionRunner';
 
-export interface ActiveOperation extends Progress {
-  title: string;
-  onCancel: () => void;
-}
+/** Handles failures as `useActionRunner` does, and runs again after an upgrade. Does nothing while another operation runs. */
+type RunOperation = (
+  title: string,
+  operation: (options: OperationOptions) => Promise<unknown>,
+) => Promise<void>;
 
-interface OperationRunner {
-  /** Stays null for an operation that completes in one step, so its progress does not flash. */
-  activeOperation: ActiveOperation | null;
-  /** Handles failures as `useActionRunner` does, and runs again after an upgrade. Does nothing while another operation runs. */
-  runOperation: (
-    title: string,
-    operation: (options: OperationOptions) => Promise<unknown>,
-  ) => Promise<void>;
-}
-
-/** Unmounting cancels the running operation. */
-export function useOperationRunner(): OperationRunner {
+/**
+ * Unmounting cancels the running operation. `setActiveOperation` receives no
+ * operation that completes in one step, so its progress does not flash.
+ */
+export function useOperationRunner(
+  setActiveOperation: SetActiveOperation,
+): RunOperation {
   const runAction = useActionRunner();
-  const [activeOperation, setActiveOperation] =
-    useState<ActiveOperation | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const runOperation: OperationRunner['runOperation'] = async (
-    title,
-    operation,
-  ) => {
+  const runOperation: RunOperation = async (title, operation) => {
     if (controllerRef.current !== null) {
       return;
     }
@@ -53,5 +45,5 @@ export function useOperationRunner(): OperationRunner {
     setActiveOperation(null);
   };
 
-  return { activeOperation, runOperation };
+  return runOperation;
 }

@@ -5,6 +5,11 @@ export interface Progress {
   totalCount: number;
 }
 
+export interface ActiveOperation extends Progress {
+  title: string;
+  onCancel: () => void;
+}
+
 /** Lets the caller observe and cancel a long operation. */
 export interface OperationOptions {
   signal?: AbortSignal;

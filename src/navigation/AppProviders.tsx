@@ -1,6 +1,10 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
-import { SnackbarProvider, ThemeProvider } from '../components';
+import {
+  OperationDialogProvider,
+  SnackbarProvider,
+  ThemeProvider,
+} from '../components';
 import { FormattersProvider } from '../hooks/useFormatters';
 import { PlatformContext, usePlatform } from '../hooks/usePlatform';
 import { usePreference } from '../hooks/usePreference';
@@ -48,7 +52,9 @@ export function AppProviders({
         <StoreProvider store={store}>
           <FormattersProvider>
             <PreferredThemeProvider>
-              <SnackbarProvider>{children}</SnackbarProvider>
+              <SnackbarProvider>
+                <OperationDialogProvider>{children}</OperationDialogProvider>
+              </SnackbarProvider>
             </PreferredThemeProvider>
           </FormattersProvider>
         </StoreProvider>

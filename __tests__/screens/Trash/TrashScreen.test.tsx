@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { reportProgress } from '../../../src/models/operations';
 import { createTrashContext } from '../../support/createTrashContext';
 import { renderScreen } from '../../support/renderApp';
 
@@ -7,6 +8,15 @@ async function renderTrashWithDraft() {
   await context.createDeletedObject('note', 'Draft');
   context.advanceDays(3);
   return { ...context, ...(await renderScreen(context, 'Trash')) };
+}
+
+/** Stands in for a long operation, whose second page ends only after Cancel. */
+async function pauseAtProgress(options) {
+  reportProgress(options, { completedCount: 500, totalCount: 2000 });
+  await new Promise(resolve =>
+    options.signal.addEventListener('abort', resolve),
+  );
+  reportProgress(options, { completedCount: 1000, totalCount: 2000 });
 }
 
 test('opens from the Settings row that shows its count', async () => {
@@ -83,4 +93,30 @@ test('opens Upgrade when a restore would pass the free limit', async () => {
   );
 
   expect(getCurrentRoute()?.name).toBe('Upgrade');
+});
+
+test('shows the progress of a restore', async () => {
+  const { user, trashService } = await renderTrashWithDraft();
+  trashService.restoreEntry = (_entry, options) => pauseAtProgress(options);
+
+  await user.press(
+    await screen.findByRole('button', { name: 'Restore Draft' }),
+  );
+
+  expect(await screen.findByText('Restoring “Draft”')).toBeOnTheScreen();
+  expect(screen.getByText('500 of 2,000')).toBeOnTheScreen();
+});
+
+test('cancels emptying Trash from its progress dialog', async () => {
+  const { user, trashService } = await renderTrashWithDraft();
+  trashService.emptyTrash = pauseAtProgress;
+  await user.press(await screen.findByRole('button', { name: 'Empty Trash' }));
+  await user.press(await screen.findByRole('button', { name: 'Delete all' }));
+  await screen.findByText('Emptying Trash');
+
+  await user.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(
+    await screen.findByText('Cancelled. Nothing was changed.'),
+  ).toBeOnTheScreen();
 });

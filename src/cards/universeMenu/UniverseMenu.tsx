@@ -1,11 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionSheet,
-  Dialog,
-  OperationProgress,
-  PromptDialog,
-} from '../../components';
+import { ActionSheet, PromptDialog } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { UniverseSummary } from '../../models/universes';
 import { ExportSheet } from '../export/ExportSheet';
@@ -29,7 +24,7 @@ export function UniverseMenu({
   const [visibleDialog, setVisibleDialog] = useState<
     'rename' | 'export' | 'delete' | null
   >(null);
-  const { activeOperation, renameUniverse, duplicateUniverse, deleteUniverse } =
+  const { renameUniverse, duplicateUniverse, deleteUniverse } =
     useUniverseActions(universe);
 
   return (
@@ -89,18 +84,6 @@ export function UniverseMenu({
         onConfirm={deleteUniverse}
         onClose={() => setVisibleDialog(null)}
       />
-      <Dialog
-        isVisible={activeOperation !== null}
-        title={activeOperation?.title ?? ''}
-        onClose={() => activeOperation?.onCancel()}
-      >
-        {activeOperation && (
-          <OperationProgress
-            label={t('universes.progressLabel')}
-            {...activeOperation}
-          />
-        )}
-      </Dialog>
     </>
   );
 }

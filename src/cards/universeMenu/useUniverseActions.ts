@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useSnackbar } from '../../components';
+import { useOperationDialog, useSnackbar } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import {
-  useOperationRunner,
-  type ActiveOperation,
-} from '../../hooks/useOperationRunner';
+import { useOperationRunner } from '../../hooks/useOperationRunner';
 import { useServices } from '../../hooks/useServices';
 import type { Universe } from '../../models/records';
 import { createCopyName } from './createCopyName';
 
 interface UniverseActions {
-  activeOperation: ActiveOperation | null;
   /** Rejects for an invalid name. The other actions report their own failures. */
   renameUniverse: (name: string) => Promise<void>;
   duplicateUniverse: () => Promise<void>;
@@ -22,7 +18,7 @@ export function useUniverseActions({ id, name }: Universe): UniverseActions {
   const { universeService } = useServices();
   const { openScreen } = useAppNavigation();
   const { showSnackbar } = useSnackbar();
-  const { activeOperation, runOperation } = useOperationRunner();
+  const runOperation = useOperationRunner(useOperationDialog());
 
   function duplicateUniverse(): Promise<void> {
     const title = t('universes.duplicate.progressTitle', { name });
@@ -48,7 +44,7 @@ export function useUniverseActions({ id, name }: Universe): UniverseActions {
   }
 
   function restoreUniverse(): Promise<void> {
-    const title = t('universes.restore.progressTitle', { name });
+    const title = t('trash.restoring', { title: name });
     return runOperation(title, async options => {
       const { droppedDependencyCount: count } =
         await universeService.restoreUniverse(id, options);
@@ -74,7 +70,6 @@ export function useUniverseActions({ id, name }: Universe): UniverseActions {
   }
 
   return {
-    activeOperation,
     renameUniverse: newName =>
       universeService.updateUniverse(id, { name: newName }),
     duplicateUniverse,

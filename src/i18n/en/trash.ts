@@ -12,6 +12,7 @@ export const trash = {
   moved: '“{{title, abbreviated}}” moved to Trash',
   restore: 'Restore',
   restoreItem: 'Restore {{title}}',
+  restoring: 'Restoring “{{title, abbreviated}}”',
   restored: '“{{title, abbreviated}}” restored',
   restoredWithUniverse:
     '“{{title, abbreviated}}” restored, with “{{universeName, abbreviated}}”',
@@ -22,6 +23,7 @@ export const trash = {
   deleteForever: {
     action: 'Delete forever',
     title: 'Delete “{{title, abbreviated}}” forever?',
+    progressTitle: 'Deleting “{{title, abbreviated}}” forever',
     object: 'Its links and history go with it. This can’t be undone.',
     universe:
       'Everything in Trash from this universe goes with it. This can’t be undone.',
@@ -30,6 +32,7 @@ export const trash = {
     action: 'Empty Trash',
     title: 'Empty Trash?',
     confirm: 'Delete all',
+    progressTitle: 'Emptying Trash',
     message_one:
       '{{count, number}} item will be deleted forever. This can’t be undone.',
     message_other:

@@ -35,7 +35,6 @@ export const universes = {
     confirmation: 'Type “{{name}}” to confirm',
     progressTitle: 'Moving “{{name}}” to Trash',
   },
-  restore: { progressTitle: 'Restoring “{{name}}”' },
   progressLabel: 'Objects',
   freePlan: {
     title: 'Free plan',

@@ -18,9 +18,14 @@ import { useTrashViewModel } from './viewmodel/useTrashViewModel';
 export function TrashScreen(): ReactElement {
   const { t } = useTranslation();
   const viewModel = useTrashViewModel();
-  const { entries, entryCount, visibleModal, selectedEntry, closeModal } =
-    viewModel;
-  const selectedTitle = selectedEntry?.title || t('objects.untitled');
+  const {
+    entries,
+    entryCount,
+    visibleModal,
+    selectedEntry,
+    selectedTitle,
+    closeModal,
+  } = viewModel;
 
   return (
     <Screen
@@ -88,7 +93,8 @@ export function TrashScreen(): ReactElement {
         title={t('trash.deleteForever.title', { title: selectedTitle })}
         message={t(`trash.deleteForever.${selectedEntry?.kind ?? 'object'}`)}
         confirmLabel={t('common.delete')}
-        onConfirm={viewModel.purgeSelectedEntry}
+        onConfirm={viewModel.confirmDeleteForever}
+        onHidden={viewModel.startConfirmedPurge}
         onClose={closeModal}
       />
       <ConfirmDialog
@@ -98,7 +104,8 @@ export function TrashScreen(): ReactElement {
         title={t('trash.emptyTrash.title')}
         message={t('trash.emptyTrash.message', { count: entryCount })}
         confirmLabel={t('trash.emptyTrash.confirm')}
-        onConfirm={viewModel.emptyTrash}
+        onConfirm={viewModel.confirmEmptyTrash}
+        onHidden={viewModel.startConfirmedPurge}
         onClose={closeModal}
       />
     </Screen>

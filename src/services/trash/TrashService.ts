@@ -1,5 +1,6 @@
 import { MILLISECONDS_PER_DAY } from '../../models/dates';
 import { RETENTION_DAYS } from '../../models/limits';
+import type { OperationOptions } from '../../models/operations';
 import type { TrashCursor, TrashEntry, TrashPage } from '../../models/trash';
 import { ConflictRepository } from '../../repositories/ConflictRepository';
 import { TrashRepository } from '../../repositories/TrashRepository';
@@ -15,10 +16,14 @@ import {
   type RestoreResult,
 } from './objectDeletion';
 import { listIdsToPurge } from './ownedObjects';
-import { purgeExpiredRecords, purgeRecords, purgeUniverse } from './purge';
+import {
+  PURGE_PAGE_SIZE,
+  purgeExpiredRecords,
+  purgeRecords,
+  purgeUniverse,
+} from './purge';
 
 const PAGE_SIZE = 50;
-const PURGE_BATCH_SIZE = 500;
 const RETENTION_MILLISECONDS = RETENTION_DAYS * MILLISECONDS_PER_DAY;
 
 type EntryKey = Pick<TrashEntry, 'kind' | 'id'>;
@@ -61,31 +66,43 @@ export class TrashService {
     );
   }
 
-  restoreEntry({ kind, id }: EntryKey): Promise<RestoreResult> {
+  restoreEntry(
+    { kind, id }: EntryKey,
+    options: OperationOptions = {},
+  ): Promise<RestoreResult> {
     return this.dataStore.runWrite(transaction =>
       kind === 'universe'
-        ? restoreUniverse(transaction, id)
-        : restoreObjects(transaction, [id]),
+        ? restoreUniverse(transaction, id, options)
+        : restoreObjects(transaction, [id], options),
     );
   }
 
-  async purgeEntry({ kind, id }: EntryKey): Promise<void> {
+  async purgeEntry(
+    { kind, id }: EntryKey,
+    options: OperationOptions = {},
+  ): Promise<void> {
     await this.dataStore.runWrite(async transaction =>
       kind === 'universe'
-        ? purgeUniverse(transaction, id)
+        ? purgeUniverse(transaction, id, options)
         : purgeRecords(
             transaction,
             kind,
             await listIdsToPurge(transaction.sql, id),
             'allDevices',
+            options,
           ),
     );
     await this.assetService.deleteUnusedAssets();
   }
 
-  async emptyTrash(): Promise<void> {
+  async emptyTrash(options: OperationOptions = {}): Promise<void> {
     await this.dataStore.runWrite(transaction =>
-      purgeExpiredRecords(transaction, Number.MAX_SAFE_INTEGER, 'allDevices'),
+      purgeExpiredRecords(
+        transaction,
+        Number.MAX_SAFE_INTEGER,
+        'allDevices',
+        options,
+      ),
     );
     await this.assetService.deleteUnusedAssets();
   }
@@ -99,7 +116,7 @@ export class TrashService {
           transaction,
           (await getPurgeTime(transaction)) - RETENTION_MILLISECONDS,
           'thisDevice',
-          PURGE_BATCH_SIZE,
+          { maxObjectCount: PURGE_PAGE_SIZE },
         ),
       );
     }

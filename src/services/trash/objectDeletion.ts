@@ -1,5 +1,6 @@
 import { indexById } from '../../models/arrays';
 import { RecordNotFoundError } from '../../models/errors';
+import type { OperationOptions } from '../../models/operations';
 import { ObjectRepository } from '../../repositories/ObjectRepository';
 import { dropCyclicDependencies } from '../links/dependencyCycles';
 import type { WriteTransaction } from '../objects/WriteTransaction';
@@ -24,10 +25,11 @@ export async function deleteObjects(
   await transaction.saveObjects(await buildDeletions(transaction, liveObjects));
 }
 
-/** Also restores each deleted universe, custom type and owner that the objects belong to. */
+/** Also restores each deleted universe, custom type and owner that the objects belong to. `options` apply to the universes. */
 export async function restoreObjects(
   transaction: WriteTransaction,
   objectIds: readonly string[],
+  options: OperationOptions = {},
 ): Promise<RestoreResult> {
   const objects = await new ObjectRepository(transaction.sql).findByIds(
     objectIds,
@@ -45,7 +47,7 @@ export async function restoreObjects(
   const universeIds = new Set(deletedObjects.map(object => object.universeId));
   let droppedDependencyCount = 0;
   for (const universeId of universeIds) {
-    const result = await restoreUniverse(transaction, universeId);
+    const result = await restoreUniverse(transaction, universeId, options);
     droppedDependencyCount += result.droppedDependencyCount;
   }
   await restoreCustomTypes(

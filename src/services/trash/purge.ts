@@ -1,3 +1,5 @@
+import { splitIntoChunks } from '../../models/arrays';
+import { reportProgress, type OperationOptions } from '../../models/operations';
 import type { RecordKind } from '../../models/records';
 import { LinkRepository } from '../../repositories/LinkRepository';
 import {
@@ -10,6 +12,12 @@ import { UniverseRepository } from '../../repositories/UniverseRepository';
 import { VersionRepository } from '../../repositories/VersionRepository';
 import type { WriteTransaction } from '../objects/WriteTransaction';
 import { finalizeTombstones, type PurgeScope } from '../sync/tombstones';
+
+export const PURGE_PAGE_SIZE = 500;
+
+interface ExpiryOptions extends OperationOptions {
+  maxObjectCount?: number;
+}
 
 async function deleteRecords(
   transaction: WriteTransaction,
@@ -60,22 +68,31 @@ async function purgeObjects(
   deletedIds.forEach(id => changes.objectIds.add(id));
 }
 
-/** Removes deleted records permanently. Ignores ids that are live or missing. */
-export function purgeRecords(
+/** Removes deleted records permanently. Ignores ids that are live or missing. Only objects report progress. */
+export async function purgeRecords(
   transaction: WriteTransaction,
   kind: RecordKind,
   ids: readonly string[],
   scope: PurgeScope,
+  options: OperationOptions = {},
 ): Promise<void> {
-  return kind === 'object'
-    ? purgeObjects(transaction, ids, scope)
-    : deleteRecords(transaction, kind, ids, scope);
+  if (kind !== 'object') {
+    await deleteRecords(transaction, kind, ids, scope);
+    return;
+  }
+  let completedCount = 0;
+  for (const pageIds of splitIntoChunks(ids, PURGE_PAGE_SIZE)) {
+    await purgeObjects(transaction, pageIds, scope);
+    completedCount += pageIds.length;
+    reportProgress(options, { completedCount, totalCount: ids.length });
+  }
 }
 
 /** Includes records that were deleted before the universe, which could not be restored without it. */
 export async function purgeUniverse(
   transaction: WriteTransaction,
   universeId: string,
+  options: OperationOptions,
 ): Promise<void> {
   const universe = await new UniverseRepository(transaction.sql).findById(
     universeId,
@@ -86,7 +103,7 @@ export async function purgeUniverse(
   const repository = new PurgeRepository(transaction.sql);
   for (const kind of PURGE_ORDER) {
     const ids = await repository.listDeletedIdsInUniverse(kind, universeId);
-    await purgeRecords(transaction, kind, ids, 'allDevices');
+    await purgeRecords(transaction, kind, ids, 'allDevices', options);
   }
   await purgeRecords(transaction, 'universe', [universeId], 'allDevices');
 }
@@ -99,13 +116,13 @@ export async function purgeExpiredRecords(
   transaction: WriteTransaction,
   cutoffTime: number,
   scope: PurgeScope,
-  maxObjectCount?: number,
+  { maxObjectCount, ...options }: ExpiryOptions = {},
 ): Promise<boolean> {
   const repository = new PurgeRepository(transaction.sql);
   for (const kind of PURGE_ORDER) {
     const limit = kind === 'object' ? maxObjectCount : undefined;
     const ids = await repository.listExpiredIds(kind, cutoffTime, limit);
-    await purgeRecords(transaction, kind, ids, scope);
+    await purgeRecords(transaction, kind, ids, scope, options);
     if (ids.length === limit) {
       return true;
     }

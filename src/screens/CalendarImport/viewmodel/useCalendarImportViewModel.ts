@@ -2,16 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QueryResult } from '../../../components';
 import { useActionRunner } from '../../../hooks/useActionRunner';
-import {
-  useOperationRunner,
-  type ActiveOperation,
-} from '../../../hooks/useOperationRunner';
+import { useOperationRunner } from '../../../hooks/useOperationRunner';
 import { usePreference } from '../../../hooks/usePreference';
 import { useServices } from '../../../hooks/useServices';
 import {
   calendarImportPreference,
   type SourceCalendar,
 } from '../../../models/calendarImport';
+import type { ActiveOperation } from '../../../models/operations';
 import type { ObjectHeader } from '../../../models/records';
 import type { DeviceCalendarInfo } from '../../../platform/DeviceCalendar';
 import { useListLiveHeadersQuery } from '../../../store/objectsApi';
@@ -38,7 +36,9 @@ export function useCalendarImportViewModel(
   const { t } = useTranslation();
   const { calendarImportService: service } = useServices();
   const runAction = useActionRunner();
-  const { activeOperation, runOperation } = useOperationRunner();
+  const [activeOperation, setActiveOperation] =
+    useState<ActiveOperation | null>(null);
+  const runOperation = useOperationRunner(setActiveOperation);
   const deviceCalendars = useDeviceCalendars();
   const [isImporting, setIsImporting] = useState(false);
   const { sourceCalendars, targetCalendarId } = usePreference(

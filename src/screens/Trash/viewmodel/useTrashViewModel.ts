@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSnackbar } from '../../../components';
+import {
+  useDeferredAction,
+  useOperationDialog,
+  useSnackbar,
+} from '../../../components';
 import type { SheetAction } from '../../../components/ActionSheet';
-import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useOperationRunner } from '../../../hooks/useOperationRunner';
 import { usePagedItems, type PagedItems } from '../../../hooks/usePagedItems';
 import { useServices } from '../../../hooks/useServices';
 import type { TrashEntry } from '../../../models/trash';
@@ -20,14 +24,17 @@ interface TrashViewModel {
   visibleModal: TrashModal | null;
   /** The entry that the menu and the Delete forever dialog act on. */
   selectedEntry: TrashEntry | null;
+  selectedTitle: string;
   restoringEntryId: string | null;
   menuActions: SheetAction[];
   openMenu: (entry: TrashEntry) => void;
   openEmptyTrashDialog: () => void;
   closeModal: () => void;
   restoreEntry: (entry: TrashEntry) => void;
-  purgeSelectedEntry: () => Promise<void>;
-  emptyTrash: () => Promise<void>;
+  confirmDeleteForever: () => void;
+  confirmEmptyTrash: () => void;
+  /** Call it after the confirmation has hidden, when iOS can present the progress dialog. */
+  startConfirmedPurge: () => void;
   goBack: () => void;
 }
 
@@ -36,12 +43,17 @@ export function useTrashViewModel(): TrashViewModel {
   const { trashService } = useServices();
   const { goBack } = useAppNavigation();
   const { showSnackbar } = useSnackbar();
-  const runAction = useActionRunner();
+  const runOperation = useOperationRunner(useOperationDialog());
+  const { deferAction, runDeferredAction } = useDeferredAction();
   const entries = usePagedItems(useListTrashEntriesInfiniteQuery());
   const { data: entryCount = 0 } = useCountTrashEntriesQuery();
   const [visibleModal, setVisibleModal] = useState<TrashModal | null>(null);
   const [selectedEntry, setSelectedEntry] = useState<TrashEntry | null>(null);
   const [restoringEntryId, setRestoringEntryId] = useState<string | null>(null);
+
+  function getTitle(entry: TrashEntry | null): string {
+    return entry?.title || t('objects.untitled');
+  }
 
   function formatRestoreMessage(
     entry: TrashEntry,
@@ -50,7 +62,7 @@ export function useTrashViewModel(): TrashViewModel {
     if (droppedDependencyCount > 0) {
       return t('trash.droppedDependencies', { count: droppedDependencyCount });
     }
-    const title = entry.title || t('objects.untitled');
+    const title = getTitle(entry);
     return entry.kind === 'object' && entry.isUniverseDeleted
       ? t('trash.restoredWithUniverse', {
           title,
@@ -59,15 +71,19 @@ export function useTrashViewModel(): TrashViewModel {
       : t('trash.restored', { title });
   }
 
-  async function restoreEntry(entry: TrashEntry): Promise<void> {
-    setRestoringEntryId(entry.id);
-    await runAction(async () => {
-      const { droppedDependencyCount } = await trashService.restoreEntry(entry);
-      showSnackbar({
-        message: formatRestoreMessage(entry, droppedDependencyCount),
-      });
+  function restoreEntry(entry: TrashEntry): Promise<void> {
+    const title = t('trash.restoring', { title: getTitle(entry) });
+    return runOperation(title, async options => {
+      setRestoringEntryId(entry.id);
+      try {
+        const result = await trashService.restoreEntry(entry, options);
+        showSnackbar({
+          message: formatRestoreMessage(entry, result.droppedDependencyCount),
+        });
+      } finally {
+        setRestoringEntryId(null);
+      }
     });
-    setRestoringEntryId(null);
   }
 
   function listMenuActions(entry: TrashEntry): SheetAction[] {
@@ -93,8 +109,19 @@ export function useTrashViewModel(): TrashViewModel {
 
   async function purgeSelectedEntry(): Promise<void> {
     if (selectedEntry) {
-      await trashService.purgeEntry(selectedEntry);
+      await runOperation(
+        t('trash.deleteForever.progressTitle', {
+          title: getTitle(selectedEntry),
+        }),
+        options => trashService.purgeEntry(selectedEntry, options),
+      );
     }
+  }
+
+  function emptyTrash(): Promise<void> {
+    return runOperation(t('trash.emptyTrash.progressTitle'), options =>
+      trashService.emptyTrash(options),
+    );
   }
 
   return {
@@ -102,14 +129,16 @@ export function useTrashViewModel(): TrashViewModel {
     entryCount,
     visibleModal,
     selectedEntry,
+    selectedTitle: getTitle(selectedEntry),
     restoringEntryId,
     menuActions: selectedEntry ? listMenuActions(selectedEntry) : [],
     openMenu,
     openEmptyTrashDialog: () => setVisibleModal('emptyTrash'),
     closeModal: () => setVisibleModal(null),
     restoreEntry,
-    purgeSelectedEntry,
-    emptyTrash: () => trashService.emptyTrash(),
+    confirmDeleteForever: () => deferAction(purgeSelectedEntry),
+    confirmEmptyTrash: () => deferAction(emptyTrash),
+    startConfirmedPurge: runDeferredAction,
     goBack,
   };
 }
