@@ -105,7 +105,7 @@ test('deleting a field that has values asks first', async ({ page }) => {
   await driver.getButton('Actions for Stage').tap();
   await driver.getButton('Delete field').tap();
 
-  await expect(page.getByText('erased from 2 objects')).toBeVisible();
+  await expect(page.getByText('removed from 2 objects')).toBeVisible();
 });
 
 test('Undo restores a deleted type with its objects', async () => {
