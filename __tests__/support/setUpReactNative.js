@@ -1,3 +1,8 @@
+// Animations end at once. Their frames would otherwise update state outside `act`.
+Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', {
+  value: true,
+});
+
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 );
