@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
+import { tapButtons } from './support/buttons';
 import {
   dragItem,
   dropItem,
   liftItem,
   openSample,
   reopenSample,
-  tapButtons,
 } from './support/containers';
 import { expect, test } from './support/fixtures';
 

@@ -1,9 +1,5 @@
-import {
-  openCalendarImport,
-  openSearchResult,
-  tapButton,
-  test,
-} from './support/calendar';
+import { tapButton } from './support/buttons';
+import { openCalendarImport, openSearchResult, test } from './support/calendar';
 import { expect } from './support/fixtures';
 import { pickDate } from './support/itemForm';
 import { seedObject } from './support/objectEditor';
@@ -15,7 +11,7 @@ test('a new event of two days shows on both days of its calendar', async ({
   await seedObject(app, { typeId: 'calendar', title: 'Bookings' });
   await openSearchResult(app, 'Bookings');
   await tapButton(page, /Tuesday,? 12 January/);
-  await tapButton(page, 'New event');
+  await tapButton(page, /New event/);
 
   await page.getByRole('switch', { name: 'All day' }).tap();
   await page.getByRole('textbox', { name: 'Title' }).fill('Print fair');
@@ -25,7 +21,7 @@ test('a new event of two days shows on both days of its calendar', async ({
   await expect(
     page.getByRole('button', { name: '12 January, 1 event' }),
   ).toBeVisible();
-  await tapButton(page, '13 January, 1 event');
+  await tapButton(page, /13 January, 1 event/);
   await expect(
     page.getByRole('button', { name: 'All day Print fair' }),
   ).toBeVisible();
@@ -57,7 +53,7 @@ test('tapping a reminder opens its task', async ({ app, page }) => {
     fields: { due: '2027-01-08T14:00:00.000Z' },
   });
   await openSearchResult(app, 'Send concepts');
-  await tapButton(page, 'Reminder');
+  await tapButton(page, /Reminder/);
   await page.getByRole('radio', { name: '1 hour before' }).tap();
   await tapButton(page, /^Back$/);
   await expect
@@ -66,7 +62,7 @@ test('tapping a reminder opens its task', async ({ app, page }) => {
     )
     .not.toBeNull();
 
-  await tapButton(page, 'Due 8 Jan, 14:00');
+  await tapButton(page, /Due 8 Jan, 14:00/);
 
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue(
     'Send concepts',
@@ -78,10 +74,10 @@ test('the import can create its target calendar and a universe for it', async ({
   page,
 }) => {
   await openCalendarImport(app);
-  await tapButton(page, 'Allow calendar access');
+  await tapButton(page, /Allow calendar access/);
 
-  await tapButton(page, 'Choose a calendar');
-  await tapButton(page, 'New calendar');
+  await tapButton(page, /Choose a calendar/);
+  await tapButton(page, /New calendar/);
   await page.getByRole('radio', { name: 'New universe' }).tap();
 
   await expect(

@@ -1,5 +1,5 @@
 import { PLAN_BODY } from '../__tests__/support/diagrams';
-import { tapButtons } from './support/containers';
+import { tapButtons } from './support/buttons';
 import { DiagramDriver } from './support/DiagramDriver';
 import { expect, test } from './support/fixtures';
 import { submitSheet } from './support/itemForm';

@@ -1,6 +1,7 @@
 import { createTestStroke } from '../__tests__/support/createTestStroke';
 import type { AppDriver } from './support/AppDriver';
-import { reopenSample, tapButtons } from './support/containers';
+import { tapButtons } from './support/buttons';
+import { reopenSample } from './support/containers';
 import { expect, test } from './support/fixtures';
 import { openRecentObject, seedObject } from './support/objectEditor';
 import { decodePng, exportPng } from './support/png';

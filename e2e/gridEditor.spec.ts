@@ -1,9 +1,9 @@
+import { tapButtons } from './support/buttons';
 import {
   dragItem,
   openSample,
   pickImage,
   reopenSample,
-  tapButtons,
 } from './support/containers';
 import { expect, test } from './support/fixtures';
 

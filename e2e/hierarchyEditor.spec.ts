@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { dragItem, reopenSample, tapButtons } from './support/containers';
+import { tapButtons } from './support/buttons';
+import { dragItem, reopenSample } from './support/containers';
 import { expect, test } from './support/fixtures';
 import { submitSheet } from './support/itemForm';
 import { openRecentObject } from './support/objectEditor';

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { AppDriver } from './support/AppDriver';
-import { pickImage, reopenSample, tapButtons } from './support/containers';
+import { tapButtons } from './support/buttons';
+import { pickImage, reopenSample } from './support/containers';
 import { openRecentObject, seedObject } from './support/objectEditor';
 import { expect, test } from './support/serverFixtures';
 import { getCell, seedTable } from './support/table';

@@ -1,5 +1,6 @@
 import type { AppDriver } from './support/AppDriver';
-import { pickImage, reopenSample, tapButtons } from './support/containers';
+import { tapButtons } from './support/buttons';
+import { pickImage, reopenSample } from './support/containers';
 import { expect, test } from './support/fixtures';
 import {
   chooseEditorAction,

@@ -1,4 +1,4 @@
-import { tapButtons } from './support/containers';
+import { tapButtons } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { openRecentObject } from './support/objectEditor';
 import { seedUniverse } from './support/seedUniverse';

@@ -1,4 +1,5 @@
-import { openSample, reopenSample, tapButtons } from './support/containers';
+import { tapButtons } from './support/buttons';
+import { openSample, reopenSample } from './support/containers';
 import { expect, test } from './support/fixtures';
 import {
   getMapFrame,

@@ -1,7 +1,8 @@
 import { parseStaff } from '../dev/sampleData/parseStaff';
 import type { ScoreBody } from '../src/models/score/notes';
 import type { AppDriver } from './support/AppDriver';
-import { reopenSample, tapButtons } from './support/containers';
+import { tapButtons } from './support/buttons';
+import { reopenSample } from './support/containers';
 import { expect, test } from './support/fixtures';
 import { openRecentObject, seedObject } from './support/objectEditor';
 import { ScoreDriver } from './support/ScoreDriver';

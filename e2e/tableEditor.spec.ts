@@ -1,7 +1,8 @@
 import type { AppDriver } from './support/AppDriver';
+import { tapButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { openRecentObject } from './support/objectEditor';
-import { getCell, seedTable, tapButton } from './support/table';
+import { getCell, seedTable } from './support/table';
 
 test.beforeEach(async ({ app }) => {
   await seedTable(app, [

@@ -1,6 +1,7 @@
+import { tapButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { openRecentObject } from './support/objectEditor';
-import { getCell, seedTable, tapButton } from './support/table';
+import { getCell, seedTable } from './support/table';
 
 test.beforeEach(async ({ app, page }) => {
   await app.setEntitlement('full');

@@ -1,6 +1,7 @@
 import { AppDriver } from './support/AppDriver';
 import { AutomationDriver } from './support/AutomationDriver';
-import { dragItem, openSample, tapButtons } from './support/containers';
+import { tapButtons } from './support/buttons';
+import { dragItem, openSample } from './support/containers';
 import { openRecentObject } from './support/objectEditor';
 import { seedUniverse } from './support/seedUniverse';
 import { expect, test } from './support/serverFixtures';

@@ -1,4 +1,5 @@
-import { openCalendarImport, tapButton, test } from '../support/calendar';
+import { tapButton } from '../support/buttons';
+import { openCalendarImport, test } from '../support/calendar';
 import { expect } from '../support/fixtures';
 import { seedObject } from '../support/objectEditor';
 
@@ -22,12 +23,12 @@ test('importing one device event twice gives exactly one event object', async ({
   });
   await openCalendarImport(app);
   await page.getByRole('switch', { name: 'Work' }).tap();
-  await tapButton(page, 'Choose a calendar');
-  await tapButton(page, 'Studio calendar');
+  await tapButton(page, /Choose a calendar/);
+  await tapButton(page, /Studio calendar/);
 
-  await tapButton(page, 'Import now');
+  await tapButton(page, /Import now/);
   await expect(page.getByText('Last changes')).toBeVisible();
-  await tapButton(page, 'Import now');
+  await tapButton(page, /Import now/);
   await expect(page.getByText('Already up to date')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Import now' })).toBeEnabled();
 

@@ -1,4 +1,4 @@
-import { tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { expectPlayback, openEmptyBoardList } from '../support/tutorials';
 

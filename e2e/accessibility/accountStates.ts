@@ -1,5 +1,5 @@
 import type { MemoryServer } from '../../dev/memoryServer/MemoryServer';
-import { tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
 import { EMAIL, type DeviceDriver } from '../support/DeviceDriver';
 import { seedObject } from '../support/objectEditor';
 import { seedUniverse } from '../support/seedUniverse';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
+import { tapButtons } from '../support/buttons';
 import { openSearchResult } from '../support/calendar';
-import { tapButtons } from '../support/containers';
 import { getPin, waitForMap } from '../support/map';
 import { ScoreDriver } from '../support/ScoreDriver';
 import { getCell } from '../support/table';

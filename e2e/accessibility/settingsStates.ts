@@ -1,5 +1,5 @@
 import { chooseBackup, shareExport } from '../support/backups';
-import { tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
 import { expectPlayback } from '../support/tutorials';
 import { closeModal, type StateOpeners } from './scanStates';
 

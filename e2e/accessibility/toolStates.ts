@@ -1,5 +1,5 @@
 import { AutomationDriver } from '../support/AutomationDriver';
-import { tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
 import { runQuery } from '../support/runQuery';
 import { chooseTrigger } from '../support/triggers';
 import { closeModal, type StateOpeners } from './scanStates';

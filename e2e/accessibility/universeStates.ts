@@ -1,4 +1,4 @@
-import { tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
 import { getNode } from '../support/graph';
 import { closeModal, type StateOpeners } from './scanStates';
 

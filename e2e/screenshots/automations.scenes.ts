@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { buildSteps } from '../../dev/buildSteps';
 import { createObjectsParameter } from '../../src/models/automations/parameters';
 import { AutomationDriver } from '../support/AutomationDriver';
-import { tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
 import { seedUniverse } from '../support/seedUniverse';
 import { defineScene } from './defineScene';
 

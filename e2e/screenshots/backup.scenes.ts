@@ -1,5 +1,5 @@
 import { chooseBackup, shareExport } from '../support/backups';
-import { tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
 import { openQueryMode, runQuery } from '../support/runQuery';
 import { seedUniverse } from '../support/seedUniverse';
 import { defineScene } from './defineScene';

@@ -1,8 +1,8 @@
+import { tapButton } from '../support/buttons';
 import {
   openCalendarImport,
   openSearchResult,
   START_TIME,
-  tapButton,
 } from '../support/calendar';
 import { pickDate } from '../support/itemForm';
 import { seedObject } from '../support/objectEditor';
@@ -19,9 +19,9 @@ defineScene('month and event', async ({ app, page, captureScreen }) => {
   await openSearchResult(app, 'Studio calendar');
   await page.getByText('3 events').waitFor();
   await captureScreen('month');
-  await tapButton(page, 'Kiln logo review');
+  await tapButton(page, /Kiln logo review/);
   await captureScreen('event');
-  await tapButton(page, 'Reminder');
+  await tapButton(page, /Reminder/);
   await captureScreen('reminder-choices');
   await page.getByRole('radio', { name: '1 hour before' }).tap();
   await pickDate(page, 'Ends at', 'time', '08:00');
@@ -68,9 +68,9 @@ defineScene('import', async ({ app, page, captureScreen }) => {
   );
   await openCalendarImport(app);
   await captureScreen('import-intro');
-  await tapButton(page, 'Allow calendar access');
+  await tapButton(page, /Allow calendar access/);
   await page.getByRole('switch', { name: 'Work' }).tap();
-  await tapButton(page, 'Import now');
+  await tapButton(page, /Import now/);
   await page.getByText('Last changes').waitFor();
   await captureScreen('import-report');
   await page.getByRole('switch', { name: 'Personal' }).tap();

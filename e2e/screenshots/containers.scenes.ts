@@ -1,9 +1,5 @@
-import {
-  liftItem,
-  openSample,
-  pickImage,
-  tapButtons,
-} from '../support/containers';
+import { tapButtons } from '../support/buttons';
+import { liftItem, openSample, pickImage } from '../support/containers';
 import { submitSheet } from '../support/itemForm';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';

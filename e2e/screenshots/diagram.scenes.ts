@@ -1,4 +1,4 @@
-import { tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
 import { DiagramDriver } from '../support/DiagramDriver';
 import { submitSheet } from '../support/itemForm';
 import { openRecentObject, seedObject } from '../support/objectEditor';

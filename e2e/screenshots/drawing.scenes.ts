@@ -1,4 +1,4 @@
-import { tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';
 

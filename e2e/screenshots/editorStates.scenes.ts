@@ -1,6 +1,6 @@
 import type { AppDriver } from '../support/AppDriver';
+import { tapButtons } from '../support/buttons';
 import { START_TIME } from '../support/calendar';
-import { tapButtons } from '../support/containers';
 import { waitForMap } from '../support/map';
 import { defineScene } from './defineScene';
 

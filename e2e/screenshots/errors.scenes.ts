@@ -1,6 +1,6 @@
 import type { Route } from '@playwright/test';
 import type { AppDriver } from '../support/AppDriver';
-import { tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
 import { runQuery } from '../support/runQuery';
 import { defineScene } from './defineScene';
 

@@ -1,4 +1,4 @@
-import { tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
 import { getNode, openSampleGraph } from '../support/graph';
 import { openLinkedObject } from '../support/links';
 import { defineScene } from './defineScene';

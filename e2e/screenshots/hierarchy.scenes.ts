@@ -1,4 +1,5 @@
-import { dropItem, liftItem, tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
+import { dropItem, liftItem } from '../support/containers';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';
 

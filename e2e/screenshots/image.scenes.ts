@@ -1,4 +1,5 @@
-import { pickImage, tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
+import { pickImage } from '../support/containers';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';
 

@@ -1,4 +1,5 @@
-import { openSample, tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
+import { openSample } from '../support/containers';
 import { defineScene } from './defineScene';
 
 defineScene('layout', async ({ app, page, touch, captureScreen }) => {

@@ -1,5 +1,5 @@
 import type { AppDriver } from '../support/AppDriver';
-import { tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
 import { defineScene } from './defineScene';
 
 /** Makes each later database read wait indefinitely. */

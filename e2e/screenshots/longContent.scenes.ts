@@ -1,7 +1,7 @@
 import { buildSteps } from '../../dev/buildSteps';
 import type { AppDriver } from '../support/AppDriver';
 import { AutomationDriver } from '../support/AutomationDriver';
-import { tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
 import { chooseEditorAction } from '../support/objectEditor';
 import { defineScene } from './defineScene';
 

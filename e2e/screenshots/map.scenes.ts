@@ -1,4 +1,5 @@
-import { openSample, tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
+import { openSample } from '../support/containers';
 import { getPin, openMap, waitForMap } from '../support/map';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';

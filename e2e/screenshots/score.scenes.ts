@@ -1,5 +1,6 @@
 import { parseStaff } from '../../dev/sampleData/parseStaff';
-import { openSample, tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
+import { openSample } from '../support/containers';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { ScoreDriver } from '../support/ScoreDriver';
 import { defineScene } from './defineScene';

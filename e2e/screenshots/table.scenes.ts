@@ -1,11 +1,7 @@
+import { tapButton } from '../support/buttons';
 import { submitSheet } from '../support/itemForm';
 import { openRecentObject, seedObject } from '../support/objectEditor';
-import {
-  getCell,
-  INVOICE_COLUMNS,
-  seedTable,
-  tapButton,
-} from '../support/table';
+import { getCell, INVOICE_COLUMNS, seedTable } from '../support/table';
 import { defineScene } from './defineScene';
 
 const JOBS = ['Lowtide', 'Fernway', 'Marlow', 'Kiln'].flatMap(client =>

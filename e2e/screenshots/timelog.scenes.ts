@@ -1,4 +1,5 @@
-import { openSample, tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
+import { openSample } from '../support/containers';
 import { pickDate, submitSheet } from '../support/itemForm';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';

@@ -1,5 +1,6 @@
 import { AutomationDriver } from '../support/AutomationDriver';
-import { liftItem, openSample, tapButtons } from '../support/containers';
+import { tapButtons } from '../support/buttons';
+import { liftItem, openSample } from '../support/containers';
 import { chooseTrigger } from '../support/triggers';
 import { defineScene } from './defineScene';
 

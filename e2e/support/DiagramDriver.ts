@@ -6,7 +6,7 @@ import {
 import { addPoints, getBounds, type Point } from '../../src/models/geometry';
 import type { DiagramBody } from '../../src/models/objectTypes/diagram';
 import type { AppDriver } from './AppDriver';
-import { tapButtons } from './containers';
+import { tapButtons } from './buttons';
 import { seedObject } from './objectEditor';
 
 const FIT_PADDING = 24;

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { AppDriver } from './AppDriver';
+import { tapButton } from './buttons';
 import { test as baseTest } from './fixtures';
 
 /** Friday 8 January 2027. The clock keeps running from there. */
@@ -12,13 +13,9 @@ export const test = baseTest.extend({
   },
 });
 
-export function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).tap();
-}
-
 export async function openCalendarImport(app: AppDriver) {
   await app.openTab('Settings');
-  await tapButton(app.page, 'Calendar import');
+  await tapButton(app.page, /Calendar import/);
 }
 
 export async function openSearchResult(app: AppDriver, title: string) {

@@ -1,14 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
+import { tapButtons } from './buttons';
 import type { TouchDriver, TouchTarget } from './TouchDriver';
-
-/** A string matches the start of the accessible name. */
-export async function tapButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) {
-    const pattern = typeof name === 'string' ? new RegExp(`^${name}`) : name;
-    await page.getByRole('button', { name: pattern }).first().tap();
-  }
-}
 
 /** Opens a pinned sample object, starting from the Universes screen. */
 export async function openSample(

@@ -1,5 +1,6 @@
 import type { AppDriver } from './AppDriver';
-import { openSample, tapButtons } from './containers';
+import { tapButtons } from './buttons';
+import { openSample } from './containers';
 
 export async function openSampleGraph(app: AppDriver) {
   const { objectIds } = await app.loadSampleData();

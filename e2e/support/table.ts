@@ -47,7 +47,3 @@ export async function seedTable(
 export function getCell(page: Page, label: string, position: number) {
   return page.locator(`[aria-label^="${label}, row ${position}:"]`);
 }
-
-export async function tapButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).tap();
-}

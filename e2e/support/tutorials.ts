@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
-import { tapButtons } from './containers';
+import { tapButtons } from './buttons';
 import { seedUniverse } from './seedUniverse';
 
 export async function openEmptyBoardList(app: AppDriver) {
