@@ -40,7 +40,7 @@ test('sends the theme and the font scale to a page that is ready', async () => {
 
   expect(page.listEnvelopes().at(-1).theme).toMatchObject({
     colorScheme: 'light',
-    fontScale: 2,
+    fontScale: 1,
     variables: { '--color-surface': '#ffffff', '--spacing-gutter': '16px' },
   });
 });

@@ -1,7 +1,9 @@
+const { Dimensions, Platform } = require('react-native');
+
 // Animations end at once. Their frames would otherwise update state outside `act`.
-Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', {
-  value: true,
-});
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
+// The preset's font scale is 2, which selects the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
