@@ -87,6 +87,26 @@ test.each([
   });
 });
 
+test('does not count a hidden repository towards the limits', async () => {
+  const { importService, externalStorage } = await createVault({});
+  const entriesByPath = {
+    '': [
+      { name: 'Kiln.md', isDirectory: false, size: 0 },
+      { name: '.git', isDirectory: true, size: 0 },
+    ],
+    '.git': [{ name: 'objects', isDirectory: true, size: 0 }],
+    '.git/objects': [{ name: 'pack', isDirectory: false, size: 2 ** 31 }],
+  };
+  externalStorage.openDirectory = () => ({
+    listEntries: async (path = '') => entriesByPath[path],
+    readFile: async () => new Uint8Array(),
+  });
+
+  const plan = await importService.planDirectoryImport(VAULT);
+
+  expect(plan.objects).toMatchObject([{ path: 'Kiln.md' }]);
+});
+
 test('can be cancelled while the directory is listed', async () => {
   const { importService } = await createVault({ 'Scans/A.pdf': '' });
   const controller = new AbortController();

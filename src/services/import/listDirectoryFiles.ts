@@ -2,6 +2,7 @@ import { UserFacingError } from '../../models/errors';
 import type { ExternalDirectory } from '../../platform/ExternalStorage';
 import type { ImportFile } from './ImportPlan';
 import { expandNotionParts } from './notion/expandNotionParts';
+import { getFileName } from './paths';
 import type { ProgressTracker } from './ProgressTracker';
 import { MAX_ENTRY_COUNT } from './zip/centralDirectory';
 import { MAX_EXPANDED_BYTES } from './zip/listZipFiles';
@@ -52,7 +53,11 @@ export async function listDirectoryFiles(
   let totalSize = 0;
 
   async function visitDirectory(directoryPath?: string): Promise<void> {
-    const entries = await directory.listEntries(directoryPath);
+    // The preview only names a hidden directory, and `.git` alone can pass the limits.
+    const isHidden = getFileName(directoryPath ?? '').startsWith('.');
+    const entries = (await directory.listEntries(directoryPath)).filter(
+      entry => !(isHidden && entry.isDirectory),
+    );
     directoryCount += entries.filter(entry => entry.isDirectory).length;
     tracker.setTotalCount(directoryCount + 1);
     await tracker.completeStep();
