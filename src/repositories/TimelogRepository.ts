@@ -1,24 +1,20 @@
-import type { Timelog } from '../models/objectTypes/timelog';
 import type { ObjectHeader } from '../models/records';
 import {
   OBJECT_HEADER_COLUMNS,
   parseObjectHeaderRow,
-  parseObjectRow,
-  SELECT_OBJECTS,
   type ObjectHeaderRow,
-  type ObjectRow,
 } from './objectRows';
 import { Repository } from './Repository';
 
 export class TimelogRepository extends Repository {
-  async listTimelogs(universeId: string): Promise<Timelog[]> {
-    const rows = await this.sql.selectRows<ObjectRow>(
-      `${SELECT_OBJECTS}
+  async listHeaders(universeId: string): Promise<ObjectHeader[]> {
+    const rows = await this.sql.selectRows<ObjectHeaderRow>(
+      `SELECT ${OBJECT_HEADER_COLUMNS} FROM objects
        WHERE universe_id = ? AND deleted_at IS NULL AND type_id = 'timelog'
        ORDER BY title_sort_key`,
       [universeId],
     );
-    return rows.map(parseObjectRow) as Timelog[];
+    return rows.map(parseObjectHeaderRow);
   }
 
   async listRunningHeaders(universeId: string): Promise<ObjectHeader[]> {

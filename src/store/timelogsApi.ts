@@ -2,12 +2,19 @@ import { api } from './api';
 import { defineQuery } from './defineQuery';
 import { tags } from './tags';
 
+interface TimelogsRequest {
+  universeId: string;
+  startTime?: number;
+}
+
 export const { useListRunningTimelogsQuery, useListTimelogsQuery } =
   api.injectEndpoints({
     endpoints: build => ({
       listTimelogs: defineQuery(build, {
-        read: ({ timelogService }, universeId: string) =>
-          timelogService.listTimelogs(universeId),
+        read: (
+          { timelogService },
+          { universeId, startTime }: TimelogsRequest,
+        ) => timelogService.listTimelogs(universeId, startTime),
         getTags: () => [tags.objectsOfType('timelog')],
         canPause: true,
       }),

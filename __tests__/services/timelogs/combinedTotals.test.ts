@@ -4,7 +4,11 @@ import {
   computeCombinedTotals,
   listTimelogTotals,
 } from '../../../src/services/timelogs/periodTotals';
-import { START_TIME, type TestContext } from '../../support/createTestContext';
+import {
+  createTestContext,
+  START_TIME,
+  type TestContext,
+} from '../../support/createTestContext';
 import { createTimelogContext } from './createTimelogContext';
 
 const MARCH = createMonthPeriod('2027-03-05');
@@ -59,4 +63,46 @@ test('lists the timelogs with time in the period, longest first', async () => {
     { title: 'Menu', durationMs: 3 * MILLISECONDS_PER_HOUR },
     { title: 'Logo', durationMs: MILLISECONDS_PER_HOUR },
   ]);
+});
+
+test('omits the sessions that end before the start time', async () => {
+  const { timelogService, objectService, universe } = await createTestContext();
+  await objectService.createObject({
+    universeId: universe.id,
+    typeId: 'timelog',
+    body: {
+      sessions: [
+        { id: 'before', start: 1000, end: 2000 },
+        { id: 'across', start: 3000, end: 5000 },
+      ],
+    },
+  });
+
+  const [timelog] = await timelogService.listTimelogs(universe.id, 4000);
+
+  expect(timelog.body.sessions).toMatchObject([{ id: 'across' }]);
+});
+
+test('reads only the running timelogs among those updated before the start time', async () => {
+  const { timelogService, universe, createTimelog } =
+    await createTimelogContext();
+  await createTimelog('Running', -0.5);
+
+  const timelogs = await timelogService.listTimelogs(
+    universe.id,
+    START_TIME + MILLISECONDS_PER_HOUR,
+  );
+
+  expect(timelogs).toMatchObject([{ title: 'Running' }]);
+});
+
+test('keeps the title order across several reads', async () => {
+  const { timelogService, universe, createObject } = await createTestContext();
+  for (const title of 'LKJIHGFEDCBA') {
+    await createObject('timelog', title);
+  }
+
+  const timelogs = await timelogService.listTimelogs(universe.id);
+
+  expect(timelogs.map(({ title }) => title).join('')).toBe('ABCDEFGHIJKL');
 });

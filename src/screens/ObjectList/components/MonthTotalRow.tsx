@@ -12,7 +12,10 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import { formatDuration } from '../../../i18n/formatDuration';
 import { getLocalDay } from '../../../models/dates';
-import { createMonthPeriod } from '../../../services/timelogs/periods';
+import {
+  createMonthPeriod,
+  getPeriodInterval,
+} from '../../../services/timelogs/periods';
 import { computeCombinedTotals } from '../../../services/timelogs/periodTotals';
 import { useListTimelogsQuery } from '../../../store/timelogsApi';
 import { createStyles } from '../styles/MonthTotalRow.styles';
@@ -27,10 +30,12 @@ export function MonthTotalRow({
   const styles = useStyles(createStyles);
   const { openScreen } = useAppNavigation();
   const now = useNow();
-  const { data: timelogs } = useListTimelogsQuery(universeId);
-  const totals =
-    timelogs &&
-    computeCombinedTotals(timelogs, createMonthPeriod(getLocalDay(now)), now);
+  const period = createMonthPeriod(getLocalDay(now));
+  const { data: timelogs } = useListTimelogsQuery({
+    universeId,
+    startTime: getPeriodInterval(period).start,
+  });
+  const totals = timelogs && computeCombinedTotals(timelogs, period, now);
 
   return (
     <View style={styles.container}>

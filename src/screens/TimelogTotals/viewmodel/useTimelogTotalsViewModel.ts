@@ -30,7 +30,7 @@ export function useTimelogTotalsViewModel(
   universeId: string,
 ): TimelogTotalsViewModel {
   const { openScreen, goBack } = useAppNavigation();
-  const query = useListTimelogsQuery(universeId);
+  const query = useListTimelogsQuery({ universeId });
   const now = useNow();
   const selection = usePeriodSelection(getLocalDay(now), 'month');
   const { period } = selection;
