@@ -1,7 +1,7 @@
 import type { MemoryServer } from '../../dev/memoryServer/MemoryServer';
 import { tapButtons } from '../support/buttons';
 import { EMAIL, type DeviceDriver } from '../support/DeviceDriver';
-import { seedObject } from '../support/objectEditor';
+import { openRecentObject, seedObject } from '../support/objectEditor';
 import { seedUniverse } from '../support/seedUniverse';
 import { closeModal, type AppContext, type StateOpeners } from './scanStates';
 
@@ -50,9 +50,13 @@ export const ACCOUNT_STATES: StateOpeners<AccountContext> = {
     await device.signIn();
     return page.getByRole('button', { name: 'Sync status' });
   },
-  Conflicts: async context => {
-    const { app, page } = context;
+  'ObjectEditor: conflict notice': async context => {
     await createConflict(context);
+    await openRecentObject(context.app, 'Stoneware clay');
+    return context.page.getByRole('button', { name: 'Compare versions' });
+  },
+  Conflicts: async ({ app, page }) => {
+    await tapButtons(page, /^Back$/);
     await app.openTab('Settings');
     await tapButtons(page, 'Conflicts');
     return page.getByRole('button', { name: 'Mark all as seen' });

@@ -1,6 +1,6 @@
 import { AutomationDriver } from '../support/AutomationDriver';
 import { tapButtons } from '../support/buttons';
-import { runQuery } from '../support/runQuery';
+import { openQueryMode, runQuery } from '../support/runQuery';
 import { chooseTrigger } from '../support/triggers';
 import { closeModal, type StateOpeners } from './scanStates';
 
@@ -13,6 +13,10 @@ export const SEARCH_STATES: StateOpeners = {
   'Search: text results': async ({ page }) => {
     await page.getByRole('searchbox').fill('glaze');
     return page.getByRole('button', { name: 'Glaze tests' });
+  },
+  'Search: example queries': async ({ app, page }) => {
+    await openQueryMode(app);
+    return page.getByRole('heading', { name: 'Try a query' });
   },
   'Search: query error': async ({ app, page }) => {
     await runQuery(app, 'SELEC task');

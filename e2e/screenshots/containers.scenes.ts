@@ -1,5 +1,10 @@
 import { tapButtons } from '../support/buttons';
-import { liftItem, openSample, pickImage } from '../support/containers';
+import {
+  createImageFile,
+  liftItem,
+  openSample,
+  pickImage,
+} from '../support/containers';
 import { submitSheet } from '../support/itemForm';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';
@@ -105,6 +110,17 @@ defineScene('grid sheets', async ({ app, page, captureScreen }) => {
   await submitSheet(page, 'Close');
   await tapButtons(page, 'Header');
   await captureScreen('grid-header');
+});
+
+defineScene('grid of photos', async ({ app, page, captureScreen }) => {
+  await seedObject(app, { typeId: 'grid', title: 'Photos' });
+  await openRecentObject(app, 'Photos');
+  const file = await createImageFile(page);
+  const fileChooser = page.waitForEvent('filechooser');
+  await tapButtons(page, 'Image$');
+  await (await fileChooser).setFiles([file, file, file, file, file]);
+  await page.getByRole('button', { name: 'Image, row 1, column 1' }).waitFor();
+  await captureScreen('grid-photos');
 });
 
 for (const typeId of ['board', 'list', 'grid']) {

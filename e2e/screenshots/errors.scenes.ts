@@ -2,6 +2,7 @@ import type { Route } from '@playwright/test';
 import type { AppDriver } from '../support/AppDriver';
 import { tapButtons } from '../support/buttons';
 import { runQuery } from '../support/runQuery';
+import { seedUniverse } from '../support/seedUniverse';
 import { defineScene } from './defineScene';
 
 const SQLITE_MODULE_URL = '**/sql-wasm*.wasm';
@@ -74,4 +75,21 @@ defineScene('start-up failure', async ({ page, captureScreen }) => {
   await (await sqliteRoute).abort();
   await page.getByText('Your data couldn’t be opened').waitFor();
   await captureScreen('recovery');
+
+  await tapButtons(page, 'Save a copy');
+  await page.getByText('No universe could be read').waitFor();
+  await captureScreen('recovery-copy-unreadable');
+});
+
+defineScene('recovery copy', async ({ app, page, captureScreen }) => {
+  await seedUniverse(app, 'Studio', 3);
+  await app.evaluate(({ services }) =>
+    services.dataStore.runWrite(({ sql }) =>
+      sql.executeStatement('PRAGMA user_version = 1000'),
+    ),
+  );
+  await page.reload();
+  await tapButtons(page, 'Save a copy');
+  await page.getByText('The copy has a backup of 1 universe').waitFor();
+  await captureScreen('recovery-copy');
 });

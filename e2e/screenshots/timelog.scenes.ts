@@ -55,7 +55,11 @@ defineScene('totals and sessions', async ({ app, page, captureScreen }) => {
 
 defineScene('all timelogs', async ({ app, page, captureScreen }) => {
   await app.loadSampleData();
-  await tapButtons(page, 'Studio', '1 timelog', 'This month');
+  await tapButtons(page, 'Studio', '1 timelog');
+  await page.getByRole('button', { name: /^This month.*min/ }).waitFor();
+  await captureScreen('month-total');
+
+  await tapButtons(page, 'This month');
   await page.getByRole('heading', { name: 'By timelog' }).waitFor();
   await captureScreen('all-timelogs');
 
