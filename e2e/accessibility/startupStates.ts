@@ -19,4 +19,8 @@ export const STARTUP_STATES: StateOpeners<StartupContext> = {
     await route.abort();
     return page.getByText('Your data couldn’t be opened');
   },
+  'Recovery: saved copy': async ({ page }) => {
+    await page.getByRole('button', { name: 'Save a copy' }).tap();
+    return page.getByText('No universe could be read');
+  },
 };

@@ -40,8 +40,12 @@ export const UNIVERSE_STATES: StateOpeners = {
     await tapButtons(page, 'New type');
     return page.getByRole('textbox', { name: 'Type name' });
   },
+  'ObjectList: timelogs': async ({ page }) => {
+    await tapButtons(page, /^Back$/, '1 timelog');
+    return page.getByRole('button', { name: 'This month' });
+  },
   TimelogTotals: async ({ page }) => {
-    await tapButtons(page, /^Back$/, '1 timelog', 'This month');
+    await tapButtons(page, 'This month');
     return page.getByRole('radio', { name: 'Range' });
   },
   ObjectList: async ({ page }) => {
@@ -64,6 +68,10 @@ export const UNIVERSE_STATES: StateOpeners = {
     await closeModal(page);
     await tapButtons(page, 'Add link');
     return page.getByRole('radio', { name: 'depends-on' });
+  },
+  'ObjectEditor: link to a new object': async ({ page }) => {
+    await tapButtons(page, 'New object');
+    return page.getByRole('button', { name: 'Add existing' });
   },
   'ObjectEditor: date sheet': async ({ page }) => {
     await closeModal(page);
