@@ -34,7 +34,11 @@ function NodeListView({
   const width = maxDepth * INDENT_WIDTH + MIN_ROW_WIDTH;
 
   // An added or moved row can be off screen.
-  useEffect(() => listRef.current?.revealItem(selectedIndex), [selectedIndex]);
+  useEffect(() => {
+    if (selectedIndex !== -1) {
+      listRef.current?.revealItem(selectedIndex);
+    }
+  }, [selectedIndex]);
 
   return (
     <ScrollView
