@@ -26,7 +26,7 @@ export const shell = {
     backups_one: 'The copy has a backup of {{count, number}} universe',
     backups_other: 'The copy has backups of {{count, number}} universes',
     complete:
-      'Unzip the copy, and restore the files in its Backups folder. Trash and History aren’t in a backup.',
+      'Check that you saved it outside Asterism. Then unzip it, and restore the files in its Backups folder. Trash and History aren’t in a backup.',
     incomplete:
       'Left out as unreadable: {{names}}. Reinstalling deletes them from this device. For the others, unzip the copy and restore the files in its Backups folder.',
     noBackups: 'No universe could be read',
