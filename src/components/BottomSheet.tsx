@@ -9,7 +9,7 @@ import { ModalLayer, type ModalProps } from './ModalLayer';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { createStyles } from './styles/BottomSheet.styles';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
-import { IsInFooterContext } from './useMaxFontScale';
+import { IsInBarContext } from './useMaxFontScale';
 import { useStyles } from './useStyles';
 import { useSwipeToClose } from './useSwipeToClose';
 
@@ -61,7 +61,7 @@ function SheetPanel({
       </HasGutterContext>
       {footer ? (
         <View style={styles.footer}>
-          <IsInFooterContext value>{footer}</IsInFooterContext>
+          <IsInBarContext value>{footer}</IsInBarContext>
         </View>
       ) : null}
     </Animated.View>

@@ -8,7 +8,7 @@ import { HasGutterContext } from './HasGutterContext';
 import { ScreenBannerContext } from './ScreenBannerContext';
 import { createStyles } from './styles/Screen.styles';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
-import { IsInFooterContext } from './useMaxFontScale';
+import { IsInBarContext } from './useMaxFontScale';
 import { useSnackbarOffset } from './useSnackbarOffset';
 import { useStyles } from './useStyles';
 import { useTheme } from './useTheme';
@@ -75,7 +75,7 @@ export function Screen({
         <BottomBar>
           <View style={columnStyle}>
             <View style={styles.footer}>
-              <IsInFooterContext value>{footer}</IsInFooterContext>
+              <IsInBarContext value>{footer}</IsInBarContext>
             </View>
           </View>
         </BottomBar>

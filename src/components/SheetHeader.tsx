@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MAX_BAR_FONT_SCALE } from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { IconButton } from './IconButton';
 import { IconTile, type IconTileProps } from './IconTile';
 import { createStyles } from './styles/SheetHeader.styles';
+import { IsInBarContext } from './useMaxFontScale';
 import { useStyles } from './useStyles';
 
 export interface SheetHeaderProps {
@@ -28,17 +28,12 @@ export function SheetHeader({
   const styles = useStyles(createStyles);
 
   return (
-    <>
+    <IsInBarContext value>
       <View style={styles.handle} />
       <View style={styles.row}>
         {tile && <IconTile {...tile} size="large" />}
         <View style={styles.labels}>
-          <AppText
-            role="heading"
-            variant="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
+          <AppText role="heading" variant="heading" numberOfLines={2}>
             {title}
           </AppText>
           {subtitle ? (
@@ -46,7 +41,6 @@ export function SheetHeader({
               variant="secondary"
               color="textSecondary"
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {subtitle}
             </AppText>
@@ -60,6 +54,6 @@ export function SheetHeader({
           onPress={onClose}
         />
       </View>
-    </>
+    </IsInBarContext>
   );
 }

@@ -64,6 +64,7 @@ export { Touchable } from './Touchable';
 export { useDeferredAction } from './useDeferredAction';
 export { useIsKeyboardVisible } from './useIsKeyboardVisible';
 export { useIsTextLarge } from './useIsTextLarge';
+export { IsInBarContext } from './useMaxFontScale';
 export { useSnackbar } from './useSnackbar';
 export { useStyles } from './useStyles';
 export { useSubmission } from './useSubmission';

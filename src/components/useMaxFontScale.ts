@@ -5,12 +5,12 @@ import {
   type TextVariant,
 } from '../theme';
 
-/** True in the footer of a screen or sheet, which does not scroll. */
-export const IsInFooterContext = createContext(false);
+/** True in a header or footer, which does not scroll and so must leave room for the content. */
+export const IsInBarContext = createContext(false);
 
 /** Returns `undefined` for text that follows the system's size with no limit. */
 export function useMaxFontScale(variant: TextVariant): number | undefined {
-  return useContext(IsInFooterContext)
+  return useContext(IsInBarContext)
     ? MAX_BAR_FONT_SCALE
     : MAX_FONT_SCALES[variant];
 }

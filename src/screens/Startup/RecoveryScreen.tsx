@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   AppBar,
   AppText,
@@ -7,10 +8,12 @@ import {
   ErrorPlaceholder,
   Notice,
   Screen,
+  useIsTextLarge,
+  useStyles,
 } from '../../components';
 import type { Platform } from '../../platform/Platform';
 import type { ErrorDescription } from '../../store/describeError';
-import { MAX_BAR_FONT_SCALE } from '../../theme';
+import { createStyles } from './styles/RecoveryScreen.styles';
 import { useRecoveryViewModel } from './viewmodel/useRecoveryViewModel';
 
 interface RecoveryScreenProps {
@@ -26,6 +29,9 @@ export function RecoveryScreen({
   onRetry,
 }: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  // With large text a footer would cover the error, so its content scrolls with the page.
+  const isTextLarge = useIsTextLarge();
   const { isCopying, copyError, copySummary, saveCopy } =
     useRecoveryViewModel(platform);
   const copyStatus = copySummary ? (
@@ -35,16 +41,12 @@ export function RecoveryScreen({
       message={copySummary.message}
     />
   ) : (
-    <AppText
-      variant="secondary"
-      color="textSecondary"
-      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-    >
+    <AppText variant="secondary" color="textSecondary">
       {t('shell.startupError.copyHint')}
     </AppText>
   );
-  const footer = (
-    <>
+  const copySection = (
+    <View style={styles.copySection}>
       {copyError === undefined ? (
         copyStatus
       ) : (
@@ -61,16 +63,21 @@ export function RecoveryScreen({
         isLoading={isCopying}
         onPress={saveCopy}
       />
-    </>
+    </View>
   );
 
   return (
-    <Screen header={<AppBar title={t('shell.appName')} />} footer={footer}>
+    <Screen
+      header={<AppBar title={t('shell.appName')} />}
+      footer={!isTextLarge && copySection}
+      isScrollable={isTextLarge}
+    >
       <ErrorPlaceholder
         title={t('shell.startupError.title')}
         message={t(error.messageKey, error.messageValues)}
         onRetry={onRetry}
       />
+      {isTextLarge && copySection}
     </Screen>
   );
 }

@@ -58,7 +58,7 @@ export function LinkPickerSheet({
           <>
             <RelationChooser
               direction="outgoing"
-              isSingleRow={isHeightLimited || isChoosingType}
+              isSingleRow={isHeightLimited}
               value={form.selection}
               onChange={form.setSelection}
             />

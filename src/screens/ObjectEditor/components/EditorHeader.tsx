@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Notice, ScreenHeader, useStyles } from '../../../components';
+import {
+  IsInBarContext,
+  Notice,
+  ScreenHeader,
+  useIsTextLarge,
+  useStyles,
+} from '../../../components';
 import type { IconAction } from '../../../components/IconButton';
 import { createStyles } from '../styles/EditorHeader.styles';
 import type { ObjectEditorViewModel } from '../viewmodel/useObjectEditorViewModel';
@@ -13,6 +19,7 @@ export function EditorHeader({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   const { state, type, errorMessage } = viewModel;
   const { unseenConflict, openConflict } = viewModel.history;
   const isEditable = state.object?.deletedAt === null && !viewModel.isReadOnly;
@@ -31,7 +38,7 @@ export function EditorHeader({
   ];
 
   return (
-    <>
+    <IsInBarContext value>
       <ScreenHeader
         title={type?.name}
         tile={type && { icon: type.icon, color: type.color }}
@@ -61,7 +68,7 @@ export function EditorHeader({
                 ? 'conflicts.notice.thisDevice'
                 : 'conflicts.notice.otherDevice',
             )}
-            message={t('conflicts.notice.message')}
+            message={isTextLarge ? undefined : t('conflicts.notice.message')}
             action={{
               label: t('conflicts.notice.compare'),
               onPress: () => openConflict(unseenConflict.id),
@@ -70,6 +77,6 @@ export function EditorHeader({
           />
         )}
       </View>
-    </>
+    </IsInBarContext>
   );
 }
