@@ -235,3 +235,28 @@ test('punctuation stays on the line of the link before it', async ({ app }) => {
 
   expect(Math.max(...overhangs)).toBeLessThan(12);
 });
+
+test.describe('a table', () => {
+  const TEXT = 'Glazes\n\n|Name|Cone|\n|-|-|\n| Ash  |9|';
+
+  test('takes typing in the cell that was tapped', async ({ app, page }) => {
+    const note = await NoteDriver.openNote(app, TEXT);
+
+    await note.frame.getByRole('cell', { name: 'Ash' }).tap();
+    await page.keyboard.type(' white');
+
+    await note.expectStoredText(
+      'Glazes\n\n|Name|Cone|\n|-|-|\n| Ash white  |9|',
+    );
+  });
+
+  test('is drawn again when the cursor leaves it', async ({ app }) => {
+    const note = await NoteDriver.openNote(app, TEXT);
+    await note.frame.getByRole('cell', { name: 'Ash' }).tap();
+    await note.frame.getByRole('table').waitFor({ state: 'detached' });
+
+    await note.frame.getByText('Glazes').tap();
+
+    await expect(note.frame.getByRole('table')).toBeVisible();
+  });
+});

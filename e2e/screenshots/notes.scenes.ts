@@ -37,6 +37,14 @@ hold: 20
 
 ![Kiln](https://example.test/kiln.png)`;
 
+const TABLE_TEXT = `## Orders
+| Glaze | Supplier | Delivery | Cone | Cost |
+| --- | --- | --- | :-: | --: |
+| **Tenmoku** | [[Potclays]] | Wednesday | 9 | £14 |
+| Celadon | Scarva | Friday | | £9 |
+
+Prices are for one kilogram.`;
+
 defineScene('note', async ({ app, page, captureScreen }) => {
   const note = await NoteDriver.openNote(app, '');
   await captureScreen('empty');
@@ -71,4 +79,11 @@ defineScene('markdown', async ({ app, captureScreen }) => {
   await captureScreen('markdown-source');
   await note.selectView('Read');
   await captureScreen('markdown-read');
+});
+
+defineScene('wide table', async ({ app, captureScreen }) => {
+  const note = await NoteDriver.openNote(app, TABLE_TEXT);
+  await captureScreen('table');
+  await note.frame.getByRole('cell', { name: 'Celadon' }).tap();
+  await captureScreen('table-editing');
 });

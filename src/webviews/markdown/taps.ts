@@ -1,6 +1,6 @@
 import type { SendToHost } from './protocol';
 
-function findControl({ target }: Event): HTMLElement | null {
+export function findControl({ target }: Event): HTMLElement | null {
   return target instanceof Element
     ? target.closest('[data-url], [data-target], .checkbox')
     : null;

@@ -2,7 +2,7 @@ import type { EditorState, Line, Range } from '@codemirror/state';
 import { Decoration, WidgetType, type EditorView } from '@codemirror/view';
 import type { RenderContext } from '../elements';
 import type { TextRange } from '../syntax';
-import { matchesField } from './matches';
+import { getActiveSelection } from './activeSelection';
 
 const PUNCTUATION_PATTERN = /^[\p{Po}\p{Pe}\p{Pf}]/u;
 
@@ -41,7 +41,6 @@ export class DecorationBuilder {
   readonly state: EditorState;
   readonly context: RenderContext;
   private readonly viewport: TextRange;
-  /** Null while there is neither a cursor nor a current match. */
   private readonly selection: TextRange | null;
 
   constructor(
@@ -51,10 +50,7 @@ export class DecorationBuilder {
     this.state = state;
     this.context = context;
     this.viewport = viewport;
-    this.selection =
-      hasFocus || state.field(matchesField).length > 0
-        ? state.selection.main
-        : null;
+    this.selection = getActiveSelection(state, hasFocus);
   }
 
   /** Whether the selection is on one of the range's lines, which then show their marks. */

@@ -20,8 +20,10 @@ import type { RenderContext } from '../elements';
 import { findMatches, type SearchableView } from '../Finder';
 import type { ViewMode } from '../protocol';
 import { markdownSupport } from '../syntax';
+import { focusField } from './activeSelection';
 import { createFormatting } from './formatting';
 import { matchesField, setMatches } from './matches';
+import { createTableFormatting } from './tableDecorations';
 
 type UndoHandler = (direction: 'undo' | 'redo') => void;
 
@@ -81,6 +83,7 @@ export class EditingView implements SearchableView {
         EditorView.lineWrapping,
         EditorView.scrollMargins.of(() => ({ bottom: CURSOR_MARGIN })),
         EditorView.updateListener.of(onUpdate),
+        focusField,
       ],
     });
     // The page shrinks when the keyboard opens.
@@ -97,7 +100,9 @@ export class EditingView implements SearchableView {
     const isFormatted = mode === 'formatted';
     this.view.dispatch({
       effects: this.configuration.reconfigure([
-        isFormatted ? createFormatting(context) : [],
+        isFormatted
+          ? [createFormatting(context), createTableFormatting(context)]
+          : [],
         placeholder(context.labels.placeholder),
         EditorView.contentAttributes.of({
           'aria-label': context.labels.text,

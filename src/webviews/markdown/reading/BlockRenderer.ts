@@ -9,7 +9,7 @@ import {
   readRange,
 } from '../syntax';
 import { InlineRenderer } from './InlineRenderer';
-import { listAlignments, listCells } from './tables';
+import { findCellEnd, listAlignments, listCells } from './tables';
 
 /** Renders a whole text as elements, for the reading view. */
 export class BlockRenderer {
@@ -118,6 +118,7 @@ export class BlockRenderer {
             cells[index],
           );
           cell.style.textAlign = alignment;
+          cell.dataset.endOffset = String(findCellEnd(row, index));
           return cell;
         }),
       );

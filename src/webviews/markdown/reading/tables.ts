@@ -32,3 +32,15 @@ export function listCells(row: SyntaxNode): (SyntaxNode | undefined)[] {
   });
   return cells;
 }
+
+/** Returns the offset at which typing appends to a cell. For a cell that `row` omits, it is the row's end. */
+export function findCellEnd(row: SyntaxNode, columnIndex: number): number {
+  const closingDelimiters = row
+    .getChildren('TableDelimiter')
+    .filter(delimiter => delimiter.from > row.from);
+  return (
+    listCells(row)[columnIndex]?.to ??
+    closingDelimiters[columnIndex]?.from ??
+    row.to
+  );
+}

@@ -90,6 +90,18 @@ body .unbroken .chip + .cm-widgetBuffer {
   font: 0.8125rem / 1.7 var(--font-code);
 }
 
+.table-widget {
+  padding: var(--spacing-xs) 0;
+  white-space: normal;
+  word-break: normal;
+  cursor: pointer;
+}
+
+/* CodeMirror does not measure the margins of a block widget. */
+.table-widget .table-scroller {
+  margin: 0;
+}
+
 .rule-line {
   background: linear-gradient(var(--color-border), var(--color-border)) center /
     100% var(--size-hairline) no-repeat;

@@ -81,7 +81,14 @@ hr {
   border-top: var(--size-hairline) solid var(--color-border);
 }
 
+/* A shadow shows that more columns follow. At the last column, the first layer covers it. */
 .table-scroller {
+  background-image: linear-gradient(var(--color-surface) 0 100%),
+    linear-gradient(to left, var(--color-border), transparent);
+  background-attachment: local, scroll;
+  background-position: right;
+  background-repeat: no-repeat;
+  background-size: var(--spacing-lg) 100%;
   border: var(--size-hairline) solid var(--color-border);
   border-radius: var(--radius-md);
   overflow-x: auto;
