@@ -66,6 +66,8 @@ export interface StepDefinition {
   output: ValueKind | 'any' | 'previous';
   /** The `objects`, `type` or `query` parameter that determines which objects the step passes on. */
   outputOriginKey?: ParameterKey;
+  /** The types of the objects that the step passes on, when no parameter determines them. */
+  outputTypeIds?: readonly string[];
   /** Throws a `UserFacingError` to fail with a message. */
   runStep(context: StepContext): Promise<StepOutcome>;
 }

@@ -121,7 +121,9 @@ function findProblemKind(
         ? 'missingTriggerObject'
         : 'invalidReference';
     }
-    if (!acceptsSource(descriptor, source)) {
+    if (
+      !acceptsSource(descriptor, source, { objectsById: targets.objectsById })
+    ) {
       return 'incompatibleSource';
     }
   }

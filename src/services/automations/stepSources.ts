@@ -18,9 +18,13 @@ import {
   type Parameter,
   type Reference,
 } from '../../models/automations/parameters';
-import type { ValueKind } from '../../models/automations/values';
+import type {
+  ObjectIdentity,
+  ValueKind,
+} from '../../models/automations/values';
 import type { FieldKind } from '../../models/fields';
 import { tokenizeQuery } from '../query/tokenizer';
+import { matchesTypeId } from '../query/TypeCatalog';
 import type { StepDefinition } from './StepDefinition';
 import { findStepDefinition } from './steps';
 
@@ -34,6 +38,13 @@ export interface ObjectOrigin {
 
 interface SourceDescription extends ObjectOrigin {
   kind: ValueKind | 'any';
+}
+
+export interface SourceFilter {
+  /** The kind of the field or cell that receives the value. */
+  fieldKind?: FieldKind;
+  /** The objects that the steps' fixed parameters name. */
+  objectsById?: ReadonlyMap<string, ObjectIdentity>;
 }
 
 /** A kind without an entry accepts every value. */
@@ -94,12 +105,16 @@ export function describeSource(
   if (index === null) {
     return null;
   }
-  const { output = 'any', outputOriginKey } =
-    findStepDefinition(workflow.steps[index].kind) ?? {};
+  const {
+    output = 'any',
+    outputOriginKey,
+    outputTypeIds,
+  } = findStepDefinition(workflow.steps[index].kind) ?? {};
   if (output === 'previous') {
     return describeSource(workflow, index, { source: 'previous' });
   }
   return {
+    typeIds: outputTypeIds,
     ...(outputOriginKey && traceObjects(workflow, index, outputOriginKey)),
     kind: output,
   };
@@ -138,15 +153,33 @@ export function traceObjects(
       };
 }
 
-/** `fieldKind` is the kind of the field or cell that receives the value. */
+/** False only when the objects' types are known and `typeId` is not one of them. */
+function canHaveType(
+  { typeIds, typeName, objectIds = [] }: ObjectOrigin,
+  typeId: string,
+  objectsById: SourceFilter['objectsById'],
+): boolean {
+  if (typeIds !== undefined) {
+    return typeIds.includes(typeId);
+  }
+  if (typeName !== undefined) {
+    return matchesTypeId(typeName, typeId);
+  }
+  const objects = objectIds.flatMap(id => objectsById?.get(id) ?? []);
+  return (
+    objects.length === 0 || objects.some(object => object.typeId === typeId)
+  );
+}
+
 export function acceptsSource(
   descriptor: ParameterDescriptor,
-  { kind, typeIds }: SourceDescription,
-  fieldKind?: FieldKind,
+  { kind, ...origin }: SourceDescription,
+  { fieldKind, objectsById }: SourceFilter = {},
 ): boolean {
   if (descriptor.kind === 'objects') {
-    const hasOtherType =
-      typeIds && descriptor.typeIds?.every(typeId => !typeIds.includes(typeId));
+    const hasOtherType = descriptor.typeIds?.every(
+      typeId => !canHaveType(origin, typeId, objectsById),
+    );
     if (descriptor.isFixed || hasOtherType) {
       return false;
     }
@@ -162,7 +195,7 @@ export function listSources(
   workflow: Workflow,
   stepIndex: number,
   descriptor: ParameterDescriptor,
-  fieldKind?: FieldKind,
+  filter?: SourceFilter,
 ): Reference[] {
   const earlierSteps = workflow.steps
     .slice(0, Math.max(stepIndex - 1, 0))
@@ -176,7 +209,7 @@ export function listSources(
   ];
   return references.filter(reference => {
     const source = describeSource(workflow, stepIndex, reference);
-    return source !== null && acceptsSource(descriptor, source, fieldKind);
+    return source !== null && acceptsSource(descriptor, source, filter);
   });
 }
 

@@ -18,6 +18,14 @@ const BUILT_IN_CATALOG_TYPES: CatalogType[] = BUILT_IN_TYPE_IDS.map(id => ({
   fields: BUILT_IN_TYPES[id].fields,
 }));
 
+/** A built-in type's id is its name without separators, such as the slash of "Key/value". */
+export function matchesTypeId(name: string, typeId: string): boolean {
+  const foldedName = foldText(name);
+  return [foldedName, foldedName.replace(/[ /]/g, '')].includes(
+    foldText(typeId),
+  );
+}
+
 /** The types that a query can name in one universe, or in all. */
 export class TypeCatalog {
   /** Types that have objects come first. */
@@ -32,11 +40,9 @@ export class TypeCatalog {
   /** Several universes can each have a type of this name. */
   findTypes(name: string): CatalogType[] {
     const foldedName = foldText(name);
-    // A built-in type's id is its name without separators, such as the slash of "Key/value".
-    const ids = [foldedName, foldedName.replace(/[ /]/g, '')];
     return this.types.filter(
       type =>
-        foldText(type.name) === foldedName || ids.includes(foldText(type.id)),
+        foldText(type.name) === foldedName || matchesTypeId(name, type.id),
     );
   }
 

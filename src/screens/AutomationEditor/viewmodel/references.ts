@@ -1,11 +1,11 @@
 import { i18n } from '../../../i18n';
 import type { Reference } from '../../../models/automations/parameters';
-import type { FieldKind } from '../../../models/fields';
 import { isJsonEqual } from '../../../models/json';
 import { findStepDefinition } from '../../../services/automations/steps';
 import {
   findSourceIndex,
   listSources,
+  type SourceFilter,
 } from '../../../services/automations/stepSources';
 import type {
   ChipOption,
@@ -61,7 +61,7 @@ export function describeReference(
 /** Lists the earlier values that fit the parameter, nearest first. */
 export function listReferenceOptions(
   request: ReferenceOptionsRequest,
-  fieldKind?: FieldKind,
+  filter?: SourceFilter,
 ): ChipOption[] {
   const { workflow, stepIndex, descriptor, parameter, onChange } = request;
   // A move can leave a reference by id pointing at what is now the previous step.
@@ -69,7 +69,7 @@ export function listReferenceOptions(
     parameter?.source === 'step' &&
     parameter.stepId === workflow.steps[stepIndex - 1]?.id;
   const selectedParameter = isPrevious ? { source: 'previous' } : parameter;
-  return listSources(workflow, stepIndex, descriptor, fieldKind).map(
+  return listSources(workflow, stepIndex, descriptor, filter).map(
     (reference, index) => ({
       ...describeReference(request, reference),
       id: JSON.stringify(reference),

@@ -37,6 +37,7 @@ const addTableRow: StepDefinition = {
     { key: 'cells', kind: 'cells', ownerKey: 'table', prefix: 'with' },
   ],
   output: 'object',
+  outputTypeIds: [ROW_TYPE_ID],
   runStep: ({ args, converter, runWrite }) =>
     runWrite(async transaction => {
       const [table] = args.listObjects('table');

@@ -9,6 +9,7 @@ import {
   listFixedObjectIds,
 } from '../../../../models/automations/parameters';
 import type { ObjectHeader } from '../../../../models/records';
+import { listTargetIds } from '../../../../services/automations/TargetCatalog';
 import { useListLiveHeadersQuery } from '../../../../store/objectsApi';
 import { useListSuggestedObjectsQuery } from '../../../../store/stepFormApi';
 import type { ChipOption, InputProps } from '../../types';
@@ -19,10 +20,13 @@ import { OptionChips } from './OptionChips';
 export function ObjectsInput(props: InputProps<'objects'>): ReactElement {
   const { t } = useTranslation();
   const { getType } = useObjectTypes();
-  const { workflow, descriptor, label, parameter, onChange } = props;
+  const { workflow, stepIndex, descriptor, label, parameter, onChange } = props;
   const { typeIds, isFixed } = descriptor;
   const selectedIds = listFixedObjectIds(parameter);
   const { data: selectedObjects = [] } = useListLiveHeadersQuery(selectedIds);
+  const { data: earlierObjects = [] } = useListLiveHeadersQuery(
+    listTargetIds(workflow.steps.slice(0, stepIndex)),
+  );
   const { data: suggestions = [] } = useListSuggestedObjectsQuery({
     universeId: workflow.universeId,
     typeIds: typeIds ?? [],
@@ -65,7 +69,9 @@ export function ObjectsInput(props: InputProps<'objects'>): ReactElement {
       <OptionChips
         role={isList ? 'checkbox' : 'radio'}
         options={[
-          ...listReferenceOptions(props),
+          ...listReferenceOptions(props, {
+            objectsById: indexById(earlierObjects),
+          }),
           ...[...indexById([...suggestions, ...selectedObjects]).values()].map(
             createObjectOption,
           ),

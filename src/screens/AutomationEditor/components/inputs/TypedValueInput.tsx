@@ -32,7 +32,7 @@ export function TypedValueInput({
   const { descriptor, label, parameter, onChange } = props;
   const emptyOptions = listEmptyOptions(props);
   const sharedOptions = [
-    ...listReferenceOptions(props, field.kind),
+    ...listReferenceOptions(props, { fieldKind: field.kind }),
     ...emptyOptions,
   ];
 
