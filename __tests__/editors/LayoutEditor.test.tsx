@@ -156,6 +156,29 @@ test('a failed capture lets the user export again', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a cancelled export shares no file', async () => {
+  let finishCapture;
+  const capturePng = jest.fn(
+    () =>
+      new Promise(resolve => {
+        finishCapture = resolve;
+      }),
+  );
+  const context = await createTestContext({
+    platform: { viewCapture: { capturePng } },
+  });
+  const task = await context.createObject('task', 'Glaze');
+  await openContainer(context, 'layout', { items: [createCard(task.id)] });
+  await pressButtons('Export');
+  await waitFor(() => expect(capturePng).toHaveBeenCalled());
+
+  await pressButtons('Cancel');
+  await act(async () => finishCapture(PNG_BYTES));
+  await screen.findByRole('button', { name: 'Export', disabled: false });
+
+  expect(context.platform.shareSheet.sharedFiles).toEqual([]);
+});
+
 test('the export waits for the images of the cards', async () => {
   const capturePng = jest.fn(async () => PNG_BYTES);
   const context = await createTestContext({

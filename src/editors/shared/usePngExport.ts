@@ -4,7 +4,8 @@ import { useActionRunner } from '../../hooks/useActionRunner';
 import { useShareFile } from '../../hooks/useShareFile';
 import { useMenuAction } from './useMenuAction';
 
-type CreatePng = () => Uint8Array | Promise<Uint8Array>;
+/** Resolves to null when the user cancels. */
+type CreatePng = () => Uint8Array | Promise<Uint8Array | null>;
 
 /** Adds the export action to the header's menu, and returns it. A null `createPng` disables it. */
 export function usePngExport(
@@ -16,8 +17,8 @@ export function usePngExport(
   const shareFile = useShareFile();
 
   async function sharePng(): Promise<void> {
-    if (createPng !== null) {
-      const bytes = await createPng();
+    const bytes = await createPng?.();
+    if (bytes) {
       await shareFile({
         title,
         extension: 'png',

@@ -76,6 +76,10 @@ export function LayoutOverlay({
         <Notice
           tone="info"
           title={t('layout.exporting')}
+          action={{
+            label: t('common.cancel'),
+            onPress: layout.exportContent.onCancel,
+          }}
           style={styles.exportNotice}
         />
       )}

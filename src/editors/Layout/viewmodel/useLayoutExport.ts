@@ -19,6 +19,7 @@ export interface ExportContent {
   objectsById: MembersById<DataObject>;
   /** Receives the view that shows the content, once its previews and images have loaded. */
   onLoaded: (view: View) => void;
+  onCancel: () => void;
 }
 
 export interface LayoutExport {
@@ -38,15 +39,20 @@ export function useLayoutExport(
   );
   const contentBounds = getBounds(items);
 
-  async function createPng(bounds: Frame): Promise<Uint8Array> {
+  async function createPng(bounds: Frame): Promise<Uint8Array | null> {
     const objectsById = indexById(
       await objectListService.listObjectsByIds(listLayoutMemberIds(items)),
     );
     try {
-      const view = await new Promise<View>(onLoaded =>
-        setExportContent({ items, bounds, objectsById, onLoaded }),
-      );
-      return await viewCapture.capturePng(view);
+      return await new Promise<Uint8Array | null>((resolve, reject) => {
+        const onCancel = (): void => resolve(null);
+        const loadedView = new Promise<View>(onLoaded =>
+          setExportContent({ items, bounds, objectsById, onLoaded, onCancel }),
+        );
+        loadedView
+          .then(view => viewCapture.capturePng(view))
+          .then(resolve, reject);
+      });
     } finally {
       setExportContent(null);
     }
