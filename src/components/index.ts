@@ -10,6 +10,7 @@ export { BottomBar } from './BottomBar';
 export { BottomSheet } from './BottomSheet';
 export { Button, type ButtonAction } from './Button';
 export { Card } from './Card';
+export { CardGrid } from './CardGrid';
 export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';

@@ -7,8 +7,8 @@ import {
   ScreenHeader,
   useStyles,
 } from '../../components';
-import { CardGrid } from './components/CardGrid';
 import { TemplateCard } from './components/TemplateCard';
+import { TemplateGrid } from './components/TemplateGrid';
 import { TemplatesSkeleton } from './components/TemplatesSkeleton';
 import { createStyles } from './styles/TemplatesScreen.styles';
 import { useTemplatesViewModel } from './viewmodel/useTemplatesViewModel';
@@ -35,15 +35,15 @@ export function TemplatesScreen(): ReactElement {
       </AppText>
       <QueryBoundary query={templatesQuery} skeleton={<TemplatesSkeleton />}>
         {templates => (
-          <CardGrid
-            items={templates}
-            renderItem={template => (
+          <TemplateGrid>
+            {templates.map(template => (
               <TemplateCard
+                key={template.id}
                 template={template}
                 onPress={() => openPreview(template.id)}
               />
-            )}
-          />
+            ))}
+          </TemplateGrid>
         )}
       </QueryBoundary>
     </Screen>

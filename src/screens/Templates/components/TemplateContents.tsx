@@ -6,7 +6,7 @@ import { ObjectCard } from '../../../cards/ObjectCard';
 import { Button, ListRow, RowGroup, SectionHeader } from '../../../components';
 import type { Automation } from '../../../models/automations/automation';
 import type { TemplatePayload } from '../../../models/templates';
-import { CardGrid } from './CardGrid';
+import { TemplateGrid } from './TemplateGrid';
 
 const INITIAL_CARD_COUNT = 6;
 /** In points, at the default text size. */
@@ -40,10 +40,11 @@ export function TemplateContents({
         label={t('templates.preview.objects')}
         detail={t('templates.objectCount', { count: payload.objects.length })}
       />
-      <CardGrid
-        items={objects.slice(0, cardCount)}
-        renderItem={object => <ObjectCard object={object} style={{ height }} />}
-      />
+      <TemplateGrid>
+        {objects.slice(0, cardCount).map(object => (
+          <ObjectCard key={object.id} object={object} style={{ height }} />
+        ))}
+      </TemplateGrid>
       {cardCount < objects.length && (
         <Button
           variant="text"

@@ -6,6 +6,7 @@ import { useObjectSummary } from '../../../cards/useObjectSummary';
 import {
   AppText,
   Card,
+  CardGrid,
   IconTile,
   SectionHeader,
   useStyles,
@@ -13,7 +14,6 @@ import {
 import { useObjectTypes } from '../../../hooks/useObjectTypes';
 import type { ObjectHeader } from '../../../models/records';
 import { createStyles } from '../styles/PinnedSection.styles';
-import { CardGrid } from './CardGrid';
 
 const MIN_CARD_WIDTH = 156;
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Card,
+  CardGrid,
   Icon,
   SectionHeader,
   Switch,
@@ -14,7 +15,6 @@ import type { UniverseSummary } from '../../../models/universes';
 import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { createStyles } from '../styles/TypeSections.styles';
 import { useVisibleTypes } from '../viewmodel/useVisibleTypes';
-import { CardGrid } from './CardGrid';
 import { TypeCountCard } from './TypeCountCard';
 
 const MIN_CARD_WIDTH = 104;

@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+
+export const createStyles = () =>
+  StyleSheet.create({
+    row: { flexDirection: 'row' },
+    cell: { flex: 1 },
+  });
