@@ -16,8 +16,10 @@ const DELAY_MS = 150;
 
 /** Shows its skeleton after a delay, so that a fast read causes no flash. */
 export function LoadingPlaceholder({
+  isFullHeight = false,
   children,
 }: {
+  isFullHeight?: boolean;
   children?: ReactNode;
 }): ReactElement | null {
   const { t } = useTranslation();
@@ -39,6 +41,7 @@ export function LoadingPlaceholder({
       aria-busy
       role="progressbar"
       aria-label={t('common.loading')}
+      style={isFullHeight && styles.fullHeight}
     >
       {children ?? (
         <View style={[styles.page, !hasGutter && styles.gutter]}>

@@ -18,6 +18,7 @@ interface QueryBoundaryProps<Data> {
   query: QueryResult<Data>;
   /** Replaces the default skeleton rows. */
   skeleton?: ReactNode;
+  isSkeletonFullHeight?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -25,6 +26,7 @@ interface QueryBoundaryProps<Data> {
 export function QueryBoundary<Data>({
   query,
   skeleton,
+  isSkeletonFullHeight,
   children,
 }: QueryBoundaryProps<Data>): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +37,9 @@ export function QueryBoundary<Data>({
     return error ? (
       <ErrorPlaceholder message={getErrorMessage(error)} onRetry={refetch} />
     ) : (
-      <LoadingPlaceholder>{skeleton}</LoadingPlaceholder>
+      <LoadingPlaceholder isFullHeight={isSkeletonFullHeight}>
+        {skeleton}
+      </LoadingPlaceholder>
     );
   }
   return (

@@ -3,6 +3,7 @@ import type { Theme } from '../../theme';
 
 export const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
+    fullHeight: { flex: 1 },
     page: { paddingVertical: spacing.lg },
     gutter: { paddingHorizontal: spacing.gutter },
   });

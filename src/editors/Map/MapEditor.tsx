@@ -11,6 +11,7 @@ import { LOCATION_TYPE_ID } from '../../models/objectTypes/location';
 import type { MapBody } from '../../models/objectTypes/map';
 import type { EditorProps } from '../EditorProps';
 import { FullScreenLayout } from '../shared/FullScreenLayout';
+import { MapSkeleton } from '../shared/map/MapSkeleton';
 import { MapView } from '../shared/map/MapView';
 import { MapCard } from './components/MapCard';
 import { PinListSheet } from './components/PinListSheet';
@@ -50,7 +51,11 @@ export function MapEditor(props: EditorProps<MapBody>): ReactElement {
       variant="canvas"
       toolbar={<Toolbar items={tools} />}
     >
-      <QueryBoundary query={viewModel.locationsQuery}>
+      <QueryBoundary
+        query={viewModel.locationsQuery}
+        skeleton={<MapSkeleton />}
+        isSkeletonFullHeight
+      >
         {() => (
           <MapView handle={viewModel.page}>
             <MapCard viewModel={viewModel} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Divider, IconButton, useStyles } from '../../../components';
 import { WebPage } from '../../../components/WebPage';
 import page from '../../../webviews/generated/map.json';
+import { MapSkeleton } from './MapSkeleton';
 import { createStyles } from './styles/MapView.styles';
 import type { MapPageHandle } from './useMapPage';
 
@@ -32,8 +33,10 @@ export function MapView({
           <View
             role="progressbar"
             aria-label={t('common.loading')}
-            style={styles.placeholder}
-          />
+            style={styles.fill}
+          >
+            <MapSkeleton />
+          </View>
         }
       />
       <View style={styles.overlay}>

@@ -10,7 +10,12 @@ export const createStyles = ({
 }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1, overflow: 'hidden' },
-    placeholder: { flex: 1, backgroundColor: colors.mapWater },
+    skeleton: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.mapWater,
+    },
     overlay: {
       position: 'absolute',
       left: spacing.gutter,
