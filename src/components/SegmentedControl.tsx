@@ -25,6 +25,8 @@ interface SegmentedControlProps<Value> {
   options: readonly SegmentOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Halves the padding beside each label. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,6 +35,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  isCompact = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles(createStyles);
@@ -57,7 +60,13 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                isCompact && styles.compact,
+                isSelected && styles.selected,
+              ]}
+            >
               {option.icon && (
                 <Icon name={option.icon} size={18} color={color} />
               )}

@@ -31,7 +31,9 @@ export function Toolbar({
   const minCellWidth =
     MIN_EQUAL_CELL_WIDTH * Math.min(fontScale, MAX_BAR_FONT_SCALE);
   const cellStyle =
-    width / items.length >= minCellWidth ? styles.equalCell : styles.fittedCell;
+    width / items.length >= minCellWidth
+      ? styles.equalCell
+      : [styles.fittedCell, isTextLarge && styles.spacedCell];
 
   return (
     <BottomBar>
@@ -41,10 +43,7 @@ export function Toolbar({
         alwaysBounceHorizontal={false}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={[
-          styles.items,
-          hasLabels && isTextLarge && styles.spaced,
-        ]}
+        contentContainerStyle={styles.items}
       >
         {items.map(item => (
           <View key={item.label} style={hasLabels && cellStyle}>

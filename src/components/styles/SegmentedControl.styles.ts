@@ -40,6 +40,7 @@ export const createStyles = ({
       borderColor: 'transparent',
       borderRadius: radius.md - spacing.xxs,
     },
+    compact: { paddingHorizontal: spacing.xs },
     selected: {
       backgroundColor: colors.surfaceRaised,
       borderColor: colors.border,

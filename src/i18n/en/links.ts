@@ -12,6 +12,7 @@ export const links = {
   removed: 'Link removed',
   from: 'From {{title}}',
   to: 'To {{title}}',
+  countLabel: 'Links {{count, number}}',
   relation: 'Relation',
   kinds: {
     outgoing: {

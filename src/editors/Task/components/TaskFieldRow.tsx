@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, SegmentedControl } from '../../../components';
 import { useFieldFormatter } from '../../../hooks/useFieldFormatter';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsWindowNarrow } from '../../../hooks/useIsWindowNarrow';
 import { getLocalDay } from '../../../models/dates';
 import { matchesFieldKind } from '../../../models/fields';
 import { TASK_STATUSES } from '../../../models/objectTypes/task';
@@ -21,6 +22,7 @@ function StatusRow({ field, value, onChange }: FieldRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatFieldValue } = useFieldFormatter([value]);
   const statusText = formatFieldValue(value);
+  const isNarrow = useIsWindowNarrow();
 
   return (
     <ListRow
@@ -35,6 +37,7 @@ function StatusRow({ field, value, onChange }: FieldRowProps): ReactElement {
             label: t(`fields.task.statuses.${status}`),
           }))}
           value={statusText}
+          isCompact={isNarrow}
           onChange={onChange}
         />
       }

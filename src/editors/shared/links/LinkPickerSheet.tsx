@@ -38,6 +38,9 @@ export function LinkPickerSheet({
     isKeyboardVisible || height / fontScale < MIN_GRID_WINDOW_HEIGHT;
   // While the user types a search, the results need the space above the keyboard.
   const isSearching = isKeyboardVisible && target === null && !isChoosingType;
+  // In a short window, an error takes the space of the buttons instead of the results.
+  const isErrorCompact = isHeightLimited && Boolean(form.error);
+  const hasAddButton = !isChoosingType && (form.canSubmit || !isErrorCompact);
 
   return (
     <BottomSheet
@@ -63,7 +66,7 @@ export function LinkPickerSheet({
               onChange={form.setSelection}
             />
             {form.error && <Notice tone="error" {...form.error} />}
-            {!isChoosingType && (
+            {hasAddButton && (
               <Button
                 label={t('links.add')}
                 disabled={target === null || !form.canSubmit}
@@ -85,10 +88,14 @@ export function LinkPickerSheet({
           indicator="radio"
           excludedIds={[id]}
           selectedIds={target ? [target.id] : []}
-          createAction={{
-            label: t('universes.newObject.title'),
-            onCreate: viewModel.showTypes,
-          }}
+          createAction={
+            isErrorCompact
+              ? undefined
+              : {
+                  label: t('universes.newObject.title'),
+                  onCreate: viewModel.showTypes,
+                }
+          }
           onPressObject={viewModel.selectTarget}
           onSearchTextChange={viewModel.clearTarget}
         />

@@ -33,16 +33,27 @@ export function LinksChip(props: LinksPanelProps): ReactElement {
     onPress: () => setIsSheetVisible(true),
   };
 
+  function renderButton(): ReactElement {
+    if (!isTextLarge) {
+      return <Chip {...action} count={count || undefined} />;
+    }
+    // A large label would take half of the title's width.
+    return count ? (
+      <Chip
+        {...action}
+        label={t('common.number', { value: count })}
+        aria-label={t('links.countLabel', { count })}
+      />
+    ) : (
+      <View style={styles.iconButton}>
+        <IconButton {...action} />
+      </View>
+    );
+  }
+
   return (
     <>
-      {/* A large label would take half of the title's width. */}
-      {isTextLarge ? (
-        <View style={styles.iconButton}>
-          <IconButton {...action} />
-        </View>
-      ) : (
-        <Chip {...action} count={count || undefined} />
-      )}
+      {renderButton()}
       <RelationSheet
         object={props.object}
         title={t('links.title.outgoing')}
