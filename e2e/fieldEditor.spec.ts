@@ -106,7 +106,7 @@ test('a renamed extra field keeps its value', async () => {
   await driver.getButton('Actions for year').tap();
   await driver.getButton('Rename field').tap();
   await driver.getInput('Field name').fill('Released');
-  await driver.getButton('Rename').tap();
+  await driver.getButton('Save').tap();
   await reopenObject('Solaris');
 
   await expect(driver.getInput('Released')).toHaveValue('1972');

@@ -77,7 +77,7 @@ test('a renamed option shows in the object that is open', async ({ page }) => {
   await driver.getButton('Edit options').tap();
   await driver.getButton('Active').tap();
   await driver.getInput('Option name').fill('Current');
-  await driver.getButton('Rename').tap();
+  await driver.getButton('Save').tap();
   await driver.getButton('Done').tap();
   await driver.getButton('Back').tap();
 

@@ -63,7 +63,7 @@ export function FieldMenu({
         title={t('fields.rename')}
         label={t('fields.name')}
         initialValue={field?.label}
-        confirmLabel={t('common.rename')}
+        confirmLabel={t('common.save')}
         onSubmit={onRename}
         onClose={closeModal}
       />

@@ -172,7 +172,7 @@ export function SelectOptionsSheet({
         title={t('typeEditor.options.rename')}
         label={t('typeEditor.options.name')}
         initialValue={renamedOption}
-        confirmLabel={t('common.rename')}
+        confirmLabel={t('common.save')}
         onSubmit={nextOption =>
           onChange({
             action: 'renameOption',
