@@ -48,6 +48,7 @@ export const diagram = {
   text: 'Text',
   textHint: 'The first line is the heading.',
   label: 'Label',
+  labelPlaceholder: 'Such as “Yes” or “Next”',
   fill: 'Fill',
   noFill: 'No colour',
   border: 'Border',

@@ -8,6 +8,11 @@ export const score = {
   keySignature: 'Key signature',
   timeSignature: 'Time signature',
   timeName: '{{timeSignature}} time',
+  beatsPerBar: {
+    unit2: '{{beatCount}} half notes in a bar',
+    unit4: '{{beatCount}} quarter notes in a bar',
+    unit8: '{{beatCount}} eighth notes in a bar',
+  },
   keyName: '{{major}} major',
   keyPair: '{{major}} major, {{minor}} minor',
   sharpCount_zero: 'No sharps or flats',

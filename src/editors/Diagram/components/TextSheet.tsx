@@ -51,6 +51,7 @@ export function TextSheet({
         <FramedInput
           ref={inputRef}
           aria-label={title}
+          placeholder={t('diagram.labelPlaceholder')}
           returnKeyType="done"
           value={connector.label}
           onChangeText={label => edits.setLabel(connector.id, label)}

@@ -1,7 +1,9 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, IconButton, OptionSheet, useStyles } from '../../../components';
+import { parseTimeSignature } from '../../../models/score/durations';
 import { TIME_SIGNATURES, type ScoreBody } from '../../../models/score/notes';
 import { getKeyTonics } from '../../../models/score/pitches';
 import { useModalState } from '../../shared/useModalState';
@@ -14,6 +16,14 @@ const KEY_SIGNATURES = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6, 7, -7];
 interface SignatureBarProps {
   body: ScoreBody;
   viewModel: ScoreViewModel;
+}
+
+function describeTimeSignature(
+  timeSignature: (typeof TIME_SIGNATURES)[number],
+  t: TFunction,
+): string {
+  const { beatCount, beatUnit } = parseTimeSignature(timeSignature);
+  return t(`score.beatsPerBar.unit${beatUnit as 2 | 4 | 8}`, { beatCount });
 }
 
 export function SignatureBar({
@@ -58,7 +68,11 @@ export function SignatureBar({
       <OptionSheet
         {...getModalProps('time')}
         title={t('score.timeSignature')}
-        options={TIME_SIGNATURES.map(value => ({ value, label: value }))}
+        options={TIME_SIGNATURES.map(value => ({
+          value,
+          label: value,
+          description: describeTimeSignature(value, t),
+        }))}
         value={body.timeSignature}
         onChange={timeSignature => setSignature({ timeSignature })}
       />
