@@ -1,6 +1,6 @@
 import { mergeTests } from '@playwright/test';
 import { storeNewerFormat } from '../../__tests__/support/storeNewerFormat';
-import { EMAIL } from '../support/DeviceDriver';
+import { EMAIL, type DeviceDriver } from '../support/DeviceDriver';
 import { openRecentObject, seedObject } from '../support/objectEditor';
 import { test as serverTest } from '../support/serverFixtures';
 import { defineScene as defineLocalScene } from './defineScene';
@@ -12,6 +12,14 @@ const SHOPPING = {
   title: 'Studio supplies',
   body: { text: 'Stoneware clay, 25 kg' },
 };
+
+async function editTextOffline(tablet: DeviceDriver) {
+  await tablet.signIn();
+  await tablet.setOffline(true);
+  await openRecentObject(tablet.app, SHOPPING.title);
+  await tablet.getTextbox('Text').fill('Porcelain, 10 kg');
+  await tablet.getButton('Back').tap();
+}
 
 defineScene(
   'sign-in',
@@ -85,11 +93,7 @@ defineScene(
     await seedObject(app, SHOPPING);
     await device.signIn();
     const tablet = await openDevice(memoryServer);
-    await tablet.signIn();
-    await tablet.setOffline(true);
-    await openRecentObject(tablet.app, SHOPPING.title);
-    await tablet.getTextbox('Text').fill('Porcelain, 10 kg');
-    await tablet.getButton('Back').tap();
+    await editTextOffline(tablet);
     await openRecentObject(app, SHOPPING.title);
     await device.getTextbox('Text').fill('Stoneware clay, 50 kg');
     await device.getButton('Back').tap();
@@ -109,6 +113,35 @@ defineScene(
 );
 
 defineScene(
+  'conflict of a deleted object',
+  async ({ app, device, openDevice, memoryServer, page, captureScreen }) => {
+    const objectId = await seedObject(app, SHOPPING);
+    await device.signIn();
+    const tablet = await openDevice(memoryServer);
+    await editTextOffline(tablet);
+    await app.evaluate(
+      ({ services }, id) => services.trashService.deleteObjects([id]),
+      objectId,
+    );
+    await tablet.setOffline(false);
+    await app.openTab('Settings');
+    await device.getButton(/Conflicts/).tap();
+    await device.getButton(/Studio supplies/).tap();
+    await captureScreen('conflict-restore');
+    // The list empties only when its last conflict expires.
+    await app.evaluate(({ services }) => {
+      services.conflictService.listConflicts = async () => [];
+    });
+    await device
+      .getButton(/^Restore/)
+      .last()
+      .tap();
+    await page.getByText('No conflicts').waitFor();
+    await captureScreen('conflicts-empty');
+  },
+);
+
+defineScene(
   'rejected records',
   async ({ app, device, memoryServer, captureScreen }) => {
     await device.signIn();
@@ -117,6 +150,10 @@ defineScene(
     await device.getButton('Sync status: 2 not synced').tap();
     await device.getButton(/Not synced 2 items/).tap();
     await captureScreen('rejections');
+    memoryServer.getOrCreateAccount(EMAIL).recordStore.isOverQuota = false;
+    await device.getButton('Retry').tap();
+    await app.page.getByText('Nothing was refused').waitFor();
+    await captureScreen('rejections-empty');
   },
 );
 

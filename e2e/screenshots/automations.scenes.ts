@@ -148,3 +148,33 @@ defineScene('deleted automation', async ({ app, page, captureScreen }) => {
   await page.getByText('This automation was deleted').waitFor();
   await captureScreen('deleted');
 });
+
+defineScene('editor dialogs', async ({ app, page, captureScreen }) => {
+  const automations = new AutomationDriver(app);
+  const steps = buildSteps([
+    ['runQuery', { query: 'SELECT task' }],
+    ['addToList', { objects: { source: 'previous' } }],
+    ['getField', { objects: { source: 'previous' } }],
+  ]);
+  await app.evaluate(
+    ({ services }, input) =>
+      services.automationService.createAutomation({
+        ...input,
+        name: 'Collect',
+        trigger: { kind: 'manual' },
+      }),
+    { universeId: await seedUniverse(app, 'Studio', 0), steps },
+  );
+  await automations.openAutomation('Collect');
+  await automations.tapButton('More actions');
+  await captureScreen('editor-menu');
+  await automations.closeSheet('Close');
+
+  await openStep(page, 'Add objects to list');
+  await captureScreen('list-step');
+  await automations.closeSheet();
+
+  await openStep(page, 'Get field');
+  await automations.tapButton('Other…');
+  await captureScreen('other-field');
+});

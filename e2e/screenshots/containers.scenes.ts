@@ -130,3 +130,28 @@ for (const typeId of ['board', 'list', 'grid']) {
     await captureScreen(`${typeId}-empty`);
   });
 }
+
+defineScene('board prompts', async ({ app, page, captureScreen }) => {
+  await app.loadSampleData();
+  await openSample(app, 'Studio', 'Client work');
+  await tapButtons(page, 'Actions for To do', 'Rename');
+  await page.getByRole('textbox', { name: 'Column name' }).waitFor();
+  await captureScreen('board-rename-column');
+});
+
+defineScene('member sheets', async ({ app, page, captureScreen }) => {
+  await seedObject(app, { typeId: 'grid', title: 'Week' });
+  await openRecentObject(app, 'Week');
+  await tapButtons(page, 'Object$', 'Add existing');
+  await page.getByRole('searchbox').waitFor();
+  await captureScreen('existing-member');
+
+  await submitSheet(page, 'Close');
+  await tapButtons(page, 'Object$', 'Task');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Pack');
+  await captureScreen('new-member');
+
+  await submitSheet(page, 'Add');
+  await tapButtons(page, 'Status');
+  await captureScreen('grid-status');
+});

@@ -88,3 +88,29 @@ defineScene('card', async ({ app, page, captureScreen }) => {
   await page.getByText('Enquiry').waitFor();
   await captureScreen('card');
 });
+
+defineScene('connector sheets', async ({ app, page, captureScreen }) => {
+  const { objectIds } = await app.loadSampleData();
+  await new DiagramDriver(app, objectIds['Project flow']).openEditor();
+  await tapButtons(page, 'Shapes and connectors', 'Enquiry to');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Change style' })
+    .tap();
+  await page.getByRole('radio', { name: 'Both ends' }).waitFor();
+  await captureScreen('connector-style');
+
+  await submitSheet(page, 'Close');
+  await tapButtons(page, 'Edit label');
+  await captureScreen('connector-label');
+
+  await submitSheet(page, 'Done');
+  await tapButtons(
+    page,
+    'Shapes and connectors',
+    /^Approved\? Diamond/,
+    'Connect to',
+  );
+  await page.getByRole('heading', { name: 'Connect to…' }).waitFor();
+  await captureScreen('connect-to');
+});

@@ -50,6 +50,18 @@ defineScene('failed reads', async ({ app, page, captureScreen }) => {
   await captureScreen('query');
 });
 
+defineScene('failed export', async ({ app, page, captureScreen }) => {
+  await seedUniverse(app, 'Archive', 2);
+  await app.evaluate(({ services }) => {
+    services.exportService.shareExport = () =>
+      Promise.reject(new Error('No space left on device'));
+  });
+  await app.openTab('Settings');
+  await tapButtons(page, 'Export', 'Archive', 'Share');
+  await page.getByRole('alert').waitFor();
+  await captureScreen('export');
+});
+
 defineScene('render error', async ({ app, page, captureScreen }) => {
   await app.evaluate(({ services }) => {
     services.trashService.listPage = async () => ({

@@ -1,4 +1,6 @@
+import { tapButtons } from '../support/buttons';
 import { FieldsDriver } from '../support/FieldsDriver';
+import { submitSheet } from '../support/itemForm';
 import { defineScene } from './defineScene';
 
 defineScene('task', async ({ app, captureScreen }) => {
@@ -70,4 +72,32 @@ defineScene('field sheets', async ({ app, captureScreen }) => {
   await driver.getButton(/^Change kind/).tap();
   await driver.getRadio('Date').waitFor();
   await captureScreen('field-kinds');
+});
+
+defineScene('type dialogs', async ({ app, page, captureScreen }) => {
+  async function captureDialog(name: string) {
+    await driver.getButton('Cancel').waitFor();
+    await captureScreen(name);
+    await submitSheet(page, 'Cancel');
+  }
+
+  const driver = await FieldsDriver.seedUniverse(app);
+  await driver.openTypeEditor();
+  await tapButtons(page, 'Actions for Stage', 'Rename field');
+  await captureDialog('rename-field');
+  await tapButtons(page, 'Actions for Stage', 'Delete field');
+  await captureDialog('delete-field');
+  await tapButtons(page, 'Actions for Stage', 'Edit options', 'Lead');
+  await captureDialog('rename-option');
+  await submitSheet(page, 'Close');
+
+  await driver.getButton('More actions').tap();
+  await captureScreen('type-menu');
+  await tapButtons(page, 'Delete type');
+  await captureDialog('delete-type');
+
+  await driver.getInput('Type name').clear();
+  await driver.getButton('Back').tap();
+  await driver.getButton('Keep editing').waitFor();
+  await captureScreen('type-discard');
 });

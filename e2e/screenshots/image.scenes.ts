@@ -23,7 +23,10 @@ defineScene('empty', async ({ app, page, captureScreen }) => {
   await openRecentObject(app, 'Fuji');
   await captureScreen('empty');
 
-  await tapButtons(page, '1 field', /^Cover.*Image/);
+  await tapButtons(page, '1 field');
+  await captureScreen('fields');
+
+  await tapButtons(page, /^Cover.*Image/);
   await pickImage(page, 'Replace');
   await page.getByRole('img', { name: 'Cover' }).first().waitFor();
   await captureScreen('field');

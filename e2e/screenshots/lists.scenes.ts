@@ -1,4 +1,6 @@
 import type { AppDriver } from '../support/AppDriver';
+import { tapButtons } from '../support/buttons';
+import { seedObject } from '../support/objectEditor';
 import { defineScene } from './defineScene';
 
 async function openList(app: AppDriver, typeName: RegExp): Promise<void> {
@@ -75,4 +77,22 @@ defineScene('trash', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Delete all' }).tap();
   await page.getByText('Trash is empty').waitFor();
   await captureScreen('trash-empty');
+});
+
+defineScene('trash progress', async ({ app, page, captureScreen }) => {
+  await app.evaluate(async ({ services: { trashService } }, objectId) => {
+    await trashService.deleteObjects([objectId]);
+    // A real purge would complete before the capture.
+    trashService.emptyTrash = options =>
+      new Promise(() =>
+        options?.onProgress?.({ completedCount: 4500, totalCount: 12_000 }),
+      );
+  }, await seedObject(app, { typeId: 'task', title: 'Order box proofs' }));
+  await app.openTab('Settings');
+  await tapButtons(page, 'Trash', 'Empty Trash');
+  await captureScreen('trash-delete-all');
+
+  await tapButtons(page, 'Delete all');
+  await page.getByText('Emptying Trash').first().waitFor();
+  await captureScreen('trash-progress');
 });

@@ -38,3 +38,15 @@ defineScene('slow reads', async ({ app, page, captureScreen }) => {
   await app.openTab('Automations');
   await captureSkeleton('automations');
 });
+
+defineScene('first read', async ({ app, page, captureScreen }) => {
+  await page.addInitScript(() =>
+    window.addEventListener('previewready', () => {
+      const { universeService } = window.previewHandle!.services;
+      universeService.listUniverses = () => new Promise(() => {});
+    }),
+  );
+  await app.reload();
+  await waitForSkeleton(app);
+  await captureScreen('universes');
+});

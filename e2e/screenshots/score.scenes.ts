@@ -13,6 +13,9 @@ defineScene('empty', async ({ app, page, captureScreen }) => {
 
   await tapButtons(page, 'C major');
   await captureScreen('key-signature');
+
+  await tapButtons(page, 'Close', '4/4 time');
+  await captureScreen('time-signature');
 });
 
 defineScene('minuet', async ({ app, page, captureScreen }) => {

@@ -1,3 +1,4 @@
+import { tapButtons } from '../support/buttons';
 import { openQueryMode, runQuery } from '../support/runQuery';
 import { defineScene } from './defineScene';
 
@@ -54,4 +55,14 @@ defineScene('long text', async ({ app, page, captureScreen }) => {
   await captureScreen('query-long');
   await runQuery(app, 'SELECT client WHERE "Day rate" >= 400 AND stage =');
   await captureScreen('query-incomplete');
+});
+
+defineScene('search dialogs', async ({ app, page, captureScreen }) => {
+  await app.loadSampleData();
+  await app.openTab('Search');
+  await tapButtons(page, 'Universe: All universes');
+  await captureScreen('choose-universe');
+  await page.getByRole('radio', { name: 'Studio' }).tap();
+  await tapButtons(page, /^Edit$/, 'Rename');
+  await captureScreen('query-rename');
 });

@@ -104,3 +104,14 @@ defineScene('table sheets', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Cancel' }).waitFor();
   await captureScreen('delete-column');
 });
+
+defineScene('new column', async ({ app, page, captureScreen }) => {
+  await seedTable(app, ROWS.slice(0, 4));
+  await openRecentObject(app, 'Invoices');
+  await tapButton(page, 'Column');
+  await page.getByRole('textbox', { name: 'Column name' }).fill('Discount');
+  await captureScreen('new-column');
+
+  await tapButton(page, 'Close');
+  await captureScreen('discard-column');
+});
