@@ -26,7 +26,9 @@ class Record(Base):
         ),
     )
 
-    user_id: Mapped[OwnerId]
+    # No foreign key: its check is a third of an insert's time, and a push already holds the lock on
+    # the user's row. `delete_user` therefore deletes these rows itself.
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
     # The revision's position in the order of the user's writes.
     sequence: Mapped[int] = mapped_column(BigInteger)

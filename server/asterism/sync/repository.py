@@ -18,7 +18,10 @@ FIELD_COLUMNS = [Record.__table__.c[name] for name in FIELD_NAMES]
 # PostgreSQL reads the length without loading the value.
 PAYLOAD_BYTES = func.coalesce(func.octet_length(Record.payload), 0)
 
-# Built once, because building this statement takes about as long as running it.
+# Built once, because building these statements takes about as long as running them.
+SELECT_PAYLOAD_SIZES = select(Record.id, PAYLOAD_BYTES).where(
+    Record.user_id == bindparam("user_id"), match_any(Record.id, bindparam("ids"))
+)
 PAGE_CANDIDATES = (
     select(
         *FIELD_COLUMNS,
@@ -62,10 +65,7 @@ def get_payload_sizes(session: Session, user_id: UUID, ids: list[UUID]) -> dict[
     """Return the payload size in bytes of each stored record among `ids`."""
     if not ids:
         return {}
-    rows = session.execute(
-        select(Record.id, PAYLOAD_BYTES).where(Record.user_id == user_id, match_any(Record.id, ids))
-    )
-    return dict(rows.all())
+    return dict(session.execute(SELECT_PAYLOAD_SIZES, {"user_id": user_id, "ids": ids}).all())
 
 
 def get_records(session: Session, user_id: UUID, ids: list[UUID]) -> dict[UUID, SyncRecord]:

@@ -6,6 +6,7 @@ from asterism.locks import LockNamespace, acquire_lock
 from asterism.media.storage import MediaStorage
 from asterism.media.usage import delete_asset_rows
 from asterism.notifications import notify_subscribers
+from asterism.sync.models import Record
 from asterism.users.models import User
 from asterism.users.service import lock_user
 
@@ -22,6 +23,11 @@ def delete_user(session: Session, storage: MediaStorage, user: User) -> None:
     acquire_lock(session, LockNamespace.EMAIL, user.email)
     session.execute(delete(SignInRequest).where(SignInRequest.email == user.email))
     session.execute(delete(User).where(User.id == user.id))
+    # The previous statement waited for any push in progress, so this one sees its records.
+    session.execute(
+        delete(Record).where(Record.user_id == user.id),
+        execution_options={"synchronize_session": False},
+    )
     storage.delete_user_directory(user.id)
     notify_subscribers(session, user.id)
     session.commit()

@@ -9,8 +9,7 @@ from asterism.database import Base
 
 Entitlement = Literal["free", "full"]
 
-# The first primary-key column of each table that a user owns. Account deletion relies on the
-# cascade.
+# The first primary-key column of a table that a user owns. Account deletion relies on the cascade.
 OwnerId = Annotated[
     UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
 ]

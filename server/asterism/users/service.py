@@ -1,11 +1,18 @@
 from collections.abc import Iterator
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from asterism.errors import UnauthorizedError
 from asterism.users.models import User
+
+SELECT_USER_FOR_UPDATE = (
+    select(User)
+    .where(User.id == bindparam("user_id"))
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
 
 
 def get_or_create_user(session: Session, email: str) -> User:
@@ -20,7 +27,7 @@ def get_or_create_user(session: Session, email: str) -> User:
 
 def lock_user_if_exists(session: Session, user_id: UUID) -> User | None:
     """Reload the user and lock their row, which serializes all writes to their data."""
-    return session.get(User, user_id, with_for_update=True, populate_existing=True)
+    return session.scalar(SELECT_USER_FOR_UPDATE, {"user_id": user_id})
 
 
 def lock_user(session: Session, user_id: UUID) -> User:
