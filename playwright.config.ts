@@ -16,6 +16,7 @@ const previewServer = {
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: true,
   reporter: 'list',
   timeout: 180_000,
