@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 import { tapButton } from './buttons';
 import { test as baseTest } from './fixtures';
