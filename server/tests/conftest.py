@@ -25,7 +25,9 @@ def database_url():
 def connection(database_url):
     """A direct connection to the database, which it empties first."""
     with psycopg.connect(database_url, autocommit=True) as database_connection:
-        database_connection.execute("DELETE FROM users; DELETE FROM sign_in_requests")
+        database_connection.execute(
+            "DELETE FROM users; DELETE FROM records; DELETE FROM sign_in_requests"
+        )
         yield database_connection
 
 

@@ -1,4 +1,7 @@
+from concurrent.futures import ThreadPoolExecutor
+
 from asterism.database import Base
+from dev.server_process import wait_until
 from tests.support.database import count_rows
 from tests.support.devices import create_record, get_error, sign_in
 
@@ -12,6 +15,19 @@ def test_erases_every_row(device, connection):
 
     assert response.status_code == 204
     assert [table for table in Base.metadata.tables if count_rows(connection, table)] == []
+
+
+def test_erases_a_record_that_commits_during_the_deletion(device, connection):
+    with ThreadPoolExecutor() as executor, connection.transaction():
+        connection.execute(
+            """INSERT INTO records
+                (user_id, id, sequence, kind, updated_at, revision_id, device_id, version_vector)
+            SELECT id, id, 1, 'object', 1, id, id, '{}' FROM users FOR UPDATE"""
+        )
+        executor.submit(device.send_request, "DELETE", "/me")
+        wait_until(lambda: connection.execute("SELECT FROM pg_locks WHERE NOT granted").rowcount)
+
+    assert count_rows(connection, "records") == 0
 
 
 def test_erases_every_file(device, settings):
